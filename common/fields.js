@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+export const MAX_COMMENT_LENGTH = 300;
+export const MAX_LABEL_LENGTH = 200;
+export const MAX_SEARCH_LENGTH = 120;
+/** Keeps any fare inside a 32-bit column. */
+export const MAX_RATE = 10_000_000;
+
+export const characterCount = (text) => [...text].length;
+
+/** Trimmed text whose limits count characters, not UTF-16 units. */
+export function text({ what, min = 1, max }) {
+  return z
+    .string(`Enter ${what}.`)
+    .trim()
+    .normalize('NFC')
+    .refine((value) => characterCount(value) >= min, `Enter ${what}.`)
+    .refine((value) => characterCount(value) <= max, `Keep ${what} to ${max} characters.`)
+    .refine((value) => !/[\0\p{Cs}]/u.test(value), `Remove the hidden characters from ${what}.`);
+}
+
+export const personName = text({ what: 'your name', max: 60 });
+export const reason = text({ what: 'a reason', max: MAX_COMMENT_LENGTH });
+
+export const plate = z
+  .string('Enter the plate.')
+  .transform((typed) =>
+    typed
+      .normalize('NFC')
+      .replace(/[\s\p{Pd}]/gu, '')
+      .toUpperCase(),
+  )
+  .pipe(z.string().regex(/^[\p{L}\p{N}]{2,10}$/u, 'A plate has 2 to 10 letters or digits.'));
+
+const SEATS_MESSAGE = 'Enter 1 to 16 passenger seats.';
+
+export const driverApplication = z.object({
+  coopId: z.uuid('Choose a co-op.'),
+  vehicleMake: text({ what: 'the make', max: 40 }),
+  vehicleModel: text({ what: 'the model', max: 40 }),
+  plate,
+  seats: z.coerce
+    .number(SEATS_MESSAGE)
+    .int(SEATS_MESSAGE)
+    .min(1, SEATS_MESSAGE)
+    .max(16, SEATS_MESSAGE),
+});
+
+const STARS_MESSAGE = 'Choose 1 to 5 stars.';
+
+export const rating = z.object({
+  stars: z.int(STARS_MESSAGE).min(1, STARS_MESSAGE).max(5, STARS_MESSAGE),
+  comment: text({ what: 'the comment', min: 0, max: MAX_COMMENT_LENGTH }).nullish(),
+});
+
+export const signInCode = z
+  .string('Enter the six-digit code.')
+  .transform((typed) => typed.replace(/[\s-]/g, ''))
+  .pipe(z.string().regex(/^\d{6}$/, 'Enter the six-digit code.'));
+
+export const minorUnits = z
+  .int('Amounts are whole numbers of minor units, such as cents.')
+  .min(0, 'An amount cannot be negative.')
+  .max(MAX_RATE, 'That amount is too large.');
+
+export const RATE_NAMES = ['baseFare', 'perKm', 'perMin', 'minFare', 'cancelFee'];
+export const fareRates = z.object(Object.fromEntries(RATE_NAMES.map((name) => [name, minorUnits])));
+
+export const position = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+
+export const place = position.extend({ label: text({ what: 'the place', max: MAX_LABEL_LENGTH }) });

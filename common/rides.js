@@ -1,0 +1,31 @@
+export const RIDE = Object.freeze({
+  requested: 'requested',
+  accepted: 'accepted',
+  arrived: 'arrived',
+  inProgress: 'in_progress',
+  completed: 'completed',
+  cancelled: 'cancelled',
+  noDriver: 'no_driver',
+});
+
+/** A driver is assigned, and the rider may see where they are. */
+export const TRACKED_STATUSES = [RIDE.accepted, RIDE.arrived, RIDE.inProgress];
+export const ACTIVE_STATUSES = [RIDE.requested, ...TRACKED_STATUSES];
+
+export const isActive = (ride) => ACTIVE_STATUSES.includes(ride?.status);
+export const isTracked = (ride) => TRACKED_STATUSES.includes(ride?.status);
+
+/** The driver's three buttons, in order. Each key is also the last part of its route. */
+export const DRIVER_TAPS = Object.freeze({
+  arrive: { from: RIDE.accepted, to: RIDE.arrived, stamp: 'arrivedAt' },
+  start: { from: RIDE.arrived, to: RIDE.inProgress, stamp: 'startedAt' },
+  complete: { from: RIDE.inProgress, to: RIDE.completed, stamp: 'completedAt' },
+});
+
+export const pickupOf = (trip) => ({
+  lat: trip.pickupLat,
+  lng: trip.pickupLng,
+  label: trip.pickupLabel,
+});
+
+export const dropOf = (trip) => ({ lat: trip.dropLat, lng: trip.dropLng, label: trip.dropLabel });

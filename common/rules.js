@@ -1,0 +1,24 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const QUOTE_VALID_MS = 5 * MINUTE;
+export const FARE_FLOOR_PERCENT = 80;
+export const FARE_CAP_PERCENT = 120;
+export const FREE_CANCEL_MS = 2 * MINUTE;
+export const MIN_TRIP_METRES = 200;
+/** A Start or Complete farther than this from its place is questioned. */
+export const FAR_FROM_PLACE_METRES = 300;
+
+export const OFFER_MS = 20 * SECOND;
+export const SEARCH_MS = 3 * MINUTE;
+
+export const TRIP_PING_MS = 4 * SECOND;
+export const IDLE_PING_MS = 15 * SECOND;
+export const LOCATION_STALE_MS = 30 * SECOND;
+export const MAX_PINGS_PER_BATCH = 1000;
+
+export const RATING_WINDOW_MS = 7 * DAY;
+export const DELETION_DAYS = 30;
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;

@@ -1,0 +1,33 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+export default defineConfig([
+  globalIgnores([
+    'backend/prisma/generated',
+    'frontend/{dist,.expo,android,ios}',
+    '.cache',
+    '.data',
+    'test-results',
+  ]),
+  js.configs.recommended,
+  { ignores: ['frontend/**', 'common/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['frontend/**/*.js'],
+    extends: [expo],
+    // Without a type checker, nothing else notices an import of a name that does not exist.
+    rules: { 'import/named': 'error' },
+  },
+  {
+    files: ['frontend/**/*.test.js', 'frontend/test/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  { files: ['frontend/*.config.js'], languageOptions: { globals: globals.node } },
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+]);

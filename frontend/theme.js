@@ -1,0 +1,60 @@
+export const colors = {
+  ink: '#111111',
+  surface: '#FFFFFF',
+  page: '#F5F5F5',
+  field: '#F9FAFB',
+  border: '#E5E7EB',
+  outline: '#D1D5DB',
+  // One step darker than the usual grey, to keep 4.5:1 on the grey page as well as on white.
+  muted: '#636A77',
+  onInk: '#FFFFFF',
+  mutedOnInk: '#D1D5DB',
+  scrim: 'rgba(17, 17, 17, 0.45)',
+
+  pickup: '#22C55E',
+  drop: '#3B82F6',
+  route: '#2563EB',
+  approach: '#111111',
+  stale: '#9CA3AF',
+  star: '#F59E0B',
+  coop: '#B45309',
+
+  mapLand: '#EDEEF0',
+  mapRoad: '#FFFFFF',
+  mapHighway: '#FBE9C0',
+  mapWater: '#CFE0F2',
+  mapGreen: '#DFEBDD',
+};
+
+/** Text, ground and edge for anything tinted: pills, notices, toasts. */
+export const tones = {
+  neutral: { text: '#374151', ground: '#F3F4F6', edge: '#E5E7EB' },
+  good: { text: '#065F46', ground: '#F0FDF4', edge: '#BBF7D0' },
+  info: { text: '#1E40AF', ground: '#EFF6FF', edge: '#BFDBFE' },
+  warning: { text: '#92400E', ground: '#FFFBEB', edge: '#FDE68A' },
+  danger: { text: '#B91C1C', ground: '#FEF2F2', edge: '#FECACA' },
+};
+
+export const type = {
+  amount: { fontSize: 32, fontWeight: '800', letterSpacing: -0.8 },
+  title: { fontSize: 24, fontWeight: '800', letterSpacing: -0.6 },
+  heading: { fontSize: 18, fontWeight: '800', letterSpacing: -0.3 },
+  strong: { fontSize: 15, fontWeight: '700' },
+  body: { fontSize: 15, fontWeight: '400' },
+  small: { fontSize: 13, fontWeight: '400', color: colors.muted },
+  section: {
+    fontSize: 12,
+    fontWeight: '700',
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+    color: colors.muted,
+  },
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
+export const radius = { small: 10, card: 16, sheet: 28, round: 999 };
+export const size = { control: 56, touch: 44, phoneWidth: 430 };
+export const shadow = {
+  floating: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.12)' },
+  sheet: { boxShadow: '0 -4px 20px rgba(0, 0, 0, 0.08)' },
+};
