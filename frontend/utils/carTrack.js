@@ -1,0 +1,117 @@
+import { headingBetween, locate, metresBetween } from '../../common/routeLine.js';
+
+// What the pings say of the car: which to believe, where it is on its route and how fast it goes.
+// Speeds are in metres a second.
+
+const TOP_SPEED = 70;
+const TOP_ACCELERATION = 4;
+const FIX_SLACK_METRES = 40;
+/** This many fixes that agree with each other outvote any track before them. */
+const FIXES_TO_RELOCATE = 5;
+const ON_ROUTE_METRES = 25;
+const STANDING_SPEED = 0.7;
+const STANDING_METRES = 14;
+const FIX_VARIANCE = 5 ** 2;
+const REPORTED_SPEED_DOUBT = 0.7;
+
+const secondsBetween = (earlier, later) => (later.ts - earlier.ts) / 1000;
+// Phones report an unknown speed or heading as null or -1.
+const isKnown = (reading) => Number.isFinite(reading) && reading >= 0;
+
+function isUsable({ lat, lng, ts }) {
+  return [lat, lng, ts].every(Number.isFinite) && (lat !== 0 || lng !== 0);
+}
+
+function reach(track, fix) {
+  const seconds = secondsBetween(track.fix, fix);
+  const speed = track.support > 1 ? track.speed + (TOP_ACCELERATION * seconds) / 2 : TOP_SPEED;
+  return Math.min(speed, TOP_SPEED) * seconds + FIX_SLACK_METRES;
+}
+
+const canReach = (track, fix) => metresBetween(track.fix, fix) <= reach(track, fix);
+
+/** Looks near where the car was first, since a route may pass one place twice. */
+function alongLine(line, position, window) {
+  if (!line) return null;
+  const spot = [window, undefined]
+    .map((within) => locate(line, position, within))
+    .reduce((near, anywhere) => (near.offset <= ON_ROUTE_METRES ? near : anywhere));
+  return spot.offset <= ON_ROUTE_METRES ? spot.along : null;
+}
+
+/** A new route starts about where the car is. */
+export function onLine(track, line) {
+  const along = alongLine(line, track.fix, { from: 0, to: 2 * FIX_SLACK_METRES });
+  return { ...track, along, variance: FIX_VARIANCE };
+}
+
+function startTrack(fix, line) {
+  const speed = isKnown(fix.speed) && fix.speed >= STANDING_SPEED ? fix.speed : 0;
+  const heading = isKnown(fix.heading) ? fix.heading : 0;
+  const rest = speed === 0 ? { ...fix, count: 1 } : null;
+  return onLine({ fix, speed, heading, acceleration: 0, rest, support: 1, rival: null }, line);
+}
+
+/** The mean of the fixes since the car stopped, or null if it is moving. */
+function restAfter({ rest, fix: last }, fix) {
+  const centre = rest ?? { ...last, count: 1 };
+  const strayed = metresBetween(centre, fix);
+  const standing = isKnown(fix.speed)
+    ? fix.speed < (rest ? 2 : 1) * STANDING_SPEED && (!rest || strayed < 2 * STANDING_METRES)
+    : strayed < (rest ? STANDING_METRES : STANDING_METRES / 2);
+  if (!standing) return null;
+  const count = rest ? Math.min(rest.count + 1, 8) : 1;
+  const towards = (key) => centre[key] + (fix[key] - centre[key]) / count;
+  return { lat: towards('lat'), lng: towards('lng'), count };
+}
+
+/** Weighs the fix against where the reported speeds put the car: a one-number Kalman filter. */
+function filterAlong(track, fix, seen) {
+  if (seen === null || track.along === null || !isKnown(fix.speed) || !isKnown(track.fix.speed)) {
+    return { along: seen, variance: FIX_VARIANCE };
+  }
+  const seconds = secondsBetween(track.fix, fix);
+  const expected = track.along + ((track.fix.speed + fix.speed) / 2) * seconds;
+  const doubt = track.variance + (REPORTED_SPEED_DOUBT * seconds) ** 2;
+  const gain = Math.abs(seen - expected) > ON_ROUTE_METRES ? 1 : doubt / (doubt + FIX_VARIANCE);
+  return { along: expected + gain * (seen - expected), variance: gain * FIX_VARIANCE };
+}
+
+function extendTrack(track, fix, line) {
+  const seconds = secondsBetween(track.fix, fix);
+  const from = track.along ?? 0;
+  const seen = alongLine(line, fix, { from: from - ON_ROUTE_METRES, to: from + reach(track, fix) });
+  const straight = metresBetween(track.fix, fix);
+  const wasOnLine = seen !== null && track.along !== null;
+  const wrongWay = wasOnLine && seen < track.along - ON_ROUTE_METRES;
+  const covered = wasOnLine && !wrongWay ? Math.max(0, seen - track.along) : straight;
+  const rest = restAfter(track, fix);
+  const measured = Math.min(isKnown(fix.speed) ? fix.speed : covered / seconds, TOP_SPEED);
+  const speed = rest ? 0 : measured;
+  const course = isKnown(fix.heading) ? fix.heading : headingBetween(track.fix, fix);
+  return {
+    ...filterAlong(track, fix, wrongWay ? null : seen),
+    fix,
+    speed,
+    rest,
+    heading: rest ? track.heading : course,
+    acceleration: (speed - track.speed) / Math.max(seconds, 1),
+    support: Math.min(track.support + 1, FIXES_TO_RELOCATE - 1),
+    rival: null,
+  };
+}
+
+/**
+ * The track after one more fix. A fix that the car cannot have reached starts a rival track, which
+ * takes over only once it has more support: a leap is ignored, and a bad first fix is outlived.
+ */
+export function followFix(track, fix, line) {
+  if (!fix || !isUsable(fix)) return track;
+  if (!track) return startTrack(fix, line);
+  const { rival } = track;
+  if (fix.ts <= (rival ?? track).fix.ts) return track;
+  if (canReach(track, fix)) return extendTrack(track, fix, line);
+  const support = rival && canReach(rival, fix) ? rival.support + 1 : 1;
+  if (support > track.support) return startTrack(fix, line);
+  return { ...track, rival: { fix, speed: TOP_SPEED, support } };
+}
