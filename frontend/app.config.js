@@ -1,0 +1,96 @@
+const { version } = require('./package.json');
+
+const INK = '#111111';
+const NOTIFICATION_ICON = './assets/notification-icon.png';
+
+const android = (names) => names.map((name) => `android.permission.${name}`);
+
+/** What libraries declare in their own manifests and this app never uses. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  ...android(['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW']),
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+function refusePlainHttp({ NODE_ENV, EAS_BUILD_PROFILE, EXPO_PUBLIC_SERVER_URL: address }) {
+  const release = NODE_ENV === 'production' || EAS_BUILD_PROFILE === 'production';
+  if (release && address && !/^https:\/\//i.test(address)) {
+    throw new Error(
+      `A release build sends data only over https, but EXPO_PUBLIC_SERVER_URL is ${address}.`,
+    );
+  }
+}
+
+module.exports = () => {
+  refusePlainHttp(process.env);
+  const appId = process.env.APP_ID ?? 'coop.rideshare.app';
+
+  return {
+    name: 'Co-op Rideshare',
+    slug: 'coop-rideshare',
+    version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: appId,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        // Local networking is how a development build reaches the developer's computer.
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
+    },
+    android: {
+      package: appId,
+      // A backup would copy trip positions and addresses to a third party.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/monochrome-icon.png',
+        backgroundColor: INK,
+      },
+      // Without RECEIVE_BOOT_COMPLETED, the first background fix crashes the app.
+      permissions: android(['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED']),
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    },
+    web: { output: 'single', favicon: './assets/favicon.png' },
+    plugins: [
+      './plugins/withoutUnusedCapabilities',
+      [
+        // A shift starts on screen and continues under the system's own notice, which
+        // "while using the app" allows. Nobody is asked for "always".
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Your location sets your pickup point. While you are online as a driver, it goes to your co-op so that riders can follow your car.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
+          androidForegroundServiceIcon: NOTIFICATION_ICON,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Choose a profile photo, so that your driver or rider recognises you.',
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
+      ['expo-notifications', { icon: NOTIFICATION_ICON, color: INK }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        { image: './assets/splash-icon.png', imageWidth: 128, backgroundColor: INK },
+      ],
+      [
+        'react-native-maps',
+        {
+          androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+          iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+        },
+      ],
+    ],
+  };
+};
