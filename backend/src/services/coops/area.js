@@ -1,0 +1,68 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import CheapRuler from 'cheap-ruler';
+import { intersection } from 'polyclip-ts';
+import { badArea, readAreaFile } from './areaFile.js';
+import { cleanPolygon } from './areaRings.js';
+
+// Two exports of one border differ by rounding, which leaves slivers that are no real overlap.
+const SLIVER_METRES = 1;
+
+const polygonsOf = ({ type, coordinates }) => (type === 'Polygon' ? [coordinates] : coordinates);
+
+function toArea(polygons) {
+  return polygons.length === 1
+    ? { type: 'Polygon', coordinates: polygons[0] }
+    : { type: 'MultiPolygon', coordinates: polygons };
+}
+
+/** Turns GeoJSON as people export it into a plain Polygon or MultiPolygon, or refuses it. */
+export const parseArea = (text) => toArea(readAreaFile(text).map(cleanPolygon));
+
+/** The border counts; holes do not. */
+export const areaContains = (area, { lat, lng }) => booleanPointInPolygon([lng, lat], area);
+
+/** `[west, south, east, north]` of a list of `[lng, lat]`. */
+export function boundsOf(positions) {
+  const bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [lng, lat] of positions) {
+    bounds[0] = Math.min(bounds[0], lng);
+    bounds[1] = Math.min(bounds[1], lat);
+    bounds[2] = Math.max(bounds[2], lng);
+    bounds[3] = Math.max(bounds[3], lat);
+  }
+  return bounds;
+}
+
+export const areaBounds = (area) => boundsOf(polygonsOf(area).flat(2));
+
+function meanWidth(polygon) {
+  const ruler = new CheapRuler(polygon[0][0][1], 'meters');
+  return (2 * ruler.area(polygon)) / ruler.lineDistance(polygon[0]);
+}
+
+/** Areas that only touch, along a border or at a point, do not overlap. */
+export const areasOverlap = (a, b) =>
+  intersection(polygonsOf(a), polygonsOf(b)).some((shared) => meanWidth(shared) > SLIVER_METRES);
+
+const withAxesSwapped = (area) =>
+  toArea(polygonsOf(area).map((rings) => rings.map((ring) => ring.map(([x, y]) => [y, x]))));
+
+function describe(bounds) {
+  const [west, south, east, north] = bounds.map((degrees) => degrees.toFixed(2));
+  return `longitude ${west} to ${east}, latitude ${south} to ${north}`;
+}
+
+/** Returns how many of the map's roads lie in the area, and refuses an area that has none. */
+export async function assertAreaOnMap(area, map) {
+  const roads = await map.roadsIn(area);
+  if (roads > 0) return roads;
+  if ((await map.roadsIn(withAxesSwapped(area))) > 0) {
+    throw badArea(
+      'has latitude and longitude swapped. GeoJSON puts longitude first: [longitude, latitude].',
+    );
+  }
+  throw badArea(
+    `has no roads on this map. It covers ${describe(areaBounds(area))}, and the map covers ` +
+      `${describe(map.bounds)}. Use an extract that includes the area.`,
+  );
+}

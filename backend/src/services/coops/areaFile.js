@@ -1,0 +1,89 @@
+import { Refusal } from '../../refusal.js';
+
+const MAX_POINTS = 100_000;
+const DRAW_IT = 'Draw or export it as a GeoJSON polygon, for example at geojson.io.';
+
+export const badArea = (problem) => new Refusal(400, 'bad_area', `The area ${problem}`);
+
+function parseJson(text) {
+  // trim() also removes a byte-order mark.
+  const content = text.trim();
+  if (!content) throw badArea(`file is empty. ${DRAW_IT}`);
+  if (content.startsWith('<')) throw badArea(`file is XML, such as KML or GPX. ${DRAW_IT}`);
+  if (content.startsWith('PK')) throw badArea(`file is a zip archive. ${DRAW_IT}`);
+  if (content.slice(0, 32).includes('OSMHeader')) {
+    throw badArea('file is an OpenStreetMap extract. That is the map; the area is GeoJSON.');
+  }
+  if (content.includes('\0')) throw badArea('file is not UTF-8 text. Save it as UTF-8 GeoJSON.');
+  try {
+    return JSON.parse(content);
+  } catch (error) {
+    throw badArea(`file is not valid JSON (${error.message}). ${DRAW_IT}`);
+  }
+}
+
+function geometriesIn(item) {
+  if (Array.isArray(item)) return item.flatMap(geometriesIn);
+  if (item?.type === 'FeatureCollection') return geometriesIn(item.features);
+  if (item?.type === 'GeometryCollection') return geometriesIn(item.geometries);
+  if (item?.type === 'Feature') return geometriesIn(item.geometry);
+  return typeof item?.type === 'string' ? [item] : [];
+}
+
+function explainNoPolygon(geometries) {
+  const types = geometries.map(({ type }) => type).join();
+  if (types.includes('LineString')) return `is a line, not a polygon. ${DRAW_IT}`;
+  if (types.includes('Point')) return `is a point, not a polygon. ${DRAW_IT}`;
+  if (types.includes('Topology')) return `file is TopoJSON, not GeoJSON. ${DRAW_IT}`;
+  return `file holds no Polygon or MultiPolygon. ${DRAW_IT}`;
+}
+
+const listOf = (isItem) => (list) => Array.isArray(list) && list.length > 0 && list.every(isItem);
+const isPosition = (item) => Array.isArray(item) && [item[0], item[1]].every(Number.isFinite);
+const isPolygon = listOf(listOf(isPosition));
+
+function checkDegrees(positions) {
+  const beyond = (x, y) => positions.find((p) => Math.abs(p[0]) > x || Math.abs(p[1]) > y);
+  const projected = beyond(360, 360);
+  if (projected) {
+    throw badArea(
+      `has projected coordinates, such as [${projected.join(', ')}], not degrees. ` +
+        'Export it again in WGS 84 (EPSG:4326).',
+    );
+  }
+  const offTheGlobe = beyond(Infinity, 90);
+  if (offTheGlobe) {
+    throw badArea(
+      `has latitude and longitude swapped: ${offTheGlobe[1]} is no latitude. ` +
+        'GeoJSON puts longitude first: [longitude, latitude].',
+    );
+  }
+}
+
+/**
+ * The polygons of a GeoJSON text. Points and lines beside them are ignored, because boundary
+ * exports often include a label or the town hall.
+ */
+export function readAreaFile(text) {
+  const geometries = geometriesIn(parseJson(text));
+  const polygons = geometries.flatMap(({ type, coordinates }) => {
+    if (type === 'Polygon') return [coordinates];
+    return type === 'MultiPolygon' ? coordinates : [];
+  });
+  if (polygons.length === 0) throw badArea(explainNoPolygon(geometries));
+  if (!polygons.every(isPolygon)) {
+    throw badArea(
+      'has malformed coordinates. A Polygon is a list of rings, and a ring is a list of ' +
+        '[longitude, latitude] numbers.',
+    );
+  }
+  const positions = polygons.flat(2);
+  if (positions.length > MAX_POINTS) {
+    throw badArea(
+      `has ${positions.length} points, and the limit is ${MAX_POINTS}. ` +
+        'Simplify it, for example at mapshaper.org.',
+    );
+  }
+  checkDegrees(positions);
+  return polygons;
+}

@@ -1,0 +1,2 @@
+export { importMap } from './importMap.js';
+export { openMap } from './openMap.js';

@@ -1,0 +1,11 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+// Valhalla rejects a partial configuration, and its own generator needs Python.
+const defaults = JSON.parse(readFileSync(new URL('valhalla.json', import.meta.url), 'utf8'));
+
+/** Made on each use and never stored, so that a map's folder can be moved. */
+export const valhallaConfig = (folder, mjolnir = {}) => ({
+  ...defaults,
+  mjolnir: { ...defaults.mjolnir, tile_dir: path.resolve(folder, 'graph'), ...mjolnir },
+});
