@@ -1,0 +1,8 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    presets: ['babel-preset-expo'],
+    // Leaves the unused parts of Paper out of a release.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};

@@ -1,0 +1,54 @@
+import { formatAmount, formatMoney } from '../../../common/money.js';
+import { FARE_CAP_PERCENT, FARE_FLOOR_PERCENT } from '../../../common/rules.js';
+import { formatKm, formatMinutes } from '../../utils/format';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+
+const LINES = {
+  base: { name: 'Base' },
+  distance: { name: 'Distance', formatQuantity: formatKm },
+  time: { name: 'Time', formatQuantity: formatMinutes },
+  minimum: { name: 'Up to the minimum fare' },
+  cap: { name: `Capped at ${FARE_CAP_PERCENT}% of the quote`, tone: 'good' },
+  floor: { name: `Up to ${FARE_FLOOR_PERCENT}% of the quote` },
+  cancel_fee: { name: 'Cancellation fee' },
+};
+
+function Line({ name, arithmetic, amount, ...text }) {
+  return (
+    <Row between align="baseline" accessible>
+      <Row gap={0} wrap align="baseline" style={{ flexShrink: 1, columnGap: 6 }}>
+        <Text {...text}>{name}</Text>
+        {arithmetic && <Text variant="small">{arithmetic}</Text>}
+      </Row>
+      <Text {...text} style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>
+        {amount}
+      </Text>
+    </Row>
+  );
+}
+
+/** The server's fare lines, each with its arithmetic. Nothing is computed here. */
+export function FareLines({ lines, currency, total, totalLabel = 'Total', style }) {
+  return (
+    <Stack gap="sm" style={style}>
+      {lines.map(({ kind, amount, quantity, rate }) => {
+        const { name, tone, formatQuantity } = LINES[kind];
+        return (
+          <Line
+            key={kind}
+            name={name}
+            tone={tone}
+            arithmetic={
+              formatQuantity && `${formatQuantity(quantity)} × ${formatAmount(rate, currency)}`
+            }
+            amount={formatMoney(amount, currency)}
+          />
+        );
+      })}
+      {total != null && (
+        <Line variant="strong" name={totalLabel} amount={formatMoney(total, currency)} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,68 @@
+import { StyleSheet } from 'react-native';
+import { MD3LightTheme, Portal, ThemeProvider } from 'react-native-paper';
+import Toast from 'react-native-toast-message';
+import { colors, radius, shadow, space, tones } from '../../theme';
+import { ConfirmProvider } from './confirm';
+import { Stack } from './layout';
+import { Text } from './Text';
+import { useEdges } from './useEdges';
+
+const paperTheme = {
+  ...MD3LightTheme,
+  fonts: { ...MD3LightTheme.fonts, default: { fontFamily: 'System', letterSpacing: 0 } },
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.ink,
+    onPrimary: colors.onInk,
+    background: colors.page,
+    surface: colors.surface,
+    onSurface: colors.ink,
+    surfaceVariant: colors.field,
+    onSurfaceVariant: colors.muted,
+    outline: colors.outline,
+    outlineVariant: colors.border,
+    error: tones.danger.text,
+    backdrop: colors.scrim,
+  },
+};
+
+function ToastCard({ text1: title, text2: message, edge }) {
+  if (!message) return null;
+  return (
+    <Stack gap={2} role="alert" accessible style={[styles.toast, { borderLeftColor: edge }]}>
+      {Boolean(title) && <Text variant="strong">{title}</Text>}
+      <Text>{message}</Text>
+    </Stack>
+  );
+}
+
+const TOASTS = {
+  error: (toast) => <ToastCard {...toast} edge={tones.danger.text} />,
+  success: (toast) => <ToastCard {...toast} edge={colors.pickup} />,
+  info: (toast) => <ToastCard {...toast} edge={colors.route} />,
+};
+
+/** What the kit needs above it: the theme, and a place for sheets, questions and toasts. */
+export function KitProvider({ children }) {
+  const { top } = useEdges();
+  return (
+    <ThemeProvider theme={paperTheme}>
+      <Portal.Host>
+        <ConfirmProvider>{children}</ConfirmProvider>
+      </Portal.Host>
+      <Toast config={TOASTS} topOffset={top + space.md} />
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    marginHorizontal: space.lg,
+    padding: space.lg,
+    borderLeftWidth: 5,
+    borderRadius: radius.small,
+    backgroundColor: colors.surface,
+    ...shadow.floating,
+  },
+});

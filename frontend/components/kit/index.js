@@ -1,0 +1,17 @@
+export { toast } from '../../services/toast';
+export { Button, IconButton, Touchable } from './Button';
+export { Card, ListRow, StatTile } from './Card';
+export { Choice, Segments, Switch } from './choices';
+export { useConfirm } from './confirm';
+export { FareLines } from './FareLines';
+export { Field, FormField, useZodForm } from './Field';
+export { Icon, Spinner } from './Icon';
+export { KitProvider } from './KitProvider';
+export { Divider, Row, Stack } from './layout';
+export { EmptyState, Notice, Pill } from './Notice';
+export { Avatar, RatingBadge, Stars } from './people';
+export { PagedList, QueryView } from './QueryView';
+export { PlaceDot, RouteCard } from './RouteCard';
+export { BackButton, Screen } from './Screen';
+export { MapScreen, ModalSheet, Sheet } from './Sheet';
+export { Text } from './Text';

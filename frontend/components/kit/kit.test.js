@@ -1,0 +1,96 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+import { REQUEST_TIMEOUT_MS } from '../../services/api';
+import { api, pagedQuery } from '../../store/api';
+import { useCoopsQuery } from '../../store/coops';
+import { aCoop } from '../../test/fixtures';
+import { advance, renderScreen } from '../../test/render';
+import { NO_ANSWER, NO_CONNECTION, server } from '../../test/server';
+import { Button, EmptyState, FareLines, PagedList, QueryView, Text, useConfirm } from '.';
+
+const press = (name) => userEvent.press(screen.getByRole('button', { name }));
+
+function FirstCoop() {
+  return <QueryView query={useCoopsQuery()}>{([coop]) => <Text>{coop.name}</Text>}</QueryView>;
+}
+
+test('a slow call shows a spinner, and after 15 s a retry', async () => {
+  server.on('GET /coops', NO_ANSWER);
+  await renderScreen(FirstCoop);
+  await advance(REQUEST_TIMEOUT_MS - 1000);
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+
+  await advance(1100);
+  server.on('GET /coops', [aCoop()]);
+  await press('Retry');
+  expect(await screen.findByText('Harbour Ride Co-op')).toBeOnTheScreen();
+});
+
+test('an unreachable server is called "No connection"', async () => {
+  server.on('GET /coops', NO_CONNECTION);
+  await renderScreen(FirstCoop);
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+});
+
+const { useThingsInfiniteQuery } = api.injectEndpoints({
+  endpoints: (build) => ({ things: pagedQuery(build, () => '/things') }),
+});
+
+function Things() {
+  return (
+    <PagedList
+      query={useThingsInfiniteQuery()}
+      renderItem={({ id }) => <Text>{id}</Text>}
+      empty={<EmptyState title="Nothing yet" />}
+    />
+  );
+}
+
+test('a list asks for the page after its last item, until a page comes back short', async () => {
+  server.on('GET /things', ({ query }) =>
+    query.before ? [] : Array.from({ length: query.limit }, (_, i) => ({ id: `thing-${i}` })),
+  );
+  await renderScreen(Things);
+  for (let i = 0; i < 3; i++) {
+    fireEvent(screen.getByText('thing-0'), 'endReached');
+    await advance(50);
+  }
+  expect(server.calls('GET /things').map(({ query }) => query.before)).toEqual([
+    undefined,
+    'thing-29',
+  ]);
+});
+
+test('an empty list says so', async () => {
+  server.on('GET /things', []);
+  await renderScreen(Things);
+  expect(screen.getByText('Nothing yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Remove', 'true'],
+  ['Go back', 'false'],
+])('a question answered with %s resolves to %s', async (button, expected) => {
+  function Asker() {
+    const confirm = useConfirm();
+    const [answer, setAnswer] = useState();
+    const ask = async () => setAnswer(await confirm({ title: 'Sure?', confirmLabel: 'Remove' }));
+    return <Button title={String(answer ?? 'Ask')} onPress={ask} />;
+  }
+  await renderScreen(Asker);
+  await press('Ask');
+  await press(button);
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+  expect(screen.queryByText('Sure?')).toBeNull();
+});
+
+test('fare lines show their arithmetic in the decimals of the currency', async () => {
+  const lines = [
+    { kind: 'distance', amount: 1860, quantity: 3.1, rate: 600 },
+    { kind: 'cap', amount: -60 },
+  ];
+  await renderScreen(() => <FareLines lines={lines} currency="KWD" total={1800} />);
+  expect(screen.getByText('3.1 km × 0.600')).toBeOnTheScreen();
+  expect(screen.getByText('−KWD 0.060')).toBeOnTheScreen();
+  expect(screen.getByText('KWD 1.800')).toBeOnTheScreen();
+});

@@ -1,0 +1,75 @@
+import { REHYDRATE } from 'redux-persist';
+import { whenSessionEnds } from '../services/api';
+import { toast } from '../services/toast';
+import { clearToken, writeToken } from '../services/tokenStorage';
+import { api, dispatchResult } from './api';
+import { appForegrounded, connectionChanged, selectOnline } from './connection';
+import { selectUser, signedIn, signedOut, userUpdated } from './session';
+
+const startSession =
+  ({ token, user }) =>
+  async (dispatch) => {
+    await writeToken(token);
+    dispatch(signedIn(user));
+  };
+
+const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    config: build.query({ query: () => '/config' }),
+    sendCode: build.mutation({
+      query: (contact) => ({ url: '/auth/code', method: 'POST', body: { contact } }),
+      extraOptions: { silent: true },
+    }),
+    verifyCode: build.mutation({
+      query: (body) => ({ url: '/auth/verify', method: 'POST', body }),
+      extraOptions: { silent: true },
+      onQueryStarted: dispatchResult(startSession),
+    }),
+    revokeSession: build.mutation({
+      query: () => ({ url: '/auth/sign-out', method: 'POST' }),
+      extraOptions: { silent: true },
+    }),
+    me: build.query({ query: () => '/me', onQueryStarted: dispatchResult(userUpdated) }),
+    updateName: build.mutation({
+      query: (name) => ({ url: '/me', method: 'PATCH', body: { name } }),
+      onQueryStarted: dispatchResult(userUpdated),
+    }),
+  }),
+});
+
+export const { useConfigQuery, useSendCodeMutation, useVerifyCodeMutation, useUpdateNameMutation } =
+  accountApi;
+
+export const refreshUser = () =>
+  accountApi.endpoints.me.initiate(undefined, { subscribe: false, forceRefetch: true });
+
+/** The device is cleared even when the server cannot be told. */
+export const signOut = () => async (dispatch) => {
+  await dispatch(accountApi.endpoints.revokeSession.initiate());
+  dispatch(signedOut({ explicit: true }));
+};
+
+/** Keeps the stored user fresh, and forgets the token and all fetched data at sign-out. */
+export function accountMiddleware({ dispatch, getState }) {
+  whenSessionEnds(() => {
+    if (!selectUser(getState())) return;
+    dispatch(signedOut());
+    toast.info('Your sign-in has ended. Sign in again to go on.');
+  });
+
+  return (next) => (action) => {
+    const reconnected =
+      connectionChanged.match(action) && action.payload && !selectOnline(getState());
+    const result = next(action);
+    if (signedOut.match(action)) {
+      clearToken();
+      dispatch(api.util.resetApiState());
+    }
+    if (reconnected) dispatch(api.internalActions.onOnline());
+    if (appForegrounded.match(action)) dispatch(api.internalActions.onFocus());
+
+    const mayBeStale = reconnected || appForegrounded.match(action) || action.type === REHYDRATE;
+    if (mayBeStale && selectUser(getState())) dispatch(refreshUser());
+    return result;
+  };
+}

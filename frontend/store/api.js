@@ -1,0 +1,63 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { OFFLINE, request } from '../services/api';
+import { recheckConnection } from '../services/connection';
+import { toast } from '../services/toast';
+import { selectOnline } from './connection';
+
+const PAGE_SIZE = 30;
+
+const asRequest = (query) => (typeof query === 'string' ? { url: query } : query);
+
+const isSilenced = ({ code }, silent) => silent === true || silent.includes(code);
+
+async function baseQuery(query, { type, getState }, { silent = [] } = {}) {
+  const isMutation = type === 'mutation';
+  try {
+    if (isMutation && !selectOnline(getState())) throw OFFLINE;
+    return { data: await request(asRequest(query)) };
+  } catch (error) {
+    if (error === OFFLINE) recheckConnection();
+    if (isMutation && error.status !== 401 && !isSilenced(error, silent)) {
+      toast.error(error.message);
+    }
+    return { error };
+  }
+}
+
+export const api = createApi({
+  baseQuery,
+  tagTypes: ['Cards', 'Coops', 'Earnings', 'RecentPlaces', 'Ride', 'Rides'],
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
+  refetchOnFocus: true,
+  endpoints: () => ({}),
+});
+
+/** An endpoint for a list that the server pages with `limit` and `before`. */
+export function pagedQuery(build, queryFor, options = {}) {
+  const { idOf = (item) => item.id, itemsOf = (page) => page, ...definition } = options;
+  return build.infiniteQuery({
+    infiniteQueryOptions: {
+      initialPageParam: '',
+      getNextPageParam(page) {
+        const items = itemsOf(page);
+        return items.length < PAGE_SIZE ? undefined : idOf(items.at(-1));
+      },
+    },
+    query({ queryArg, pageParam }) {
+      const { url, params } = asRequest(queryFor(queryArg));
+      return { url, params: { ...params, limit: PAGE_SIZE, before: pageParam || undefined } };
+    },
+    ...definition,
+  });
+}
+
+/** For `onQueryStarted`: dispatches `action(result)` when the call succeeds. */
+export const dispatchResult =
+  (action) =>
+  (_arg, { dispatch, queryFulfilled }) =>
+    queryFulfilled.then(
+      ({ data }) => void dispatch(action(data)),
+      // The caller and the toast report the failure.
+      () => {},
+    );

@@ -1,0 +1,18 @@
+import { createAction, createSlice } from '@reduxjs/toolkit';
+
+export const appForegrounded = createAction('connection/appForegrounded');
+
+const slice = createSlice({
+  name: 'connection',
+  initialState: { online: true },
+  reducers: {
+    connectionChanged(state, { payload: online }) {
+      state.online = online;
+    },
+  },
+});
+
+export const connectionReducer = slice.reducer;
+export const { connectionChanged } = slice.actions;
+
+export const selectOnline = (state) => state.connection.online;

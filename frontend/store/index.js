@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { PERSIST, persistReducer, REGISTER, REHYDRATE } from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+import { accountMiddleware } from './account';
+import { api } from './api';
+import { connectionReducer } from './connection';
+import { realtimeMiddleware } from './realtimeMiddleware';
+import { rideReducer } from './ride';
+import { rideMiddleware } from './rideMiddleware';
+import { sessionReducer, signedOut } from './session';
+import { trackingReducer } from './tracking';
+
+const reducers = {
+  [api.reducerPath]: api.reducer,
+  session: sessionReducer,
+  connection: connectionReducer,
+  ride: rideReducer,
+  tracking: trackingReducer,
+};
+
+const middleware = [api.middleware, accountMiddleware, rideMiddleware, realtimeMiddleware];
+
+/** Saved on the device. */
+const PERSISTED = ['session', 'ride'];
+/** Work not yet sent, which waits for the same person to sign in again. */
+const KEPT_AFTER_EXPIRY = [];
+const NOT_PERSONAL = ['connection', api.reducerPath];
+
+const appReducer = combineReducers(reducers);
+
+function forgettingReducer(state, action) {
+  if (!signedOut.match(action)) return appReducer(state, action);
+  const kept = [...NOT_PERSONAL, ...(action.payload.explicit ? [] : KEPT_AFTER_EXPIRY)];
+  return appReducer(Object.fromEntries(kept.map((key) => [key, state[key]])), action);
+}
+
+const persistence = {
+  key: 'app',
+  storage: AsyncStorage,
+  whitelist: PERSISTED,
+  // The default gives up after 5 s and then overwrites what was saved, queued taps included.
+  timeout: 0,
+  // The default merge would drop fields that a newer version of the app adds to a slice.
+  stateReconciler: autoMergeLevel2,
+};
+
+export const createStore = (preloadedState) =>
+  configureStore({
+    reducer: persistReducer(persistence, forgettingReducer),
+    preloadedState,
+    middleware: (defaults) =>
+      defaults({
+        immutableCheck: false,
+        serializableCheck: { ignoredActions: [PERSIST, REGISTER, REHYDRATE], warnAfter: Infinity },
+      }).concat(middleware),
+  });
