@@ -1,21 +1,48 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { areaContains } from '../coops/area.js';
+import { pinNamer } from './places/nameAt.js';
+import { indexPlaces, searchPlaces } from './places/search.js';
+import { RoadIndex } from './roadIndex.js';
 import { createRouter } from './routing/router.js';
+import { readTile } from './tiles.js';
 
+export const MANIFEST = 'map.json';
+export const PLACES = 'places.json';
+
+const readJson = async (folder, name) =>
+  JSON.parse(await readFile(path.join(folder, name), 'utf8'));
+
+export const readManifest = (folder) => readJson(folder, MANIFEST);
+
+/** Opening is cheap: each index loads at its first use, or at `warm()`. */
 export async function openMap(mapsDir, id) {
   const folder = path.resolve(mapsDir, id);
-  const { bounds, lines } = JSON.parse(await readFile(path.join(folder, 'map.json')));
+  const { bounds } = await readManifest(folder);
+
+  const loaded = new Map();
+  const lazy = (load) => () => {
+    if (!loaded.has(load)) {
+      const loading = load();
+      loaded.set(load, loading);
+      // A failed read is tried again by the next caller.
+      loading.catch(() => loaded.delete(load));
+    }
+    return loaded.get(load);
+  };
+  const places = lazy(() => readJson(folder, PLACES));
+  const roadIndex = lazy(() => RoadIndex.load(folder));
+  const searchIndex = lazy(async () => indexPlaces(await places()));
+  const namer = lazy(async () => pinNamer(await places(), await roadIndex()));
+
   return {
     id,
     bounds,
     ...createRouter(folder),
-    search: async () => [],
-    nameAt: async () => null,
-    tile: async () => null,
-    roadsIn: async (area) =>
-      lines.filter((line) => line.some(([lng, lat]) => areaContains(area, { lat, lng }))).length,
-    warm: async () => {},
-    close() {},
+    search: async (text, options) => searchPlaces(await searchIndex(), text, options),
+    nameAt: async (point) => (await namer())(point),
+    tile: (z, x, y) => readTile(folder, z, x, y),
+    roadsIn: async (area) => (await roadIndex()).countIn(area),
+    warm: async () => void (await Promise.all([searchIndex(), namer()])),
+    close: () => loaded.clear(),
   };
 }

@@ -35,7 +35,7 @@ const isPlainBuilding = (tags) => tags?.building && !tags.name && !tags['addr:ho
  * Reads an extract in any order: `nodes` holds every position, and the Maps `points` (nodes with
  * tags), `ways` and `relations` hold the elements by id.
  */
-export async function readExtract(file, { onBytes, signal } = {}) {
+export async function readExtract(file, onBytes) {
   const extract = {
     nodes: new NodeTable(),
     points: new Map(),
@@ -61,7 +61,7 @@ export async function readExtract(file, { onBytes, signal } = {}) {
     }
   };
   try {
-    await pipeline(bytes, new Parser(), keepAll, { signal });
+    await pipeline(bytes, new Parser(), keepAll);
   } catch (error) {
     if (!error.unreadable) throw error;
     throw badMap(file, error.message.startsWith('inflating') ? OTHER_COMPRESSION : CUT_SHORT);

@@ -4,6 +4,7 @@ const CLASSES = {
   minor: ['residential', 'unclassified', 'living_street', 'road'],
   service: ['service', 'track', 'pedestrian', 'busway'],
 };
+const LANES = ['footway', 'steps', 'path', 'cycleway'];
 const CLASS_OF = new Map(
   Object.entries(CLASSES).flatMap(([name, highways]) => highways.map((highway) => [highway, name])),
 );
@@ -13,3 +14,21 @@ export const roadClass = (tags) => (tags.area === 'yes' ? undefined : CLASS_OF.g
 
 export const isDrivable = (tags) =>
   Boolean(roadClass(tags)) && !['pedestrian', 'busway'].includes(tags.highway);
+
+/** The stretches of a way that lie inside the extract. Joining them would invent a road. */
+export function stretchesOf(way, nodes) {
+  const stretches = [[]];
+  for (const ref of way.refs) {
+    if (nodes.positionOf(ref)) stretches.at(-1).push(ref);
+    else stretches.push([]);
+  }
+  return stretches.filter((refs) => refs.length > 1);
+}
+
+/** Roads, and lanes and steps that have a name, as `{tags, line}`. */
+export const roadsOf = ({ ways, nodes }) =>
+  [...ways.values()]
+    .filter(({ tags }) => roadClass(tags) || (tags.name && LANES.includes(tags.highway)))
+    .flatMap((way) =>
+      stretchesOf(way, nodes).map((refs) => ({ tags: way.tags, line: nodes.lineOf(refs) })),
+    );

@@ -13,11 +13,15 @@ const packageFolder = path.dirname(
 
 export function runValhallaTool(tool, configFile, mapFile, signal) {
   const program = path.join(packageFolder, process.platform, process.arch, tool);
-  return promisify(execFile)(program, ['-c', configFile, mapFile], { signal, maxBuffer: Infinity });
+  const options = { signal, killSignal: 'SIGKILL', maxBuffer: Infinity };
+  return promisify(execFile)(program, ['-c', configFile, mapFile], options);
 }
 
-/** Writes Valhalla's input, and returns the function that builds `folder/graph` from it. */
-export async function prepareGraph(extract, folder) {
+/**
+ * Writes Valhalla's input, and returns the function that builds `folder/graph` from it. That runs
+ * in a process of its own, so the caller can work meanwhile.
+ */
+export async function prepareGraph(extract, folder, signal) {
   const scratch = path.resolve(folder, 'scratch');
   const roadsFile = path.join(scratch, 'roads.osm.pbf');
   const configFile = path.join(scratch, 'valhalla.json');
@@ -25,9 +29,9 @@ export async function prepareGraph(extract, folder) {
   await mkdir(scratch);
   await writeFile(configFile, JSON.stringify(config));
   await writePbf(roadsFile, roadNetwork(extract));
+  await runValhallaTool('valhalla_build_admins', configFile, roadsFile, signal);
 
-  return async (signal) => {
-    await runValhallaTool('valhalla_build_admins', configFile, roadsFile, signal);
+  return async () => {
     await runValhallaTool('valhalla_build_tiles', configFile, roadsFile, signal);
     await rm(scratch, { recursive: true });
   };

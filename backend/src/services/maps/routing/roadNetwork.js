@@ -1,4 +1,4 @@
-import { roadClass } from '../osm/roads.js';
+import { roadClass, stretchesOf } from '../osm/roads.js';
 
 const isOpenToCars = (tags) => ['yes', 'designated'].includes(tags.motorcar ?? tags.motor_vehicle);
 
@@ -9,16 +9,6 @@ const isRoad = ({ tags }) =>
 const isRestriction = ({ tags }) => tags.type?.startsWith('restriction');
 const isBorder = ({ tags }) =>
   tags.boundary === 'administrative' && ['2', '4'].includes(tags.admin_level);
-
-/** The stretches of a way that lie inside the extract. Joining them would invent a road. */
-function stretchesOf(way, nodes) {
-  const stretches = [[]];
-  for (const ref of way.refs) {
-    if (nodes.positionOf(ref)) stretches.at(-1).push(ref);
-    else stretches.push([]);
-  }
-  return stretches.filter((refs) => refs.length > 1);
-}
 
 /**
  * What Valhalla needs of an extract: roads, turn restrictions and borders. All is numbered afresh,

@@ -1,0 +1,46 @@
+import { rmSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { onExit } from 'signal-exit';
+import { HOUR } from '../../../../common/rules.js';
+
+const PREFIX = '.import-';
+// Process ids repeat between containers, so only its age tells that a draft was left by kill -9.
+const ABANDONED_MS = HOUR;
+const REMOVE = { recursive: true, force: true, maxRetries: 5 };
+
+async function removeAbandoned(parent) {
+  for (const name of await readdir(parent)) {
+    const draft = path.join(parent, name);
+    const info = name.startsWith(PREFIX) && (await stat(draft).catch(() => undefined));
+    if (info && Date.now() - info.mtimeMs > ABANDONED_MS) await rm(draft, REMOVE);
+  }
+}
+
+/**
+ * Has `fill(draft, signal)` make a folder's contents, which then appear all at once or not at all.
+ * The signal is for stopping child processes, when `fill` fails or the process is told to end.
+ */
+export async function createAtomically(folder, fill) {
+  const parent = path.dirname(folder);
+  await mkdir(parent, { recursive: true });
+  await removeAbandoned(parent);
+
+  const draft = await mkdtemp(path.join(parent, PREFIX));
+  const stop = new AbortController();
+  function discard() {
+    stop.abort();
+    rmSync(draft, REMOVE);
+  }
+  const forgetExit = onExit(discard);
+  try {
+    await fill(draft, stop.signal);
+    await rename(draft, folder).catch((error) => {
+      // Another import of the same file finished first, with the same result.
+      if (error.code !== 'ENOTEMPTY') throw error;
+    });
+  } finally {
+    forgetExit();
+    discard();
+  }
+}

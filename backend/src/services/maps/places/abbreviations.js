@@ -1,0 +1,51 @@
+import { wordsOf } from './words.js';
+
+// Each entry is a word, then its short forms. One short form may stand for several words.
+const BY_LANGUAGE = {
+  english: `street st str, road rd, avenue ave av, boulevard blvd bd bld, drive dr, lane ln,
+    court ct, circle cir, place pl, square sq, terrace ter tce, crescent cres, close cl,
+    highway hwy, parkway pkwy, expressway expy, freeway fwy, turnpike tpke, trail trl, way wy,
+    gardens gdns, heights hts, crossing xing, junction jct, park pk, point pt, mount mt, fort ft,
+    saint st, doctor dr, station stn sta, center ctr centre, centre ctr, building bldg,
+    international intl, national natl, university univ uni, hospital hosp, school sch,
+    north n, south s, east e, west w, northeast ne, northwest nw, southeast se, southwest sw`,
+  french: `rue r, chemin ch chem, impasse imp, route rte, faubourg fbg fg, allée all, quai qu,
+    cours crs, sainte ste, général gal gen, maréchal mal, docteur dr`,
+  german: 'straße str, platz pl, gasse g, sankt st, hauptbahnhof hbf, bahnhof bf bhf, doktor dr',
+  spanish: `calle c cl cll, avenida av avda ave, plaza pl pza plza, paseo po pso, camino cno,
+    carretera ctra, carrera cra kr, glorieta gta, san s, santa sta s, santo sto s, general gral`,
+  portuguese: `rua r, praça pc pca, travessa tv trav, largo lg lgo, estrada estr, alameda al,
+    rodovia rod, são s, dom d, doutor dr, senhora sra, engenheiro eng`,
+  italian: 'via v, viale vle, piazza pza pzza, piazzale ple, corso cso, vicolo vlo, stazione staz',
+  dutch: 'straat str, laan ln, plein pln, sint st, burgemeester burg',
+  nordic: 'gatan g, vägen v, gate gt, veien vn, sankta sta',
+  polish: 'ulica ul, aleja al, plac pl, osiedle os, świętego św',
+  turkish: 'caddesi cd cad, sokak sk sok, sokağı sk sok, bulvarı blv, mahallesi mh mah',
+  malay: 'jalan jl jln',
+  maltese: 'triq tq',
+  greek: 'λεωφόρος λεωφ λ, πλατεία πλ, αγίου αγ',
+  cyrillic: `улица ул, вулиця вул, переулок пер, проспект пр просп пркт прт, проезд пр прд,
+    бульвар бул бр, площадь пл, набережная наб, шоссе ш, тупик туп, большой б бол,
+    большая б бол, малый м мал, малая м мал, строение с стр, стр с, корпус к корп, корп к`,
+};
+
+const ALTERNATIVES = new Map();
+const link = (from, to) => ALTERNATIVES.set(from, (ALTERNATIVES.get(from) ?? new Set()).add(to));
+
+for (const entry of Object.values(BY_LANGUAGE).join().split(',')) {
+  const [word, ...shortForms] = wordsOf(entry);
+  for (const short of shortForms) {
+    link(word, short);
+    link(short, word);
+  }
+}
+
+/** The other ways to write a word, longer or shorter. */
+export const alternativesTo = (word) => ALTERNATIVES.get(word) ?? [];
+
+/** Closes up short forms that have a sign inside, such as "P.za", "S:t" and "пр-т". */
+export const closeUpAbbreviations = (text) =>
+  text.replace(
+    /(?<!\p{L})(p\.z?za|[pv]\.le|c\.so|l\.go|s:ta?|пр-(?:к?т|д)|б-р)(?!\p{L})/giu,
+    (short) => short.replace(/[.:-]/, ''),
+  );

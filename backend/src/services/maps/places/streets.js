@@ -1,0 +1,66 @@
+import { walkLine } from '../roadIndex.js';
+import { indexByPosition, metresApart } from './nearby.js';
+import { aliasesOf } from './tags.js';
+import { keyOf } from './words.js';
+
+// Pieces of one name this close together are one street, across a square or a roundabout.
+const GAP_METRES = 300;
+const STEP_KM = 0.1;
+
+export function groupBy(items, groupOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const group = groupOf(item);
+    if (groups.has(group)) groups.get(group).push(item);
+    else groups.set(group, [item]);
+  }
+  return groups;
+}
+
+function* connectedGroups(spots) {
+  const spotsNear = indexByPosition(spots);
+  const left = new Set(spots);
+  const accepts = (spot) => left.has(spot);
+  for (const first of left) {
+    const group = [first];
+    left.delete(first);
+    for (const member of group) {
+      for (const spot of spotsNear(member, GAP_METRES, { accepts })) {
+        left.delete(spot);
+        group.push(spot);
+      }
+    }
+    yield group;
+  }
+}
+
+/** The spot on the street that is nearest to its centre, which on a bend is off the street. */
+function middleOf(spots) {
+  const mean = (axis) => spots.reduce((sum, spot) => sum + spot[axis], 0) / spots.length;
+  const centre = { lat: mean('lat'), lng: mean('lng') };
+  return spots.reduce((a, b) => (metresApart(centre, b) < metresApart(centre, a) ? b : a));
+}
+
+function spotsAlong({ tags, line }) {
+  const spots = [];
+  walkLine(line, STEP_KM, (lng, lat) => spots.push({ lat, lng, tags }));
+  return spots;
+}
+
+/** One entry a street, however many ways it is drawn with. Namesakes elsewhere get their own. */
+export function collectStreets(roads, addresses) {
+  const named = roads.filter(({ tags }) => tags.name);
+  const byName = groupBy(named, ({ tags }) => keyOf(tags.name));
+  // Some streets are known only from their addresses.
+  const unmapped = addresses
+    .filter(({ street }) => !byName.has(keyOf(street)))
+    .map(({ street, lat, lng }) => ({ tags: { name: street }, line: [[lng, lat]] }));
+
+  return [...byName.values(), ...groupBy(unmapped, ({ tags }) => keyOf(tags.name)).values()]
+    .flatMap((pieces) => [...connectedGroups(pieces.flatMap(spotsAlong))])
+    .map((spots) => {
+      const { lat, lng, tags } = middleOf(spots);
+      const aliases = [...new Set([...new Set(spots.map((it) => it.tags))].flatMap(aliasesOf))];
+      return { kind: 'street', label: tags.name, aliases, lat, lng };
+    });
+}

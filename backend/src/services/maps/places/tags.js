@@ -1,0 +1,90 @@
+/** How far from its centre a settlement or district lends its name, in metres. */
+export const LOCALITY_REACH = new Map(
+  Object.entries({
+    city: 12_000,
+    town: 5000,
+    village: 2500,
+    suburb: 2000,
+    quarter: 1000,
+    hamlet: 700,
+    neighbourhood: 500,
+  }),
+);
+
+const PLACE_KEYS = (
+  'amenity shop tourism leisure aeroway office craft healthcare historic club place ' +
+  'public_transport man_made natural landuse building'
+).split(' ');
+
+const STATIONS = ['station', 'halt', 'tram_stop'];
+
+const PROMINENT = new Set(
+  (
+    'aerodrome terminal station bus_station ferry_terminal hospital university stadium mall ' +
+    'museum attraction theme_park zoo theatre townhall marketplace conference_centre square park'
+  ).split(' '),
+);
+
+const STOPS = new Set(['bus_stop', 'tram_stop', 'platform', 'stop_position']);
+
+const WORDING = new Map(
+  Object.entries({
+    aerodrome: 'Airport',
+    atm: 'Cash machine',
+    cafe: 'Café',
+    doityourself: 'DIY shop',
+    fuel: 'Fuel station',
+    halt: 'Station',
+    platform: 'Stop',
+    stop_position: 'Stop',
+    townhall: 'Town hall',
+  }),
+);
+
+function typeOf(tags) {
+  if (STATIONS.includes(tags.railway)) return tags.railway;
+  if (tags.highway === 'bus_stop') return 'bus_stop';
+  if (tags.highway)
+    return tags.area === 'yes' && tags.highway === 'pedestrian' ? 'square' : undefined;
+  const key = PLACE_KEYS.find((it) => tags[it] && tags[it] !== 'no');
+  if (!key) return tags['addr:housenumber'] && 'address';
+  return tags[key] === 'yes' || key === 'office' ? key : tags[key].split(';')[0];
+}
+
+/** What sort of place a named element is, or undefined if it is nowhere to ride to. */
+export function categoryOf(tags) {
+  const type = typeOf(tags);
+  if (!type) return undefined;
+  const words = type.replaceAll('_', ' ');
+  return {
+    type,
+    category: WORDING.get(type) ?? words.charAt(0).toUpperCase() + words.slice(1),
+    prominent: PROMINENT.has(type) || LOCALITY_REACH.has(tags.place),
+    isStop: STOPS.has(type),
+  };
+}
+
+const OTHER_NAMES = [
+  'name:en',
+  'alt_name',
+  'short_name',
+  'official_name',
+  'loc_name',
+  'int_name',
+  'brand',
+  'iata',
+];
+const MAX_ALIASES = 12;
+
+/** Other names that people may type, translations included. */
+export function aliasesOf(tags) {
+  const translations = Object.keys(tags).filter((key) => /^name:[a-z]{2,3}(-\w+)?$/.test(key));
+  const names = [...OTHER_NAMES, ...translations].flatMap((key) => tags[key]?.split(';') ?? []);
+  return [...new Set(names)].filter((name) => name !== tags.name).slice(0, MAX_ALIASES);
+}
+
+// English, French and Maltese addresses start with the number; most others end with it.
+const NUMBER_FIRST =
+  /^(rue|avenue|boulevard|chemin|impasse|allée|place|quai|route|triq) |\b(street|road|avenue|lane|drive|court|circle|way|place|boulevard|terrace|close|square|crescent|highway|parkway|hill)\b/i;
+
+export const putsNumberFirst = (street) => NUMBER_FIRST.test(street);
