@@ -5,10 +5,16 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { accountMiddleware } from './account';
 import { api } from './api';
 import { connectionReducer } from './connection';
+import { driverAlertMiddleware } from './driverAlertMiddleware';
+import { locationPromptReducer } from './locationPrompt';
+import { offerReducer } from './offer';
 import { realtimeMiddleware } from './realtimeMiddleware';
 import { rideReducer } from './ride';
 import { rideMiddleware } from './rideMiddleware';
 import { sessionReducer, signedOut } from './session';
+import { shiftMiddleware } from './shiftMiddleware';
+import { tapMiddleware } from './tapMiddleware';
+import { tapsReducer } from './taps';
 import { trackingReducer } from './tracking';
 
 const reducers = {
@@ -17,14 +23,25 @@ const reducers = {
   connection: connectionReducer,
   ride: rideReducer,
   tracking: trackingReducer,
+  locationPrompt: locationPromptReducer,
+  offer: offerReducer,
+  taps: tapsReducer,
 };
 
-const middleware = [api.middleware, accountMiddleware, rideMiddleware, realtimeMiddleware];
+const middleware = [
+  api.middleware,
+  accountMiddleware,
+  rideMiddleware,
+  realtimeMiddleware,
+  shiftMiddleware,
+  tapMiddleware,
+  driverAlertMiddleware,
+];
 
 /** Saved on the device. */
-const PERSISTED = ['session', 'ride'];
+const PERSISTED = ['session', 'ride', 'taps', 'locationPrompt'];
 /** Work not yet sent, which waits for the same person to sign in again. */
-const KEPT_AFTER_EXPIRY = [];
+const KEPT_AFTER_EXPIRY = ['taps'];
 const NOT_PERSONAL = ['connection', api.reducerPath];
 
 const appReducer = combineReducers(reducers);

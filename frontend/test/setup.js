@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { resetServerClock } from '../services/serverClock';
 import { clearToken } from '../services/tokenStorage';
+import { phone } from './phone';
 import { server } from './server';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -28,6 +29,7 @@ beforeEach(async () => {
   // Timers left by the stores of earlier tests must not fire into this one.
   jest.clearAllTimers();
   server.reset();
+  phone.reset();
   resetServerClock();
   await Promise.all([AsyncStorage.clear(), clearToken()]);
 });

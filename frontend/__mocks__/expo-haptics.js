@@ -1,0 +1,3 @@
+/* global jest */
+export const NotificationFeedbackType = { Success: 'success', Warning: 'warning' };
+export const notificationAsync = jest.fn(async () => {});

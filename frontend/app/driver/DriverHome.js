@@ -1,0 +1,129 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatMoney } from '../../../common/money.js';
+import {
+  Card,
+  EmptyState,
+  Icon,
+  Notice,
+  Row,
+  Screen,
+  Stack,
+  StatTile,
+  Switch,
+  Text,
+} from '../../components/kit';
+import { useLocationState } from '../../hooks/useMyPosition';
+import { OFFLINE_REASONS } from '../../services/driverAlerts';
+import { troubleOf } from '../../services/location';
+import { selectOnline } from '../../store/connection';
+import { useEarningsInfiniteQuery } from '../../store/earnings';
+import { selectUser } from '../../store/session';
+import { colors, space } from '../../theme';
+import { plural } from '../../utils/format';
+import { LocationTrouble } from './LocationTrouble';
+import { StayAwake } from './StayAwake';
+import { useOnlineSwitch } from './useOnlineSwitch';
+
+function Today() {
+  const { data, isError } = useEarningsInfiniteQuery();
+  const { today, currency } = data?.pages[0] ?? {};
+  const unknown = isError ? '–' : '…';
+  return (
+    <Row align="stretch">
+      <StatTile
+        label="Today"
+        value={today ? formatMoney(today.total, currency) : unknown}
+        style={styles.earned}
+      />
+      <StatTile label="Trips" value={today ? String(today.trips) : unknown} />
+    </Row>
+  );
+}
+
+function Vehicle({ driver: { vehicleMake, vehicleModel, plate, seats } }) {
+  return (
+    <Row gap="sm">
+      <Icon name="car" size={16} color={colors.muted} />
+      <Text variant="small">
+        {vehicleMake} {vehicleModel} · {plate} · {plural(seats, 'seat')}
+      </Text>
+    </Row>
+  );
+}
+
+/** What the driver can expect now, or what stands in the way. */
+function Outlook({ driver: { online, offlineReason } }) {
+  const connected = useSelector(selectOnline);
+  const trouble = useLocationState(troubleOf);
+  const frontOnly = useLocationState((state) => state.frontOnly);
+
+  // Before the first shift, the switch itself asks for location.
+  if (trouble && (online || !['unknown', 'silent'].includes(trouble))) return <LocationTrouble />;
+  if (online && !connected) {
+    return (
+      <Notice tone="warning" icon="cloud-offline-outline" title="Offers cannot reach you">
+        They resume by themselves when the connection is back.
+      </Notice>
+    );
+  }
+  if (online) {
+    return (
+      <EmptyState icon="radio-outline" title="Waiting for a ride" style={styles.outlook}>
+        {frontOnly
+          ? 'Keep the app open and on screen to get offers.'
+          : 'You can lock the screen. An offer will ring.'}
+      </EmptyState>
+    );
+  }
+  if (offlineReason) {
+    return (
+      <Notice tone="warning" icon="moon-outline" title="You were set offline">
+        {OFFLINE_REASONS[offlineReason]}
+      </Notice>
+    );
+  }
+  return (
+    <EmptyState icon="moon-outline" title="Switch on to get offers" style={styles.outlook}>
+      Your location is shared only while you are online.
+    </EmptyState>
+  );
+}
+
+export function DriverHome() {
+  const { driver, coop } = useSelector(selectUser);
+  const { wanted, flip } = useOnlineSwitch();
+  const settled = driver.online ? 'You are online' : 'You are offline';
+  const changing = wanted ? 'Going online…' : 'Going offline…';
+
+  return (
+    <Screen style={styles.page}>
+      {driver.online && <StayAwake />}
+      <Card hero>
+        <Stack gap="xs">
+          <Text variant="section" color={colors.coop}>
+            {coop?.name}
+          </Text>
+          <Row between>
+            <Text variant="title">{wanted === null ? settled : changing}</Text>
+            <Switch
+              label="Online"
+              value={wanted ?? driver.online}
+              disabled={wanted !== null}
+              onValueChange={flip}
+            />
+          </Row>
+        </Stack>
+        <Today />
+        <Vehicle driver={driver} />
+      </Card>
+      <Outlook driver={driver} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingTop: space.lg },
+  earned: { flexGrow: 2 },
+  outlook: { flexGrow: 1, justifyContent: 'center' },
+});

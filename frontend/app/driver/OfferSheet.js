@@ -1,0 +1,71 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { formatMoney } from '../../../common/money.js';
+import { Button, ModalSheet, RouteCard, Row, Stack, StatTile, Text } from '../../components/kit';
+import { acceptOffer, declineOffer, selectOffer, timeLeftOf } from '../../store/offer';
+import { offerClosed } from '../../store/realtimeActions';
+import { formatDistance, formatEta } from '../../utils/format';
+import { CountdownRing } from './CountdownRing';
+
+const EXPIRY_CHECK_MS = 250;
+
+function Offer({ offer }) {
+  const dispatch = useDispatch();
+  const [accepting, setAccepting] = useState(false);
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // The sheet closes on time even if the server's word is lost.
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (!accepting && timeLeftOf(offer) <= 0) dispatch(offerClosed({ offerId: offer.id }));
+    }, EXPIRY_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [accepting, dispatch, offer]);
+
+  async function accept() {
+    setAccepting(true);
+    await dispatch(acceptOffer(offer.id));
+    setAccepting(false);
+  }
+
+  return (
+    <ModalSheet
+      visible
+      label="Ride offer"
+      footer={
+        <>
+          <Button title="Accept" loading={accepting} onPress={accept} />
+          <Button
+            title="Decline"
+            variant="secondary"
+            disabled={accepting}
+            onPress={() => dispatch(declineOffer(offer.id))}
+          />
+        </>
+      }
+    >
+      <Row between>
+        <Stack gap="xs" grow>
+          <Text variant="section">Ride offer</Text>
+          <Text variant="amount">{formatMoney(offer.fare, offer.currency)}</Text>
+        </Stack>
+        <CountdownRing offer={offer} />
+      </Row>
+      <Row align="stretch">
+        <StatTile value={formatDistance(offer.pickupKm * 1000)} label="To pickup" />
+        <StatTile
+          value={formatDistance(offer.km * 1000)}
+          label={`Trip, about ${formatEta(offer.minutes)}`}
+        />
+      </Row>
+      <RouteCard bare pickup={offer.pickup.label} drop={offer.drop.label} />
+    </ModalSheet>
+  );
+}
+
+export function OfferSheet() {
+  const offer = useSelector(selectOffer);
+  return offer && <Offer key={offer.id} offer={offer} />;
+}

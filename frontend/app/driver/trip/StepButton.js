@@ -1,0 +1,39 @@
+import { useDispatch } from 'react-redux';
+import { dropOf, RIDE } from '../../../../common/rides.js';
+import { metresBetween } from '../../../../common/routeLine.js';
+import { FAR_FROM_PLACE_METRES } from '../../../../common/rules.js';
+import { Button, useConfirm } from '../../../components/kit';
+import { useElapsed } from '../../../hooks/useElapsed';
+import { getLocationState } from '../../../services/location';
+import { tap } from '../../../store/taps';
+import { formatDistance } from '../../../utils/format';
+import { STEPS } from './steps';
+
+/** Each step appears under the finger that ended the last, and a double tap must not take both. */
+const DOUBLE_TAP_MS = 800;
+
+/** Give it the ride's status as its key. */
+export function StepButton({ ride }) {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const ready = useElapsed(DOUBLE_TAP_MS);
+  const { name, title } = STEPS[ride.status];
+
+  function confirmPlace() {
+    const { fix } = getLocationState();
+    const metres = fix ? metresBetween(fix, dropOf(ride)) : 0;
+    if (metres <= FAR_FROM_PLACE_METRES) return true;
+    return confirm({
+      title: 'Complete the trip here?',
+      message: `You are ${formatDistance(metres)} from ${ride.dropLabel}. The meter stops and the rider is charged.`,
+      confirmLabel: 'Complete here',
+      cancelLabel: 'Keep driving',
+    });
+  }
+
+  async function takeStep() {
+    if (ride.status !== RIDE.inProgress || (await confirmPlace())) dispatch(tap(name));
+  }
+
+  return <Button title={title} disabled={!ready} onPress={takeStep} style={{ minHeight: 64 }} />;
+}

@@ -1,0 +1,66 @@
+import { RIDE } from '../../../../common/rides.js';
+import { metresBetween } from '../../../../common/routeLine.js';
+import { Text } from '../../../components/kit';
+import { MapBanner } from '../../../components/MapBanner';
+import { useLocationState } from '../../../hooks/useMyPosition';
+import { colors } from '../../../theme';
+import { firstName, formatDistance, formatEta } from '../../../utils/format';
+import { targetOf } from './steps';
+import { useGuidance } from './useGuidance';
+
+const TURN_ICONS = {
+  left: 'arrow-back',
+  right: 'arrow-forward',
+  straight: 'arrow-up',
+  uturn: 'return-down-back',
+  roundabout: 'sync',
+  arrive: 'flag',
+};
+
+function Directions({ ride, route }) {
+  const guidance = useGuidance(route);
+  const position = useLocationState((state) => state.position);
+  const target = targetOf(ride);
+
+  if (!guidance?.turn) {
+    const distance = position && formatDistance(metresBetween(position, target));
+    return (
+      <MapBanner
+        icon="navigate"
+        title={`Drive to ${target.label}`}
+        detail={distance ? `${distance} away in a straight line` : 'Finding your position…'}
+      />
+    );
+  }
+
+  const { turn, metresLeft, minutesLeft } = guidance;
+  const goal = ride.status === RIDE.accepted ? 'pickup' : 'drop-off';
+  return (
+    <MapBanner
+      icon={TURN_ICONS[turn.kind]}
+      title={turn.kind === 'arrive' ? target.label : turn.instruction.replace(/\.$/, '')}
+      detail={`${formatEta(minutesLeft)} · ${formatDistance(metresLeft)} to ${goal}`}
+      right={
+        <Text variant="heading" role={undefined} color={colors.onInk} style={{ flexShrink: 0 }}>
+          {formatDistance(turn.metres)}
+        </Text>
+      }
+    />
+  );
+}
+
+export function TurnBanner({ ride, route }) {
+  if (ride.status === RIDE.arrived) {
+    return (
+      <MapBanner
+        icon="person"
+        title={`Waiting for ${firstName(ride.rider.name)}`}
+        detail="Start the trip once they are in the car."
+      />
+    );
+  }
+  if (ride.status === RIDE.completed) {
+    return <MapBanner icon="checkmark-circle" title="Trip completed" detail={ride.dropLabel} />;
+  }
+  return <Directions ride={ride} route={route} />;
+}

@@ -1,0 +1,33 @@
+import { useSelector } from 'react-redux';
+import { Notice } from '../../../components/kit';
+import { useElapsed } from '../../../hooks/useElapsed';
+import { selectOnline } from '../../../store/connection';
+import { titleOfTap } from './steps';
+
+/** On a good connection a tap is confirmed before this, and nothing flashes up. */
+const PATIENCE_MS = 1500;
+
+function Waiting({ taps, connected }) {
+  const overdue = useElapsed(PATIENCE_MS);
+  if (connected && !overdue) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="time-outline"
+      title={`Waiting to send: ${taps.map(titleOfTap).join(', ')}`}
+    >
+      Saved on this phone with the time you tapped.
+    </Notice>
+  );
+}
+
+export function WaitingTaps({ taps }) {
+  const connected = useSelector(selectOnline);
+  if (taps.length > 0) return <Waiting taps={taps} connected={connected} />;
+  if (connected) return null;
+  return (
+    <Notice tone="warning" icon="cloud-offline-outline" title="Carry on as usual">
+      Your taps and your route are saved until the signal is back.
+    </Notice>
+  );
+}

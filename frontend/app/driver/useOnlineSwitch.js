@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { toast, useConfirm } from '../../components/kit';
+import { LOCATION_TROUBLES } from '../../services/driverAlerts';
+import {
+  getLocationState,
+  refreshAccess,
+  requestPermission,
+  troubleOf,
+} from '../../services/location';
+import { Notifier } from '../../services/Notifier';
+import { useSetOnlineMutation } from '../../store/driver';
+
+const WHY_LOCATION = {
+  title: 'Share your location to drive',
+  message:
+    'It brings you the nearest rides, lets your rider follow the car and meters the fare. It is shared with the screen locked too, and stops when you go offline.',
+  confirmLabel: 'Allow location',
+  cancelLabel: 'Stay offline',
+};
+
+/** `wanted` is the position that the switch is on its way to, or null at rest. */
+export function useOnlineSwitch() {
+  const confirm = useConfirm();
+  const [setOnline] = useSetOnlineMutation();
+  const [wanted, setWanted] = useState(null);
+
+  async function hasLocation() {
+    const permission = await refreshAccess();
+    if (permission === 'unknown' && !(await confirm(WHY_LOCATION))) return false;
+    // Android may ask again after a refusal. Elsewhere this returns the refusal at once.
+    if (permission !== 'granted') await requestPermission();
+
+    const trouble = troubleOf({ ...getLocationState(), silent: false });
+    if (trouble) toast.error(LOCATION_TROUBLES[trouble].body, 'You cannot go online');
+    return !trouble;
+  }
+
+  async function goOnline() {
+    if (!(await hasLocation())) return;
+    if (!(await Notifier.register())) {
+      toast.info('You will see offers only while the app is open.', 'Notifications are off');
+    }
+    await setOnline(true);
+  }
+
+  async function flip(online) {
+    setWanted(online);
+    await (online ? goOnline() : setOnline(false)).finally(() => setWanted(null));
+  }
+
+  return { wanted, flip };
+}

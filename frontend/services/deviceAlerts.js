@@ -1,0 +1,36 @@
+import * as Haptics from 'expo-haptics';
+import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
+
+const CHANNEL = 'rides';
+
+/** An inactive iOS app is still on screen, where its own notifications are not shown. */
+export const isInFront = () => ['active', 'inactive'].includes(AppState.currentState);
+
+export async function askToAlert() {
+  // Android 13 shows its question only once a channel exists. iOS has none and ignores this.
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Offers and ride updates',
+    importance: Notifications.AndroidImportance.MAX,
+    vibrationPattern: [0, 400, 200, 400],
+  });
+  const { granted } = await Notifications.requestPermissionsAsync({
+    ios: { allowAlert: true, allowSound: true },
+  });
+  return granted;
+}
+
+export function buzz(tone) {
+  const { Success, Warning } = Haptics.NotificationFeedbackType;
+  return Haptics.notificationAsync(tone === 'good' || tone === 'info' ? Success : Warning);
+}
+
+/** Made on the phone itself: no push service is involved. */
+export const showAlert = ({ id, title, body }) =>
+  Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true },
+    trigger: { channelId: CHANNEL },
+  });
+
+export const removeAlert = (id) => Notifications.dismissNotificationAsync(id);

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const KEY = 'shift';
+let current;
+
+/**
+ * `{ userId, rideId, finished }` while the driver shares their position, else null. It is stored
+ * apart from the Redux state because the background task may run without a store.
+ */
+export function readShift() {
+  current ??= AsyncStorage.getItem(KEY).then(JSON.parse);
+  return current;
+}
+
+export function writeShift(shift) {
+  current = Promise.resolve(shift);
+  return shift ? AsyncStorage.setItem(KEY, JSON.stringify(shift)) : AsyncStorage.removeItem(KEY);
+}

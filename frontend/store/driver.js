@@ -1,0 +1,41 @@
+import { isTracked } from '../../common/rides.js';
+import { api, dispatchResult } from './api';
+import { partIn, rideReceived, selectRide } from './ride';
+import { selectUser, userUpdated } from './session';
+
+/** The ride that the server last said this user is driving, or null. */
+export function selectDrivenRide(state) {
+  const ride = selectRide(state);
+  return isTracked(ride) && partIn(ride, selectUser(state)?.id) === 'driver' ? ride : null;
+}
+
+export const selectDriverOnline = (state) => selectUser(state)?.driver?.online ?? false;
+
+const profileUpdated = (driver) => (dispatch, getState) =>
+  dispatch(userUpdated({ ...selectUser(getState()), driver }));
+
+export const {
+  useSetOnlineMutation,
+  useCancelAsDriverMutation,
+  useAcknowledgeDestinationMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    setOnline: build.mutation({
+      query: (online) => ({ url: '/driver/online', method: 'PUT', body: { online } }),
+      onQueryStarted: dispatchResult(profileUpdated),
+    }),
+    cancelAsDriver: build.mutation({
+      query: (rideId) => ({ url: `/rides/${rideId}/cancel`, method: 'POST', body: {} }),
+      onQueryStarted: dispatchResult(rideReceived),
+    }),
+    acknowledgeDestination: build.mutation({
+      query: ({ rideId, quoteId }) => ({
+        url: `/rides/${rideId}/destination/acknowledge`,
+        method: 'POST',
+        body: { quoteId },
+      }),
+      onQueryStarted: dispatchResult(rideReceived),
+      extraOptions: { silent: true },
+    }),
+  }),
+});

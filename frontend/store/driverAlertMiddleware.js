@@ -1,0 +1,44 @@
+import { RIDE } from '../../common/rides.js';
+import {
+  announceDestination,
+  announceOffer,
+  announceRideEnded,
+  announceSetOffline,
+} from '../services/driverAlerts';
+import { Notifier } from '../services/Notifier';
+import { selectDrivenRide, selectDriverOnline } from './driver';
+import { selectOffer, timeLeftOf } from './offer';
+import { selectRide } from './ride';
+import { selectUser } from './session';
+
+function alertToOffer(before, after) {
+  if (before === after) return;
+  if (before) Notifier.withdraw(before.id);
+  if (after && timeLeftOf(after) > 0) announceOffer(after);
+}
+
+function alertToRide(before, after) {
+  if (!before || before.id !== after?.id) return;
+  const cancelled = after.status === RIDE.cancelled && after.cancelledBy !== 'driver';
+  if (cancelled || after.endReason) announceRideEnded(after);
+  const change = after.pendingDestination;
+  if (change && change.quoteId !== before.pendingDestination?.quoteId) announceDestination(change);
+}
+
+/** Tells a driver, who may not be looking, of what they did not do themselves. */
+export const driverAlertMiddleware =
+  ({ getState }) =>
+  (next) =>
+  (action) => {
+    const before = getState();
+    const result = next(action);
+    const after = getState();
+
+    alertToOffer(selectOffer(before), selectOffer(after));
+    alertToRide(selectDrivenRide(before), selectRide(after));
+    const driver = selectUser(after)?.driver;
+    if (selectDriverOnline(before) && !driver?.online && driver?.offlineReason) {
+      announceSetOffline(driver.offlineReason);
+    }
+    return result;
+  };

@@ -1,0 +1,58 @@
+import { AppState, Platform } from 'react-native';
+
+const fresh = () => ({
+  /** 'granted', 'denied' or 'undetermined', and what the user says when asked. */
+  permission: 'granted',
+  answer: 'granted',
+  approximate: false,
+  locationOn: true,
+  /** Where the phone is when a watch begins, if it knows. */
+  position: null,
+  /** The options of the background task while it is running. */
+  task: null,
+  notifications: [],
+});
+
+/** What the mocks of expo-location, expo-task-manager and expo-notifications answer from. */
+export const phone = {
+  ...fresh(),
+  watches: new Set(),
+  executors: new Map(),
+
+  reset() {
+    Object.assign(phone, fresh());
+    AppState.currentState = 'active';
+  },
+
+  lock() {
+    AppState.currentState = 'background';
+  },
+
+  /** Delivers a fix as the system does: to watches only on screen, to the task always. */
+  async moveTo(point) {
+    phone.position = point;
+    const location = locationAt(point);
+    if (AppState.currentState === 'active') {
+      phone.watches.forEach(({ onLocation }) => onLocation(location));
+    }
+    if (phone.task) phone.runTask({ data: { locations: [location] } });
+  },
+
+  runTask: (body) => Promise.all([...phone.executors.values()].map((execute) => execute(body))),
+};
+
+/** iOS gives fractions of a millisecond, and -1 for an unknown heading or speed. */
+export function locationAt({ lat, lng, ts = Date.now(), ...coords }) {
+  const [unknown, fraction] = Platform.OS === 'ios' ? [-1, 0.25] : [0, 0];
+  return {
+    coords: {
+      latitude: lat,
+      longitude: lng,
+      accuracy: 5,
+      heading: unknown,
+      speed: unknown,
+      ...coords,
+    },
+    timestamp: ts + fraction,
+  };
+}
