@@ -1,0 +1,3 @@
+import { fakeSocket } from '../test/fakeSocket';
+
+export const io = fakeSocket.open;

@@ -1,0 +1,157 @@
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { decodeLine, metresBetween } from '../../../common/routeLine.js';
+import { colors, space } from '../../theme';
+import { IconButton, Text } from '../kit';
+import { LAYER } from './appearance';
+import { CarOnRoute, Place, RouteLine } from './layers';
+import { MapBoundary } from './MapBoundary';
+import { MapArea, MapMarker, MapSurface } from './MapSurface';
+import { subjectOf } from './subject';
+import { CenterPin, MyDot } from './symbols';
+import { useMapCamera } from './useMapCamera';
+
+const SAME_SPOT_METRES = 1;
+
+/**
+ * The map of every screen. It fills its parent; `insets` say how much of it cards and sheets cover.
+ *
+ * - `pickup`, `drop`, `me`: points. `areas`: GeoJSON geometries.
+ * - `line`: an encoded route, which leads to the 'pickup' or the 'drop' as `leg` says.
+ * - `car`: its latest fix, timed by the server's clock. `carStale` greys it.
+ * - `center`, then `me`, then `bounds`: where to look when there is no trip to show.
+ * - `picking`: 'pickup' or 'drop', for a pin that stays at the centre while the map moves under it.
+ */
+export function TripMap({
+  pickup,
+  drop,
+  line: encodedLine,
+  leg = 'drop',
+  car,
+  carStale = false,
+  me,
+  areas,
+  center,
+  bounds,
+  insets: { top = 0, bottom = 0 } = {},
+  picking,
+  onCenterChange,
+  onMoveStart,
+  onLocate,
+}) {
+  const window = useWindowDimensions();
+  const [layout, setLayout] = useState(null);
+  const { width, height } = layout ?? window;
+  const line = useMemo(() => (encodedLine ? decodeLine(encodedLine) : null), [encodedLine]);
+  const color = leg === 'pickup' ? colors.approach : colors.route;
+
+  const { surface, initialCamera, following, onReady, yieldToUser, follow, visit } = useMapCamera({
+    points: subjectOf({ car, line, leg, pickup, drop, center, me, bounds }),
+    viewport: { width, height: height - top - bottom },
+    scene: picking ?? [leg, pickup?.lat, pickup?.lng, drop?.lat, drop?.lng].join(),
+  });
+
+  const reported = useRef(null);
+  function reportCenter(point) {
+    if (reported.current && metresBetween(reported.current, point) < SAME_SPOT_METRES) return;
+    reported.current = point;
+    onCenterChange?.(point);
+  }
+
+  function handleGesture() {
+    reported.current = null;
+    yieldToUser();
+    onMoveStart?.();
+  }
+
+  function handleLocate() {
+    if (picking && me) visit(me);
+    else follow();
+    onLocate?.();
+  }
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, styles.map]}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+    >
+      <MapBoundary insets={{ top, bottom }}>
+        <MapSurface
+          ref={surface}
+          initialCamera={initialCamera}
+          insets={{ top, bottom }}
+          onReady={onReady}
+          onGesture={handleGesture}
+          onSettle={reportCenter}
+        >
+          {areas?.map((geometry, index) => (
+            <MapArea key={index} geometry={geometry} />
+          ))}
+          {car && <CarOnRoute fix={car} stale={carStale} line={line} color={color} />}
+          {!car && line && <RouteLine line={line} color={color} />}
+          {me && (
+            <MapMarker point={me} layer={LAYER.me}>
+              <MyDot />
+            </MapMarker>
+          )}
+          {pickup && (
+            <Place
+              kind="pickup"
+              lat={pickup.lat}
+              lng={pickup.lng}
+              road={leg === 'pickup' ? line?.points.at(-1) : !car && line?.points[0]}
+            />
+          )}
+          {drop && (
+            <Place
+              kind="drop"
+              lat={drop.lat}
+              lng={drop.lng}
+              road={leg === 'drop' && line?.points.at(-1)}
+            />
+          )}
+        </MapSurface>
+      </MapBoundary>
+
+      <View style={[styles.uncovered, { top, bottom }]}>
+        {picking && <CenterPin kind={picking} />}
+      </View>
+      {Boolean(me || car || onLocate || !following) && (
+        <View style={[styles.locate, { bottom: bottom + space.xxl }]}>
+          <IconButton
+            floating
+            icon="locate"
+            label="Centre the map"
+            color={following ? colors.route : colors.ink}
+            onPress={handleLocate}
+          />
+        </View>
+      )}
+      <Text variant="small" style={[styles.credit, { bottom: bottom + space.xs }]}>
+        © OpenStreetMap contributors
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { backgroundColor: colors.mapLand, overflow: 'hidden' },
+  uncovered: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  locate: { position: 'absolute', right: space.lg },
+  credit: {
+    position: 'absolute',
+    right: space.lg,
+    paddingHorizontal: space.xs,
+    borderRadius: space.xs,
+    fontSize: 10,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+});

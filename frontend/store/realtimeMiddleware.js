@@ -1,0 +1,72 @@
+import { EVENT } from '../../common/events.js';
+import { noteServerTime } from '../services/serverClock';
+import { closeSocket, isSocketConnected, openSocket, reconnectSocket } from '../services/socket';
+import { refreshUser } from './account';
+import { appForegrounded, selectOnline } from './connection';
+import { offerClosed, offerReceived, socketConnected, socketDisconnected } from './realtimeActions';
+import { resync } from './resync';
+import { rideReceived, routeReceived } from './ride';
+import { selectUser, signedOut, userUpdated } from './session';
+import { driverLocated } from './tracking';
+
+const RESYNC_RETRY_MS = 5000;
+
+function socketHandlers(dispatch) {
+  const relay = (action) => (payload) => {
+    if (payload.serverTime) noteServerTime(payload.serverTime);
+    dispatch(action(payload));
+  };
+  return {
+    connect: () => dispatch(socketConnected()),
+    disconnect: () => dispatch(socketDisconnected()),
+    [EVENT.ride]: relay(rideReceived),
+    [EVENT.route]: relay(routeReceived),
+    [EVENT.driverLocation]: relay(driverLocated),
+    [EVENT.offer]: relay(offerReceived),
+    [EVENT.offerClosed]: relay(offerClosed),
+    [EVENT.account]: relay(userUpdated),
+    [EVENT.signedOut]: () => dispatch(signedOut()),
+  };
+}
+
+/** Keeps a socket open while someone is signed in, and re-syncs whenever it may have missed news. */
+export function realtimeMiddleware({ dispatch, getState }) {
+  let openFor;
+  let retryTimer;
+
+  async function catchUp() {
+    const userId = openFor;
+    const done = await dispatch(resync());
+    if (openFor !== userId) return;
+    clearTimeout(retryTimer);
+    // Without a socket, its return is the next try.
+    if (!done && isSocketConnected()) retryTimer = setTimeout(catchUp, RESYNC_RETRY_MS);
+  }
+
+  function followSession() {
+    const userId = selectUser(getState())?.id;
+    if (userId === openFor) return;
+    openFor = userId;
+    clearTimeout(retryTimer);
+    if (userId) openSocket(socketHandlers(dispatch));
+    else closeSocket();
+  }
+
+  return (next) => (action) => {
+    const wasOnline = selectOnline(getState());
+    const result = next(action);
+    followSession();
+    if (!openFor) return result;
+
+    if (socketConnected.match(action)) {
+      dispatch(refreshUser());
+      catchUp();
+    } else if (appForegrounded.match(action)) {
+      if (!isSocketConnected()) reconnectSocket();
+      catchUp();
+    } else if (!wasOnline && selectOnline(getState())) {
+      reconnectSocket();
+    }
+    return result;
+  };
+}
