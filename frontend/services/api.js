@@ -18,9 +18,9 @@ export function whenSessionEnds(handler) {
   onSessionEnded = handler;
 }
 
-/** The server said no, and would say so again. */
-export const isRefusal = ({ status }) =>
-  status >= 400 && status < 500 && ![401, 408, 429].includes(status);
+/** Our server, and not a proxy before it, said no, and would say so again. */
+export const isRefusal = ({ status, code }) =>
+  code !== SERVER_FAULT.code && status >= 400 && status < 500 && ![401, 408, 429].includes(status);
 
 async function send(config) {
   const timeout = new AbortController();
@@ -49,6 +49,6 @@ export async function request({ url, method = 'GET', body, params }) {
   if (status < 300) return data === '' ? null : data;
 
   // A late answer to an earlier sign-in must not end the present one.
-  if (status === 401 && token === (await readToken())) onSessionEnded();
+  if (data?.code === 'signed_out' && token === (await readToken())) onSessionEnded();
   throw { ...(data?.code ? data : SERVER_FAULT), status };
 }

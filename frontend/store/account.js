@@ -1,10 +1,12 @@
 import { REHYDRATE } from 'redux-persist';
+import { SECOND } from '../../common/rules.js';
 import { whenSessionEnds } from '../services/api';
+import { serverNow } from '../services/serverClock';
 import { toast } from '../services/toast';
 import { clearToken, writeToken } from '../services/tokenStorage';
 import { api, dispatchResult } from './api';
 import { appForegrounded, connectionChanged, selectOnline } from './connection';
-import { selectUser, signedIn, signedOut, userUpdated } from './session';
+import { codeSent, selectUser, signedIn, signedOut, userUpdated } from './session';
 
 const startSession =
   ({ token, user }) =>
@@ -19,6 +21,9 @@ const accountApi = api.injectEndpoints({
     sendCode: build.mutation({
       query: (contact) => ({ url: '/auth/code', method: 'POST', body: { contact } }),
       extraOptions: { silent: true },
+      onQueryStarted: dispatchResult(({ resendAfterSeconds, ...sent }) =>
+        codeSent({ ...sent, resendAt: serverNow() + resendAfterSeconds * SECOND }),
+      ),
     }),
     verifyCode: build.mutation({
       query: (body) => ({ url: '/auth/verify', method: 'POST', body }),
@@ -37,8 +42,13 @@ const accountApi = api.injectEndpoints({
   }),
 });
 
-export const { useConfigQuery, useSendCodeMutation, useVerifyCodeMutation, useUpdateNameMutation } =
-  accountApi;
+export const {
+  useConfigQuery,
+  useLazyConfigQuery,
+  useSendCodeMutation,
+  useVerifyCodeMutation,
+  useUpdateNameMutation,
+} = accountApi;
 
 export const refreshUser = () =>
   accountApi.endpoints.me.initiate(undefined, { subscribe: false, forceRefetch: true });

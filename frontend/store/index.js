@@ -4,6 +4,7 @@ import { PERSIST, persistReducer, REGISTER, REHYDRATE } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { accountMiddleware } from './account';
 import { api } from './api';
+import { bookingReducer } from './booking';
 import { connectionReducer } from './connection';
 import { driverAlertMiddleware } from './driverAlertMiddleware';
 import { locationPromptReducer } from './locationPrompt';
@@ -21,6 +22,7 @@ const reducers = {
   [api.reducerPath]: api.reducer,
   session: sessionReducer,
   connection: connectionReducer,
+  booking: bookingReducer,
   ride: rideReducer,
   tracking: trackingReducer,
   locationPrompt: locationPromptReducer,
@@ -39,7 +41,7 @@ const middleware = [
 ];
 
 /** Saved on the device. */
-const PERSISTED = ['session', 'ride', 'taps', 'locationPrompt'];
+const PERSISTED = ['session', 'booking', 'ride', 'taps', 'locationPrompt'];
 /** Work not yet sent, which waits for the same person to sign in again. */
 const KEPT_AFTER_EXPIRY = ['taps'];
 const NOT_PERSONAL = ['connection', api.reducerPath];

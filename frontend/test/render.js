@@ -8,7 +8,7 @@ import { createStore } from '../store';
 import { aUser } from './fixtures';
 
 /** Enough for the store to tell its subscribers of a first reply. */
-const SETTLE_MS = 50;
+export const SETTLE_MS = 50;
 
 /** Moves the clock, and lets what was waiting on it run. */
 export const advance = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));

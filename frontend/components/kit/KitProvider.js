@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { MD3LightTheme, Portal, ThemeProvider } from 'react-native-paper';
 import Toast from 'react-native-toast-message';
 import { colors, radius, shadow, space, tones } from '../../theme';
-import { ConfirmProvider } from './confirm';
+import { AskProvider } from './confirm';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { useEdges } from './useEdges';
@@ -48,7 +48,7 @@ export function KitProvider({ children }) {
   return (
     <ThemeProvider theme={paperTheme}>
       <Portal.Host>
-        <ConfirmProvider>{children}</ConfirmProvider>
+        <AskProvider>{children}</AskProvider>
       </Portal.Host>
       <Toast config={TOASTS} topOffset={top + space.md} />
     </ThemeProvider>

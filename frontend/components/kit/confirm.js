@@ -4,10 +4,15 @@ import { Button } from './Button';
 import { ModalSheet } from './Sheet';
 import { Text } from './Text';
 
-const ConfirmContext = createContext(null);
+const AskContext = createContext(null);
 
-/** Returns a function that asks a question and resolves to the answer. */
-export const useConfirm = () => useContext(ConfirmContext);
+/** Returns `ask(Sheet, props)`, which shows a sheet and resolves to what it passes to `onAnswer`. */
+export const useAsk = () => useContext(AskContext);
+
+export function useConfirm() {
+  const ask = useAsk();
+  return useCallback((question) => ask(Question, question), [ask]);
+}
 
 function Question({ title, message, confirmLabel, cancelLabel = 'Go back', danger, onAnswer }) {
   return (
@@ -31,20 +36,20 @@ function Question({ title, message, confirmLabel, cancelLabel = 'Go back', dange
   );
 }
 
-export function ConfirmProvider({ children }) {
-  const [question, setQuestion] = useState(null);
-  const confirm = useCallback(
-    (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
+export function AskProvider({ children }) {
+  const [open, setOpen] = useState(null);
+  const ask = useCallback(
+    (Sheet, props) => new Promise((resolve) => setOpen({ Sheet, props, resolve })),
     [],
   );
-  function answer(confirmed) {
-    setQuestion(null);
-    question.resolve(confirmed);
+  function handleAnswer(answer) {
+    setOpen(null);
+    open.resolve(answer);
   }
   return (
-    <ConfirmContext value={confirm}>
+    <AskContext value={ask}>
       {children}
-      {question && <Question {...question} onAnswer={answer} />}
-    </ConfirmContext>
+      {open && <open.Sheet {...open.props} onAnswer={handleAnswer} />}
+    </AskContext>
   );
 }

@@ -1,0 +1,35 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import { Navigation } from './app/navigation/Navigation';
+import { DeviceFrame } from './components/DeviceFrame';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { OfflineBanner } from './components/OfflineBanner';
+import { watchConnection, watchForeground } from './services/connection';
+import { appForegrounded, connectionChanged } from './store/connection';
+
+export function App({ store, persistor }) {
+  useEffect(() => watchConnection((online) => store.dispatch(connectionChanged(online))), [store]);
+  useEffect(() => watchForeground(() => store.dispatch(appForegrounded())), [store]);
+
+  return (
+    <Provider store={store}>
+      <StatusBar style="dark" />
+      <DeviceFrame>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <OfflineBanner />
+          {/* Measures again under the banner, which takes the status bar's room while it shows. */}
+          <SafeAreaProvider>
+            <ErrorBoundary>
+              <PersistGate persistor={persistor}>
+                <Navigation />
+              </PersistGate>
+            </ErrorBoundary>
+          </SafeAreaProvider>
+        </SafeAreaProvider>
+      </DeviceFrame>
+    </Provider>
+  );
+}

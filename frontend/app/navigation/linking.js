@@ -1,0 +1,21 @@
+import { ADMIN_SCREENS, ADMIN_TABS, DRIVER_TABS, RIDER_TABS, STACK_SCREENS } from './screens';
+
+/** Under /app, since the server's own routes take the names beside it. */
+const pathOf = (name) => `app/${name.replace(/\B[A-Z]/g, '-$&').toLowerCase()}`;
+
+const pathsOf = (names) => Object.fromEntries(names.map((name) => [name, pathOf(name)]));
+
+const tabNames = [...RIDER_TABS, ...DRIVER_TABS, ...ADMIN_TABS].map(({ name }) => name);
+
+/** Gives each screen an address. After a reload, `root` lies under it for Back to return to. */
+export const linkingFrom = (root) => ({
+  prefixes: [],
+  config: {
+    initialRouteName: root,
+    screens: {
+      ...pathsOf(['Welcome', 'Code', 'SignUp', 'LocationPrompt', 'Ride']),
+      ...pathsOf(Object.keys({ ...STACK_SCREENS, ...ADMIN_SCREENS })),
+      Tabs: { screens: pathsOf(tabNames) },
+    },
+  },
+});

@@ -1,0 +1,157 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import dayjs from 'dayjs';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  Icon,
+  ListRow,
+  MapScreen,
+  PlaceDot,
+  Row,
+  Stack,
+  Text,
+  toast,
+  Touchable,
+} from '../../components/kit';
+import { TripMap } from '../../components/map/TripMap';
+import { useSteadyPoint } from '../../hooks/useSteadyPoint';
+import { tripPlanned } from '../../store/booking';
+import { useCoverageQuery } from '../../store/coops';
+import { useRecentPlacesQuery } from '../../store/places';
+import { selectUser } from '../../store/session';
+import { colors, radius, shadow, size, space } from '../../theme';
+import { firstName } from '../../utils/format';
+import { NotServed, useServedAreas } from './NotServed';
+import { PlaceRows } from './places/PlaceRows';
+import { useHomeBounds } from './places/useHomeBounds';
+import { usePlanning } from './places/usePlanning';
+import { UnpaidRide } from './UnpaidRide';
+
+const RECENT_SHOWN = 3;
+
+function greetingAt(hour) {
+  if (hour >= 5 && hour < 12) return 'Good morning';
+  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+function CoopPill({ coop, onPress }) {
+  return (
+    <Touchable label={`${coop.name}: our fares`} onPress={onPress} style={styles.pill}>
+      <Row gap={6}>
+        <Icon name="people" size={16} />
+        <Text variant="strong" numberOfLines={1}>
+          {coop.name}
+        </Text>
+        <Text variant="small" style={styles.whole}>
+          · Our fares
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+function WhereTo({ onPress }) {
+  return (
+    <Touchable label="Where to?" onPress={onPress} style={styles.whereTo}>
+      <Row>
+        <Icon name="search" color={colors.onInk} />
+        <Text variant="strong" color={colors.onInk} style={styles.question}>
+          Where to?
+        </Text>
+        <Icon name="arrow-forward" color={colors.onInk} />
+      </Row>
+    </Touchable>
+  );
+}
+
+export function Home({ navigation }) {
+  const dispatch = useDispatch();
+  const user = useSelector(selectUser);
+  const { pickup, position, canLocate, requestLocation, plan } = usePlanning();
+  const here = useSteadyPoint(position);
+  const origin = pickup ?? here;
+  const { data: coverage } = useCoverageQuery(origin ?? skipToken);
+  const coop = origin && coverage?.coop;
+  const unserved = Boolean(origin) && coverage?.coop === null;
+  const served = useServedAreas(unserved && origin);
+  const { data: recent = [] } = useRecentPlacesQuery();
+  const bounds = useHomeBounds();
+
+  function search(field) {
+    dispatch(tripPlanned({ drop: null }));
+    navigation.navigate('Search', { field });
+  }
+
+  async function locate() {
+    if (canLocate || (await requestLocation()) === 'granted') return;
+    toast.info('Location is off. Allow it in your settings, or type your pickup.');
+  }
+
+  return (
+    <MapScreen
+      map={(insets) => (
+        <TripMap
+          me={position}
+          pickup={pickup}
+          bounds={bounds}
+          insets={insets}
+          onLocate={locate}
+          {...served.map}
+        />
+      )}
+      top={
+        coop && (
+          <CoopPill
+            coop={coop}
+            onPress={() => navigation.navigate('OurFares', { coopId: coop.id })}
+          />
+        )
+      }
+    >
+      <Text variant="title" numberOfLines={2}>
+        {greetingAt(dayjs().hour())}, {firstName(user.name)}
+      </Text>
+      {user.unpaidRide && <UnpaidRide ride={user.unpaidRide} />}
+      {unserved && <NotServed nearest={served.nearest} onChangePickup={() => search('pickup')} />}
+      {Boolean(pickup || !canLocate) && !unserved && (
+        <ListRow
+          left={<PlaceDot end="pickup" />}
+          title={pickup?.label ?? 'Choose a pickup'}
+          detail={pickup ? 'Your pickup' : 'Location is off'}
+          chevron
+          onPress={() => search('pickup')}
+        />
+      )}
+      <WhereTo onPress={() => search('drop')} />
+      {recent.length > 0 && (
+        <Stack gap="xs">
+          <PlaceRows
+            places={recent.slice(0, RECENT_SHOWN)}
+            near={origin}
+            icon="time-outline"
+            onPick={(drop) => plan({ drop })}
+          />
+        </Stack>
+      )}
+    </MapScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.round,
+    backgroundColor: colors.surface,
+    ...shadow.floating,
+  },
+  whole: { flexShrink: 0 },
+  whereTo: {
+    minHeight: size.control + space.xs,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.ink,
+  },
+  question: { flex: 1, fontSize: 17 },
+});

@@ -1,0 +1,40 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+import { metresBetween } from '../../../common/routeLine.js';
+import { Notice } from '../../components/kit';
+import { useNearbyCoopsQuery } from '../../store/coops';
+
+/** Any farther, and a map of both the rider and the area would show neither. */
+const SHOWN_TOGETHER_METRES = 40_000;
+
+function frameOf([west, south, east, north], { lat, lng }) {
+  const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+  const nearestEdge = { lat: clamp(lat, south, north), lng: clamp(lng, west, east) };
+  if (metresBetween(nearestEdge, { lat, lng }) > SHOWN_TOGETHER_METRES) {
+    return [west, south, east, north];
+  }
+  return [Math.min(west, lng), Math.min(south, lat), Math.max(east, lng), Math.max(north, lat)];
+}
+
+/** For a point that no co-op serves: the `nearest` co-op, and `map` props that draw the areas. */
+export function useServedAreas(point) {
+  const { data } = useNearbyCoopsQuery(point ? { lat: point.lat, lng: point.lng } : skipToken);
+  const areas = useMemo(() => data?.map((coop) => coop.areaPolygon), [data]);
+  const nearest = point && data?.[0];
+  return { nearest, map: nearest && { areas, frame: frameOf(nearest.bounds, point) } };
+}
+
+export function NotServed({ nearest, onChangePickup }) {
+  return (
+    <Notice
+      tone="warning"
+      icon="map-outline"
+      title="Not yet served here"
+      action={{ title: 'Choose another pickup', onPress: onChangePickup }}
+    >
+      {nearest
+        ? `The nearest co-op is ${nearest.name}. Rides start inside the areas marked on the map.`
+        : 'No co-op picks up here yet.'}
+    </Notice>
+  );
+}

@@ -1,0 +1,36 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { useSteadyPoint } from '../../../hooks/useSteadyPoint';
+import { OFFLINE } from '../../../services/api';
+import { selectOnline } from '../../../store/connection';
+import { usePlaceAtQuery } from '../../../store/places';
+import { useCreateQuoteMutation } from '../../../store/quotes';
+import { UNNAMED_PLACE } from '../places/PinPicker';
+
+/** Where the rider stood when the quote opened, named so that a driver can find it. */
+export function usePlaceHere(position) {
+  const point = useSteadyPoint(position, Infinity);
+  const { data, isError } = usePlaceAtQuery(point ?? skipToken);
+  const label = data || isError ? (data?.label ?? UNNAMED_PLACE) : null;
+  return useMemo(() => (point && label ? { ...point, label } : null), [point, label]);
+}
+
+/** Quotes a trip whenever one of its ends changes. */
+export function useTripQuote(pickup, drop) {
+  const online = useSelector(selectOnline);
+  const [createQuote, { data, error, originalArgs }] = useCreateQuoteMutation();
+
+  const refresh = useCallback(() => {
+    if (pickup && drop) createQuote({ pickup, drop });
+  }, [createQuote, pickup, drop]);
+  useEffect(refresh, [refresh]);
+
+  const resume = useEffectEvent(() => error?.code === OFFLINE.code && refresh());
+  useEffect(() => {
+    if (online) resume();
+  }, [online]);
+
+  const isForThisTrip = originalArgs?.pickup === pickup && originalArgs?.drop === drop;
+  return isForThisTrip ? { quote: data, error, refresh } : { refresh };
+}

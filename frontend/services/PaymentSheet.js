@@ -1,0 +1,37 @@
+/**
+ * A payment sheet takes a card on the processor's behalf, so that no card number reaches the app's
+ * own code or its server. It is an object with one method:
+ *
+ *   present({ coopId }) resolves to { providerToken, brand, last4 }, or to null when the person
+ *   backs out. It rejects with an error whose message is fit to show.
+ *
+ * A co-op wraps its processor's SDK in one, and passes it to `installPaymentSheet` in index.js.
+ */
+let installed = null;
+
+export function installPaymentSheet(sheet) {
+  installed = sheet;
+}
+
+/** The cards that the server's fake processor knows. */
+const TEST_CARDS = [
+  { providerToken: 'fake_ok', brand: 'Visa', last4: '4242', outcome: 'Always pays' },
+  { providerToken: 'fake_declined', brand: 'Visa', last4: '0002', outcome: 'Declined at Request' },
+  {
+    providerToken: 'fake_capture_fails',
+    brand: 'Mastercard',
+    last4: '0341',
+    outcome: 'Fails when the ride ends',
+  },
+];
+
+const missingSheet = {
+  async present() {
+    throw new Error('This app was built without a payment sheet. Ask your co-op for an update.');
+  },
+};
+
+/** With the fake processor the sheet is a fake too: `choose(cards)` lets the person pick one. */
+export function paymentSheetFor({ testCards }, choose) {
+  return testCards ? { present: () => choose(TEST_CARDS) } : (installed ?? missingSheet);
+}
