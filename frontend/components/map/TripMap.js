@@ -20,6 +20,7 @@ const SAME_SPOT_METRES = 1;
  * - `line`: an encoded route, which leads to the 'pickup' or the 'drop' as `leg` says.
  * - `car`: its latest fix, timed by the server's clock. `carStale` greys it.
  * - `center`, then `me`, then `bounds`: where to look when there is no trip to show.
+ * - `frame`: where to look whatever else there is. Like `bounds`, it is [west, south, east, north].
  * - `picking`: 'pickup' or 'drop', for a pin that stays at the centre while the map moves under it.
  */
 export function TripMap({
@@ -33,6 +34,7 @@ export function TripMap({
   areas,
   center,
   bounds,
+  frame,
   insets: { top = 0, bottom = 0 } = {},
   picking,
   onCenterChange,
@@ -46,9 +48,9 @@ export function TripMap({
   const color = leg === 'pickup' ? colors.approach : colors.route;
 
   const { surface, initialCamera, following, onReady, yieldToUser, follow, visit } = useMapCamera({
-    points: subjectOf({ car, line, leg, pickup, drop, center, me, bounds }),
+    points: subjectOf({ frame, car, line, leg, pickup, drop, center, me, bounds }),
     viewport: { width, height: height - top - bottom },
-    scene: picking ?? [leg, pickup?.lat, pickup?.lng, drop?.lat, drop?.lng].join(),
+    scene: picking ?? [leg, pickup?.lat, pickup?.lng, drop?.lat, drop?.lng, frame].join(),
   });
 
   const reported = useRef(null);

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { formatMoney } from '../../../common/money.js';
+import { dropOf, RIDE } from '../../../common/rides.js';
+import { FARE_CAP_PERCENT } from '../../../common/rules.js';
+import {
+  BackButton,
+  Button,
+  Divider,
+  FareLines,
+  MapScreen,
+  Notice,
+  RouteCard,
+  Spinner,
+} from '../../components/kit';
+import { TripMap } from '../../components/map/TripMap';
+import { isRefusal } from '../../services/api';
+import { selectRide } from '../../store/ride';
+import { useChangeDestinationMutation, useQuoteDestinationMutation } from '../../store/rideApi';
+import { space } from '../../theme';
+import { PlacePicker } from './places/PlacePicker';
+import { PriceHold, QuoteHeadline, useQuoteLapsed } from './quote/QuoteParts';
+
+function NewTerms({ quote }) {
+  const least = formatMoney(quote.fareRange.min, quote.currency);
+  return (
+    <>
+      <QuoteHeadline quote={quote} note="The whole trip, from your pickup" />
+      <Notice
+        tone="warning"
+        icon="alert-circle-outline"
+        title="Changing lifts the cap on your fare"
+      >
+        {`It will no longer stop at ${FARE_CAP_PERCENT}% of the quote. You pay the metered trip ` +
+          `at the same rates, and at least ${least}.`}
+      </Notice>
+      <Divider />
+      <FareLines lines={quote.lines} currency={quote.currency} total={quote.fare} />
+    </>
+  );
+}
+
+function Confirm({ ride, quote, onRefresh, onDone }) {
+  const lapsed = useQuoteLapsed(quote);
+  const [changeDestination, { isLoading }] = useChangeDestinationMutation();
+
+  async function confirm() {
+    const { error } = await changeDestination({ rideId: ride.id, quoteId: quote.id });
+    if (!error) onDone();
+  }
+
+  return (
+    <>
+      {lapsed ? (
+        <Button title="Refresh the price" onPress={onRefresh} />
+      ) : (
+        <Button title="Confirm new destination" loading={isLoading} onPress={confirm} />
+      )}
+      <PriceHold quote={quote} />
+    </>
+  );
+}
+
+function Steps({ ride, onDone }) {
+  const [drop, setDrop] = useState(null);
+  const [quoteDestination, { data: quote, error, isLoading }] = useQuoteDestinationMutation();
+  const chooseAgain = () => setDrop(null);
+
+  function priceTo({ lat, lng, label }) {
+    setDrop({ lat, lng, label });
+    quoteDestination({ rideId: ride.id, drop: { lat, lng, label } });
+  }
+
+  if (!drop) {
+    return (
+      <PlacePicker title="New destination" near={dropOf(ride)} onPick={priceTo} onClose={onDone} />
+    );
+  }
+  const refresh = () => priceTo(drop);
+  const afterFailure =
+    error && isRefusal(error)
+      ? { title: 'Choose another place', onPress: chooseAgain }
+      : { title: 'Retry', onPress: refresh };
+
+  return (
+    <MapScreen
+      map={(insets) => <TripMap insets={insets} drop={drop} line={quote?.polyline} />}
+      top={
+        <RouteCard
+          floating
+          left={<BackButton onPress={onDone} />}
+          pickup={ride.pickupLabel}
+          drop={drop.label}
+          onPressDrop={chooseAgain}
+        />
+      }
+      footer={quote && <Confirm ride={ride} quote={quote} onRefresh={refresh} onDone={onDone} />}
+    >
+      {isLoading && <Spinner label="Pricing the new trip" style={{ paddingVertical: space.xxl }} />}
+      {error && <Notice tone="danger" title={error.message} action={afterFailure} />}
+      {quote && <NewTerms quote={quote} />}
+    </MapScreen>
+  );
+}
+
+export function ChangeDestination() {
+  const navigation = useNavigation();
+  const ride = useSelector(selectRide);
+  const underWay = ride?.status === RIDE.inProgress;
+
+  useEffect(() => {
+    if (!underWay && navigation.canGoBack()) navigation.goBack();
+  }, [underWay, navigation]);
+
+  return underWay && <Steps ride={ride} onDone={() => navigation.goBack()} />;
+}

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { QUOTE_VALID_MS } from '../../../common/rules.js';
+import { aQuote, PLACES } from '../../test/fixtures';
+import { aCompletedRide, anAcceptedRide } from '../../test/liveRide';
+import { advance, currentRoute } from '../../test/render';
+import { renderRide, serverSends, tap } from '../../test/renderRide';
+import { refusal, server } from '../../test/server';
+import { ChangeDestination } from './ChangeDestination';
+
+const { station } = PLACES;
+const UNCAPPED = { min: 1200, max: null };
+const underWay = (over) => anAcceptedRide({ version: 4, status: 'in_progress', ...over });
+const pendingDestination = { quoteId: 'quote-2', ...station, fare: 1500, km: 8, minutes: 19 };
+
+async function chooseStation() {
+  await renderRide(underWay(), { screens: { ChangeDestination } });
+  await tap('Change destination');
+  await advance(100);
+  await tap(/Central Station/);
+}
+
+beforeEach(() => {
+  server.on('GET /places/recent', [station]);
+  server.on('POST /rides/:id/destination/quote', () =>
+    aQuote({ id: 'quote-2', drop: station, fare: 1500, fareRange: UNCAPPED }),
+  );
+  server.on('POST /rides/:id/destination', underWay({ version: 5, pendingDestination }));
+});
+
+test('tells of the lifted cap first, and keeps the old price until the driver has it', async () => {
+  await chooseStation();
+  expect(screen.getByText('Changing lifts the cap on your fare')).toBeOnTheScreen();
+  expect(screen.getByText(/at least €12.00/)).toBeOnTheScreen();
+  expect(server.calls('POST /rides/:id/destination')).toEqual([]);
+
+  await tap('Confirm new destination');
+  expect(server.calls('POST /rides/:id/destination')[0].body).toEqual({ quoteId: 'quote-2' });
+  expect(screen.getByText('Waiting for Amir to get the change')).toBeOnTheScreen();
+  expect(screen.getByText('€10.00')).toBeOnTheScreen();
+
+  const drop = { dropLat: station.lat, dropLng: station.lng, dropLabel: station.label };
+  const price = { quotedFare: 1500, fareRange: UNCAPPED, destinationChanged: true };
+  await serverSends('ride', underWay({ version: 6, ...drop, ...price }));
+  expect(screen.queryByText(/Waiting for Amir/)).toBeNull();
+  expect(screen.getByText('To Central Station')).toBeOnTheScreen();
+  expect(screen.getByText(/at least €12.00, with no cap/)).toBeOnTheScreen();
+});
+
+test('says why a place is refused, and goes back to choosing', async () => {
+  const tooClose = refusal(422, 'too_close', 'That is where you are already going.');
+  server.on('POST /rides/:id/destination/quote', tooClose);
+  await chooseStation();
+  expect(screen.getByText(tooClose.message)).toBeOnTheScreen();
+
+  await tap('Choose another place');
+  expect(screen.getByText('New destination')).toBeOnTheScreen();
+});
+
+test('offers a fresh price in place of a lapsed one', async () => {
+  await chooseStation();
+  await advance(QUOTE_VALID_MS + 1000);
+  expect(screen.queryByRole('button', { name: 'Confirm new destination' })).toBeNull();
+
+  await tap('Refresh the price');
+  expect(screen.getByRole('button', { name: 'Confirm new destination' })).toBeOnTheScreen();
+});
+
+test('gives way to the receipt when the trip ends meanwhile', async () => {
+  await chooseStation();
+  await serverSends('ride', aCompletedRide());
+
+  expect(currentRoute().name).toBe('Subject');
+  expect(screen.getByText('You have arrived')).toBeOnTheScreen();
+});

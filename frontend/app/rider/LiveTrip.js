@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { formatMoney } from '../../../common/money.js';
+import { dropOf, pickupOf, RIDE } from '../../../common/rides.js';
+import { Button, Divider, MapScreen, Notice, Stack, Text } from '../../components/kit';
+import { TripMap } from '../../components/map/TripMap';
+import { legOf } from '../../store/ride';
+import { selectDriverLocation, selectLegRoute } from '../../store/tracking';
+import { firstName, formatCountdown } from '../../utils/format';
+import { useNow } from '../../utils/useNow';
+import { CoopContact } from '../shared/receipt/CoopContact';
+import { DriverCard } from './ride/DriverCard';
+import { StatusBanner } from './ride/StatusBanner';
+import { TripSummary } from './ride/TripSummary';
+import { cancelFeeAt, useCancelRide } from './ride/useCancelRide';
+import { useSignal } from './ride/useSignal';
+
+/** Pings reach the store through this component alone, so the screen around it stays as it is. */
+function LiveMap({ ride, stale, insets }) {
+  const car = useSelector(selectDriverLocation);
+  const route = useSelector(selectLegRoute);
+  const leg = legOf(ride);
+  const line = route?.polyline ?? (leg === 'drop' ? ride.polyline : null);
+  return (
+    <TripMap
+      // Another driver's car must not glide over from where the last one was.
+      key={ride.driverId}
+      insets={insets}
+      leg={leg}
+      line={ride.status === RIDE.arrived ? null : line}
+      pickup={leg === 'pickup' ? pickupOf(ride) : null}
+      drop={leg === 'drop' ? dropOf(ride) : null}
+      car={car}
+      carStale={stale}
+    />
+  );
+}
+
+function CancelTerms({ ride }) {
+  const now = useNow();
+  const fee = cancelFeeAt(ride, now);
+  let terms = 'Free to cancel until the trip starts';
+  if (fee > 0) terms = `Cancelling now costs ${formatMoney(fee, ride.currency)}`;
+  else if (ride.cancelFee > 0 && ride.freeCancelUntil) {
+    terms = `Free to cancel for ${formatCountdown(Date.parse(ride.freeCancelUntil) - now)}`;
+  }
+  return <Text variant="small">{terms}</Text>;
+}
+
+function FareOutlook({ ride: { fareRange, currency } }) {
+  const [min, max] = [fareRange.min, fareRange.max].map((end) => formatMoney(end, currency));
+  return (
+    <Text variant="small">
+      {fareRange.max === null
+        ? `Metered: at least ${min}, with no cap since the destination changed`
+        : `Metered: you pay between ${min} and ${max}`}
+    </Text>
+  );
+}
+
+function PendingDestination({ ride: { pendingDestination, driver, currency } }) {
+  return (
+    <Notice icon="time-outline" title={`Waiting for ${firstName(driver.name)} to get the change`}>
+      {`${pendingDestination.label} for ${formatMoney(pendingDestination.fare, currency)}. ` +
+        'Until it reaches your driver, your destination and price stay as they are.'}
+    </Notice>
+  );
+}
+
+function CancelRide({ ride }) {
+  const { cancel, cancelling } = useCancelRide(ride);
+  return <Button title="Cancel ride" variant="danger" loading={cancelling} onPress={cancel} />;
+}
+
+export function LiveTrip({ ride }) {
+  const navigation = useNavigation();
+  const signal = useSignal();
+  const underWay = ride.status === RIDE.inProgress;
+
+  return (
+    <MapScreen
+      map={(insets) => <LiveMap ride={ride} stale={signal !== 'live'} insets={insets} />}
+      top={<StatusBanner ride={ride} signal={signal} />}
+      footer={
+        underWay ? (
+          <Button
+            title="Change destination"
+            variant="secondary"
+            onPress={() => navigation.navigate('ChangeDestination')}
+          />
+        ) : (
+          <CancelRide ride={ride} />
+        )
+      }
+    >
+      <DriverCard driver={ride.driver} />
+      <Divider />
+      <Stack gap={6}>
+        <TripSummary ride={ride} />
+        {underWay ? <FareOutlook ride={ride} /> : <CancelTerms ride={ride} />}
+        <CoopContact coop={ride.coop} />
+      </Stack>
+      {ride.pendingDestination && <PendingDestination ride={ride} />}
+    </MapScreen>
+  );
+}

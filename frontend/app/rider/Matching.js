@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { dropOf, pickupOf, RIDE } from '../../../common/rides.js';
+import { MINUTE, SEARCH_MS, SECOND } from '../../../common/rules.js';
+import {
+  Button,
+  Divider,
+  MapScreen,
+  Notice,
+  RouteCard,
+  Row,
+  Spinner,
+  Stack,
+  Text,
+} from '../../components/kit';
+import { TripMap } from '../../components/map/TripMap';
+import { CardPicker } from '../../components/payment/CardPicker';
+import { useCardsQuery } from '../../store/cards';
+import { selectOnline } from '../../store/connection';
+import { rideDismissed } from '../../store/ride';
+import { colors } from '../../theme';
+import { formatCard, formatCountdown } from '../../utils/format';
+import { useNow } from '../../utils/useNow';
+import { TripSummary } from './ride/TripSummary';
+import { useCancelRide } from './ride/useCancelRide';
+import { useRequestAgain } from './ride/useRequestAgain';
+
+function Elapsed({ since }) {
+  const seconds = Math.floor((useNow() - Date.parse(since)) / SECOND);
+  const elapsed = formatCountdown(seconds * SECOND);
+  return (
+    <Text variant="strong" role="timer" style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>
+      {elapsed}
+    </Text>
+  );
+}
+
+function Searching({ ride }) {
+  const online = useSelector(selectOnline);
+  return (
+    <>
+      <Row>
+        <Spinner label="Searching" />
+        <Stack gap={2} grow>
+          <Text variant="heading">Finding {ride.redispatched ? 'another' : 'your'} driver</Text>
+          <Text variant="small">
+            Asking the nearest members of {ride.coop.name}, for up to {SEARCH_MS / MINUTE} minutes
+          </Text>
+        </Stack>
+        <Elapsed since={ride.searchStartedAt} />
+      </Row>
+      {ride.redispatched && (
+        <Notice icon="swap-horizontal" title="Your driver had to cancel">
+          Your price stays the same, and you can now cancel for free until the trip starts.
+        </Notice>
+      )}
+      {!online && (
+        <Notice tone="warning" icon="cloud-offline-outline" title="You are offline">
+          The search goes on. You will see the outcome when you are back.
+        </Notice>
+      )}
+      <Divider />
+      <TripSummary ride={ride} />
+    </>
+  );
+}
+
+function CancelSearch({ ride }) {
+  const { cancel, cancelling } = useCancelRide(ride);
+  return <Button title="Cancel" variant="danger" loading={cancelling} onPress={cancel} />;
+}
+
+const wasDeclined = (ride) => ride.endReason === 'card_declined';
+
+function Unmatched({ ride }) {
+  const card = ride.card ? formatCard(ride.card) : 'Your card';
+  return (
+    <Stack gap="xs">
+      <Text variant="title">
+        {wasDeclined(ride) ? 'Your card was declined' : 'No drivers nearby'}
+      </Text>
+      <Text color={colors.muted}>
+        {wasDeclined(ride)
+          ? `${card} was refused by its bank, so no driver was asked. You were not charged.`
+          : 'Nobody could take this ride just now. You were not charged, and the hold on your card is released.'}
+      </Text>
+    </Stack>
+  );
+}
+
+function TryAgain({ ride }) {
+  const dispatch = useDispatch();
+  const { data: cards } = useCardsQuery();
+  const { requestAgain, busy, needsCard } = useRequestAgain(ride);
+  const [choosingCard, setChoosingCard] = useState(false);
+  const sameCard = cards?.find(
+    ({ brand, last4 }) => brand === ride.card?.brand && last4 === ride.card.last4,
+  );
+
+  function requestWith(card) {
+    setChoosingCard(false);
+    requestAgain(card);
+  }
+
+  return (
+    <>
+      {needsCard || wasDeclined(ride) ? (
+        <Button title="Try another card" loading={busy} onPress={() => setChoosingCard(true)} />
+      ) : (
+        <Button title="Retry" loading={busy} onPress={() => requestAgain(sameCard)} />
+      )}
+      <Button title="Back to Home" variant="secondary" onPress={() => dispatch(rideDismissed())} />
+      <CardPicker
+        title="Request with"
+        coopId={ride.coopId}
+        visible={choosingCard}
+        onClose={() => setChoosingCard(false)}
+        onPick={requestWith}
+      />
+    </>
+  );
+}
+
+/** The search for a driver, and the two ways in which it can fail. */
+export function Matching({ ride }) {
+  const searching = ride.status === RIDE.requested;
+  return (
+    <MapScreen
+      map={(insets) => (
+        <TripMap insets={insets} pickup={pickupOf(ride)} drop={dropOf(ride)} line={ride.polyline} />
+      )}
+      top={<RouteCard floating pickup={ride.pickupLabel} drop={ride.dropLabel} />}
+      footer={searching ? <CancelSearch ride={ride} /> : <TryAgain ride={ride} />}
+    >
+      {searching ? <Searching ride={ride} /> : <Unmatched ride={ride} />}
+    </MapScreen>
+  );
+}

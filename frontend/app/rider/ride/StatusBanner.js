@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { RIDE } from '../../../../common/rides.js';
+import { Notice, Row, Stack, Text } from '../../../components/kit';
+import { selectEta } from '../../../store/tracking';
+import { colors, radius, shadow, space } from '../../../theme';
+import { formatEta } from '../../../utils/format';
+
+const WORDING = {
+  [RIDE.accepted]: (ride) => ['Your driver is arriving', `Meet at ${ride.pickupLabel}`],
+  [RIDE.arrived]: (ride) => ['Your driver has arrived', `Waiting at ${ride.pickupLabel}`],
+  [RIDE.inProgress]: (ride) => ['On trip', `Heading to ${ride.dropLabel}`],
+};
+
+const INTERRUPTIONS = {
+  silent: { icon: 'sync', title: 'Driver location updating…' },
+  offline: {
+    icon: 'cloud-offline-outline',
+    title: 'You are offline',
+    children: 'Your ride goes on. This is the last we heard.',
+  },
+};
+
+function Eta() {
+  const minutes = useSelector(selectEta);
+  if (minutes === null) return null;
+  return (
+    <Text variant="title" role="timer" color={colors.onInk} style={styles.eta}>
+      {formatEta(minutes)}
+    </Text>
+  );
+}
+
+export function StatusBanner({ ride, signal }) {
+  const [title, detail] = WORDING[ride.status](ride);
+  return (
+    <>
+      <Row style={styles.banner}>
+        <Stack gap={2} grow>
+          <Text variant="heading" color={colors.onInk}>
+            {title}
+          </Text>
+          <Text variant="small" color={colors.mutedOnInk} numberOfLines={2}>
+            {detail}
+          </Text>
+        </Stack>
+        {signal === 'live' && ride.status !== RIDE.arrived && <Eta />}
+      </Row>
+      {signal !== 'live' && (
+        <Stack role="alert" aria-live="polite">
+          <Notice tone="warning" style={shadow.floating} {...INTERRUPTIONS[signal]} />
+        </Stack>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.ink,
+    ...shadow.floating,
+  },
+  eta: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+});

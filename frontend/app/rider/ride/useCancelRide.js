@@ -1,0 +1,45 @@
+import { formatMoney } from '../../../../common/money.js';
+import { isTracked } from '../../../../common/rides.js';
+import { toast, useConfirm } from '../../../components/kit';
+import { serverNow } from '../../../services/serverClock';
+import { useCancelAsRiderMutation } from '../../../store/rideApi';
+
+export function cancelFeeAt(ride, now) {
+  return ride.freeCancelUntil && now > Date.parse(ride.freeCancelUntil) ? ride.cancelFee : 0;
+}
+
+function question(fee, currency) {
+  const answers = { cancelLabel: 'Keep my ride', danger: true };
+  if (fee === 0) {
+    return {
+      ...answers,
+      title: 'Cancel this ride?',
+      message: 'You will not be charged.',
+      confirmLabel: 'Cancel for free',
+    };
+  }
+  const amount = formatMoney(fee, currency);
+  return {
+    ...answers,
+    title: `Cancel for ${amount}?`,
+    message: `The free time is over, so cancelling costs ${amount}. The fee goes to your driver.`,
+    confirmLabel: `Cancel and pay ${amount}`,
+  };
+}
+
+/** The server is told the fee that the rider agreed to, and never charges a higher one. */
+export function useCancelRide(ride) {
+  const confirm = useConfirm();
+  const [cancelRide, { isLoading }] = useCancelAsRiderMutation();
+
+  async function cancelFor(fee) {
+    const worthAsking = fee > 0 || isTracked(ride);
+    if (worthAsking && !(await confirm(question(fee, ride.currency)))) return;
+
+    const { data, error } = await cancelRide({ rideId: ride.id, acceptedFee: fee });
+    if (error?.code === 'fee_changed') await cancelFor(error.fee);
+    else if (data && !data.amountDue) toast.success('Ride cancelled. You were not charged.');
+  }
+
+  return { cancel: () => cancelFor(cancelFeeAt(ride, serverNow())), cancelling: isLoading };
+}

@@ -1,0 +1,49 @@
+import { formatMoney } from '../../../../common/money.js';
+import { dropOf, pickupOf } from '../../../../common/rides.js';
+import { toast, useConfirm } from '../../../components/kit';
+import { useCreateQuoteMutation, useRequestRideMutation } from '../../../store/quotes';
+
+const CARD_TROUBLE = ['no_card', 'card_declined'];
+
+const samePrice = (ride, quote) =>
+  quote.currency === ride.currency &&
+  quote.fare === ride.quotedFare &&
+  quote.cancelFee === ride.rates.cancelFee;
+
+function newPriceQuestion(ride, { fare, fareRange, cancelFee, currency }) {
+  const money = (amount) => formatMoney(amount, currency);
+  return {
+    title: 'The price has changed',
+    message:
+      `The fare was ${formatMoney(ride.quotedFare, ride.currency)} and is now ${money(fare)}. ` +
+      `You pay between ${money(fareRange.min)} and ${money(fareRange.max)}. ` +
+      `A late cancellation costs ${money(cancelFee)}.`,
+    confirmLabel: `Request for ${money(fare)}`,
+    cancelLabel: 'Not now',
+  };
+}
+
+/** Requests the same trip on a fresh quote, asking first if the price is not the one agreed to. */
+export function useRequestAgain(ride) {
+  const confirm = useConfirm();
+  const [createQuote, quoting] = useCreateQuoteMutation();
+  const [requestRide, requesting] = useRequestRideMutation();
+
+  async function requestAgain(card) {
+    const { data: quote, error } = await createQuote({
+      pickup: pickupOf(ride),
+      drop: dropOf(ride),
+    });
+    if (error) return toast.error(error.message);
+    if (!samePrice(ride, quote) && !(await confirm(newPriceQuestion(ride, quote)))) return;
+
+    const { error: refusal } = await requestRide({ quoteId: quote.id, paymentMethodId: card?.id });
+    if (CARD_TROUBLE.includes(refusal?.code)) toast.error(refusal.message);
+  }
+
+  return {
+    requestAgain,
+    busy: quoting.isLoading || requesting.isLoading,
+    needsCard: CARD_TROUBLE.includes(requesting.error?.code),
+  };
+}

@@ -1,0 +1,37 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { useStore } from 'react-redux';
+import { isTracked } from '../../../../common/rides.js';
+import { LOCATION_STALE_MS } from '../../../../common/rules.js';
+import { serverNow } from '../../../services/serverClock';
+import { selectOnline } from '../../../store/connection';
+import { selectRide } from '../../../store/ride';
+import { selectDriverLocation, selectSocketConnected } from '../../../store/tracking';
+
+const CHECK_MS = 500;
+
+function signalOf(state) {
+  const ride = selectRide(state);
+  if (!selectOnline(state)) return 'offline';
+  if (!isTracked(ride)) return 'live';
+  const lastHeard = selectDriverLocation(state)?.ts ?? Date.parse(ride.acceptedAt);
+  if (serverNow() - lastHeard <= LOCATION_STALE_MS) return 'live';
+  // Without a socket of our own, the silence is not the driver's.
+  return selectSocketConnected(state) ? 'silent' : 'offline';
+}
+
+/** 'live', 'silent' (the driver) or 'offline' (the rider). Renders only when that changes. */
+export function useSignal() {
+  const store = useStore();
+  const subscribe = useCallback(
+    (check) => {
+      const unsubscribe = store.subscribe(check);
+      const timer = setInterval(check, CHECK_MS);
+      return () => {
+        unsubscribe();
+        clearInterval(timer);
+      };
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribe, () => signalOf(store.getState()));
+}

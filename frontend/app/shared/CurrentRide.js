@@ -1,0 +1,25 @@
+import { createElement } from 'react';
+import { useSelector } from 'react-redux';
+import { isTracked, RIDE } from '../../../common/rides.js';
+import { partIn, selectRide } from '../../store/ride';
+import { selectUser } from '../../store/session';
+import { DriverTrip } from '../driver/DriverTrip';
+import { LiveTrip } from '../rider/LiveTrip';
+import { Matching } from '../rider/Matching';
+import { RideEnded } from './Receipt';
+
+const neverMatched = ({ status, endReason }) =>
+  status === RIDE.requested || status === RIDE.noDriver || endReason === 'card_declined';
+
+function screenFor(ride, part) {
+  if (isTracked(ride)) return part === 'driver' ? DriverTrip : LiveTrip;
+  return neverMatched(ride) ? Matching : RideEnded;
+}
+
+/** Nothing navigates between a ride's screens: which one shows follows from its status. */
+export function CurrentRide() {
+  const ride = useSelector(selectRide);
+  const userId = useSelector((state) => selectUser(state)?.id);
+  if (!ride) return null;
+  return createElement(screenFor(ride, partIn(ride, userId)), { key: ride.id, ride });
+}

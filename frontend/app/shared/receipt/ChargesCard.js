@@ -1,0 +1,49 @@
+import { formatMoney } from '../../../../common/money.js';
+import { Card, Row, Stack, Text } from '../../../components/kit';
+import { formatCard, formatDateTime } from '../../../utils/format';
+
+const KINDS = {
+  authorize: 'Hold',
+  capture: 'Taken from the hold',
+  charge: 'Separate charge',
+  void: 'Hold released',
+  refund: 'Refund',
+};
+
+const STATUSES = {
+  pending: { label: 'Pending', tone: 'warning' },
+  succeeded: { label: 'Done' },
+  declined: { label: 'Declined', tone: 'danger' },
+};
+
+function Charge({ charge, currency }) {
+  const { label, tone } = STATUSES[charge.status];
+  return (
+    <Row align="flex-start" accessible>
+      <Stack gap={2} grow>
+        <Text>{KINDS[charge.kind]}</Text>
+        <Text variant="small">
+          {formatCard(charge)} · {formatDateTime(charge.createdAt)}
+        </Text>
+      </Stack>
+      <Stack gap={2} align="flex-end">
+        <Text>{formatMoney(charge.amount, currency)}</Text>
+        <Text variant="small" tone={tone}>
+          {label}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+/** Everything that was asked of the rider's cards, to hold beside a bank statement. */
+export function ChargesCard({ ride }) {
+  if (ride.charges.length === 0) return null;
+  return (
+    <Card title="Card activity">
+      {ride.charges.map((charge, index) => (
+        <Charge key={index} charge={charge} currency={ride.currency} />
+      ))}
+    </Card>
+  );
+}

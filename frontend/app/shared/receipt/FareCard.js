@@ -1,0 +1,77 @@
+import { StyleSheet } from 'react-native';
+import { formatMoney } from '../../../../common/money.js';
+import { isActive } from '../../../../common/rides.js';
+import { Card, FareLines, Row, Stack, Text } from '../../../components/kit';
+import { space, tones } from '../../../theme';
+import { formatCard, formatKm, formatMinutes } from '../../../utils/format';
+
+/** Names the card only if it alone paid: the rest of a fare can be settled with another. */
+function paidLabel({ charges }) {
+  const payments = charges.filter(
+    ({ kind, status }) => status === 'succeeded' && ['capture', 'charge'].includes(kind),
+  );
+  const cards = [...new Set(payments.map(formatCard))];
+  return cards.length === 1 ? `Paid · ${cards[0]}` : 'Paid';
+}
+
+function paymentOutcome(ride) {
+  const { amountDue, paymentStatus } = ride;
+  if (isActive(ride)) return { tone: 'neutral', label: 'Quoted', amount: ride.quotedFare };
+  if (!amountDue) return { tone: 'neutral', label: 'Not charged', amount: 0 };
+  const outcomes = {
+    captured: { tone: 'good', label: paidLabel(ride) },
+    failed: { tone: 'danger', label: 'Payment failed' },
+    refunded: { tone: 'info', label: 'Refunded' },
+  };
+  const underWay = { tone: 'neutral', label: 'Payment under way' };
+  return { ...(outcomes[paymentStatus] ?? underWay), amount: amountDue };
+}
+
+function fareNotes(ride) {
+  const money = (amount) => formatMoney(amount, ride.currency);
+  const quoted = `${formatKm(ride.quotedKm)} and ${formatMinutes(ride.quotedMin)}`;
+  return [
+    `Quoted ${money(ride.quotedFare)} for ${quoted}`,
+    ride.lines.some(({ kind }) => kind === 'minimum') &&
+      `The minimum fare is ${money(ride.rates.minFare)}`,
+    ride.distanceSource === 'quoted' &&
+      'Too few positions came in to meter the trip, so the quoted distance counts',
+    ride.destinationChanged && 'The destination was changed on the way, which lifts the cap',
+    ride.amountRefunded > 0 && `${money(ride.amountRefunded)} was refunded`,
+  ].filter(Boolean);
+}
+
+/** The fare as rider, driver and admin all see it, with enough beside it to check it by hand. */
+export function FareCard({ ride }) {
+  const { tone, label, amount } = paymentOutcome(ride);
+  const { ground, edge } = tones[tone];
+  return (
+    <Card title="Fare">
+      {ride.lines.length > 0 && <FareLines lines={ride.lines} currency={ride.currency} />}
+      <Row
+        between
+        accessible
+        style={[styles.total, { backgroundColor: ground, borderColor: edge }]}
+      >
+        <Text variant="strong" tone={tone}>
+          {label}
+        </Text>
+        <Text variant="heading" role={undefined} tone={tone} style={styles.amount}>
+          {formatMoney(amount, ride.currency)}
+        </Text>
+      </Row>
+      <Stack gap="xs">
+        {fareNotes(ride).map((note) => (
+          <Text key={note} variant="small">
+            {note}
+          </Text>
+        ))}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { padding: space.md, borderRadius: 12, borderWidth: 1 },
+  amount: { flexShrink: 0 },
+});

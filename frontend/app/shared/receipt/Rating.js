@@ -1,0 +1,60 @@
+import { useController, useWatch } from 'react-hook-form';
+import { characterCount, MAX_COMMENT_LENGTH, rating } from '../../../../common/fields.js';
+import { Card, FormField, Stars, Text, toast, useZodForm } from '../../../components/kit';
+import { serverNow } from '../../../services/serverClock';
+import { useRateRideMutation } from '../../../store/rideApi';
+import { firstName, formatDate } from '../../../utils/format';
+
+export const canRate = (ride) =>
+  !ride.myRating && Boolean(ride.rateUntil) && serverNow() < Date.parse(ride.rateUntil);
+
+export function useRating(ride, onRated) {
+  const form = useZodForm(rating, { stars: 0, comment: '' });
+  const [rateRide, { isLoading }] = useRateRideMutation();
+
+  const submit = form.handleSubmit(async ({ stars, comment }) => {
+    const { error } = await rateRide({ rideId: ride.id, stars, comment: comment || undefined });
+    if (error) return;
+    toast.success('Thank you for your rating.');
+    onRated?.();
+  });
+
+  return { form, submit, submitting: isLoading };
+}
+
+export function RatingForm({ form, person, until }) {
+  const { field, fieldState } = useController({ control: form.control, name: 'stars' });
+  const comment = useWatch({ control: form.control, name: 'comment' });
+  return (
+    <Card>
+      <Text variant="section" center>
+        Rate your ride{person?.name ? ` with ${firstName(person.name)}` : ''}
+      </Text>
+      <Stars value={field.value} onChange={field.onChange} />
+      {fieldState.error && (
+        <Text variant="small" tone="danger" role="alert" center>
+          {fieldState.error.message}
+        </Text>
+      )}
+      <FormField
+        form={form}
+        name="comment"
+        label="Comment"
+        hideLabel
+        placeholder="Add a comment"
+        multiline
+        suffix={`${characterCount(comment)}/${MAX_COMMENT_LENGTH}`}
+        hint={`Only the co-op’s admins see who gave a rating. Open until ${formatDate(until)}.`}
+      />
+    </Card>
+  );
+}
+
+export function GivenRating({ rating: { stars, comment } }) {
+  return (
+    <Card title="Your rating">
+      <Stars value={stars} size={22} />
+      {Boolean(comment) && <Text>{comment}</Text>}
+    </Card>
+  );
+}

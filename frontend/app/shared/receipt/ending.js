@@ -1,0 +1,28 @@
+import { RIDE } from '../../../../common/rides.js';
+
+export function endingTitle(ride, part) {
+  if (ride.status === RIDE.completed)
+    return part === 'rider' ? 'You have arrived' : 'Trip complete';
+  return ride.status === RIDE.noDriver ? 'No drivers nearby' : 'Ride cancelled';
+}
+
+const SYSTEM_REASONS = {
+  card_declined: 'The card was declined, so no driver was asked.',
+  abandoned: 'Nothing was heard from the car for two hours, so the ride was ended.',
+  admin: 'The co-op ended this ride.',
+};
+
+/** Why a ride did not end in the usual way, or null if it did. */
+export function endingReason(ride, part) {
+  if (ride.endReason) return SYSTEM_REASONS[ride.endReason];
+  if (ride.status === RIDE.noDriver) return 'No driver could take this ride.';
+  if (ride.status !== RIDE.cancelled) return null;
+
+  const who = ride.cancelledBy === part ? 'You' : `The ${ride.cancelledBy}`;
+  if (ride.amountDue > 0)
+    return `${who} cancelled after the free time. The fee goes to the driver.`;
+  if (ride.cancelledBy === 'driver' && ride.redispatched) {
+    return 'The second driver had to cancel too. We are sorry: please request again.';
+  }
+  return `${who} cancelled this ride.`;
+}
