@@ -25,7 +25,7 @@ module.exports = () => {
   const appId = process.env.APP_ID ?? 'coop.rideshare.app';
 
   return {
-    name: 'Co-op Rideshare',
+    name: 'Co Op Rideshare',
     slug: 'coop-rideshare',
     version,
     orientation: 'portrait',

@@ -55,6 +55,13 @@ export function announceRideEnded({ cancelledBy, amountDue, currency } = {}) {
 export const announceDestination = ({ label }) =>
   Notifier.notify({ title: 'The rider changed the destination', body: `Drive to ${label}.` });
 
+export const announceUnsentTaps = () =>
+  Notifier.notify({
+    id: 'taps',
+    title: 'Open the app to finish your trip',
+    body: 'The signal is back. The fare will count to the moment you tapped Complete.',
+  });
+
 export const announceSetOffline = (reason) =>
   Notifier.notify({
     title: 'You are now offline',

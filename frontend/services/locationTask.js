@@ -4,7 +4,12 @@ import { TRIP_PING_MS } from '../../common/rules.js';
 import { colors } from '../theme';
 import { toFix } from '../utils/fix';
 import { isInFront } from './deviceAlerts';
-import { announceOffer, announceRideEnded, announceSetOffline } from './driverAlerts';
+import {
+  announceOffer,
+  announceRideEnded,
+  announceSetOffline,
+  announceUnsentTaps,
+} from './driverAlerts';
 import { PRECISE } from './gpsPrecision';
 import { noteFixes, refreshAccess } from './location';
 import { backlog } from './pings/backlog';
@@ -42,9 +47,10 @@ async function followReply({ offer, ride, online }) {
   const shift = await readShift();
   if (!shift) return;
   if (offer) await announceOffer(offer);
+  if (shift.finished && ride) await announceUnsentTaps();
   if (shift.rideId && !ride) {
     await backlog.clear(shift.userId);
-    await announceRideEnded();
+    if (!shift.finished) await announceRideEnded();
   }
   if (!online && !ride) {
     await writeShift(null);

@@ -1,8 +1,9 @@
 import { locate } from '../../common/routeLine.js';
 
 const ON_ROUTE_METRES = 60;
-const LOOK_BACK_METRES = 30;
+const NOISE_METRES = 30;
 const LOOK_AHEAD_METRES = 300;
+const DOUBT_PER_METRE = 0.1;
 /** A turn stays on show until the car is clearly through it. */
 const PASSED_METRES = 10;
 
@@ -11,9 +12,16 @@ const PASSED_METRES = 10;
  * route that passes a place twice in order.
  */
 export function progressOn(line, position, before) {
-  const from = Math.max(0, (before ?? 0) - LOOK_BACK_METRES);
-  const near = locate(line, position, { from, to: from + LOOK_AHEAD_METRES });
-  const { along, offset } = near.offset <= ON_ROUTE_METRES / 2 ? near : locate(line, position);
+  const reached = before ?? 0;
+  const corners = line.along.filter((at) => at > reached && at < reached + LOOK_AHEAD_METRES);
+  const doubt = ({ along, offset }) => offset + Math.abs(along - reached) * DOUBT_PER_METRE;
+  const [near] = [reached, ...corners]
+    .map((from) => locate(line, position, { from, to: from }))
+    .filter(({ along, offset }) => offset <= NOISE_METRES && along >= reached - NOISE_METRES)
+    .sort((a, b) => doubt(a) - doubt(b));
+  if (near) return Math.max(reached, near.along);
+
+  const { along, offset } = locate(line, position);
   return offset <= ON_ROUTE_METRES ? along : null;
 }
 

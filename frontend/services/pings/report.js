@@ -47,9 +47,10 @@ async function catchUp(userId) {
 }
 
 async function sendOnTrip({ userId, finished }, fixes, overSocket) {
-  // Where the driver goes after Complete is no part of the ride.
-  const due = finished ? [] : pace.dueAmong(fixes, TRIP_PING_MS, sourceNow());
+  const due = pace.dueAmong(fixes, TRIP_PING_MS, sourceNow());
   if (due.length === 0) return null;
+  // Where the driver goes after Complete is no part of the ride.
+  if (finished) return catchUp(userId);
   await backlog.add(userId, due);
   if (overSocket && due.length === 1 && (await emit(due[0]))) await backlog.remove(userId, due);
   return (await readShift()) && catchUp(userId);
@@ -81,7 +82,7 @@ export const reportFromScreen = (fixes) => reportFixes(fixes, { overSocket: true
 
 function freshFixes() {
   const { fix } = getLocationState();
-  return fix && sourceNow() - fix.ts < TRIP_PING_MS ? [fix] : [];
+  return fix && Math.abs(sourceNow() - fix.ts) < TRIP_PING_MS ? [fix] : [];
 }
 
 /** Sends the latest fix if it is fresh and unsent, and otherwise the very next one. */

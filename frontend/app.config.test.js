@@ -1,0 +1,90 @@
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
+import { Platform } from 'react-native';
+import appConfig from './app.config';
+
+const android = (names) => names.map((name) => `android.permission.${name}`);
+
+/** The manifest and plist that a native build would get, after every plugin has run. */
+function introspect() {
+  const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+  const { stdout, stderr, status } = spawnSync(process.execPath, command, {
+    cwd: path.dirname(require.resolve('./package.json')),
+    encoding: 'utf8',
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+      GOOGLE_MAPS_IOS_KEY: 'ios-key',
+    },
+  });
+  if (status !== 0) throw new Error(stderr);
+  return JSON.parse(stdout)._internal.modResults;
+}
+
+const NATIVE_CHECKS = {
+  android({ manifest: { manifest } }) {
+    const permissions = manifest['uses-permission'].map(({ $ }) => $);
+    const named = (node) =>
+      permissions.filter((one) => one['tools:node'] === node).map((one) => one['android:name']);
+    expect(named(undefined).sort()).toEqual(
+      android([
+        'ACCESS_COARSE_LOCATION',
+        'ACCESS_FINE_LOCATION',
+        'FOREGROUND_SERVICE',
+        'FOREGROUND_SERVICE_LOCATION',
+        'INTERNET',
+        'POST_NOTIFICATIONS',
+        'RECEIVE_BOOT_COMPLETED',
+        'VIBRATE',
+      ]),
+    );
+    expect(named('remove')).toEqual(
+      expect.arrayContaining(android(['CAMERA', 'RECORD_AUDIO', 'READ_EXTERNAL_STORAGE'])),
+    );
+
+    const [application] = manifest.application;
+    expect(application.$['android:usesCleartextTraffic']).toBeUndefined();
+    expect(application.$['android:allowBackup']).toBe('false');
+    expect(application['meta-data']).toContainEqual({
+      $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'android-key' },
+    });
+  },
+
+  ios({ infoPlist, entitlements }) {
+    const asked = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+    expect(asked.sort()).toEqual([
+      'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
+    expect(entitlements).toEqual({});
+    expect(infoPlist).toMatchObject({
+      UIBackgroundModes: ['location'],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+      UIUserInterfaceStyle: 'Light',
+      GMSApiKey: 'ios-key',
+    });
+  },
+};
+
+test('the native configuration has exactly the permissions that the app needs', () => {
+  NATIVE_CHECKS[Platform.OS](introspect()[Platform.OS]);
+});
+
+describe('the server address', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  function configure(NODE_ENV, EXPO_PUBLIC_SERVER_URL) {
+    jest.replaceProperty(process, 'env', { NODE_ENV, EXPO_PUBLIC_SERVER_URL });
+    return appConfig();
+  }
+
+  test('must be https in a release build', () => {
+    expect(() => configure('production', 'http://rides.example.org')).toThrow(/only over https/);
+    expect(() => configure('production', 'https://rides.example.org')).not.toThrow();
+  });
+
+  test('may be plain http in development', () => {
+    expect(() => configure('development', 'http://192.168.1.20:3000')).not.toThrow();
+  });
+});

@@ -1,0 +1,99 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { HOUR, SECOND } from '../../../common/rules.js';
+import { selectRide } from '../../store/ride';
+import { anOffer, driverStore, serveShift } from '../../test/driving';
+import { fakeSocket } from '../../test/fakeSocket';
+import { anAcceptedRide } from '../../test/liveRide';
+import { advance, renderScreen } from '../../test/render';
+import { OfferSheet } from './OfferSheet';
+
+async function offered(offer = anOffer()) {
+  const shift = serveShift();
+  const { store } = await renderScreen(OfferSheet, { store: driverStore() });
+  await fakeSocket.accept();
+  await advance(50);
+  shift.offer = offer;
+  await fakeSocket.serverEmits('offer', offer);
+  await advance();
+  return { shift, store, offer };
+}
+
+async function press(name) {
+  await userEvent.press(screen.getByRole('button', { name }));
+  await advance(50);
+}
+const sheet = () => screen.queryByText('Ride offer');
+const responses = () => fakeSocket.sent.map(({ payload }) => payload);
+
+test('it shows the fare, both distances and both places, and buzzes', async () => {
+  await offered();
+  ['€10.00', '900 m', '5 km', 'Trip, about 10 min', 'Market Square', 'City Park'].forEach((text) =>
+    expect(screen.getByText(text)).toBeOnTheScreen(),
+  );
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test.each([-3 * HOUR, 3 * HOUR])('it lasts 20 s on a clock that is %d ms wrong', async (error) => {
+  await offered(anOffer({ serverTime: Date.now() + 50 + error }));
+  await advance(6.5 * SECOND);
+  expect(screen.getByLabelText('14 seconds to answer')).toBeOnTheScreen();
+  await advance(13 * SECOND);
+  expect(sheet()).toBeOnTheScreen();
+  await advance(SECOND);
+  expect(sheet()).toBeNull();
+});
+
+test('Accept leads to the ride, even if its event is lost', async () => {
+  const { shift, store, offer } = await offered();
+  fakeSocket.answer('offer:response', () => void (shift.ride = anAcceptedRide()));
+  await press('Accept');
+  expect(responses()).toEqual([{ offerId: offer.id, accept: true }]);
+  expect(selectRide(store.getState()).status).toBe('accepted');
+  expect(sheet()).toBeNull();
+});
+
+test('a late Accept is told why, and the sheet closes', async () => {
+  await offered();
+  const message = 'That offer has expired.';
+  fakeSocket.answer('offer:response', () => ({ ok: false, code: 'offer_expired', message }));
+  await press('Accept');
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(sheet()).toBeNull();
+});
+
+test('Accept without a connection is not queued, and can be tried again', async () => {
+  const { shift } = await offered();
+  await shift.loseSignal();
+  await press('Accept');
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  await shift.regainSignal();
+  await advance(50);
+  expect(responses()).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeEnabled();
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a declined offer stays closed when a slow reply names it again', async () => {
+  const { offer } = await offered();
+  await press('Decline');
+  await fakeSocket.serverEmits('offer', offer);
+  expect(responses()).toEqual([{ offerId: offer.id, accept: false }]);
+  expect(sheet()).toBeNull();
+});
+
+test('a reconnect closes an offer that was withdrawn, and finds one that was missed', async () => {
+  const { shift } = await offered();
+  async function awayWhile(offer) {
+    await shift.loseSignal();
+    shift.offer = offer;
+    await advance(5 * SECOND);
+    await shift.regainSignal();
+    await advance(200);
+  }
+
+  await awayWhile(null);
+  expect(sheet()).toBeNull();
+  await awayWhile(anOffer());
+  expect(screen.getByLabelText('15 seconds to answer')).toBeOnTheScreen();
+});

@@ -1,0 +1,154 @@
+import { SECOND } from '../../common/rules.js';
+import { startApp, startHeadless } from '../test/coldStart';
+import { aDriver, anOffer, drive, gapsOf, serveShift } from '../test/driving';
+import { fakeSocket } from '../test/fakeSocket';
+import { anAcceptedRide, onRoad } from '../test/liveRide';
+import { locationAt, phone } from '../test/phone';
+import { advance } from '../test/render';
+import { NO_CONNECTION, refusal, server } from '../test/server';
+import { rideReceived } from '../store/ride';
+import { signedIn, signedOut, userUpdated } from '../store/session';
+import { writeToken } from './tokenStorage';
+
+async function goOnline(ride) {
+  const shift = serveShift({ ride });
+  await writeToken('test-token');
+  const store = await startApp();
+  store.dispatch(signedIn(aDriver()));
+  if (ride) store.dispatch(rideReceived(ride));
+  await advance(50);
+  return { shift, store };
+}
+
+/** The driver goes online, and then the system kills the app and keeps only its task. */
+async function pocketed(ride) {
+  const { shift } = await goOnline(ride);
+  startHeadless();
+  return shift;
+}
+
+const titles = () => phone.notifications.map(({ title }) => title);
+
+test('the task is registered so that neither system pauses or silences a parked car', async () => {
+  await goOnline();
+  expect(phone.task).toMatchObject({
+    distanceInterval: 0,
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: { notificationTitle: 'You are online' },
+  });
+  expect(phone.task.timeInterval).toBeLessThanOrEqual(4 * SECOND);
+});
+
+test('with no store or socket it posts a ping every 15 s, with the token and the time', async () => {
+  const shift = await pocketed();
+  await drive(46, { speed: 0 });
+
+  expect(gapsOf(shift.pings)).toEqual([15, 15, 15]);
+  expect(fakeSocket.sent).toEqual([]);
+  const { body, headers } = server.calls('POST /driver/pings').at(-1);
+  expect(headers.Authorization).toBe('Bearer test-token');
+  expect(body.sentAt).toBe(body.pings[0].ts);
+});
+
+test('ten old fixes delivered at once all go to the meter, in order', async () => {
+  const shift = await pocketed(anAcceptedRide());
+  const times = Array.from({ length: 10 }, (_, index) => Date.now() - index * 4 * SECOND);
+  await phone.runTask({ data: { locations: times.map((ts) => locationAt({ ...onRoad(0), ts })) } });
+
+  expect(shift.pings.map(({ ts }) => ts)).toEqual(times.reverse());
+  expect(server.calls('POST /driver/pings')).toHaveLength(1);
+});
+
+test('pings that found no signal outlive the process', async () => {
+  const shift = await pocketed(anAcceptedRide());
+  shift.fault = NO_CONNECTION;
+  await drive(20);
+  startHeadless();
+  shift.fault = null;
+  await drive(5, { from: 1800 });
+
+  expect(gapsOf(shift.pings)).toEqual([4, 4, 4, 4, 4, 4]);
+});
+
+test('after a Complete without signal it delivers the trip, and asks for the app to be opened', async () => {
+  const { shift, store } = await goOnline(anAcceptedRide({ status: 'in_progress' }));
+  shift.fault = NO_CONNECTION;
+  await drive(9);
+  store.dispatch(require('../store/taps').tap('complete'));
+  await advance(50);
+  const tappedAt = Date.now();
+  startHeadless();
+  shift.fault = null;
+  await drive(20);
+
+  expect(shift.pings.map(({ ts }) => ts < tappedAt)).toEqual([true, true, true]);
+  expect(titles()).toEqual(['Open the app to finish your trip']);
+  await startApp();
+  expect(shift.ride.status).toBe('completed');
+});
+
+test('an offer in a reply rings once', async () => {
+  const shift = await pocketed();
+  shift.offer = anOffer();
+  await drive(16);
+
+  expect(shift.pings).toHaveLength(2);
+  expect(phone.notifications).toEqual([
+    expect.objectContaining({
+      title: 'Ride offer: €10.00',
+      body: 'Pickup at Market Square, 900 m away.',
+      sound: true,
+    }),
+  ]);
+});
+
+test('a ride that has ended is announced, and the pace drops', async () => {
+  const shift = await pocketed(anAcceptedRide());
+  shift.ride = null;
+  await drive(16);
+
+  expect(titles()).toEqual(['The ride has been ended']);
+  expect(gapsOf(shift.pings)).toEqual([15]);
+});
+
+test('it says so and stops when the server has set the driver offline', async () => {
+  const shift = await pocketed();
+  shift.online = false;
+  await drive(20);
+
+  expect(titles()).toEqual(['You are now offline']);
+  expect(shift.pings).toHaveLength(1);
+  expect(phone.task).toBeNull();
+});
+
+test('it stops when the sign-in has ended', async () => {
+  const shift = await pocketed();
+  shift.fault = refusal(401, 'signed_out', 'Sign in again.');
+  await drive(20);
+
+  expect(server.calls('POST /driver/pings')).toHaveLength(1);
+  expect(phone.task).toBeNull();
+});
+
+test.each([
+  ['went offline', userUpdated(aDriver({ online: false }))],
+  ['signed out', signedOut({ explicit: true })],
+])('nothing is sent when it fires after the driver %s', async (_what, action) => {
+  const { store } = await goOnline();
+  store.dispatch(action);
+  await advance();
+  expect(phone.task).toBeNull();
+
+  startHeadless();
+  await phone.runTask({ data: { locations: [locationAt(onRoad(0))] } });
+  expect(server.calls('POST /driver/pings')).toEqual([]);
+});
+
+test('an error from the system sends nothing and does not end the shift', async () => {
+  const shift = await pocketed();
+  await phone.runTask({ data: null, error: { code: 0, message: 'Location unknown' } });
+  expect(shift.pings).toEqual([]);
+  await drive(1);
+  expect(shift.pings).toHaveLength(1);
+});
