@@ -35,11 +35,8 @@ export const TAGGED_LANDMARKS = [
     tourism: 'attraction',
     alt_name: 'Masthuggskyrkan',
   }),
-  landmark('Stena Line Denmark Terminal', 57.701, 11.9465, { amenity: 'ferry_terminal' }),
-  landmark('Röda Sten Art Centre', 57.6892, 11.9018, {
-    tourism: 'museum',
-    alt_name: 'Röda Sten Konsthall',
-  }),
+  landmark('Maritime Museum', 57.6989, 11.9333, { tourism: 'museum', alt_name: 'Sjöfartsmuseet' }),
+  landmark('Mariaplan', 57.6885, 11.9216, SQUARE),
   landmark('Lindholmen Science Park', 57.7069, 11.9385, { amenity: 'conference_centre' }),
   landmark('Eriksberg Crane', 57.7001, 11.9138, {
     tourism: 'attraction',

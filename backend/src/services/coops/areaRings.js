@@ -6,7 +6,7 @@ const near = ([lng, lat]) => `near latitude ${lat.toFixed(5)}, longitude ${lng.t
 const edgesOf = (ring) => ring.slice(1).map((end, i) => [ring[i], end]);
 
 /** Positive when c lies left of the line from a to b. */
-const side = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
+export const side = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
 
 const signedArea = (ring) => edgesOf(ring).reduce((sum, [a, b]) => sum + side(ring[0], a, b), 0);
 

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pinNamer } from './places/nameAt.js';
-import { indexPlaces, searchPlaces } from './places/search.js';
+import { indexPlaces } from './places/nameIndex.js';
+import { searchPlaces } from './places/search.js';
 import { RoadIndex } from './roadIndex.js';
 import { createRouter } from './routing/router.js';
 import { readTile } from './tiles.js';

@@ -1,4 +1,4 @@
-import { areaContains, boundsOf } from '../../coops/area.js';
+import { areaContains } from '../../coops/area.js';
 
 const isClosed = (refs) => refs.length > 3 && refs[0] === refs.at(-1);
 
@@ -41,14 +41,18 @@ export function polygonsOf(extract, element) {
   });
 }
 
+export function meanOf(points) {
+  const mean = (axis) => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  return { lat: mean('lat'), lng: mean('lng') };
+}
+
 /** The middle of any element, or undefined if none of it is in the extract. */
 export function centreOf(extract, element) {
   if (element.type === 'node') return { lat: element.lat, lng: element.lon };
   const ways = element.type === 'way' ? [element] : memberWays(extract, element);
-  const positions = ways.flatMap(({ refs }) => extract.nodes.lineOf(refs));
+  const positions = ways.flatMap(({ refs }) => extract.nodes.lineOf([...new Set(refs)]));
   if (positions.length === 0) return undefined;
-  const [west, south, east, north] = boundsOf(positions);
-  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+  return meanOf(positions.map(([lng, lat]) => ({ lat, lng })));
 }
 
 /** Tagged nodes, ways and multipolygons. */

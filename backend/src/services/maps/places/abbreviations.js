@@ -43,9 +43,8 @@ for (const entry of Object.values(BY_LANGUAGE).join().split(',')) {
 /** The other ways to write a word, longer or shorter. */
 export const alternativesTo = (word) => ALTERNATIVES.get(word) ?? [];
 
-/** Closes up short forms that have a sign inside, such as "P.za", "S:t" and "пр-т". */
-export const closeUpAbbreviations = (text) =>
-  text.replace(
-    /(?<!\p{L})(p\.z?za|[pv]\.le|c\.so|l\.go|s:ta?|пр-(?:к?т|д)|б-р)(?!\p{L})/giu,
-    (short) => short.replace(/[.:-]/, ''),
-  );
+const WITH_INNER_SIGN = /(?<!\p{L})(p\.z?za|[pv]\.le|c\.so|l\.go|s:ta?|пр-(к?т|д)|б-р)(?!\p{L})/giu;
+
+/** As wordsOf, but short forms with a sign inside, such as "P.za" and "пр-т", stay one word. */
+export const wordsOfName = (text) =>
+  wordsOf(text.replace(WITH_INNER_SIGN, (short) => short.replace(/[.:-]/, '')));

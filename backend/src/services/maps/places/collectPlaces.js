@@ -2,7 +2,7 @@ import { centreOf, elementsOf } from '../osm/shapes.js';
 import { describePlaces } from './describe.js';
 import { metresApart } from './nearby.js';
 import { collectStreets, groupBy } from './streets.js';
-import { aliasesOf, categoryOf, LOCALITY_REACH, putsNumberFirst } from './tags.js';
+import { aliasesOf, categoryOf, putsNumberFirst } from './tags.js';
 import { keyOf, wordsOf } from './words.js';
 
 const SAME_PLACE_METRES = 60;
@@ -23,9 +23,8 @@ function readElements(extract) {
 
     const site = { ...centre, street, city: tags['addr:city'], postcode: tags['addr:postcode'] };
     if (sort) {
-      const kind = LOCALITY_REACH.has(sort.type) ? 'locality' : 'place';
       const isArea = element.type !== 'node';
-      places.push({ kind, label: tags.name, aliases: aliasesOf(tags), isArea, ...sort, ...site });
+      places.push({ label: tags.name, aliases: aliasesOf(tags), isArea, ...sort, ...site });
     }
     if (number && street) {
       for (const one of number.split(';'))
@@ -55,12 +54,16 @@ function moveToEntrances(places, roadIndex) {
 
 /** A shop is often mapped as a point and as a building, and a stop once for each platform. */
 function withoutRepeats(places) {
-  const precedence = (it) => (it.kind === 'locality' ? 0 : it.prominent ? 1 : it.isStop ? 3 : 2);
+  const precedence = ({ kind, prominent, isStop }) =>
+    [kind === 'locality', prominent, kind === 'street', !isStop, true].findIndex(Boolean);
   const isRepeat = (place, kept) => {
-    const large = place.isStop || (place.prominent && kept.prominent);
+    const large =
+      place.isStop ||
+      (place.prominent && kept.prominent) ||
+      (place.kind === 'street' && kept.kind === 'street');
     return metresApart(place, kept) < (large ? SAME_LARGE_PLACE_METRES : SAME_PLACE_METRES);
   };
-  const ranked = places.toSorted((a, b) => precedence(a) - precedence(b) || a.isArea - b.isArea);
+  const ranked = places.toSorted((a, b) => precedence(a) - precedence(b));
   return [...groupBy(ranked, ({ label }) => wordsOf(label).join(' ')).values()].flatMap((group) => {
     const kept = [];
     for (const place of group) if (!kept.some((it) => isRepeat(place, it))) kept.push(place);
@@ -70,11 +73,23 @@ function withoutRepeats(places) {
 
 const rounded = (degrees) => Math.round(degrees * 1e6) / 1e6;
 
-const toStored = ({ kind, type, label, detail, town, aliases, prominent, lat, lng, ...place }) => ({
+const toStored = ({
+  kind,
+  type,
+  label,
+  detail,
+  keywords,
+  aliases,
+  prominent,
+  lat,
+  lng,
+  ...place
+}) => ({
   kind,
   label,
   detail,
-  town,
+  keywords,
+  city: place.city,
   lat: rounded(lat),
   lng: rounded(lng),
   ...(prominent && { prominent, type }),
@@ -87,8 +102,7 @@ export function collectPlaces(extract, roads, roadIndex) {
   const { places, addresses } = readElements(extract);
   moveToEntrances(places, roadIndex);
   const all = [
-    ...withoutRepeats(places),
-    ...collectStreets(roads, addresses),
+    ...withoutRepeats([...places, ...collectStreets(roads, addresses)]),
     ...withoutRepeats(addresses),
   ].filter(({ label }) => keyOf(label));
   describePlaces(all, roadIndex);

@@ -1,5 +1,11 @@
-import { alternativesTo, closeUpAbbreviations } from './abbreviations.js';
-import { isNumber, isWrittenWithoutSpaces, leftAfterTypo, wordsOf } from './words.js';
+import { alternativesTo, wordsOfName } from './abbreviations.js';
+import {
+  couldBeTypo,
+  isNumber,
+  isWrittenWithoutSpaces,
+  leftAfterTypo,
+  letterBits,
+} from './words.js';
 
 const MAX_WORDS = 12;
 
@@ -22,7 +28,7 @@ const COST = {
 };
 
 /** What it costs to read one typed word as each word of the vocabulary. */
-function costsOf(typed, isLast, { vocabulary, wordIds }) {
+function costsOf(typed, isLast, { vocabulary, wordBits, wordIds }) {
   const costs = new Float32Array(vocabulary.length).fill(Infinity);
   const numeric = isNumber(typed);
   const unfinished = isLast ? COST.unfinishedLastWord : COST.unfinishedWord;
@@ -30,8 +36,10 @@ function costsOf(typed, isLast, { vocabulary, wordIds }) {
   const mayHaveTypo = !numeric && typed.length >= 4;
   const unspaced = isWrittenWithoutSpaces(typed);
   const insideCost = unspaced ? COST.unfinishedWord : COST.insideWord;
+  const bits = letterBits(typed);
 
   for (let id = 0; id < vocabulary.length; id++) {
+    if (!couldBeTypo(bits, wordBits[id])) continue;
     const word = vocabulary[id];
     if (word.startsWith(typed)) costs[id] = word === typed ? 0 : startCost;
     else if ((mayHaveTypo || unspaced) && word.includes(typed)) costs[id] = insideCost;
@@ -49,10 +57,8 @@ function costsOf(typed, isLast, { vocabulary, wordIds }) {
 // What people write around a house number: "No. 5", "12 B", "7 bis", "д. 3 корп. 2".
 const NUMBER_WORDS = /^(.|no|nr|bis|ter|apt|flat|unit|дом|стр|корп|кв)$/;
 
-export const queryWords = (text) => wordsOf(closeUpAbbreviations(text));
-
 export function prepareQuery(text, index) {
-  const words = queryWords(text).slice(0, MAX_WORDS);
+  const words = wordsOfName(text).slice(0, MAX_WORDS);
   const nextToNumber = (i) => [words[i - 1], words[i + 1]].some((it) => it && isNumber(it));
   const terms = words.map((word, i) => ({
     word,
@@ -71,7 +77,7 @@ export function prepareQuery(text, index) {
 
 /** Pairs each typed word with a word of the name, in any order. */
 function costByWords({ terms, key }, name) {
-  const { words, surroundings, place } = name;
+  const { words, surroundings } = name;
   let total = 0;
   let taken = 0;
   let untyped = words.length;
@@ -91,7 +97,7 @@ function costByWords({ terms, key }, name) {
         bestAt = -1;
       }
     }
-    if (ofNumber && best > COST.noSuchNumber && place.kind === 'street') numberDropped = true;
+    if (ofNumber && best > COST.noSuchNumber && name.isStreet) numberDropped = true;
     else if (ofNumber && best === Infinity && !isNumber(word)) total += COST.surroundings;
     else if (best === Infinity) return Infinity;
     else {
@@ -121,8 +127,5 @@ function costByLetters({ key, digits, endsInNumber }, name) {
 }
 
 /** How far a name is from what was typed: 0 for the same, Infinity for no match. */
-export function costOf(query, name) {
-  // Without a number, a street's houses would crowd out everything else.
-  if (name.numberAt >= 0 && !query.digits) return Infinity;
-  return Math.min(costByWords(query, name), costByLetters(query, name));
-}
+export const costOf = (query, name) =>
+  Math.min(costByWords(query, name), costByLetters(query, name));

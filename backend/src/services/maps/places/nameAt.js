@@ -22,7 +22,7 @@ export function pinNamer(places, roadIndex) {
     if (spot && remoteness(spot) <= 1) return { label: spot.label, detail: spot.detail };
 
     const road = roadIndex.nearest(point, NEAR_METRES);
-    const detail = localityOf(point).district ?? '';
+    const detail = localityOf(point).locality ?? '';
     if (road && metresApart(point, road) <= ON_STREET_METRES) return { label: road.name, detail };
     const roadIsNearer = road && (!spot || metresApart(point, road) < metresApart(point, spot));
     const name = roadIsNearer ? road.name : spot?.label;

@@ -1,47 +1,22 @@
-import { setImmediate } from 'node:timers/promises';
-import { costOf, prepareQuery, queryWords } from './matching.js';
+import { costOf, prepareQuery } from './matching.js';
+import { candidatesFor } from './nameIndex.js';
 import { metresApart } from './nearby.js';
-import { isNumber, spellOut, wordsOf } from './words.js';
 
 const MAX_QUERY_LENGTH = 200;
-// A name's words are ticked off in the bits of one integer.
-const MAX_NAME_WORDS = 30;
-const PLACES_PER_TURN = 1000;
 const PROMINENCE = 0.05;
+// A match this much worse than the best is noise. A name with one typo is just within it.
+const FAR_BEHIND = 0.45;
 
 // About 0.03 at 1 km and 0.14 at 50 km: enough to order equals, never enough to excuse a typo.
 const distanceCost = (metres) => 0.03 * Math.log1p(metres / 500);
 
-function spellingsOf({ label, aliases = [], number, street }) {
-  const names = number ? [`${number} ${street}`, `${street} ${number}`] : [label, ...aliases];
-  return new Set([...names, ...names.map(spellOut)]);
-}
-
-/** Takes a break now and then, so that a server keeps answering while a map loads. */
-export async function indexPlaces(places) {
-  const wordIds = new Map();
-  const idOf = (word) => wordIds.get(word) ?? wordIds.set(word, wordIds.size).size - 1;
-  const names = [];
-  for (const [i, place] of places.entries()) {
-    if (i % PLACES_PER_TURN === 0) await setImmediate();
-    const surroundings = wordsOf(`${place.detail} ${place.town ?? ''}`).map(idOf);
-    const houseNumber = place.number && wordsOf(place.number).find(isNumber);
-    for (const spelling of spellingsOf(place)) {
-      const words = queryWords(spelling).slice(0, MAX_NAME_WORDS);
-      const numberAt = words.indexOf(houseNumber);
-      names.push({ place, key: words.join(''), words: words.map(idOf), surroundings, numberAt });
-    }
-  }
-  return { names, wordIds, vocabulary: [...wordIds.keys()] };
-}
-
 function bestMatches(index, text, near, limit) {
   const query = prepareQuery(text, index);
   const best = [];
-  for (const name of index.names) {
+  for (const name of candidatesFor(index, query)) {
     const { place } = name;
     const toBeat = best[limit - 1]?.score ?? -Infinity;
-    let score = 1 - costOf(query, name) + (place.prominent ? PROMINENCE : 0);
+    let score = 1 - costOf(query, name) + (name.prominent ? PROMINENCE : 0);
     if (score > toBeat && near) score -= distanceCost(metresApart(near, place));
     if (score <= toBeat) continue;
 
@@ -51,7 +26,7 @@ function bestMatches(index, text, near, limit) {
     else best[Math.min(best.length, limit - 1)] = { place, score };
     best.sort((a, b) => b.score - a.score);
   }
-  return best;
+  return best.filter(({ score }) => score > best[0].score - FAR_BEHIND);
 }
 
 /** Best first. Scores from different maps can be compared. */

@@ -1,3 +1,4 @@
+import { meanOf } from '../osm/shapes.js';
 import { walkLine } from '../roadIndex.js';
 import { indexByPosition, metresApart } from './nearby.js';
 import { aliasesOf } from './tags.js';
@@ -6,6 +7,8 @@ import { keyOf } from './words.js';
 // Pieces of one name this close together are one street, across a square or a roundabout.
 const GAP_METRES = 300;
 const STEP_KM = 0.1;
+// Enough of a street's spots to learn which towns it passes through.
+const COURSE_EVERY = 20;
 
 export function groupBy(items, groupOf) {
   const groups = new Map();
@@ -36,8 +39,7 @@ function* connectedGroups(spots) {
 
 /** The spot on the street that is nearest to its centre, which on a bend is off the street. */
 function middleOf(spots) {
-  const mean = (axis) => spots.reduce((sum, spot) => sum + spot[axis], 0) / spots.length;
-  const centre = { lat: mean('lat'), lng: mean('lng') };
+  const centre = meanOf(spots);
   return spots.reduce((a, b) => (metresApart(centre, b) < metresApart(centre, a) ? b : a));
 }
 
@@ -61,6 +63,7 @@ export function collectStreets(roads, addresses) {
     .map((spots) => {
       const { lat, lng, tags } = middleOf(spots);
       const aliases = [...new Set([...new Set(spots.map((it) => it.tags))].flatMap(aliasesOf))];
-      return { kind: 'street', label: tags.name, aliases, lat, lng };
+      const course = spots.filter((_, i) => i % COURSE_EVERY === 0);
+      return { kind: 'street', label: tags.name, aliases, lat, lng, course };
     });
 }

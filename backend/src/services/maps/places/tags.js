@@ -44,8 +44,9 @@ const WORDING = new Map(
 function typeOf(tags) {
   if (STATIONS.includes(tags.railway)) return tags.railway;
   if (tags.highway === 'bus_stop') return 'bus_stop';
-  if (tags.highway)
-    return tags.area === 'yes' && tags.highway === 'pedestrian' ? 'square' : undefined;
+  if (tags.highway === 'platform') return 'platform';
+  if (tags.highway && tags.area === 'yes') return 'square';
+  if (tags.highway && !tags.tourism) return undefined;
   const key = PLACE_KEYS.find((it) => tags[it] && tags[it] !== 'no');
   if (!key) return tags['addr:housenumber'] && 'address';
   return tags[key] === 'yes' || key === 'office' ? key : tags[key].split(';')[0];
@@ -56,10 +57,12 @@ export function categoryOf(tags) {
   const type = typeOf(tags);
   if (!type) return undefined;
   const words = type.replaceAll('_', ' ');
+  const kind = type === 'square' ? 'street' : 'place';
   return {
+    kind: LOCALITY_REACH.has(type) ? 'locality' : kind,
     type,
     category: WORDING.get(type) ?? words.charAt(0).toUpperCase() + words.slice(1),
-    prominent: PROMINENT.has(type) || LOCALITY_REACH.has(tags.place),
+    prominent: (PROMINENT.has(type) && !tags.highway) || LOCALITY_REACH.has(tags.place),
     isStop: STOPS.has(type),
   };
 }

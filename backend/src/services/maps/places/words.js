@@ -62,3 +62,16 @@ export function leftAfterTypo(typed, name) {
   }
   return continuesAlike(typed, i + 1, name, i) ? left + 1 : -1;
 }
+
+/** A bit for each letter of the text, as a quick way to rule out most words. */
+export function letterBits(text) {
+  let bits = 0;
+  for (let i = 0; i < text.length; i++) bits |= 1 << (text.charCodeAt(i) & 31);
+  return bits;
+}
+
+/** One typo brings in at most one letter that the name lacks. */
+export function couldBeTypo(typedBits, nameBits) {
+  const foreign = typedBits & ~nameBits;
+  return (foreign & (foreign - 1)) === 0;
+}

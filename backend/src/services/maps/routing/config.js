@@ -5,7 +5,7 @@ import path from 'node:path';
 const defaults = JSON.parse(readFileSync(new URL('valhalla.json', import.meta.url), 'utf8'));
 
 /** Made on each use and never stored, so that a map's folder can be moved. */
-export const valhallaConfig = (folder, mjolnir = {}) => ({
+export const valhallaConfig = (folder) => ({
   ...defaults,
-  mjolnir: { ...defaults.mjolnir, tile_dir: path.resolve(folder, 'graph'), ...mjolnir },
+  mjolnir: { ...defaults.mjolnir, tile_dir: path.resolve(folder, 'graph') },
 });

@@ -43,6 +43,10 @@ function explain(error) {
   return error;
 }
 
+// The nearest road may be the tunnel below a place or the motorway behind it, where no car stops.
+const NO_STOPPING = { exclude_tunnel: true, exclude_bridge: true, max_road_class: 'trunk' };
+const atKerb = (location) => ({ ...location, search_filter: NO_STOPPING });
+
 export function createRouter(folder) {
   /** `action` is one of Valhalla's, as `trace_route` or `traceRoute`. */
   function valhalla(action, request) {
@@ -50,18 +54,23 @@ export function createRouter(folder) {
     return actorFor(folder)[method](request);
   }
 
-  async function route(from, to, { heading, turns = false } = {}) {
-    const facing = heading == null ? {} : { heading: Math.round(heading) % 360 };
-    const { trip } = await valhalla('route', {
-      locations: [
-        { lat: from.lat, lon: from.lng, ...facing },
-        { lat: to.lat, lon: to.lng },
-      ],
+  const findTrip = (locations, turns) =>
+    valhalla('route', {
+      locations,
       costing: 'auto',
       directions_type: turns ? 'instructions' : 'none',
-    }).catch((error) => {
-      throw explain(error);
     });
+
+  /** With a `heading`, `from` is a moving car, which may be on any road. */
+  async function route(from, to, { heading, turns = false } = {}) {
+    const [start, end] = [from, to].map(({ lat, lng }) => ({ lat, lon: lng }));
+    const car =
+      heading == null ? atKerb(start) : { ...start, heading: Math.round(heading + 360) % 360 };
+    const { trip } = await findTrip([car, atKerb(end)], turns)
+      .catch(() => findTrip([start, end], turns))
+      .catch((error) => {
+        throw explain(error);
+      });
     const [leg] = trip.legs;
     return {
       polyline: leg.shape,
