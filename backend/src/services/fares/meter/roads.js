@@ -1,0 +1,71 @@
+import { decodeLine, locate, pointAt } from '../../../../../common/routeLine.js';
+
+const ATTRIBUTES = [
+  'shape',
+  'edge.begin_shape_index',
+  'edge.end_shape_index',
+  'matched.point',
+  'matched.type',
+  'matched.edge_index',
+  'matched.distance_from_trace_point',
+  'matched.end_route_discontinuity',
+];
+const MAX_SEARCH_METRES = 100;
+/** Keeps one stray fix from pulling the match into a side street and out again. */
+const TURN_PENALTY = 300;
+
+/** Valhalla answers 400 where it finds no road or no way through. Anything else is a fault. */
+function nothingFound(error) {
+  if (error.httpCode !== 400) throw error;
+  return null;
+}
+
+/**
+ * For each point, its spot on the roads driven, `{ lat, lng, along, piece, line }`, or null where
+ * no road is near. `along` can be compared between spots of the same unbroken `piece`.
+ */
+export async function matchToRoads(map, points, noise) {
+  const answer = await map
+    .valhalla('trace_attributes', {
+      shape: points.map(({ lat, lng }) => ({ lat, lon: lng })),
+      costing: 'auto',
+      shape_match: 'map_snap',
+      trace_options: {
+        search_radius: Math.min(MAX_SEARCH_METRES, 20 + 3 * noise),
+        // Closer points may be in the wrong order, which would be matched as a trip round the block.
+        interpolation_distance: 2.5 * noise,
+        turn_penalty_factor: TURN_PENALTY,
+      },
+      filters: { action: 'include', attributes: ATTRIBUTES },
+    })
+    .catch(nothingFound);
+  if (!answer?.shape) return points.map(() => null);
+
+  const line = decodeLine(answer.shape);
+  let piece = 0;
+  return answer.matched_points.map((match) => {
+    if (match.end_route_discontinuity) piece++;
+    const edge = answer.edges[match.edge_index];
+    if (!edge || !(match.distance_from_trace_point < 10 + 3 * noise)) return null;
+    const spot = { lat: match.lat, lng: match.lon };
+    const from = line.along[edge.begin_shape_index];
+    const to = Math.max(from, line.along[edge.end_shape_index] - 0.001);
+    const { along, offset } = locate(line, spot, { from, to });
+    return offset < 1 ? { ...spot, along, piece, line } : null;
+  });
+}
+
+/** The way that the car faced just before (`side` -1) or after (1) a matched spot. */
+export const facing = (spot, side) => ({
+  ...spot,
+  heading: Math.round(pointAt(spot.line, spot.along + side / 2).heading) % 360,
+});
+
+/** The quickest way between two points, as `{ metres, seconds }`, or null. */
+export async function quickestWay(map, from, to) {
+  const locations = [from, to].map(({ lat, lng, heading }) => ({ lat, lon: lng, heading }));
+  const answer = await map
+    .valhalla('route', { locations, costing: 'auto', directions_type: 'none' })
+    .catch(nothingFound);
+  return answer && { metres: answer.trip.summary.length * 1000, seconds: answer.trip.summary.time };
+}
