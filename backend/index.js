@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import http from 'node:http';
+import https from 'node:https';
+import { createApp } from './app.js';
+import { Refusal } from './src/refusal.js';
+import { startDueWork } from './src/services/deadlines/worker.js';
+import { scheduleSweep } from './src/services/deadlines/sweep.js';
+import { attachSockets } from './src/socket/index.js';
+
+const DEADLINE_POLL_MS = 500;
+const PING_FLUSH_MS = 1000;
+const DRAIN_MS = 10_000;
+
+function createHttpServer({ tlsCert, tlsKey }, app) {
+  if (!tlsCert) return http.createServer(app);
+  try {
+    return https.createServer({ cert: readFileSync(tlsCert), key: readFileSync(tlsKey) }, app);
+  } catch (error) {
+    throw new Refusal(400, 'bad_settings', `Check TLS_CERT and TLS_KEY: ${error.message}.`);
+  }
+}
+
+async function listen(server, { port, host }) {
+  await once(server.listen(port, host), 'listening').catch((error) => {
+    const cause = error.code === 'EADDRINUSE' ? 'it is in use' : error.code;
+    const remedy = 'Set PORT or HOST to another';
+    throw new Refusal(
+      400,
+      'bad_settings',
+      `Cannot listen on ${host}:${port}: ${cause}. ${remedy}.`,
+    );
+  });
+}
+
+/**
+ * Serves HTTP and sockets and works off deadlines. `stop` drains all three and leaves the context
+ * open. Tests turn `pollDeadlines` off to run deadlines themselves after moving the clock.
+ */
+export async function startServer(ctx, { pollDeadlines = true, ...appOptions } = {}) {
+  const { settings, background } = ctx;
+  await ctx.coops.warm();
+  await scheduleSweep(ctx);
+  const server = createHttpServer(settings, createApp(ctx, appOptions));
+  // Longer than proxies keep an idle connection, or they would reuse one as it closes.
+  server.keepAliveTimeout = 75_000;
+  await listen(server, settings);
+  const closeSockets = attachSockets(ctx, server);
+
+  const timers = [background.every('store pings', PING_FLUSH_MS, ctx.tracker.flush)];
+  if (pollDeadlines) {
+    timers.push(background.every('deadlines', DEADLINE_POLL_MS, () => startDueWork(ctx)));
+  }
+
+  async function stop() {
+    timers.forEach((stopTimer) => stopTimer());
+    const sweepIdle = setInterval(() => server.closeIdleConnections(), 100);
+    const giveUp = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+    await closeSockets();
+    clearInterval(sweepIdle);
+    clearTimeout(giveUp);
+    await background.run('store pings', ctx.tracker.flush);
+    await background.idle();
+  }
+
+  const { port } = server.address();
+  const host = ['0.0.0.0', '::', '::1'].includes(settings.host) ? 'localhost' : settings.host;
+  return { port, url: `${settings.tlsCert ? 'https' : 'http'}://${host}:${port}`, stop };
+}

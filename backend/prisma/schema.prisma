@@ -1,0 +1,473 @@
+// Amounts are integers in the currency's minor units. No time has a default, because every
+// time comes from the server's one clock. Version 7 ids sort by age, which lists page by.
+
+generator client {
+  provider        = "prisma-client-js"
+  output          = "./generated"
+  previewFeatures = ["partialIndexes", "relationJoins"]
+}
+
+datasource db {
+  provider = "postgresql"
+}
+
+enum Role {
+  rider
+  driver
+  admin
+}
+
+enum DriverStatus {
+  pending
+  approved
+  rejected
+  suspended
+}
+
+enum RideStatus {
+  requested
+  accepted
+  arrived
+  in_progress
+  completed
+  cancelled
+  no_driver
+}
+
+enum Party {
+  rider
+  driver
+  system
+}
+
+enum PaymentStatus {
+  pending
+  authorized
+  captured
+  failed
+  refunded
+  voided
+}
+
+enum OfferResponse {
+  pending
+  accepted
+  declined
+  expired
+}
+
+enum OperationKind {
+  authorize
+  capture
+  charge
+  void
+  refund
+}
+
+enum OperationStatus {
+  pending
+  succeeded
+  declined
+}
+
+enum DeletionStatus {
+  open
+  done
+}
+
+model User {
+  id          String    @id @default(uuid(7)) @db.Uuid
+  role        Role      @default(rider)
+  name        String    @default("")
+  phone       String?   @unique
+  email       String?   @unique
+  photoUrl    String?
+  coopId      String?   @db.Uuid
+  ratingAvg   Float     @default(0)
+  ratingCount Int       @default(0)
+  createdAt   DateTime  @db.Timestamptz(3)
+  deletedAt   DateTime? @db.Timestamptz(3)
+
+  coop             Coop?             @relation(fields: [coopId], references: [id])
+  driver           DriverProfile?
+  photo            Photo?
+  sessions         Session[]
+  cards            PaymentMethod[]
+  quotes           Quote[]
+  ridesTaken       Ride[]            @relation("rider")
+  ridesDriven      Ride[]            @relation("driver")
+  offers           Offer[]
+  ratingsGiven     Rating[]          @relation("from")
+  ratingsReceived  Rating[]          @relation("to")
+  fareTables       FareTable[]
+  decisionsMade    MemberDecision[]
+  deletionRequests DeletionRequest[]
+}
+
+model Photo {
+  /// Random, because knowing it is what allows a download.
+  id     String @id @default(uuid(4)) @db.Uuid
+  userId String @unique @db.Uuid
+  jpeg   Bytes
+
+  user User @relation(fields: [userId], references: [id])
+}
+
+model Session {
+  id         String   @id @default(uuid(4)) @db.Uuid
+  userId     String   @db.Uuid
+  lastUsedAt DateTime @db.Timestamptz(3)
+
+  user User @relation(fields: [userId], references: [id])
+
+  @@index([userId])
+}
+
+model SignInCode {
+  contactHash String   @id
+  codeHash    String
+  tries       Int      @default(0)
+  expiresAt   DateTime @db.Timestamptz(3)
+}
+
+model Throttle {
+  key     String   @id
+  count   Int
+  resetAt DateTime @db.Timestamptz(3)
+}
+
+model Secret {
+  name  String @id
+  value String
+}
+
+model Coop {
+  id          String   @id @default(uuid(7)) @db.Uuid
+  name        String
+  areaPolygon Json
+  country     String
+  currency    String
+  timezone    String
+  contact     String?
+  mapId       String
+  /// Raised by every change, so that running servers know to read the row again.
+  revision    Int      @default(1)
+  createdAt   DateTime @db.Timestamptz(3)
+
+  users            User[]
+  members          DriverProfile[]
+  fareTables       FareTable[]
+  rides            Ride[]
+  deletionRequests DeletionRequest[]
+}
+
+model FareTable {
+  coopId    String   @db.Uuid
+  version   Int
+  baseFare  Int
+  perKm     Int
+  perMin    Int
+  minFare   Int
+  cancelFee Int
+  authorId  String?  @db.Uuid
+  updatedAt DateTime @db.Timestamptz(3)
+
+  coop   Coop  @relation(fields: [coopId], references: [id])
+  author User? @relation(fields: [authorId], references: [id])
+
+  @@id([coopId, version])
+}
+
+model DriverProfile {
+  userId        String       @id @db.Uuid
+  coopId        String       @db.Uuid
+  status        DriverStatus @default(pending)
+  statusReason  String?
+  vehicleMake   String
+  vehicleModel  String
+  plate         String
+  seats         Int
+  online        Boolean      @default(false)
+  offlineReason String?
+  missedOffers  Int          @default(0)
+  idleSince     DateTime?    @db.Timestamptz(3)
+  lastLat       Float?
+  lastLng       Float?
+  lastHeading   Float?
+  lastSeenAt    DateTime?    @db.Timestamptz(3)
+
+  user      User             @relation(fields: [userId], references: [id])
+  coop      Coop             @relation(fields: [coopId], references: [id])
+  decisions MemberDecision[]
+
+  @@index([coopId, userId])
+}
+
+model MemberDecision {
+  id             String       @id @default(uuid(7)) @db.Uuid
+  userId         String       @db.Uuid
+  coopId         String       @db.Uuid
+  status         DriverStatus
+  reason         String?
+  licenceChecked Boolean      @default(false)
+  /// Null when the operator decided, from the command line.
+  byUserId       String?      @db.Uuid
+  createdAt      DateTime     @db.Timestamptz(3)
+
+  member DriverProfile @relation(fields: [userId], references: [userId], onDelete: Cascade)
+  by     User?         @relation(fields: [byUserId], references: [id])
+
+  @@index([userId])
+}
+
+model Quote {
+  id           String   @id @default(uuid(7)) @db.Uuid
+  riderId      String   @db.Uuid
+  coopId       String   @db.Uuid
+  /// Set on a quote for changing that ride's destination.
+  rideId       String?  @db.Uuid
+  pickupLat    Float
+  pickupLng    Float
+  pickupLabel  String
+  dropLat      Float
+  dropLng      Float
+  dropLabel    String
+  polyline     String
+  km           Float
+  minutes      Float
+  /// The router's time on empty roads.
+  routeSeconds Float
+  fare         Int
+  rates        Json
+  currency     String
+  expiresAt    DateTime @db.Timestamptz(3)
+
+  rider User @relation(fields: [riderId], references: [id])
+
+  @@index([riderId])
+}
+
+model Ride {
+  id       String  @id @default(uuid(7)) @db.Uuid
+  version  Int     @default(1)
+  quoteId  String? @unique @db.Uuid
+  riderId  String  @db.Uuid
+  driverId String? @db.Uuid
+  coopId   String  @db.Uuid
+
+  // Places and route are null once the rider's data is deleted.
+  pickupLat   Float?
+  pickupLng   Float?
+  pickupLabel String?
+  dropLat     Float?
+  dropLng     Float?
+  dropLabel   String?
+  polyline    String?
+  /// The driver's route to the next stop, while there is one.
+  liveRoute   Json?
+
+  currency           String
+  rates              Json
+  quotedKm           Float
+  quotedMin          Float
+  quotedFare         Int
+  routeSeconds       Float
+  destinationChanged Boolean @default(false)
+  /// A quote that the rider confirmed and the driver's app has yet to acknowledge.
+  pendingQuote       Json?
+
+  actualKm       Float?
+  actualMin      Float?
+  finalFare      Int?
+  distanceSource String?
+
+  status       RideStatus @default(requested)
+  cancelledBy  Party?
+  endReason    String?
+  redispatched Boolean    @default(false)
+
+  requestedAt     DateTime  @db.Timestamptz(3)
+  searchStartedAt DateTime  @db.Timestamptz(3)
+  acceptedAt      DateTime? @db.Timestamptz(3)
+  /// When the driver was first expected at the pickup.
+  pickupDueAt     DateTime? @db.Timestamptz(3)
+  arrivedAt       DateTime? @db.Timestamptz(3)
+  startedAt       DateTime? @db.Timestamptz(3)
+  completedAt     DateTime? @db.Timestamptz(3)
+  endedAt         DateTime? @db.Timestamptz(3)
+
+  paymentStatus   PaymentStatus @default(pending)
+  paymentRef      String?
+  /// The fare or fee, once the ride has ended.
+  amountDue       Int?
+  amountCollected Int           @default(0)
+  amountRefunded  Int           @default(0)
+  /// Set once an admin has ordered a refund.
+  refundReason    String?
+
+  reviewReasons String[]
+  needsReview   Boolean  @default(false)
+
+  rider      User               @relation("rider", fields: [riderId], references: [id])
+  driver     User?              @relation("driver", fields: [driverId], references: [id])
+  coop       Coop               @relation(fields: [coopId], references: [id])
+  offers     Offer[]
+  operations PaymentOperation[]
+  ratings    Rating[]
+
+  @@unique([riderId], map: "Ride_one_active_per_rider", where: raw("\"endedAt\" IS NULL"))
+  @@unique([driverId], map: "Ride_one_active_per_driver", where: raw("\"endedAt\" IS NULL"))
+  @@index([riderId, id])
+  @@index([driverId, id])
+  @@index([driverId, endedAt])
+  @@index([coopId, needsReview, id])
+  @@index([coopId, endedAt])
+  @@index([riderId], map: "Ride_unpaid", where: raw("\"paymentStatus\" = 'failed'"))
+}
+
+/// A ride's pings, kept only until it is priced.
+model TracePoint {
+  rideId   String @db.Uuid
+  /// The phone's own timestamp, which tells a ping sent twice from two pings.
+  phoneTs  Float
+  /// The same moment on the server's clock, in epoch milliseconds.
+  ts       Float
+  lat      Float
+  lng      Float
+  accuracy Float?
+  speed    Float?
+
+  @@id([rideId, phoneTs])
+}
+
+model Offer {
+  id       String        @id @default(uuid(7)) @db.Uuid
+  rideId   String        @db.Uuid
+  driverId String        @db.Uuid
+  /// Whether it belongs to the ride's second search, which counts its offers afresh.
+  isRetry  Boolean
+  pickupKm Float
+  sentAt   DateTime      @db.Timestamptz(3)
+  response OfferResponse @default(pending)
+
+  ride   Ride @relation(fields: [rideId], references: [id])
+  driver User @relation(fields: [driverId], references: [id])
+
+  @@unique([rideId], map: "Offer_one_open_per_ride", where: raw("response = 'pending'"))
+  @@unique([driverId], map: "Offer_one_open_per_driver", where: raw("response = 'pending'"))
+  @@index([rideId, driverId])
+}
+
+model PaymentMethod {
+  id            String  @id @default(uuid(7)) @db.Uuid
+  userId        String  @db.Uuid
+  /// The co-op through whose account the card was saved.
+  coopId        String  @db.Uuid
+  providerToken String
+  brand         String
+  last4         String
+  isDefault     Boolean
+
+  user       User               @relation(fields: [userId], references: [id])
+  operations PaymentOperation[]
+
+  @@unique([userId], map: "PaymentMethod_one_default", where: raw("\"isDefault\""))
+  @@index([userId, id])
+}
+
+/// The ledger. A row exists before the processor is called, and its id is the idempotency key.
+model PaymentOperation {
+  id          String          @id @default(uuid(7)) @db.Uuid
+  rideId      String          @db.Uuid
+  /// Its place among the ride's operations.
+  step        Int
+  kind        OperationKind
+  status      OperationStatus @default(pending)
+  amount      Int
+  cardId      String?         @db.Uuid
+  brand       String?
+  last4       String?
+  /// The processor's reference for the hold or payment that this acts on.
+  targetRef   String?
+  ref         String?
+  declineCode String?
+  attempts    Int             @default(0)
+  createdAt   DateTime        @db.Timestamptz(3)
+
+  ride Ride           @relation(fields: [rideId], references: [id])
+  card PaymentMethod? @relation(fields: [cardId], references: [id], onDelete: SetNull)
+
+  @@unique([rideId, step])
+  @@index([cardId])
+}
+
+/// The fake processor's own books. Nothing else reads them.
+model FakeProcessorEntry {
+  key         String   @id
+  coopId      String
+  kind        String
+  amount      Int
+  currency    String?
+  targetRef   String?
+  /// A saved card's kind, or for a hold the kind of its card.
+  behaviour   String?
+  declineCode String?
+  createdAt   DateTime @db.Timestamptz(3)
+
+  @@index([targetRef])
+}
+
+model Rating {
+  id         String   @id @default(uuid(7)) @db.Uuid
+  rideId     String   @db.Uuid
+  coopId     String   @db.Uuid
+  fromUserId String   @db.Uuid
+  toUserId   String   @db.Uuid
+  stars      Int
+  comment    String?
+  createdAt  DateTime @db.Timestamptz(3)
+
+  ride Ride @relation(fields: [rideId], references: [id])
+  from User @relation("from", fields: [fromUserId], references: [id])
+  to   User @relation("to", fields: [toUserId], references: [id])
+
+  @@unique([rideId, fromUserId])
+  @@index([toUserId])
+  @@index([coopId, id], map: "Rating_flagged", where: raw("stars <= 2"))
+}
+
+model DeletionRequest {
+  id        String         @id @default(uuid(7)) @db.Uuid
+  userId    String         @db.Uuid
+  /// Null when any admin may handle it.
+  coopId    String?        @db.Uuid
+  status    DeletionStatus @default(open)
+  createdAt DateTime       @db.Timestamptz(3)
+
+  user User  @relation(fields: [userId], references: [id])
+  coop Coop? @relation(fields: [coopId], references: [id])
+
+  @@unique([userId], map: "DeletionRequest_one_open", where: raw("status = 'open'"))
+}
+
+/// Work that must happen at a time, whichever process is alive then.
+model Deadline {
+  kind      String
+  subjectId String
+  dueAt     DateTime @db.Timestamptz(3)
+  /// Set while a process works on it; rescheduling clears it.
+  claim     String?
+  attempts  Int      @default(0)
+
+  @@id([kind, subjectId])
+  @@index([dueAt])
+}
+
+/// Socket.IO's adapter passes messages here that are too large for NOTIFY.
+model SocketAttachment {
+  id         BigInt   @id @default(autoincrement())
+  created_at DateTime @default(now()) @db.Timestamptz(3)
+  payload    Bytes
+
+  @@map("socket_io_attachments")
+}

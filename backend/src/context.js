@@ -1,0 +1,46 @@
+import { createBackground } from './config/background.js';
+import { createClock } from './config/clock.js';
+import { openDatabase } from './config/database.js';
+import { createLogger } from './config/logger.js';
+import { createCodeSenders } from './services/accounts/codeSenders.js';
+import { loadSecret } from './services/accounts/secret.js';
+import { createCoopDirectory } from './services/coops/directory.js';
+import { createEstimators } from './services/fares/estimators.js';
+import { loadProcessor } from './services/payments/processor.js';
+import { createTracker } from './services/tracking/tracker.js';
+import { createRealtime } from './socket/realtime.js';
+
+/**
+ * Opens what the services share. Each service takes it as its first argument, `ctx`.
+ * Tests and the demo pass their own clock, log, senders or processor.
+ */
+export async function openContext(settings, parts = {}) {
+  const log = parts.log ?? createLogger(settings.logLevel);
+  const database = await openDatabase(settings, log);
+  const ctx = {
+    settings,
+    log,
+    db: database.db,
+    clock: parts.clock ?? createClock(),
+    senders: parts.senders ?? createCodeSenders(settings),
+    demo: parts.demo ?? null,
+    background: createBackground(log),
+    realtime: createRealtime(),
+    async close() {
+      await ctx.background.idle();
+      await ctx.coops.close();
+      await database.close();
+    },
+  };
+  ctx.coops = createCoopDirectory(ctx);
+  ctx.estimators = createEstimators(ctx);
+  ctx.tracker = createTracker(ctx);
+  try {
+    ctx.secret = await loadSecret(ctx);
+    ctx.processor = parts.processor ?? (await loadProcessor(ctx));
+  } catch (error) {
+    await ctx.close();
+    throw error;
+  }
+  return ctx;
+}

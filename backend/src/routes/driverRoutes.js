@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { MAX_PINGS_PER_BATCH } from '../../../common/rules.js';
+import * as driver from '../controllers/driverController.js';
+import { phoneTime, ping } from './schemas.js';
+
+export const driverRoutes = [
+  {
+    method: 'put',
+    path: '/driver/online',
+    access: 'driver',
+    summary: 'Go online or offline',
+    body: z.object({ online: z.boolean() }),
+    handle: driver.setOnline,
+  },
+  {
+    method: 'post',
+    path: '/driver/pings',
+    access: 'driver',
+    summary: 'Store pings from the background or a backlog, and hear of any offer or ride',
+    body: z.object({
+      pings: z
+        .array(ping)
+        .max(MAX_PINGS_PER_BATCH, `Send at most ${MAX_PINGS_PER_BATCH} pings at a time.`),
+      sentAt: phoneTime.nullish(),
+    }),
+    handle: driver.pings,
+  },
+  {
+    method: 'get',
+    path: '/driver/offer',
+    access: 'driver',
+    summary: 'Your open offer, or null',
+    handle: driver.offer,
+  },
+];

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { MAX_SEARCH_LENGTH, text } from '../../../common/fields.js';
+import * as place from '../controllers/placeController.js';
+import { positionQuery } from './schemas.js';
+
+const tileNumber = (max) => z.coerce.number().int().min(0).max(max);
+
+export const placeRoutes = [
+  {
+    method: 'get',
+    path: '/places',
+    access: 'user',
+    summary: 'Search places, streets and addresses, nearest first among equals',
+    query: positionQuery
+      .partial()
+      .extend({ q: text({ what: 'the search', min: 0, max: MAX_SEARCH_LENGTH }) }),
+    handle: place.search,
+  },
+  {
+    method: 'get',
+    path: '/places/at',
+    access: 'user',
+    summary: 'Name what is at a position',
+    query: positionQuery,
+    handle: place.nameAt,
+  },
+  {
+    method: 'get',
+    path: '/places/recent',
+    access: 'user',
+    summary: 'Your recent destinations',
+    handle: place.recent,
+  },
+  {
+    method: 'get',
+    path: '/coverage',
+    access: 'user',
+    summary: 'The co-op that serves a pickup, if any',
+    query: positionQuery,
+    handle: place.coverage,
+  },
+  {
+    method: 'get',
+    path: '/tiles/:z/:x/:y',
+    access: 'public',
+    summary: 'A vector tile for the browser map, © OpenStreetMap contributors',
+    params: z.object({ z: tileNumber(22), x: tileNumber(2 ** 22), y: tileNumber(2 ** 22) }),
+    handle: place.tile,
+  },
+];

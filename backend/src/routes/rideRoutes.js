@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { place } from '../../../common/fields.js';
+import { DRIVER_TAPS } from '../../../common/rides.js';
+import * as ride from '../controllers/rideController.js';
+import { idParam, page, phoneTime } from './schemas.js';
+
+const withCard = z.object({ paymentMethodId: z.uuid().nullish() });
+const withQuote = z.object({ quoteId: z.uuid() });
+
+const onRide = (path, route) => ({
+  method: 'post',
+  path: `/rides/:id${path}`,
+  access: 'user',
+  params: idParam,
+  ...route,
+});
+
+export const rideRoutes = [
+  {
+    method: 'post',
+    path: '/quote',
+    access: 'user',
+    summary: 'Price a trip; the price holds for five minutes',
+    body: z.object({ pickup: place, drop: place }),
+    handle: ride.quote,
+  },
+  {
+    method: 'post',
+    path: '/rides',
+    access: 'user',
+    summary: 'Request the quoted ride; a repeat returns the same ride',
+    body: withQuote.extend(withCard.shape),
+    handle: ride.request,
+  },
+  {
+    method: 'get',
+    path: '/rides',
+    access: 'user',
+    summary: 'Rides you took or drove',
+    query: page,
+    handle: ride.list,
+  },
+  {
+    method: 'get',
+    path: '/rides/active',
+    access: 'user',
+    summary: 'Your ride under way, or null',
+    handle: ride.active,
+  },
+  onRide('', { method: 'get', summary: 'One ride', handle: ride.show }),
+  onRide('/live', { method: 'get', summary: 'The driver’s position and route', handle: ride.live }),
+  ...Object.entries(DRIVER_TAPS).map(([name, { from, to }]) =>
+    onRide(`/${name}`, {
+      access: 'driver',
+      summary: `Move your ride from ${from} to ${to}`,
+      body: z.object({ tappedAt: phoneTime.nullish(), sentAt: phoneTime.nullish() }),
+      handle: ride.tap(name),
+    }),
+  ),
+  onRide('/cancel', {
+    summary: 'Cancel, as the rider or the driver',
+    body: z.object({ acceptedFee: z.int().min(0).nullish() }),
+    handle: ride.cancel,
+  }),
+  onRide('/pay', {
+    summary: 'Pay what is left after a failed payment',
+    body: withCard,
+    handle: ride.pay,
+  }),
+  onRide('/destination/quote', {
+    summary: 'Price the whole trip to a new destination',
+    body: z.object({ drop: place }),
+    handle: ride.quoteDestination,
+  }),
+  onRide('/destination', {
+    summary: 'Confirm the new destination',
+    body: withQuote,
+    handle: ride.changeDestination,
+  }),
+  onRide('/destination/acknowledge', {
+    access: 'driver',
+    summary: 'Acknowledge the new destination, which makes it bind',
+    body: withQuote,
+    handle: ride.acknowledge,
+  }),
+];

@@ -1,0 +1,31 @@
+import { HOUR, MINUTE } from '../../../../common/rules.js';
+import { SESSION_IDLE_MS, endSessions } from '../accounts/sessions.js';
+import { DEADLINE, schedule } from './schedule.js';
+
+const SWEEP_EVERY_MS = 10 * MINUTE;
+
+export const scheduleSweep = (ctx) =>
+  schedule(ctx.db, DEADLINE.sweep, 'all', ctx.clock.now() + SWEEP_EVERY_MS);
+
+/** Clears what has lapsed, and positions that nothing needs any more. */
+export async function sweep(ctx) {
+  const { db } = ctx;
+  const now = ctx.clock.date();
+  const hourAgo = new Date(now - HOUR);
+  // Kept a while, so that a late Request hears "expired" rather than "not found".
+  await db.quote.deleteMany({ where: { expiresAt: { lt: hourAgo } } });
+  await db.signInCode.deleteMany({ where: { expiresAt: { lt: now } } });
+  await db.throttle.deleteMany({ where: { resetAt: { lt: now } } });
+  await endSessions(ctx, { lastUsedAt: { lt: new Date(now - SESSION_IDLE_MS) } });
+  await db.driverProfile.updateMany({
+    where: {
+      lastLat: { not: null },
+      OR: [{ online: false }, { lastSeenAt: { lt: hourAgo } }],
+      user: { ridesDriven: { none: { endedAt: null } } },
+    },
+    data: { lastLat: null, lastLng: null, lastHeading: null },
+  });
+  await db.$executeRaw`
+    DELETE FROM "TracePoint" t USING "Ride" r WHERE r.id = t."rideId" AND r."endedAt" IS NOT NULL`;
+  await scheduleSweep(ctx);
+}

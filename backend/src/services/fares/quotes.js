@@ -1,0 +1,121 @@
+import { RATE_NAMES } from '../../../../common/fields.js';
+import { dropOf, pickupOf } from '../../../../common/rides.js';
+import { metresBetween } from '../../../../common/routeLine.js';
+import { MIN_TRIP_METRES, QUOTE_VALID_MS } from '../../../../common/rules.js';
+import { Refusal, notFound } from '../../refusal.js';
+import { briefCoop } from '../coops/directory.js';
+import { nearestFreeDriver } from '../dispatch/candidates.js';
+import { pick } from '../pick.js';
+import { fareRange, priceTrip } from './pricing.js';
+
+/** Leaves room for the cap within a 32-bit column. */
+const MAX_FARE = 1_000_000_000;
+
+export const currentFareTable = (db, coopId) =>
+  db.fareTable.findFirstOrThrow({ where: { coopId }, orderBy: { version: 'desc' } });
+
+/** The route by road, with the minutes that the co-op has learned to expect for it. */
+export async function planRoute(ctx, coop, from, to, { underWay, ...options } = {}) {
+  const map = await ctx.coops.mapOf(coop);
+  const [route, estimate] = await Promise.all([
+    map.route(from, to, options),
+    ctx.estimators.of(coop),
+  ]);
+  return { ...route, minutes: estimate(route, { underWay }) };
+}
+
+export const nullIfNoRoute = (error) => (error.code === 'no_route' ? null : Promise.reject(error));
+
+export function assertFarEnough(from, to, message) {
+  if (metresBetween(from, to) < MIN_TRIP_METRES) throw new Refusal(422, 'too_close', message);
+}
+
+async function minutesToNearestDriver(ctx, coop, pickup, riderId) {
+  const driver = await nearestFreeDriver(
+    ctx.db,
+    { coopId: coop.id, pickup, riderId },
+    ctx.clock.now(),
+  );
+  const route =
+    driver && (await planRoute(ctx, coop, driver, pickup, { underWay: true }).catch(nullIfNoRoute));
+  return route && Math.max(1, Math.round(route.minutes));
+}
+
+export async function storeQuote(ctx, { coop, pickup, drop, route, rates, riderId, rideId }) {
+  const { km, minutes, fare, lines } = priceTrip(rates, route);
+  if (fare > MAX_FARE) throw new Refusal(422, 'too_far', 'That trip is too long to price.');
+  const data = {
+    riderId,
+    rideId,
+    coopId: coop.id,
+    currency: coop.currency,
+    pickupLat: pickup.lat,
+    pickupLng: pickup.lng,
+    pickupLabel: pickup.label,
+    dropLat: drop.lat,
+    dropLng: drop.lng,
+    dropLabel: drop.label,
+    polyline: route.polyline,
+    routeSeconds: route.seconds,
+    km,
+    minutes,
+    fare,
+    rates,
+    expiresAt: new Date(ctx.clock.now() + QUOTE_VALID_MS),
+  };
+  const { id } = await ctx.db.quote.create({ data, select: { id: true } });
+  return {
+    id,
+    ...pick(data, [
+      'coopId',
+      'currency',
+      'polyline',
+      'km',
+      'minutes',
+      'fare',
+      'rates',
+      'expiresAt',
+    ]),
+    coop: briefCoop(coop),
+    pickup: pickupOf(data),
+    drop: dropOf(data),
+    lines,
+    fareRange: fareRange(rates, fare, { uncapped: Boolean(rideId) }),
+    cancelFee: rates.cancelFee,
+  };
+}
+
+export async function quoteTrip(ctx, riderId, { pickup, drop }) {
+  const coop = await ctx.coops.serving(pickup);
+  if (!coop) throw new Refusal(422, 'not_served', 'Not yet served here');
+  assertFarEnough(pickup, drop, `Choose a destination at least ${MIN_TRIP_METRES} m away.`);
+  const quoting = Promise.all([
+    planRoute(ctx, coop, pickup, drop),
+    currentFareTable(ctx.db, coop.id),
+  ]).then(([route, table]) =>
+    storeQuote(ctx, { coop, pickup, drop, route, rates: pick(table, RATE_NAMES), riderId }),
+  );
+  const [quote, nearestDriverMin] = await Promise.all([
+    quoting,
+    minutesToNearestDriver(ctx, coop, pickup, riderId),
+  ]);
+  return { ...quote, nearestDriverMin };
+}
+
+/** `where` says whose quote it must be, and for which ride if any. */
+export async function liveQuote(db, where, now) {
+  const quote = await db.quote.findFirst({ where });
+  if (!quote) throw notFound('quote');
+  if (quote.expiresAt < now) {
+    throw new Refusal(409, 'quote_expired', 'That price has lapsed. Refresh it to go on.');
+  }
+  return quote;
+}
+
+/** The part of a ride that a quote decides. */
+export const quotedTerms = (quote) => ({
+  ...pick(quote, ['dropLat', 'dropLng', 'dropLabel', 'polyline', 'routeSeconds']),
+  quotedKm: quote.km,
+  quotedMin: quote.minutes,
+  quotedFare: quote.fare,
+});

@@ -1,0 +1,105 @@
+import { Refusal, notFound } from '../../refusal.js';
+import { pick } from '../pick.js';
+import { inTime } from './processor.js';
+
+const MAX_CARDS = 20;
+
+const viewCard = (card) => pick(card, ['id', 'brand', 'last4', 'isDefault']);
+
+/** One change to a person's cards, or one request that picks a card, at a time. */
+export const withCardsLocked = (ctx, userId, work) =>
+  ctx.db.$transaction(async (tx) => {
+    await tx.$executeRaw`SELECT 1 FROM "User" WHERE id = ${userId}::uuid FOR NO KEY UPDATE`;
+    return work(tx);
+  });
+
+async function callProcessor(ctx, method, call) {
+  try {
+    return await inTime(ctx.processor[method](call));
+  } catch (err) {
+    ctx.log.error({ err, method }, 'processor did not answer');
+    throw new Refusal(424, 'processor_down', 'The card service is not answering. Try again soon.');
+  }
+}
+
+export async function listCards(ctx, userId) {
+  const cards = await ctx.db.paymentMethod.findMany({ where: { userId }, orderBy: { id: 'desc' } });
+  return cards.map(viewCard);
+}
+
+/** The named card, else the default, as the fields that a ledger operation keeps of it. */
+export async function chooseCard(db, userId, id) {
+  const card = await db.paymentMethod.findFirst({
+    where: id ? { userId, id } : { userId, isDefault: true },
+  });
+  if (!card) throw new Refusal(402, 'no_card', 'Add a card to pay with.');
+  return { cardId: card.id, brand: card.brand, last4: card.last4 };
+}
+
+async function likelyCoopId(ctx, user) {
+  const quote = await ctx.db.quote.findFirst({
+    where: { riderId: user.id },
+    orderBy: { id: 'desc' },
+  });
+  return quote?.coopId ?? user.coopId ?? (await ctx.coops.all())[0]?.id;
+}
+
+export async function addCard(ctx, user, { providerToken, coopId }) {
+  const userId = user.id;
+  const coop = await ctx.coops.get(coopId ?? (await likelyCoopId(ctx, user)));
+  if ((await ctx.db.paymentMethod.count({ where: { userId } })) >= MAX_CARDS) {
+    throw new Refusal(409, 'too_many_cards', `You can save ${MAX_CARDS} cards. Remove one first.`);
+  }
+  const saved = await callProcessor(ctx, 'saveCard', {
+    coopId: coop.id,
+    userId,
+    token: providerToken,
+  });
+  if (!saved.ok)
+    throw new Refusal(402, 'card_refused', 'That card could not be saved. Try another.');
+  return withCardsLocked(ctx, userId, async (tx) => {
+    const isDefault = (await tx.paymentMethod.count({ where: { userId } })) === 0;
+    const { token, brand, last4 } = saved;
+    const data = { userId, coopId: coop.id, providerToken: token, brand, last4, isDefault };
+    return viewCard(await tx.paymentMethod.create({ data }));
+  });
+}
+
+async function ownCard(db, userId, id) {
+  const card = await db.paymentMethod.findFirst({ where: { id, userId } });
+  if (!card) throw notFound('card');
+  return card;
+}
+
+export const makeDefault = (ctx, userId, id) =>
+  withCardsLocked(ctx, userId, async (tx) => {
+    await ownCard(tx, userId, id);
+    await tx.paymentMethod.updateMany({ where: { userId }, data: { isDefault: false } });
+    return viewCard(await tx.paymentMethod.update({ where: { id }, data: { isDefault: true } }));
+  });
+
+/** Removes the card at the processor first, so that a failure leaves no card we have lost track of. */
+export async function discardCard(ctx, { id, userId, coopId, providerToken }) {
+  await callProcessor(ctx, 'removeCard', { coopId, token: providerToken });
+  await withCardsLocked(ctx, userId, async (tx) => {
+    await tx.paymentMethod.deleteMany({ where: { id } });
+    const heir = await tx.paymentMethod.findFirst({
+      where: { userId },
+      orderBy: [{ isDefault: 'desc' }, { id: 'desc' }],
+    });
+    if (heir) await tx.paymentMethod.update({ where: { id: heir.id }, data: { isDefault: true } });
+  });
+}
+
+export async function removeCard(ctx, userId, id) {
+  const card = await ownCard(ctx.db, userId, id);
+  const inUse = await ctx.db.paymentOperation.count({
+    where: {
+      cardId: id,
+      OR: [{ status: 'pending' }, { ride: { paymentStatus: { in: ['pending', 'authorized'] } } }],
+    },
+  });
+  if (inUse)
+    throw new Refusal(409, 'card_in_use', 'This card is paying for a ride. Remove it afterwards.');
+  await discardCard(ctx, card);
+}

@@ -1,0 +1,73 @@
+import { SEARCH_MS } from '../../../../common/rules.js';
+import { Refusal } from '../../refusal.js';
+import { findUnpaidRide } from '../accounts/users.js';
+import { DEADLINE, schedule } from '../deadlines/schedule.js';
+import { liveQuote, quotedTerms } from '../fares/quotes.js';
+import { chooseCard, withCardsLocked } from '../payments/cards.js';
+import {
+  appendOperation,
+  operationsOf,
+  scheduleSettlement,
+  settleRide,
+} from '../payments/ledger.js';
+import { cardDeclined } from '../payments/settlement.js';
+import { pick } from '../pick.js';
+import { activeRideOf } from './history.js';
+
+const HOLD_PATIENCE_MS = 8000;
+
+async function assertMayRequest(tx, riderId) {
+  if (await tx.ride.count({ where: activeRideOf(riderId) })) {
+    throw new Refusal(409, 'ride_active', 'You already have a ride under way.');
+  }
+  const unpaid = await findUnpaidRide(tx, riderId);
+  if (unpaid) {
+    const message = 'Your last payment did not go through. Pay it to ride again.';
+    throw new Refusal(402, 'payment_due', message, { rideId: unpaid.id });
+  }
+}
+
+/** The ride, its hold and its deadlines are stored together or not at all. */
+async function createRide(tx, now, riderId, { quoteId, paymentMethodId }) {
+  const repeated = await tx.ride.findFirst({ where: { quoteId, riderId } });
+  if (repeated) return repeated;
+  await assertMayRequest(tx, riderId);
+  const quote = await liveQuote(tx, { id: quoteId, riderId, rideId: null }, now);
+  const card = await chooseCard(tx, riderId, paymentMethodId);
+  const ride = await tx.ride.create({
+    data: {
+      ...pick(quote, [
+        'riderId',
+        'coopId',
+        'currency',
+        'rates',
+        'pickupLat',
+        'pickupLng',
+        'pickupLabel',
+      ]),
+      ...quotedTerms(quote),
+      quoteId,
+      reviewReasons: [],
+      requestedAt: new Date(now),
+      searchStartedAt: new Date(now),
+    },
+  });
+  await appendOperation({ tx, ride, now }, [], { kind: 'authorize', amount: quote.fare, ...card });
+  await scheduleSettlement({ tx, ride, now });
+  await schedule(tx, DEADLINE.search, ride.id, now + SEARCH_MS);
+  return ride;
+}
+
+/** Returns the ride's id. The search for a driver starts once the hold is in place. */
+export async function requestRide(ctx, riderId, order) {
+  const ride = await withCardsLocked(ctx, riderId, (tx) =>
+    createRide(tx, ctx.clock.now(), riderId, order),
+  );
+  if (ride.paymentStatus !== 'pending') return ride.id;
+  // So that the search sees drivers where they are now, not where they were a second ago.
+  await ctx.tracker.flush();
+  await ctx.background.runAndWait('payment', () => settleRide(ctx, ride.id), HOLD_PATIENCE_MS);
+  const [hold] = await operationsOf(ctx.db, ride.id);
+  if (hold.status === 'declined') throw cardDeclined();
+  return ride.id;
+}

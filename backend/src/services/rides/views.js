@@ -1,0 +1,127 @@
+import { RIDE, isTracked } from '../../../../common/rides.js';
+import { FREE_CANCEL_MS, RATING_WINDOW_MS } from '../../../../common/rules.js';
+import { notFound } from '../../refusal.js';
+import { publicPerson } from '../accounts/users.js';
+import { briefCoop } from '../coops/directory.js';
+import { priceFinishedTrip, priceTrip, rangeOfRide } from '../fares/pricing.js';
+import { amountOwed } from '../payments/plan.js';
+import { pick } from '../pick.js';
+
+const SHOWN_FIELDS = `
+  id version status riderId driverId coopId currency rates polyline
+  pickupLat pickupLng pickupLabel dropLat dropLng dropLabel
+  quotedKm quotedMin quotedFare actualKm actualMin finalFare distanceSource
+  cancelledBy endReason redispatched destinationChanged
+  requestedAt searchStartedAt acceptedAt arrivedAt startedAt completedAt endedAt
+  paymentStatus amountDue amountRefunded`
+  .trim()
+  .split(/\s+/);
+
+/** Takes the arguments of Prisma's `findMany`, and returns rides with all that `viewRide` needs. */
+export async function loadRides(ctx, query) {
+  const rides = await ctx.db.ride.findMany({
+    ...query,
+    omit: { liveRoute: true, ...query.omit },
+    include: {
+      rider: true,
+      driver: { include: { driver: true } },
+      operations: { orderBy: { step: 'asc' } },
+      ratings: true,
+    },
+  });
+  return Promise.all(
+    rides.map(async (ride) => ({ ...ride, coop: await ctx.coops.get(ride.coopId) })),
+  );
+}
+
+export async function loadRide(ctx, id) {
+  const [ride] = await loadRides(ctx, { where: { id } });
+  if (!ride) throw notFound('ride');
+  return ride;
+}
+
+export const administers = (user, { coopId }) => user.role === 'admin' && user.coopId === coopId;
+
+/** After a driver has cancelled on them, a rider may cancel for free. */
+export const cancelTerms = (ride) => ({
+  cancelFee: ride.redispatched ? 0 : ride.rates.cancelFee,
+  freeCancelUntil:
+    ride.acceptedAt && !ride.redispatched ? new Date(+ride.acceptedAt + FREE_CANCEL_MS) : null,
+});
+
+function linesOf(ride) {
+  if (!ride.endedAt)
+    return priceTrip(ride.rates, { km: ride.quotedKm, minutes: ride.quotedMin }).lines;
+  if (ride.status !== RIDE.completed)
+    return ride.amountDue ? [{ kind: 'cancel_fee', amount: ride.amountDue }] : [];
+  return priceFinishedTrip(ride, { km: ride.actualKm, minutes: ride.actualMin }).lines;
+}
+
+function driverOf(ride) {
+  // A member may change vehicles later, so only a ride under way can vouch for one.
+  const vehicle = isTracked(ride) ? ride.driver.driver : {};
+  return {
+    ...publicPerson(ride.driver),
+    ...pick(vehicle, ['vehicleMake', 'vehicleModel', 'plate']),
+  };
+}
+
+const pendingDestination = ({ id, dropLabel, dropLat, dropLng, fare, km, minutes }) => ({
+  quoteId: id,
+  label: dropLabel,
+  lat: dropLat,
+  lng: dropLng,
+  fare,
+  km,
+  minutes,
+});
+
+function paymentDetails({ operations, paymentRef }) {
+  const charges = operations.map((operation) =>
+    pick(operation, ['kind', 'amount', 'status', 'brand', 'last4', 'createdAt']),
+  );
+  return { paymentRef, charges, card: charges[0] ? pick(charges[0], ['brand', 'last4']) : null };
+}
+
+const NO_PAYMENT_DETAILS = { paymentRef: null, charges: [], card: null };
+
+/** What a driver who cancelled may still know: that the ride is no longer theirs. */
+const leftRide = (ride) => ({
+  ...pick(ride, [
+    'id',
+    'version',
+    'status',
+    'coopId',
+    'cancelledBy',
+    'redispatched',
+    'paymentStatus',
+  ]),
+  driverId: null,
+  driver: null,
+  rider: null,
+});
+
+/** A ride as its rider, its driver or an admin of its co-op sees it. */
+export function viewRide(ctx, ride, viewer) {
+  const isRider = viewer.id === ride.riderId;
+  const isAdmin = administers(viewer, ride);
+  const serverTime = ctx.clock.now();
+  if (!isRider && !isAdmin && viewer.id !== ride.driverId) return { ...leftRide(ride), serverTime };
+  const myRating = ride.ratings.find(({ fromUserId }) => fromUserId === viewer.id);
+  return {
+    ...pick(ride, SHOWN_FIELDS),
+    ...cancelTerms(ride),
+    ...(isRider || isAdmin ? paymentDetails(ride) : NO_PAYMENT_DETAILS),
+    ...(isAdmin && pick(ride, ['reviewReasons', 'needsReview', 'refundReason'])),
+    serverTime,
+    coop: briefCoop(ride.coop),
+    fareRange: rangeOfRide(ride),
+    lines: linesOf(ride),
+    amountOwed: amountOwed(ride),
+    pendingDestination: ride.pendingQuote && pendingDestination(ride.pendingQuote),
+    rider: publicPerson(ride.rider),
+    driver: ride.driver && driverOf(ride),
+    myRating: myRating ? pick(myRating, ['stars', 'comment']) : null,
+    rateUntil: ride.completedAt && new Date(+ride.completedAt + RATING_WINDOW_MS),
+  };
+}

@@ -1,0 +1,41 @@
+import { metresBetween } from '../../../../common/routeLine.js';
+
+const FASTEST_METRES_PER_SECOND = 70;
+const LEAP_ALLOWANCE_METRES = 1000;
+/** After this many leaps in a row, it was the position before them that was wrong. */
+const MAX_LEAPS = 4;
+
+/** Phones report an unknown heading, speed or accuracy as a negative number. */
+const known = (value) => (value != null && value >= 0 ? value : null);
+
+/** A ping on the server's clock. The phone's is off by its sending time less our arrival time. */
+export function toFix(ping, batchSentAt, now) {
+  const sentAt = batchSentAt ?? ping.sentAt;
+  return {
+    lat: ping.lat,
+    lng: ping.lng,
+    heading: known(ping.heading),
+    speed: known(ping.speed),
+    accuracy: known(ping.accuracy),
+    phoneTs: ping.ts,
+    ts: Math.round(sentAt == null ? ping.ts : ping.ts + now - sentAt),
+  };
+}
+
+/** What a receiver reports before it has found itself. */
+export const isNullIsland = ({ lat, lng }) => lat === 0 && lng === 0;
+
+/** Whether the fix should become the driver's position. It counts leaps on `driver`. */
+export function advancesPosition(driver, fix) {
+  const { last } = driver;
+  if (!last) return true;
+  if (fix.ts < last.ts || fix.phoneTs === last.phoneTs) return false;
+  if (!driver.ride) return true;
+  const reach = LEAP_ALLOWANCE_METRES + (FASTEST_METRES_PER_SECOND * (fix.ts - last.ts)) / 1000;
+  if (metresBetween(last, fix) > reach && ++driver.leaps <= MAX_LEAPS) return false;
+  driver.leaps = 0;
+  return true;
+}
+
+export const lastFixOf = ({ lastLat: lat, lastLng: lng, lastHeading: heading, lastSeenAt }) =>
+  lat === null ? null : { lat, lng, heading, speed: null, ts: +lastSeenAt };

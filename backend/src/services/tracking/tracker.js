@@ -1,0 +1,153 @@
+import { EVENT } from '../../../../common/events.js';
+import { RIDE } from '../../../../common/rides.js';
+import { MINUTE, SECOND } from '../../../../common/rules.js';
+import { advancesPosition, isNullIsland, lastFixOf, toFix } from './fixes.js';
+import { followLeg, openLeg, viewLocation } from './leg.js';
+import { planLeg } from './liveRoute.js';
+import { createPingStore } from './pingStore.js';
+
+const DRIVER_CHANGED = 'driver-changed';
+const FORGET_AFTER_MS = 5 * MINUTE;
+/** Ignored pings reach no write that would notice a change, so their driver is read again. */
+const RECHECK_IGNORED_MS = 2 * SECOND;
+const REPLAN_AFTER_FAILURE_MS = 15 * SECOND;
+const REPLAN_AFTER_MS = 3 * SECOND;
+
+const RIDE_COLUMNS = Object.fromEntries(
+  'id version status riderId driverId coopId pickupLat pickupLng dropLat dropLng pickupDueAt liveRoute'
+    .split(' ')
+    .map((name) => [name, true]),
+);
+
+/**
+ * Relays pings to riders without a query each. It remembers each driver's ride, and `refresh`
+ * makes every process read that again.
+ */
+export function createTracker(ctx) {
+  const drivers = new Map();
+  const outdate = (id) => {
+    if (drivers.has(id)) drivers.get(id).isCurrent = false;
+  };
+  const store = createPingStore(ctx.db, outdate);
+  ctx.realtime.fromPeers(DRIVER_CHANGED, outdate);
+
+  async function read(driver) {
+    driver.isCurrent = true;
+    const profile = await ctx.db.driverProfile.findUnique({
+      where: { userId: driver.id },
+      include: {
+        user: { select: { ridesDriven: { where: { endedAt: null }, select: RIDE_COLUMNS } } },
+      },
+    });
+    const ride = profile?.user.ridesDriven[0] ?? null;
+    const stored = profile && lastFixOf(profile);
+    if (stored && !(driver.last?.ts >= stored.ts)) driver.last = stored;
+    if (ride?.liveRoute?.id !== driver.leg?.route.id)
+      driver.leg = ride?.liveRoute ? openLeg(ride.liveRoute) : null;
+    driver.ride = ride;
+    driver.counts = Boolean(ride || (profile?.online && profile.status === 'approved'));
+    driver.readAt = ctx.clock.now();
+    driver.replanAt = 0;
+  }
+
+  function remembered(id, now) {
+    if (!drivers.has(id)) drivers.set(id, { id, leaps: 0, leg: null });
+    const driver = drivers.get(id);
+    if (!driver.counts && now - driver.readAt > RECHECK_IGNORED_MS) driver.isCurrent = false;
+    driver.usedAt = now;
+    return driver;
+  }
+
+  async function bringUpToDate(driver) {
+    while (driver.reading || !driver.isCurrent) {
+      driver.reading ??= read(driver)
+        .catch((error) => {
+          driver.isCurrent = false;
+          throw error;
+        })
+        .finally(() => (driver.reading = null));
+      await driver.reading;
+    }
+  }
+
+  function relay({ ride, leg, last }) {
+    ctx.realtime.toUser(
+      ride.riderId,
+      EVENT.driverLocation,
+      viewLocation(ride, leg, last, ctx.clock.now()),
+    );
+  }
+
+  async function replan(driver) {
+    const { ride, last } = driver;
+    driver.replanAt = ctx.clock.now() + REPLAN_AFTER_FAILURE_MS;
+    const leg = await planLeg(ctx, ride, last);
+    if (!leg) return;
+    ctx.realtime.toPeers(DRIVER_CHANGED, driver.id);
+    if (driver.ride === ride)
+      Object.assign(driver, { leg, replanAt: ctx.clock.now() + REPLAN_AFTER_MS });
+    else driver.isCurrent = false;
+  }
+
+  function follow(driver, now) {
+    const onRoute = driver.leg && followLeg(driver.leg, driver.last);
+    relay(driver);
+    if (onRoute || driver.ride.status === RIDE.arrived || now < driver.replanAt) return;
+    ctx.background.run('reroute', () => replan(driver));
+  }
+
+  /** Settles once the pings are stored. */
+  async function receive(id, pings, sentAt) {
+    const now = ctx.clock.now();
+    const driver = remembered(id, now);
+    if (driver.reading || !driver.isCurrent) await bringUpToDate(driver);
+    if (!driver.counts) return undefined;
+
+    const before = driver.last;
+    const fixes = pings.map((ping) => toFix(ping, sentAt, now)).sort((a, b) => a.ts - b.ts);
+    for (const fix of fixes) {
+      if (isNullIsland(fix)) continue;
+      if (driver.ride) store.addTrace(id, driver.ride.id, fix);
+      fix.ts = Math.min(fix.ts, now);
+      if (advancesPosition(driver, fix)) driver.last = fix;
+    }
+    if (driver.last !== before) {
+      if (driver.ride) follow(driver, now);
+      store.setPosition(id, driver.ride, driver.last);
+    }
+    return store.stored();
+  }
+
+  let nextPruneAt = 0;
+
+  function flush() {
+    const now = ctx.clock.now();
+    if (now >= nextPruneAt) {
+      nextPruneAt = now + MINUTE;
+      drivers.forEach(({ usedAt }, id) => now - usedAt > FORGET_AFTER_MS && drivers.delete(id));
+    }
+    return store.flush();
+  }
+
+  return {
+    receive,
+    flush,
+    /** Stores them now rather than with the next batch, for a sender that waits for the answer. */
+    async receiveAndFlush(id, pings, sentAt) {
+      await bringUpToDate(remembered(id, ctx.clock.now()));
+      await Promise.all([receive(id, pings, sentAt), flush()]);
+    },
+    refresh(id) {
+      outdate(id);
+      ctx.realtime.toPeers(DRIVER_CHANGED, id);
+    },
+    /** Shows the rider the car and its new route without waiting for the next ping. */
+    async startLeg(id) {
+      const driver = remembered(id, ctx.clock.now());
+      await bringUpToDate(driver);
+      if (!driver.ride || !driver.last) return;
+      if (!driver.leg) await replan(driver);
+      if (driver.ride && driver.isCurrent) relay(driver);
+    },
+  };
+}

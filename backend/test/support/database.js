@@ -1,0 +1,20 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+
+/** With TEST_DATABASE_URL set, the tests run on that PostgreSQL server instead of PGlite. */
+export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
+
+async function asOwner(serverUrl, sql) {
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(sql).finally(() => client.end());
+}
+
+/** A new empty database on the server, as `{ url, drop }`; the url is undefined without a server. */
+export async function createScratchDatabase(serverUrl = process.env.TEST_DATABASE_URL) {
+  if (!serverUrl) return { url: undefined, drop: async () => {} };
+  const name = `scratch_${randomUUID().replaceAll('-', '')}`;
+  await asOwner(serverUrl, `CREATE DATABASE ${name}`);
+  const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
+  return { url, drop: () => asOwner(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`) };
+}
