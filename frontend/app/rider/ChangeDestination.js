@@ -18,9 +18,14 @@ import { TripMap } from '../../components/map/TripMap';
 import { isRefusal } from '../../services/api';
 import { selectRide } from '../../store/ride';
 import { useChangeDestinationMutation, useQuoteDestinationMutation } from '../../store/rideApi';
+import { selectDriverLocation } from '../../store/tracking';
 import { space } from '../../theme';
 import { PlacePicker } from './places/PlacePicker';
 import { PriceHold, QuoteHeadline, useQuoteLapsed } from './quote/QuoteParts';
+
+function RouteFromCar(props) {
+  return <TripMap {...props} car={useSelector(selectDriverLocation)} />;
+}
 
 function NewTerms({ quote }) {
   const least = formatMoney(quote.fareRange.min, quote.currency);
@@ -85,7 +90,7 @@ function Steps({ ride, onDone }) {
 
   return (
     <MapScreen
-      map={(insets) => <TripMap insets={insets} drop={drop} line={quote?.polyline} />}
+      map={(insets) => <RouteFromCar insets={insets} drop={drop} line={quote?.polyline} />}
       top={
         <RouteCard
           floating

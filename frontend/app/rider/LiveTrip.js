@@ -61,8 +61,7 @@ function FareOutlook({ ride: { fareRange, currency } }) {
 function PendingDestination({ ride: { pendingDestination, driver, currency } }) {
   return (
     <Notice icon="time-outline" title={`Waiting for ${firstName(driver.name)} to get the change`}>
-      {`${pendingDestination.label} for ${formatMoney(pendingDestination.fare, currency)}. ` +
-        'Until it reaches your driver, your destination and price stay as they are.'}
+      {`${pendingDestination.label} for ${formatMoney(pendingDestination.fare, currency)}. Until then, your trip and price stand.`}
     </Notice>
   );
 }

@@ -57,12 +57,6 @@ function ReceiptScreen({ ride, justEnded = false, onLeave }) {
     if (!hasDraft || (await confirm(DISCARD_COMMENT))) onLeave();
   }
 
-  const footer = rateable ? (
-    <Button title="Submit" loading={submitting} onPress={() => submit()} />
-  ) : (
-    justEnded && <Button title="Done" onPress={leave} />
-  );
-
   return (
     <Screen
       title={justEnded ? endingTitle(ride, part) : 'Receipt'}
@@ -74,13 +68,14 @@ function ReceiptScreen({ ride, justEnded = false, onLeave }) {
           <Button title="Skip" accessibilityLabel="Skip rating" variant="text" onPress={leave} />
         )
       }
-      footer={footer}
+      footer={justEnded && !rateable && <Button title="Done" onPress={leave} />}
     >
       {part === 'rider' && ride.paymentStatus === 'failed' && <PayNow ride={ride} />}
       {reason && <Notice icon="information-circle-outline">{reason}</Notice>}
       <RouteCard pickup={ride.pickupLabel} drop={ride.dropLabel} />
       <FareCard ride={ride} />
       {rateable && <RatingForm form={form} person={companion} until={ride.rateUntil} />}
+      {rateable && <Button title="Submit" loading={submitting} onPress={() => submit()} />}
       {ride.myRating && <GivenRating rating={ride.myRating} />}
       <ChargesCard ride={ride} />
       <Companion person={companion} />

@@ -146,7 +146,7 @@ export function MapLine({ points, color, dotted = false }) {
     : { 'line-width': LINE_WIDTH };
   const layout = { 'line-cap': 'round', 'line-join': 'round' };
   const paint = { ...stroke, 'line-color': color };
-  const id = useLayer(geometry, { type: 'line', layout, paint }, FIRST_LABEL_LAYER);
+  const id = useLayer(geometry, { type: 'line', layout, paint });
 
   useEffect(() => {
     map.setPaintProperty(id, 'line-color', color);

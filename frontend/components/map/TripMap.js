@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { decodeLine, metresBetween } from '../../../common/routeLine.js';
-import { colors, space } from '../../theme';
+import { colors, size, space } from '../../theme';
 import { IconButton, Text } from '../kit';
 import { LAYER } from './appearance';
 import { CarOnRoute, Place, RouteLine } from './layers';
@@ -9,9 +9,13 @@ import { MapBoundary } from './MapBoundary';
 import { MapArea, MapMarker, MapSurface } from './MapSurface';
 import { subjectOf } from './subject';
 import { CenterPin, MyDot } from './symbols';
+import { believedFix, useCarMotion } from './useCar';
 import { useMapCamera } from './useMapCamera';
 
 const SAME_SPOT_METRES = 1;
+const ROOM_FOR_LOCATE_BUTTON = space.xxl + size.touch;
+/** Narrows the frame, so that neither the car nor its target ends up under the button. */
+const BESIDE_LOCATE_BUTTON = 56;
 
 /**
  * The map of every screen. It fills its parent; `insets` say how much of it cards and sheets cover.
@@ -28,7 +32,7 @@ export function TripMap({
   drop,
   line: encodedLine,
   leg = 'drop',
-  car,
+  car: latestFix,
   carStale = false,
   me,
   areas,
@@ -44,12 +48,15 @@ export function TripMap({
   const window = useWindowDimensions();
   const [layout, setLayout] = useState(null);
   const { width, height } = layout ?? window;
+  const room = height - top - bottom;
   const line = useMemo(() => (encodedLine ? decodeLine(encodedLine) : null), [encodedLine]);
+  const motion = useCarMotion(latestFix, line);
+  const car = believedFix(motion);
   const color = leg === 'pickup' ? colors.approach : colors.route;
 
   const { surface, initialCamera, following, onReady, yieldToUser, follow, visit } = useMapCamera({
     points: subjectOf({ frame, car, line, leg, pickup, drop, center, me, bounds }),
-    viewport: { width, height: height - top - bottom },
+    viewport: { width: car ? width - BESIDE_LOCATE_BUTTON : width, height: room },
     scene: picking ?? [leg, pickup?.lat, pickup?.lng, drop?.lat, drop?.lng, frame].join(),
   });
 
@@ -89,7 +96,7 @@ export function TripMap({
           {areas?.map((geometry, index) => (
             <MapArea key={index} geometry={geometry} />
           ))}
-          {car && <CarOnRoute fix={car} stale={carStale} line={line} color={color} />}
+          {car && <CarOnRoute motion={motion} stale={carStale} line={line} color={color} />}
           {!car && line && <RouteLine line={line} color={color} />}
           {me && (
             <MapMarker point={me} layer={LAYER.me}>
@@ -118,7 +125,7 @@ export function TripMap({
       <View style={[styles.uncovered, { top, bottom }]}>
         {picking && <CenterPin kind={picking} />}
       </View>
-      {Boolean(me || car || onLocate || !following) && (
+      {room >= ROOM_FOR_LOCATE_BUTTON && Boolean(me || car || onLocate || !following) && (
         <View style={[styles.locate, { bottom: bottom + space.xxl }]}>
           <IconButton
             floating

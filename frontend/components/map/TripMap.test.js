@@ -44,6 +44,19 @@ test('glides the car forward between pings, and shortens the route behind it', a
   expect(Math.abs(metresToGo(lines()[0].coordinates[0]) - positions.at(-1))).toBeLessThan(5);
 });
 
+test('follows a leap of 23 km with neither the car nor the camera', async () => {
+  render(<TripMap {...APPROACH} car={aLocation(1500)} />);
+  await advance(4000);
+  screen.rerender(<TripMap {...APPROACH} car={aLocation(1460)} />);
+  await advance(4000);
+  moveCamera.mockClear();
+  screen.rerender(<TripMap {...APPROACH} car={aLocation(24_500)} />);
+  await advance(4000);
+
+  expect(metresToGo(carMarker().coordinate)).toBeLessThan(1460);
+  expect(moveCamera).not.toHaveBeenCalled();
+});
+
 test('turns the car with the road', async () => {
   const eastward = [onRoad(0), { ...onRoad(0), lng: 11.96 }];
   render(<TripMap line={encodePoints(eastward)} car={aLocation(0, { heading: null })} />);
@@ -78,12 +91,13 @@ test('draws each part of a served area, with its holes', () => {
   expect(screen.getAllByTestId('polygon').map(({ props }) => props.holes.length)).toEqual([1, 0]);
 });
 
-test('frames car and target, yields to a pan, and returns with one tap', () => {
+test('frames car and target, yields to a pan, and returns with one tap', async () => {
   render(<TripMap {...APPROACH} car={aLocation(2000)} />);
   expect(metresToGo(lastCamera().center)).toBeCloseTo(1000, -1);
 
   pan();
   moveCamera.mockClear();
+  await advance(140_000);
   screen.rerender(<TripMap {...APPROACH} car={aLocation(600)} />);
   expect(moveCamera).not.toHaveBeenCalled();
 
@@ -91,9 +105,10 @@ test('frames car and target, yields to a pan, and returns with one tap', () => {
   expect(metresToGo(lastCamera().center)).toBeCloseTo(300, -1);
 });
 
-test('does not take its own camera moves for a pan', () => {
+test('does not take its own camera moves for a pan', async () => {
   render(<TripMap {...APPROACH} car={aLocation(2000)} />);
   fireEvent(screen.getByTestId('map'), 'regionChangeStart', {}, { isGesture: false });
+  await advance(140_000);
   screen.rerender(<TripMap {...APPROACH} car={aLocation(600)} />);
 
   expect(metresToGo(lastCamera().center)).toBeCloseTo(300, -1);

@@ -4,7 +4,7 @@ import { colors } from '../../theme';
 import { LAYER } from './appearance';
 import { MapLine, MapMarker } from './MapSurface';
 import { CarSymbol, PlaceDot } from './symbols';
-import { useCarPose } from './useCarPose';
+import { useCarPose } from './useCar';
 
 /** The line is cut in steps small enough to hide under the car, and not redrawn in every frame. */
 const CUT_STEP_METRES = 8;
@@ -33,13 +33,13 @@ export const Place = memo(function Place({ kind, lat, lng, road }) {
 const Car = memo(CarSymbol);
 
 /** The only part of the map that renders while the car glides. */
-export function CarOnRoute({ fix, stale, line, color }) {
-  const pose = useCarPose(fix, line);
+export function CarOnRoute({ motion, stale, line, color }) {
+  const pose = useCarPose(motion);
 
   // A car that has left the line leaves it cut where it was last on it.
   const [cut, setCut] = useState({ line, from: 0 });
   let from = cut.line === line ? cut.from : 0;
-  if (pose?.line === line && pose.along !== null) {
+  if (pose.along !== null) {
     from = Math.round(pose.along / CUT_STEP_METRES) * CUT_STEP_METRES;
   }
   if (cut.line !== line || cut.from !== from) setCut({ line, from });
@@ -47,11 +47,9 @@ export function CarOnRoute({ fix, stale, line, color }) {
   return (
     <>
       {line && <RouteLine line={line} from={from} color={stale ? colors.stale : color} />}
-      {pose && (
-        <MapMarker key={String(stale)} point={pose} rotation={pose.heading} layer={LAYER.car}>
-          <Car stale={stale} />
-        </MapMarker>
-      )}
+      <MapMarker key={String(stale)} point={pose} rotation={pose.heading} layer={LAYER.car}>
+        <Car stale={stale} />
+      </MapMarker>
     </>
   );
 }

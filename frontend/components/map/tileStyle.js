@@ -8,7 +8,7 @@ const LABEL_PAINT = {
   'text-halo-width': 1.5,
 };
 
-/** Routes go under this layer, and served areas under the first road. */
+/** A served area's border goes under the labels, and its tint under the roads. */
 export const FIRST_LABEL_LAYER = 'street-names';
 export const FIRST_ROAD_LAYER = 'roads-service';
 

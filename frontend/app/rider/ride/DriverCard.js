@@ -8,7 +8,7 @@ export function DriverCard({ driver }) {
       <Row grow style={styles.person}>
         <Avatar name={driver.name} photoUrl={driver.photoUrl} size={52} />
         <Stack gap={2} grow>
-          <Row gap={0} wrap style={styles.name}>
+          <Row gap={5} wrap>
             <Text variant="strong" numberOfLines={2}>
               {driver.name}
             </Text>
@@ -36,7 +36,6 @@ export function DriverCard({ driver }) {
 const styles = StyleSheet.create({
   // A long plate or large text sends the plate to a line of its own.
   person: { minWidth: 160 },
-  name: { columnGap: 6 },
   plate: {
     paddingHorizontal: space.sm,
     paddingVertical: 6,

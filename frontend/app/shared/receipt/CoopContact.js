@@ -4,7 +4,7 @@ export function CoopContact({ coop }) {
   if (!coop.contact) return null;
   return (
     <Text variant="small" selectable dataDetectorType="all">
-      Need help? {coop.name}: {coop.contact}
+      Contact the co-op: {coop.contact}
     </Text>
   );
 }

@@ -37,6 +37,9 @@ function fareNotes(ride) {
     ride.distanceSource === 'quoted' &&
       'Too few positions came in to meter the trip, so the quoted distance counts',
     ride.destinationChanged && 'The destination was changed on the way, which lifts the cap',
+    ride.amountOwed > 0 &&
+      ride.amountOwed < ride.amountDue &&
+      `${money(ride.amountDue - ride.amountOwed)} is paid and ${money(ride.amountOwed)} is owed`,
     ride.amountRefunded > 0 && `${money(ride.amountRefunded)} was refunded`,
   ].filter(Boolean);
 }

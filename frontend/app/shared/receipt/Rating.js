@@ -44,7 +44,7 @@ export function RatingForm({ form, person, until }) {
         placeholder="Add a comment"
         multiline
         suffix={`${characterCount(comment)}/${MAX_COMMENT_LENGTH}`}
-        hint={`Only the co-op’s admins see who gave a rating. Open until ${formatDate(until)}.`}
+        hint={`You can rate until ${formatDate(until)}.`}
       />
     </Card>
   );
