@@ -1,11 +1,21 @@
 import { accountRoutes } from './accountRoutes.js';
 import { driverRoutes } from './driverRoutes.js';
+import { describeRoutes } from './openapi.js';
 import { paymentRoutes } from './paymentRoutes.js';
 import { placeRoutes } from './placeRoutes.js';
 import { rideRoutes } from './rideRoutes.js';
 import { serviceRoutes } from './serviceRoutes.js';
 
+let description;
+
 export const routes = [
+  {
+    method: 'get',
+    path: '/openapi.json',
+    access: 'public',
+    summary: 'This description of the API',
+    handle: async () => (description ??= describeRoutes(routes)),
+  },
   ...serviceRoutes,
   ...accountRoutes,
   ...placeRoutes,
