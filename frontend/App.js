@@ -7,7 +7,8 @@ import { Navigation } from './app/navigation/Navigation';
 import { DeviceFrame } from './components/DeviceFrame';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { OfflineBanner } from './components/OfflineBanner';
-import { watchConnection, watchForeground } from './services/connection';
+import { watchConnection } from './services/connection';
+import { watchForeground } from './services/foreground';
 import { appForegrounded, connectionChanged } from './store/connection';
 
 export function App({ store, persistor }) {

@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import { SECOND } from '../../common/rules.js';
 import { SERVER_URL } from './serverAddress';
 
@@ -19,10 +18,3 @@ export const watchConnection = (onChange) =>
   });
 
 export const recheckConnection = () => NetInfo.refresh();
-
-export function watchForeground(onForeground) {
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') onForeground();
-  });
-  return () => subscription.remove();
-}

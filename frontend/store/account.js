@@ -2,7 +2,6 @@ import { REHYDRATE } from 'redux-persist';
 import { SECOND } from '../../common/rules.js';
 import { whenSessionEnds } from '../services/api';
 import { serverNow } from '../services/serverClock';
-import { toast } from '../services/toast';
 import { clearToken, writeToken } from '../services/tokenStorage';
 import { api, dispatchResult } from './api';
 import { appForegrounded, connectionChanged, selectOnline } from './connection';
@@ -61,11 +60,7 @@ export const signOut = () => async (dispatch) => {
 
 /** Keeps the stored user fresh, and forgets the token and all fetched data at sign-out. */
 export function accountMiddleware({ dispatch, getState }) {
-  whenSessionEnds(() => {
-    if (!selectUser(getState())) return;
-    dispatch(signedOut());
-    toast.info('Your sign-in has ended. Sign in again to go on.');
-  });
+  whenSessionEnds(() => selectUser(getState()) && dispatch(signedOut()));
 
   return (next) => (action) => {
     const reconnected =

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
-import { PERSIST, persistReducer, REGISTER, REHYDRATE } from 'redux-persist';
+import { FLUSH, PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { accountMiddleware } from './account';
 import { api } from './api';
@@ -71,6 +71,6 @@ export const createStore = (preloadedState) =>
     middleware: (defaults) =>
       defaults({
         immutableCheck: false,
-        serializableCheck: { ignoredActions: [PERSIST, REGISTER, REHYDRATE], warnAfter: Infinity },
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE], warnAfter: Infinity },
       }).concat(middleware),
   });

@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { KitProvider } from '../components/kit';
 import { writeToken } from '../services/tokenStorage';
@@ -12,6 +12,12 @@ export const SETTLE_MS = 50;
 
 /** Moves the clock, and lets what was waiting on it run. */
 export const advance = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Presses a button by its name, and lets a quick reply come back. */
+export async function press(name) {
+  await userEvent.press(screen.getByRole('button', { name }));
+  await advance(SETTLE_MS);
+}
 
 /** The real store, signed in unless `user` is null. Each slice of `state` is laid over its default. */
 export function makeStore({ user = aUser(), state = {} } = {}) {

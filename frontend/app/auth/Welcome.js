@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
 import {
   Button,
   Field,
   ListRow,
+  Notice,
   QueryView,
   Screen,
   Spinner,
@@ -12,6 +13,7 @@ import {
   toast,
 } from '../../components/kit';
 import { useConfigQuery, useSendCodeMutation } from '../../store/account';
+import { selectExpired } from '../../store/session';
 import { colors, space } from '../../theme';
 import { TownPicture } from './TownPicture';
 
@@ -104,19 +106,20 @@ function DemoAccounts({ accounts, onSent }) {
 
 export function Welcome({ navigation }) {
   const config = useConfigQuery();
-  const { height } = useWindowDimensions();
+  const expired = useSelector(selectExpired);
   const showCode = () => navigation.navigate('Code');
   return (
     <Screen plain style={{ gap: space.xl, paddingTop: space.lg }}>
-      <TownPicture height={height * 0.22} />
+      <TownPicture />
       <Stack gap="xs">
         <Text variant="amount" role="heading">
-          Co Op Rideshare
+          Co-op Rideshare
         </Text>
         <Text color={colors.muted}>
           Local drivers who own the service. Open fares, no surge, at any hour.
         </Text>
       </Stack>
+      {expired && <Notice title="Your sign-in has ended">Sign in again to go on.</Notice>}
       <QueryView query={config}>
         {({ signIn, demo }) => (
           <>

@@ -17,7 +17,6 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 const ROOTS = { Welcome, SignUp, Ride: CurrentRide, LocationPrompt, Tabs };
-const DOCUMENT_TITLE = { formatter: () => 'Co Op Rideshare' };
 
 const theme = {
   ...DefaultTheme,
@@ -47,7 +46,7 @@ export function Navigation() {
   const [linking] = useState(() => linkingFrom(root));
   const screens = { [root]: ROOTS[root], ...screensOver(root, isAdmin) };
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <KitProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {/* A new root also closes whatever was open over the old one. */}

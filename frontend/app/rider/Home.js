@@ -1,9 +1,9 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import dayjs from 'dayjs';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   Icon,
+  IconButton,
   ListRow,
   MapScreen,
   PlaceDot,
@@ -16,12 +16,11 @@ import {
 import { TripMap } from '../../components/map/TripMap';
 import { useSteadyPoint } from '../../hooks/useSteadyPoint';
 import { tripPlanned } from '../../store/booking';
-import { useCoverageQuery } from '../../store/coops';
 import { useRecentPlacesQuery } from '../../store/places';
 import { selectUser } from '../../store/session';
 import { colors, radius, shadow, size, space } from '../../theme';
 import { firstName } from '../../utils/format';
-import { NotServed, useServedAreas } from './NotServed';
+import { NotServed, useCoverage } from './NotServed';
 import { PlaceRows } from './places/PlaceRows';
 import { useHomeBounds } from './places/useHomeBounds';
 import { usePlanning } from './places/usePlanning';
@@ -50,6 +49,24 @@ function CoopPill({ coop, onPress }) {
   );
 }
 
+/** Shown whenever a ride would not start where the rider stands. */
+function PickupRow({ pickup, onChange, onClear }) {
+  return (
+    <Row gap={0}>
+      <Stack grow>
+        <ListRow
+          left={<PlaceDot end="pickup" />}
+          title={pickup?.label ?? 'Choose a pickup'}
+          detail={pickup ? 'Your pickup' : 'Location is off'}
+          chevron={!pickup}
+          onPress={onChange}
+        />
+      </Stack>
+      {pickup && <IconButton icon="close" label="Clear the pickup" onPress={onClear} />}
+    </Row>
+  );
+}
+
 function WhereTo({ onPress }) {
   return (
     <Touchable label="Where to?" onPress={onPress} style={styles.whereTo}>
@@ -70,10 +87,7 @@ export function Home({ navigation }) {
   const { pickup, position, canLocate, requestLocation, plan } = usePlanning();
   const here = useSteadyPoint(position);
   const origin = pickup ?? here;
-  const { data: coverage } = useCoverageQuery(origin ?? skipToken);
-  const coop = origin && coverage?.coop;
-  const unserved = Boolean(origin) && coverage?.coop === null;
-  const served = useServedAreas(unserved && origin);
+  const { coop, unserved, ...served } = useCoverage(origin);
   const { data: recent = [] } = useRecentPlacesQuery();
   const bounds = useHomeBounds();
 
@@ -113,13 +127,11 @@ export function Home({ navigation }) {
       </Text>
       {user.unpaidRide && <UnpaidRide ride={user.unpaidRide} />}
       {unserved && <NotServed nearest={served.nearest} onChangePickup={() => search('pickup')} />}
-      {Boolean(pickup || !canLocate) && !unserved && (
-        <ListRow
-          left={<PlaceDot end="pickup" />}
-          title={pickup?.label ?? 'Choose a pickup'}
-          detail={pickup ? 'Your pickup' : 'Location is off'}
-          chevron
-          onPress={() => search('pickup')}
+      {Boolean(pickup || !canLocate) && (
+        <PickupRow
+          pickup={pickup}
+          onChange={() => search('pickup')}
+          onClear={() => dispatch(tripPlanned({ pickup: null }))}
         />
       )}
       <WhereTo onPress={() => search('drop')} />

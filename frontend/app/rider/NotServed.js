@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { metresBetween } from '../../../common/routeLine.js';
 import { Notice } from '../../components/kit';
-import { useNearbyCoopsQuery } from '../../store/coops';
+import { useCoverageQuery, useNearbyCoopsQuery } from '../../store/coops';
 
 /** Any farther, and a map of both the rider and the area would show neither. */
 const SHOWN_TOGETHER_METRES = 40_000;
@@ -22,6 +22,13 @@ export function useServedAreas(point) {
   const areas = useMemo(() => data?.map((coop) => coop.areaPolygon), [data]);
   const nearest = point && data?.[0];
   return { nearest, map: nearest && { areas, frame: frameOf(nearest.bounds, point) } };
+}
+
+/** The `coop` that picks up at a point or, when it is `unserved`, the areas to show instead. */
+export function useCoverage(point) {
+  const { data } = useCoverageQuery(point ?? skipToken);
+  const unserved = Boolean(point) && data?.coop === null;
+  return { coop: point && data?.coop, unserved, ...useServedAreas(unserved && point) };
 }
 
 export function NotServed({ nearest, onChangePickup }) {

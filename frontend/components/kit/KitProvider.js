@@ -50,7 +50,7 @@ export function KitProvider({ children }) {
       <Portal.Host>
         <AskProvider>{children}</AskProvider>
       </Portal.Host>
-      <Toast config={TOASTS} topOffset={top + space.md} />
+      <Toast config={TOASTS} topOffset={top + space.lg} />
     </ThemeProvider>
   );
 }
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     marginHorizontal: space.lg,
     padding: space.lg,
     borderLeftWidth: 5,
-    borderRadius: radius.small,
+    borderRadius: radius.card,
     backgroundColor: colors.surface,
     ...shadow.floating,
   },

@@ -39,7 +39,7 @@ export function Sheet({ footer, onLayout, style, children }) {
 }
 
 /** Without `onClose`, only one of its own buttons can end it. */
-export function ModalSheet({ visible, onClose, title, footer, children }) {
+export function ModalSheet({ visible, onClose, title, label = title, footer, children }) {
   const maxHeight = useWindowDimensions().height - useEdges().top - space.xxl;
   if (!visible) return null;
   return (
@@ -54,7 +54,7 @@ export function ModalSheet({ visible, onClose, title, footer, children }) {
         <KeyboardAvoidingView
           behavior="padding"
           role="dialog"
-          aria-label={title}
+          aria-label={label}
           style={{ maxHeight }}
         >
           <Sheet footer={footer}>

@@ -1,14 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { REQUEST_TIMEOUT_MS } from '../../services/api';
 import { api, pagedQuery } from '../../store/api';
 import { useCoopsQuery } from '../../store/coops';
 import { aCoop } from '../../test/fixtures';
-import { advance, renderScreen } from '../../test/render';
+import { advance, press, renderScreen } from '../../test/render';
 import { NO_ANSWER, NO_CONNECTION, server } from '../../test/server';
 import { Button, EmptyState, FareLines, PagedList, QueryView, Text, useConfirm } from '.';
-
-const press = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 function FirstCoop() {
   return <QueryView query={useCoopsQuery()}>{([coop]) => <Text>{coop.name}</Text>}</QueryView>;

@@ -15,6 +15,7 @@ import { useMyPosition } from '../../../hooks/useMyPosition';
 import { useSteadyPoint } from '../../../hooks/useSteadyPoint';
 import { usePlaceAtQuery } from '../../../store/places';
 import { size } from '../../../theme';
+import { useCoverage } from '../NotServed';
 import { useHomeBounds } from './useHomeBounds';
 
 export const UNNAMED_PLACE = 'Pin on the map';
@@ -25,6 +26,7 @@ export function PinPicker({ end, near, typed = '', onPick, onClose }) {
   const { position } = useMyPosition();
   const start = useSteadyPoint(near ?? position, Infinity);
   const bounds = useHomeBounds();
+  const served = useCoverage(end === 'pickup' ? start : null);
   const [point, setPoint] = useState(null);
   const [moving, setMoving] = useState(false);
   const [ownLabel, setOwnLabel] = useState(typed);
@@ -53,6 +55,7 @@ export function PinPicker({ end, near, typed = '', onPick, onClose }) {
           insets={insets}
           onMoveStart={() => setMoving(true)}
           onCenterChange={settleOn}
+          {...served.map}
         />
       )}
       top={<BackButton floating onPress={onClose} />}

@@ -1,7 +1,7 @@
 import { formatAmount, formatMoney } from '../../../../common/money.js';
 import { FREE_CANCEL_MS, MINUTE } from '../../../../common/rules.js';
 import { Notice, Row, Stack, Text } from '../../../components/kit';
-import { formatCountdown, formatEta, formatKm } from '../../../utils/format';
+import { formatCountdown, formatEta, formatKm, formatMinutes } from '../../../utils/format';
 import { useNow } from '../../../utils/useNow';
 
 const useTimeLeft = (quote) => Date.parse(quote?.expiresAt) - useNow();
@@ -17,8 +17,8 @@ export function QuoteHeadline({ quote, note = nearestDriver(quote) }) {
   return (
     <Stack gap={2}>
       <Row between wrap gap={0} style={{ columnGap: 12 }}>
-        <Text variant="title" style={{ fontSize: 20 }}>
-          {formatKm(quote.km)} · {formatEta(quote.minutes)}
+        <Text variant="heading">
+          {formatKm(quote.km)} · {formatMinutes(quote.minutes)}
         </Text>
         <Text variant="title">{formatMoney(quote.fare, quote.currency)}</Text>
       </Row>
