@@ -106,6 +106,18 @@ describe('re-syncing', () => {
     expect(store.read(selectRide).status).toBe('completed');
   });
 
+  test('notices a lost event within half a minute, and stops asking once the ride is over', async () => {
+    const store = await connectedWith(anAcceptedRide());
+    server.on('GET /rides/active', null);
+    server.on('GET /rides/ride-1', aCompletedRide());
+    await advance(30_000);
+    expect(store.read(selectRide).status).toBe('completed');
+
+    const asked = server.calls('GET /rides/active').length;
+    await advance(120_000);
+    expect(server.calls('GET /rides/active')).toHaveLength(asked);
+  });
+
   test('lets go of a ride that the server no longer shows us', async () => {
     const store = await connectedWith(anAcceptedRide());
     server.on('GET /rides/active', null);

@@ -1,15 +1,18 @@
 import { EVENT } from '../../common/events.js';
+import { isActive } from '../../common/rides.js';
 import { noteServerTime } from '../services/serverClock';
 import { closeSocket, isSocketConnected, openSocket, reconnectSocket } from '../services/socket';
 import { refreshUser } from './account';
 import { appForegrounded, selectOnline } from './connection';
 import { offerClosed, offerReceived, socketConnected, socketDisconnected } from './realtimeActions';
-import { resync } from './resync';
-import { rideReceived, routeReceived } from './ride';
+import { fetchRide, resync } from './resync';
+import { rideReceived, routeReceived, selectRide } from './ride';
 import { selectUser, signedOut, userUpdated } from './session';
 import { driverLocated } from './tracking';
 
 const RESYNC_RETRY_MS = 5000;
+/** An event is lost for good if a server dies between storing a change and announcing it. */
+const RIDE_CHECK_MS = 30_000;
 
 function socketHandlers(dispatch) {
   const relay = (action) => (payload) => {
@@ -33,6 +36,7 @@ function socketHandlers(dispatch) {
 export function realtimeMiddleware({ dispatch, getState }) {
   let openFor;
   let retryTimer;
+  let checkTimer = null;
 
   async function catchUp() {
     const userId = openFor;
@@ -52,10 +56,21 @@ export function realtimeMiddleware({ dispatch, getState }) {
     else closeSocket();
   }
 
+  function watchActiveRide() {
+    const state = getState();
+    if (isActive(selectRide(state)) && selectOnline(state)) {
+      checkTimer ??= setInterval(() => dispatch(fetchRide()), RIDE_CHECK_MS);
+    } else {
+      clearInterval(checkTimer);
+      checkTimer = null;
+    }
+  }
+
   return (next) => (action) => {
     const wasOnline = selectOnline(getState());
     const result = next(action);
     followSession();
+    watchActiveRide();
     if (!openFor) return result;
 
     if (socketConnected.match(action)) {

@@ -32,16 +32,22 @@ const fetchOutcome = (id) => async (dispatch, getState) => {
   }
 };
 
-/** Catches up on whatever the socket missed. Resolves to false if it should be repeated. */
-export const resync = () => async (dispatch, getState) => {
+/** Reads the ride alone. Resolves to false if it should be repeated. */
+export const fetchRide = () => async (dispatch, getState) => {
   try {
     const active = await request({ url: '/rides/active' });
     const shown = selectRide(getState());
     if (active) dispatch(rideReceived(active));
     else if (shown) await dispatch(fetchOutcome(shown.id));
+    return true;
   } catch (error) {
     return isRefusal(error);
   }
+};
+
+/** Catches up on whatever the socket missed. Resolves to false if it should be repeated. */
+export const resync = () => async (dispatch) => {
+  if (!(await dispatch(fetchRide()))) return false;
   dispatch(resynced());
   return dispatch(fetchLive());
 };

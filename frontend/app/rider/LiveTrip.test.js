@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { persistStore } from 'redux-persist';
 import { createStore } from '../../store';
 import { connectionChanged } from '../../store/connection';
@@ -100,6 +101,7 @@ describe('when pings stop', () => {
     expect(screen.getByText(UPDATING)).toBeOnTheScreen();
     expect(screen.getByLabelText('Car, last known position')).toBeOnTheScreen();
     expect(screen.queryByText('4 min')).toBeNull();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(UPDATING);
 
     await serverSends('driver:location', aLocation(1700));
     expect(screen.queryByText(UPDATING)).toBeNull();

@@ -29,15 +29,14 @@ const DISCARD_COMMENT = {
   danger: true,
 };
 
-function Companion({ person }) {
+function Companion({ person, part }) {
   if (!person?.name) return null;
-  const { name, photoUrl, vehicleMake, vehicleModel, plate } = person;
   return (
     <Card>
       <ListRow
-        left={<Avatar name={name} photoUrl={photoUrl} />}
-        title={name}
-        detail={plate ? `${vehicleMake} ${vehicleModel} · ${plate}` : null}
+        left={<Avatar name={person.name} photoUrl={person.photoUrl} />}
+        title={person.name}
+        detail={part === 'rider' ? 'Your driver' : 'Your rider'}
       />
     </Card>
   );
@@ -72,13 +71,17 @@ function ReceiptScreen({ ride, justEnded = false, onLeave }) {
     >
       {part === 'rider' && ride.paymentStatus === 'failed' && <PayNow ride={ride} />}
       {reason && <Notice icon="information-circle-outline">{reason}</Notice>}
-      <RouteCard pickup={ride.pickupLabel} drop={ride.dropLabel} />
+      {ride.pickupLabel ? (
+        <RouteCard pickup={ride.pickupLabel} drop={ride.dropLabel} />
+      ) : (
+        <Notice tone="neutral">The places were removed with the rider’s data.</Notice>
+      )}
       <FareCard ride={ride} />
       {rateable && <RatingForm form={form} person={companion} until={ride.rateUntil} />}
       {rateable && <Button title="Submit" loading={submitting} onPress={() => submit()} />}
       {ride.myRating && <GivenRating rating={ride.myRating} />}
       <ChargesCard ride={ride} />
-      <Companion person={companion} />
+      <Companion person={companion} part={part} />
       <CoopContact coop={ride.coop} />
     </Screen>
   );

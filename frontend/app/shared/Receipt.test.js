@@ -87,6 +87,13 @@ describe('the fare', () => {
     expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
   });
 
+  test('stays with the driver after the rider’s data was deleted', async () => {
+    const erased = { pickupLabel: null, dropLabel: null, polyline: null, rider: null, charges: [] };
+    await renderRide(aCompletedRide(erased), { user: aUser({ id: DRIVER.id }) });
+
+    expectTexts(/places were removed/, 'Paid', '€10.00');
+  });
+
   test('offers a retry when it cannot be loaded', async () => {
     await openFromTrips(NO_CONNECTION);
     server.on('GET /rides/ride-1', aCompletedRide());

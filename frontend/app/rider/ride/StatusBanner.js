@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RIDE } from '../../../../common/rides.js';
 import { Notice, Row, Stack, Text } from '../../../components/kit';
@@ -31,12 +32,23 @@ function Eta() {
   );
 }
 
+function Interruption(notice) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(notice.title);
+  }, [notice.title]);
+  return (
+    <Stack role="alert">
+      <Notice tone="warning" style={shadow.floating} {...notice} />
+    </Stack>
+  );
+}
+
 export function StatusBanner({ ride, signal }) {
   const [title, detail] = WORDING[ride.status](ride);
   return (
     <>
       <Row style={styles.banner}>
-        <Stack gap={2} grow>
+        <Stack gap={2} grow role="status">
           <Text variant="heading" color={colors.onInk}>
             {title}
           </Text>
@@ -46,11 +58,7 @@ export function StatusBanner({ ride, signal }) {
         </Stack>
         {signal === 'live' && ride.status !== RIDE.arrived && <Eta />}
       </Row>
-      {signal !== 'live' && (
-        <Stack role="alert" aria-live="polite">
-          <Notice tone="warning" style={shadow.floating} {...INTERRUPTIONS[signal]} />
-        </Stack>
-      )}
+      {signal !== 'live' && <Interruption {...INTERRUPTIONS[signal]} />}
     </>
   );
 }
