@@ -34,13 +34,21 @@ function explainNoPolygon(geometries) {
   const types = geometries.map(({ type }) => type).join();
   if (types.includes('LineString')) return `is a line, not a polygon. ${DRAW_IT}`;
   if (types.includes('Point')) return `is a point, not a polygon. ${DRAW_IT}`;
-  if (types.includes('Topology')) return `file is TopoJSON, not GeoJSON. ${DRAW_IT}`;
   return `file holds no Polygon or MultiPolygon. ${DRAW_IT}`;
 }
 
-const listOf = (isItem) => (list) => Array.isArray(list) && list.length > 0 && list.every(isItem);
 const isPosition = (item) => Array.isArray(item) && [item[0], item[1]].every(Number.isFinite);
-const isPolygon = listOf(listOf(isPosition));
+
+/** Checks that `item` is positions nested in `depth` lists. */
+function checkNesting(item, depth) {
+  if (depth === 0 ? !isPosition(item) : !Array.isArray(item) || item.length === 0) {
+    throw badArea(
+      `has malformed coordinates at ${`${JSON.stringify(item)}`.slice(0, 60)}. A Polygon is a ` +
+        'list of rings, and a ring is a list of [longitude, latitude] numbers.',
+    );
+  }
+  if (depth > 0) for (const part of item) checkNesting(part, depth - 1);
+}
 
 function checkDegrees(positions) {
   const beyond = (x, y) => positions.find((p) => Math.abs(p[0]) > x || Math.abs(p[1]) > y);
@@ -68,15 +76,13 @@ export function readAreaFile(text) {
   const geometries = geometriesIn(parseJson(text));
   const polygons = geometries.flatMap(({ type, coordinates }) => {
     if (type === 'Polygon') return [coordinates];
-    return type === 'MultiPolygon' ? coordinates : [];
+    if (type === 'MultiPolygon') return coordinates;
+    if (/^(Multi)?(Point|LineString)$/.test(type)) return [];
+    if (type === 'Topology') throw badArea(`file is TopoJSON, not GeoJSON. ${DRAW_IT}`);
+    throw badArea(`has the unknown type "${type}". GeoJSON spells it "Polygon" or "MultiPolygon".`);
   });
   if (polygons.length === 0) throw badArea(explainNoPolygon(geometries));
-  if (!polygons.every(isPolygon)) {
-    throw badArea(
-      'has malformed coordinates. A Polygon is a list of rings, and a ring is a list of ' +
-        '[longitude, latitude] numbers.',
-    );
-  }
+  checkNesting(polygons, 3);
   const positions = polygons.flat(2);
   if (positions.length > MAX_POINTS) {
     throw badArea(

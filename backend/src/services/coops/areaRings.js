@@ -1,4 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { union } from 'polyclip-ts';
 import { badArea } from './areaFile.js';
 
 const same = (a, b) => a[0] === b[0] && a[1] === b[1];
@@ -27,6 +28,21 @@ function findCrossing(ring) {
   return undefined;
 }
 
+/** A figure of eight may cross at a corner. Its loops then wind opposite ways and cancel out. */
+function findTwist(ring) {
+  const loops = union([ring]);
+  if (loops.length < 2) return undefined;
+  const enclosed = loops.flat().reduce((sum, loop) => sum + signedArea(loop), 0);
+  if (Math.abs(signedArea(ring)) > enclosed * 0.999) return undefined;
+  const corners = new Set(loops[0][0].map(String));
+  return (
+    loops
+      .slice(1)
+      .flat(2)
+      .find((corner) => corners.has(String(corner))) ?? ring[0]
+  );
+}
+
 function cleanRing(positions, isHole) {
   const ring = [...positions, positions[0]]
     .map(([lng, lat]) => [lng, lat])
@@ -34,7 +50,7 @@ function cleanRing(positions, isHole) {
   if (edgesOf(ring).some(([a, b]) => Math.abs(a[0]) > 180 || Math.abs(a[0] - b[0]) > 180)) {
     throw badArea('crosses the date line. Split it at 180° into two polygons, one on each side.');
   }
-  const crossing = findCrossing(ring);
+  const crossing = findCrossing(ring) ?? findTwist(ring);
   if (crossing) {
     throw badArea(`has an outline that crosses itself ${near(crossing)}. Redraw it there.`);
   }

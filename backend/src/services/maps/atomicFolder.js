@@ -7,13 +7,23 @@ import { HOUR } from '../../../../common/rules.js';
 const PREFIX = '.import-';
 // Process ids repeat between containers, so only its age tells that a draft was left by kill -9.
 const ABANDONED_MS = HOUR;
-const REMOVE = { recursive: true, force: true, maxRetries: 5 };
+const REMOVE = { recursive: true, force: true };
 
 async function removeAbandoned(parent) {
   for (const name of await readdir(parent)) {
     const draft = path.join(parent, name);
     const info = name.startsWith(PREFIX) && (await stat(draft).catch(() => undefined));
     if (info && Date.now() - info.mtimeMs > ABANDONED_MS) await rm(draft, REMOVE);
+  }
+}
+
+/** A write that was already under way can land in the folder while it is being emptied. */
+function removeNow(folder, triesLeft = 10) {
+  try {
+    rmSync(folder, REMOVE);
+  } catch (error) {
+    if (error.code !== 'ENOTEMPTY' || triesLeft === 0) throw error;
+    removeNow(folder, triesLeft - 1);
   }
 }
 
@@ -30,7 +40,7 @@ export async function createAtomically(folder, fill) {
   const stop = new AbortController();
   function discard() {
     stop.abort();
-    rmSync(draft, REMOVE);
+    removeNow(draft);
   }
   const forgetExit = onExit(discard);
   try {

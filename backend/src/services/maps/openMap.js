@@ -39,6 +39,7 @@ export async function openMap(mapsDir, id) {
     id,
     bounds,
     ...createRouter(folder),
+    places,
     search: async (text, options) => searchPlaces(await searchIndex(), text, options),
     nameAt: async (point) => (await namer())(point),
     tile: (z, x, y) => readTile(folder, z, x, y),
