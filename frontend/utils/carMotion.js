@@ -1,4 +1,5 @@
 import { headingBetween, locate, metresBetween, pointAt } from '../../common/routeLine.js';
+// With its extension, so that the benchmark can load this file in Node.
 import { followFix, onLine } from './carTrack.js';
 
 // How the marker moves between pings. Each new motion starts exactly where the last one is on
@@ -6,7 +7,9 @@ import { followFix, onLine } from './carTrack.js';
 
 /** How long past its last fix the car is carried forward. */
 const CARRY_SECONDS = 5.5;
-const CATCH_UP = { minSeconds: 1, maxSeconds: 3, speed: 30 };
+/** The share of its speed that the marker sheds each second: it can catch up, but never reverse. */
+const CAUTION = 0.05;
+const CATCH_UP = { minSeconds: 1.5, maxSeconds: 3, speed: 30 };
 const TURN_SECONDS = 0.8;
 /** A marker that ran ahead waits for the car. Past this, it was simply wrong and is moved. */
 const MAX_LEAD_METRES = 120;
@@ -27,8 +30,9 @@ function fade(seconds, duration) {
 }
 
 /** Metres covered since the fix. A braking car is expected to go on braking. */
-function carried({ fix, speed, acceleration }, now) {
-  const braking = Math.max(0, -acceleration);
+function carried(track, now) {
+  const { fix, speed } = track;
+  const braking = track.braking + CAUTION * speed;
   const seconds = clamp((now - fix.ts) / 1000, 0, Math.min(CARRY_SECONDS, speed / braking || 0));
   return speed * seconds - (braking * seconds ** 2) / 2;
 }

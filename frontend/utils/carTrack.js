@@ -24,32 +24,37 @@ function isUsable({ lat, lng, ts }) {
 
 function reach(track, fix) {
   const seconds = secondsBetween(track.fix, fix);
-  const speed = track.support > 1 ? track.speed + (TOP_ACCELERATION * seconds) / 2 : TOP_SPEED;
+  const speed = track.support > 1 ? track.measured + (TOP_ACCELERATION * seconds) / 2 : TOP_SPEED;
   return Math.min(speed, TOP_SPEED) * seconds + FIX_SLACK_METRES;
 }
 
 const canReach = (track, fix) => metresBetween(track.fix, fix) <= reach(track, fix);
 
-/** Looks near where the car was first, since a route may pass one place twice. */
-function alongLine(line, position, window) {
+/** A route may pass one place twice, so a spot near the `expected` one is preferred. */
+function alongLine(line, position, { from, expected, to }) {
   if (!line) return null;
-  const spot = [window, undefined]
+  const doubt = (spot) => spot.offset + Math.abs(spot.along - expected) / 4;
+  const [best] = [{ from, to: expected }, { from: expected, to }, {}]
     .map((within) => locate(line, position, within))
-    .reduce((near, anywhere) => (near.offset <= ON_ROUTE_METRES ? near : anywhere));
-  return spot.offset <= ON_ROUTE_METRES ? spot.along : null;
+    .filter((spot) => spot.offset <= ON_ROUTE_METRES)
+    .sort((a, b) => doubt(a) - doubt(b));
+  return best?.along ?? null;
 }
 
 /** A new route starts about where the car is. */
 export function onLine(track, line) {
-  const along = alongLine(line, track.fix, { from: 0, to: 2 * FIX_SLACK_METRES });
-  return { ...track, along, variance: FIX_VARIANCE };
+  const along = alongLine(line, track.fix, { from: 0, expected: 0, to: 2 * FIX_SLACK_METRES });
+  return { ...track, along, leftLineAt: 0, variance: FIX_VARIANCE };
 }
 
 function startTrack(fix, line) {
   const speed = isKnown(fix.speed) && fix.speed >= STANDING_SPEED ? fix.speed : 0;
   const heading = isKnown(fix.heading) ? fix.heading : 0;
   const rest = speed === 0 ? { ...fix, count: 1 } : null;
-  return onLine({ fix, speed, heading, acceleration: 0, rest, support: 1, rival: null }, line);
+  return onLine(
+    { fix, speed, heading, measured: speed, braking: 0, rest, support: 1, rival: null },
+    line,
+  );
 }
 
 /** The mean of the fixes since the car stopped, or null if it is moving. */
@@ -79,15 +84,23 @@ function filterAlong(track, fix, seen) {
 
 function extendTrack(track, fix, line) {
   const seconds = secondsBetween(track.fix, fix);
-  const from = track.along ?? 0;
-  const seen = alongLine(line, fix, { from: from - ON_ROUTE_METRES, to: from + reach(track, fix) });
+  const last = track.along ?? track.leftLineAt;
+  const seen = alongLine(line, fix, {
+    from: last - ON_ROUTE_METRES,
+    expected: last + track.measured * seconds,
+    to: last + reach(track, fix),
+  });
   const straight = metresBetween(track.fix, fix);
   const wasOnLine = seen !== null && track.along !== null;
   const wrongWay = wasOnLine && seen < track.along - ON_ROUTE_METRES;
   const covered = wasOnLine && !wrongWay ? Math.max(0, seen - track.along) : straight;
   const rest = restAfter(track, fix);
-  const measured = Math.min(isKnown(fix.speed) ? fix.speed : covered / seconds, TOP_SPEED);
-  const speed = rest ? 0 : measured;
+  const measured = rest
+    ? 0
+    : Math.min(isKnown(fix.speed) ? fix.speed : covered / seconds, TOP_SPEED);
+  const slowing = Math.max(0, track.measured - measured);
+  // A speed worked out from positions is the mean since the last fix: a braking car is below it.
+  const speed = isKnown(fix.speed) ? measured : Math.max(0, measured - slowing / 2);
   const course = isKnown(fix.heading) ? fix.heading : headingBetween(track.fix, fix);
   return {
     ...filterAlong(track, fix, wrongWay ? null : seen),
@@ -95,7 +108,9 @@ function extendTrack(track, fix, line) {
     speed,
     rest,
     heading: rest ? track.heading : course,
-    acceleration: (speed - track.speed) / Math.max(seconds, 1),
+    leftLineAt: last,
+    measured,
+    braking: slowing / Math.max(seconds, 1),
     support: Math.min(track.support + 1, FIXES_TO_RELOCATE - 1),
     rival: null,
   };
@@ -113,5 +128,5 @@ export function followFix(track, fix, line) {
   if (canReach(track, fix)) return extendTrack(track, fix, line);
   const support = rival && canReach(rival, fix) ? rival.support + 1 : 1;
   if (support > track.support) return startTrack(fix, line);
-  return { ...track, rival: { fix, speed: TOP_SPEED, support } };
+  return { ...track, rival: { fix, measured: TOP_SPEED, support } };
 }
