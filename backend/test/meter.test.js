@@ -1,0 +1,233 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import {
+  DRIVE_START,
+  seededRandom,
+  shifted,
+  simulateDrive,
+  simulatePings,
+} from '../../bench/support/drive.js';
+import { measureLine } from '../../common/routeLine.js';
+import { HOUR, MINUTE } from '../../common/rules.js';
+import { meterTrip } from '../src/services/fares/meter/index.js';
+import { importMap, openMap } from '../src/services/maps/index.js';
+import { TOWN, writeTinyTown } from './support/tinyTown.js';
+
+let folder;
+let map;
+
+beforeAll(async () => {
+  folder = await mkdtemp(path.join(tmpdir(), 'meter-'));
+  const file = path.join(folder, 'town.osm.pbf');
+  await writeTinyTown(file);
+  map = await openMap(folder, (await importMap({ file, mapsDir: folder })).id);
+});
+
+afterAll(async () => {
+  map.close();
+  await rm(folder, { recursive: true });
+});
+
+const FIVE_KM = [
+  [1000, 1000],
+  [3000, 1000],
+  [3000, 2000],
+  [5000, 2000],
+];
+
+/** Drives through corners given as metres east and north. */
+function trip(corners = FIVE_KM, { seed = 1, ...options } = {}) {
+  const random = seededRandom(seed);
+  const line = measureLine(corners.map((corner) => TOWN.at(...corner)));
+  const drive = simulateDrive(line, random, options);
+  const pings = simulatePings(drive, random, options);
+  const [pickup, drop] = [line.points[0], line.points.at(-1)];
+  return {
+    pings,
+    km: line.length / 1000,
+    ends: { pickup, drop, startedAt: DRIVE_START, completedAt: drive.endsAt },
+    outside: (from, to) =>
+      pings.filter(({ ts }) => drive.at(ts).along < from || drive.at(ts).along > to),
+  };
+}
+
+const moved = (pings, first, count, north) =>
+  pings.map((ping, i) =>
+    i >= first && i < first + count ? { ...ping, ...shifted(ping, 0, north) } : ping,
+  );
+
+async function expectKm(km, pings, ends, share = 0.01) {
+  const metered = await meterTrip(map, pings, ends);
+  expect(metered).toBeGreaterThan(km * (1 - share));
+  expect(metered).toBeLessThan(km * (1 + share));
+}
+
+describe('a 5 km trip is metered within 1%', () => {
+  test.each([
+    ['under open sky', {}],
+    ['between tall buildings', { noise: 12 }],
+    ['from positions alone', { readings: [] }],
+    ['with a ping a second', { everyMs: 1000 }],
+    ['with a ping every 15 s', { everyMs: 15_000 }],
+    ['with a ping a minute', { everyMs: MINUTE }],
+  ])('%s', async (_, options) => {
+    for (const seed of [1, 2, 3]) await expectKm(5, trip(FIVE_KM, { seed, ...options }).pings);
+  });
+
+  const { pings } = trip();
+
+  test.each([
+    ['a first ping at 0, 0', [{ lat: 0, lng: 0, ts: DRIVE_START - 1000 }, ...pings]],
+    ['a stale first ping across town', [{ ...TOWN.at(9000, 0), ts: DRIVE_START - 4000 }, ...pings]],
+    ['a last ping that strays', moved(pings, pings.length - 1, 1, 200)],
+    ['three pings 23 km away', moved(pings, 40, 3, 23_000)],
+    ['three pings on the next street', moved(pings, 20, 3, 250)],
+    ['two minutes of pings 23 km away', moved(pings, 10, 30, 23_000)],
+    ['a small leap inside a large one', moved(moved(pings, 20, 2, 150), 21, 3, 23_000)],
+    [
+      'guesses from masts',
+      moved(pings, 20, 20, 400).map((ping, i) =>
+        i >= 20 && i < 40 ? { ...ping, accuracy: 900 } : ping,
+      ),
+    ],
+    ['broken pings', [...pings, { lat: NaN, lng: 9, ts: 1 }, { lat: 95, lng: 9, ts: 2 }, {}]],
+    ['null readings', pings.map((ping) => ({ ...ping, accuracy: null, speed: null }))],
+  ])('with %s', (_, spoiled) => expectKm(5, spoiled));
+});
+
+test('late, repeated and batched pings are metered as if in order', async () => {
+  const { pings } = trip();
+  const [a, b, c, d, ...rest] = pings;
+  const jumbled = [a, b, d, c, d, ...rest.slice(10), ...rest.slice(0, 10)];
+  expect(await meterTrip(map, jumbled)).toBe(await meterTrip(map, pings));
+});
+
+describe('five minutes parked, with 5 m of noise, add under 30 m', () => {
+  const seeds = Array.from({ length: 20 }, (_, i) => i + 1);
+  const driftAt = (spot, seed, from) => {
+    const random = seededRandom(seed);
+    return Array.from({ length: 75 }, (_, i) => ({
+      ...shifted(spot, 5 * random.normal(), 5 * random.normal()),
+      ts: from + 4000 * (i + 1),
+    }));
+  };
+
+  test.each([
+    ['on a street', [1100, 1000]],
+    ['at a crossing', [1000, 1000]],
+    ['far from any road', [1125, 1125]],
+  ])('%s', async (_, spot) => {
+    for (const seed of seeds) {
+      expect(await meterTrip(map, driftAt(TOWN.at(...spot), seed, 0))).toBeLessThan(0.03);
+    }
+  });
+
+  test('in the middle of a trip', async () => {
+    const { pings } = trip();
+    const plain = await meterTrip(map, pings);
+    const later = pings.slice(31).map((ping) => ({ ...ping, ts: ping.ts + 5 * MINUTE }));
+    for (const seed of seeds) {
+      const parked = [...pings.slice(0, 31), ...driftAt(pings[30], seed, pings[30].ts), ...later];
+      expect(Math.abs((await meterTrip(map, parked)) - plain)).toBeLessThan(0.03);
+    }
+  });
+});
+
+test('a crawl through a jam is not taken for drift', async () => {
+  const { pings } = trip(FIVE_KM, { everyMs: 400 });
+  await expectKm(
+    5,
+    pings.map((ping, i) => ({ lat: ping.lat, lng: ping.lng, ts: 4000 * i })),
+  );
+});
+
+test('a lap of the block and a turn in the street are driven, so they count', async () => {
+  const { pings, km } = trip([
+    [0, 0],
+    [1000, 0],
+    [1000, 250],
+    [750, 250],
+    [750, 0],
+    [2100, 0],
+    [1500, 0],
+    [1500, 1000],
+  ]);
+  await expectKm(km, pings);
+});
+
+test('a gap round two corners is bridged by road', () => expectKm(5, trip().outside(1700, 3300)));
+
+test('a gap is not bridged by a road that there was no time to drive', async () => {
+  const across = [0, 1, 2, 8, 9, 10].map((step) => ({
+    ...TOWN.at(1125, 1000 + 25 * step),
+    ts: 4000 * step,
+  }));
+  await expectKm(0.25, across, undefined, 0.05);
+});
+
+test.each([
+  [
+    'cuts across the blocks',
+    [
+      [0, 0],
+      [1000, 0],
+      [2500, 1000],
+      [4000, 1000],
+    ],
+  ],
+  [
+    'leaves the map',
+    [
+      [2000, 1000],
+      [0, 1000],
+      [-1500, 1000],
+      [-1500, 2000],
+    ],
+  ],
+  [
+    'is nowhere on the map',
+    [
+      [0, 9000],
+      [2000, 9000],
+      [2000, 11_000],
+    ],
+  ],
+])('where a road %s, the track itself counts', async (_, corners) => {
+  const { pings, km } = trip(corners);
+  await expectKm(km, pings, undefined, 0.015);
+});
+
+test('a trip of over four hours and 200 km is metered whole', async () => {
+  const corners = Array.from({ length: 12 }, (_, row) =>
+    (row % 2 ? [20_000, 0] : [0, 20_000]).map((east) => [east, 250 * row]),
+  ).flat();
+  const { pings, km, ends } = trip(corners);
+  expect(ends.completedAt - ends.startedAt).toBeGreaterThan(4 * HOUR);
+  expect(km).toBeGreaterThan(200);
+  await expectKm(km, pings, ends, 0.002);
+});
+
+describe('a phone that is silent', () => {
+  const { pings, ends, outside } = trip();
+
+  test('at the start is metered from the pickup', () => expectKm(5, outside(0, 1200), ends));
+
+  test('at the end is metered to the drop-off', () => expectKm(5, outside(3800, 5001), ends));
+
+  test('for too short a time to reach the drop-off is not charged for it', () => {
+    const driven = outside(2000, 5001);
+    return expectKm(2, driven, { ...ends, completedAt: driven.at(-1).ts + 30_000 }, 0.04);
+  });
+
+  test('at the drop-off until a late Complete is metered as usual', () =>
+    expectKm(5, pings, { ...ends, completedAt: ends.completedAt + HOUR }));
+
+  test.each([
+    ['throughout', []],
+    ['but for two pings', [pings[0], pings.at(-1)]],
+    ['after the first few pings', pings.slice(0, 6)],
+    ['but for the first and last few', outside(200, 4800)],
+  ])('%s gives no figure', async (_, few) => expect(await meterTrip(map, few, ends)).toBeNull());
+});
