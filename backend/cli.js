@@ -1,0 +1,85 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import dotenv from 'dotenv';
+import { Refusal } from './src/refusal.js';
+
+/** Loads a command's file only when it runs, so that help and typing mistakes answer at once. */
+const run =
+  (file, name) =>
+  async (...args) =>
+    (await import(`./src/commands/${file}.js`))[name](...args);
+
+const COOP = ['--coop <name>', 'the co-op’s name or id; not needed when there is only one'];
+const AREA = ['--area <file>', 'where it picks riders up, as a GeoJSON polygon'];
+const MAP = ['--map <file>', 'an OpenStreetMap extract (.osm.pbf) that includes the area'];
+const CONTACT = ['<contact>', 'the e-mail or phone number that they sign in with'];
+
+const program = new Command('coop-rideshare')
+  .description('The ride service that a drivers’ co-operative runs for itself.')
+  .showHelpAfterError('Add --help to see the options.')
+  .addHelpText('after', '\nSettings come from the environment, or from a .env file here.');
+
+program.command('serve').description('run the real service').action(run('serve', 'serve'));
+
+const coop = program.command('coop').description('found co-ops and keep them up to date');
+coop
+  .command('create')
+  .description('found a co-op with its map and first admin, all or nothing')
+  .requiredOption('--name <name>', 'what riders see')
+  .requiredOption(...AREA)
+  .requiredOption(...MAP)
+  .requiredOption('--country <code>', 'such as LI')
+  .requiredOption('--currency <code>', 'such as CHF')
+  .requiredOption('--timezone <zone>', 'such as Europe/Vaduz')
+  .requiredOption('--admin <contact>', 'the first admin’s e-mail or phone number')
+  .requiredOption('--base-fare <amount>', 'such as 2.50')
+  .requiredOption('--per-km <amount>', 'such as 1.20')
+  .requiredOption('--per-min <amount>', 'such as 0.15')
+  .requiredOption('--min-fare <amount>', 'such as 5')
+  .requiredOption('--cancel-fee <amount>', 'such as 3')
+  .option('--contact <text>', 'how riders reach the co-op; shown on trips and receipts')
+  .action(run('coop', 'create'));
+coop.command('list').description('show each co-op and its admins').action(run('coop', 'list'));
+coop
+  .command('set-area')
+  .description('replace a co-op’s area')
+  .option(...COOP)
+  .requiredOption(...AREA)
+  .action(run('coop', 'setArea'));
+coop
+  .command('set-map')
+  .description('replace a co-op’s map')
+  .option(...COOP)
+  .requiredOption(...MAP)
+  .action(run('coop', 'setMap'));
+
+const admin = program.command('admin').description('appoint and remove admins');
+admin
+  .command('add')
+  .description('make someone an admin of a co-op')
+  .argument(...CONTACT)
+  .option(...COOP)
+  .action(run('admin', 'add'));
+admin
+  .command('remove')
+  .description('take an admin’s rights away; their account stays')
+  .argument(...CONTACT)
+  .action(run('admin', 'remove'));
+
+program
+  .command('driver')
+  .description('decide on members')
+  .command('approve')
+  .description('approve an applicant, stating that you checked their licence and experience')
+  .argument(...CONTACT)
+  .action(run('driver', 'approve'));
+
+dotenv.config({ quiet: true });
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A folder that cannot be written or a full disk is the operator's to mend, and needs no trace.
+  if (!(error instanceof Refusal) && !error.syscall) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,21 @@
+import { readSettings } from '../config/settings.js';
+import { openContext } from '../context.js';
+
+const EXIT_GRACE_MS = 1000;
+
+/** Runs a command's work with the context open. */
+export async function withContext(work, settings = readSettings(process.env)) {
+  const ctx = await openContext(settings);
+  try {
+    return await work(ctx);
+  } finally {
+    await ctx.close();
+    // A processor module may hold a connection open, which must not keep the command from ending.
+    setTimeout(() => process.exit(), EXIT_GRACE_MS).unref();
+  }
+}
+
+export const say = (...lines) =>
+  console.log(lines.filter((line) => line || line === '').join('\n'));
+
+export const contactOf = (user) => user.email ?? user.phone;

@@ -1,0 +1,58 @@
+import { isSupportedCountry } from 'libphonenumber-js';
+import { z } from 'zod';
+import { text } from '../../../../common/fields.js';
+import { isCurrency } from '../../../../common/money.js';
+import { payableRates } from '../fares/tables.js';
+
+const code = (isKnown, advice) =>
+  z
+    .string()
+    .transform((typed) => typed.replace(/\s/g, '').toUpperCase())
+    .refine(isKnown, { error: ({ input }) => `“${input}” is not ${advice}.` });
+
+export const currencyCode = code(
+  isCurrency,
+  'a currency code. Give the three letters of ISO 4217, such as EUR or CHF',
+);
+
+const countryCode = code(
+  isSupportedCountry,
+  'a country code. Give the two letters of ISO 3166, such as LI or GB',
+);
+
+/** The zone's proper spelling, or nothing. An abbreviation such as EST would miss summer time. */
+function spellZone(typed) {
+  const name = typed
+    .trim()
+    .toLowerCase()
+    .replace(/\s*\/\s*/g, '/')
+    .replace(/\s+/g, '_');
+  if (!name.includes('/') && name !== 'utc') return undefined;
+  try {
+    const known = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+    // Intl answers with a city's former name, such as Calcutta, where it has one.
+    return known.toLowerCase() === name
+      ? known
+      : name.replace(/(?<![a-z])[a-z]/g, (initial) => initial.toUpperCase());
+  } catch {
+    return undefined;
+  }
+}
+
+const timezone = z
+  .string()
+  .refine(spellZone, {
+    error: ({ input }) =>
+      `“${input}” is not a time zone. Give a region and a city, such as Europe/Vaduz.`,
+  })
+  .transform(spellZone);
+
+export const coopDetails = z.object({
+  name: text({ what: 'the co-op’s name', max: 60 }),
+  country: countryCode,
+  currency: currencyCode,
+  timezone,
+  contact: text({ what: 'the co-op’s contact', max: 120 }).optional(),
+  admin: text({ what: 'the admin’s phone number or e-mail', max: 254 }),
+  rates: payableRates,
+});

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal, parseOrRefuse } from '../../refusal.js';
+import { parseContact } from '../accounts/contacts.js';
+import { appointAdmin, assertMayAdminister } from './admins.js';
+import { coopDetails } from './details.js';
+import { assertGroundFree, countRoadsIn, withImportedMap } from './ground.js';
+import { assertProcessorServes } from './readiness.js';
+
+async function assertRoomFor(db, coop, adminContact) {
+  await assertGroundFree(db, coop.areaPolygon);
+  const names = await db.coop.findMany({ select: { name: true } });
+  if (names.some(({ name }) => name.toLowerCase() === coop.name.toLowerCase())) {
+    throw new Refusal(409, 'name_taken', `There is already a co-op named ${coop.name}.`);
+  }
+  await assertMayAdminister(db, coop.id, adminContact);
+}
+
+/**
+ * Makes a co-op, its map, its first fare table and its first admin, or none of them. Takes the
+ * fields of `coopDetails`, a parsed `area` and `mapFile`. Returns `{ coop, admin, map }`.
+ */
+export async function foundCoop(ctx, { area, mapFile, onProgress, ...given }) {
+  const { admin: typedContact, rates, ...details } = parseOrRefuse(coopDetails, given);
+  const contact = parseContact(typedContact, [details.country]);
+  const planned = { id: randomUUID(), ...details, areaPolygon: area };
+  // Once now, so that nobody waits for an import in vain, and again under the lock.
+  await assertRoomFor(ctx.db, planned, contact);
+  if (ctx.processor) await assertProcessorServes(ctx, planned);
+
+  async function adopt(tx, mapId) {
+    const roadsInArea = await countRoadsIn(ctx, mapId, area);
+    await assertRoomFor(tx, planned, contact);
+    const createdAt = ctx.clock.date();
+    const fareTables = { create: { ...rates, version: 1, updatedAt: createdAt } };
+    const coop = await tx.coop.create({ data: { ...planned, mapId, createdAt, fareTables } });
+    return { coop, admin: await appointAdmin(tx, coop.id, contact, createdAt), roadsInArea };
+  }
+
+  const { coop, admin, ...map } = await withImportedMap(ctx, { mapFile, onProgress }, adopt);
+  return { coop, admin, map };
+}

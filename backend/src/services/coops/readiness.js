@@ -1,0 +1,47 @@
+import { join } from 'node:path';
+import { Refusal } from '../../refusal.js';
+import { inTime } from '../payments/processor.js';
+import { hasMap } from './ground.js';
+
+/** Refuses a co-op that the processor does not serve, and a processor that will not say. */
+export async function assertProcessorServes(ctx, { id: coopId, name, country, currency }) {
+  let served;
+  try {
+    served = await inTime(ctx.processor.serves({ coopId, country, currency }));
+  } catch (error) {
+    const message = `The payment processor did not say whether it serves ${name}: ${error.message}`;
+    throw new Refusal(424, 'processor_down', message);
+  }
+  if (served === true) return;
+  throw new Refusal(
+    400,
+    'not_supported',
+    `The payment processor does not serve ${currency} in ${country}, which ${name} needs. ` +
+      'Set PAYMENT_PROCESSOR to one that does.',
+  );
+}
+
+export function assertMapPresent(ctx, { id, name, mapId }) {
+  if (hasMap(ctx, mapId)) return;
+  throw new Refusal(
+    409,
+    'map_missing',
+    `The map of ${name} is missing from ${join(ctx.settings.mapsDir, mapId)}. Set DATA_DIR to the ` +
+      `folder that has it, or import it again: coop-rideshare coop set-map --coop ${id} --map FILE`,
+  );
+}
+
+/** Checked at each start. Returns the co-ops. */
+export async function assertCoopsReady(ctx) {
+  const coops = await ctx.coops.all();
+  coops.forEach((coop) => assertMapPresent(ctx, coop));
+  const checks = coops.map((coop) =>
+    assertProcessorServes(ctx, coop).catch((error) => {
+      // Rides under way need the server back, whether or not the processor is up.
+      if (error.code !== 'processor_down') throw error;
+      ctx.log.warn({ coopId: coop.id }, 'processor did not say whether it serves the co-op');
+    }),
+  );
+  await Promise.all(checks);
+  return coops;
+}

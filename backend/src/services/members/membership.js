@@ -1,0 +1,130 @@
+import { Refusal, notFound } from '../../refusal.js';
+import { announceAccount, publicPerson, viewDriver } from '../accounts/users.js';
+import { findAccount, leaveAccountNews } from '../coops/admins.js';
+import { withdrawOffer } from '../dispatch/offers.js';
+import { newestFirst } from '../paging.js';
+import { withCardsLocked as withUserLocked } from '../payments/cards.js';
+import { pick } from '../pick.js';
+
+/** Accepting an offer takes the same lock, so a ride cannot begin while the profile changes. */
+export async function lockProfile(tx, userId) {
+  await tx.$executeRaw`SELECT 1 FROM "DriverProfile" WHERE "userId" = ${userId}::uuid FOR NO KEY UPDATE`;
+  return tx.driverProfile.findUnique({ where: { userId } });
+}
+
+/** An offer may lapse just as it is withdrawn, which comes to the same. */
+export const passOfferOn = (ctx, userId) =>
+  ctx.background.run('withdraw an offer', () => withdrawOffer(ctx, userId));
+
+async function storeApplication(tx, userId, application) {
+  const { role, coopId } = await tx.user.findUniqueOrThrow({ where: { id: userId } });
+  const profile = await lockProfile(tx, userId);
+  if (role === 'admin' && coopId !== application.coopId) {
+    throw new Refusal(409, 'other_coop', 'An admin can only drive for their own co-op.');
+  }
+  if (profile?.status === 'suspended') {
+    throw new Refusal(409, 'suspended', 'Your membership is suspended. Ask your co-op’s admin.');
+  }
+  const isSame = Object.keys(application).every((name) => application[name] === profile?.[name]);
+  if (isSame && profile.status !== 'rejected') return false;
+  if (await tx.ride.count({ where: { driverId: userId, endedAt: null } })) {
+    throw new Refusal(409, 'ride_active', 'Finish your ride before changing your vehicle.');
+  }
+  const waiting = { status: 'pending', statusReason: null, online: false, offlineReason: null };
+  await tx.driverProfile.upsert({
+    where: { userId },
+    create: { userId, ...application },
+    update: { ...application, ...waiting },
+  });
+  if (role !== 'admin') {
+    await tx.user.update({
+      where: { id: userId },
+      data: { role: 'driver', coopId: application.coopId },
+    });
+  }
+  return true;
+}
+
+/** A first application, a new try, or a change of vehicle or co-op. Returns the driver profile. */
+export async function applyToDrive(ctx, user, application) {
+  await ctx.coops.get(application.coopId);
+  const changed = await withUserLocked(ctx, user.id, (tx) =>
+    storeApplication(tx, user.id, application),
+  );
+  if (changed) await passOfferOn(ctx, user.id);
+  return (await announceAccount(ctx, user.id)).driver;
+}
+
+const viewDecision = (decision) => ({
+  ...pick(decision, ['status', 'reason', 'licenceChecked', 'createdAt']),
+  byName: decision.by?.name ?? null,
+});
+
+async function loadMembers(db, coopId, query) {
+  const profiles = await db.driverProfile.findMany({
+    ...query,
+    include: {
+      user: true,
+      // What another co-op once decided about them is not this one's to read.
+      decisions: { where: { coopId }, orderBy: { id: 'desc' }, include: { by: true } },
+    },
+  });
+  return profiles.map((profile) => {
+    const { id, ...person } = publicPerson(profile.user);
+    return { ...viewDriver(profile), ...person, decisions: profile.decisions.map(viewDecision) };
+  });
+}
+
+export const listMembers = (ctx, coopId, { status, ...page }) =>
+  loadMembers(ctx.db, coopId, newestFirst({ coopId, status }, page, 'userId'));
+
+/** Repeating the standing decision records nothing. `byUserId` is null for the operator. */
+async function recordDecision(tx, { userId, coopId, status, reason = null, ...made }) {
+  const profile = await lockProfile(tx, userId);
+  if (profile?.coopId !== coopId) throw notFound('member');
+  if (profile.status === status) return;
+  const approved = status === 'approved';
+  await tx.driverProfile.update({
+    where: { userId },
+    data: {
+      status,
+      statusReason: approved ? null : reason,
+      online: false,
+      offlineReason: status === 'suspended' ? 'suspended' : null,
+    },
+  });
+  await tx.memberDecision.create({
+    data: { userId, coopId, status, reason, licenceChecked: approved, ...made },
+  });
+}
+
+export async function decideOnMember(ctx, admin, userId, { status, reason }) {
+  if (userId === admin.id) {
+    const message = 'Another admin, or the operator, must decide on your own membership.';
+    throw new Refusal(403, 'own_membership', message);
+  }
+  const { coopId } = admin;
+  const made = { byUserId: admin.id, createdAt: ctx.clock.date() };
+  await ctx.db.$transaction((tx) =>
+    recordDecision(tx, { userId, coopId, status, reason, ...made }),
+  );
+  if (status !== 'approved') await passOfferOn(ctx, userId);
+  await announceAccount(ctx, userId);
+  return (await loadMembers(ctx.db, coopId, { where: { userId } }))[0];
+}
+
+/** Returns the account as it was before. */
+export async function approveAsOperator(ctx, typed) {
+  const user = await findAccount(ctx, typed);
+  if (!user.driver) {
+    const message = `${typed} has not applied. They apply in the app, from Profile, with their vehicle.`;
+    throw new Refusal(404, 'not_found', message);
+  }
+  const { userId, coopId } = user.driver;
+  const createdAt = ctx.clock.date();
+  await ctx.db.$transaction(async (tx) => {
+    await recordDecision(tx, { userId, coopId, status: 'approved', byUserId: null, createdAt });
+    await leaveAccountNews(tx, userId, createdAt);
+  });
+  return user;
+}
