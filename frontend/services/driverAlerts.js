@@ -41,19 +41,25 @@ export function announceOffer({ id, fare, currency, pickupKm, pickup }) {
   });
 }
 
-export function announceRideEnded({ cancelledBy, amountDue, currency } = {}) {
+function endingOf({ cancelledBy, amountDue, currency }) {
   if (cancelledBy !== 'rider') {
-    const body = 'There is no need to drive on.';
-    return Notifier.notify({ title: 'The ride has been ended', body, tone: 'warning' });
+    return { title: 'The ride has been ended', body: 'There is no need to drive on.' };
   }
   const body = amountDue
     ? `You earn the cancellation fee of ${formatMoney(amountDue, currency)}.`
     : 'You are free for the next offer.';
-  return Notifier.notify({ title: 'The rider cancelled', body, tone: 'warning' });
+  return { title: 'The rider cancelled', body };
 }
 
+export const announceRideEnded = (ride = {}) =>
+  Notifier.notify({ ...endingOf(ride), tone: 'warning', quiet: true });
+
 export const announceDestination = ({ label }) =>
-  Notifier.notify({ title: 'The rider changed the destination', body: `Drive to ${label}.` });
+  Notifier.notify({
+    title: 'The rider changed the destination',
+    body: `Drive to ${label}.`,
+    quiet: true,
+  });
 
 export const announceUnsentTaps = () =>
   Notifier.notify({

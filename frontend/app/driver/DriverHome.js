@@ -25,18 +25,25 @@ import { LocationTrouble } from './LocationTrouble';
 import { StayAwake } from './StayAwake';
 import { useOnlineSwitch } from './useOnlineSwitch';
 
+/** A large sum takes room from the other tile, and is never broken across lines. */
+const AS_WIDE_AS_ITS_FIGURE = { flex: null, flexGrow: 1 };
+
 function Today() {
   const { data, isError } = useEarningsInfiniteQuery();
   const { today, currency } = data?.pages[0] ?? {};
   const unknown = isError ? '–' : '…';
   return (
-    <Row align="stretch">
+    <Row wrap align="stretch">
       <StatTile
         label="Today"
         value={today ? formatMoney(today.total, currency) : unknown}
-        style={styles.earned}
+        style={AS_WIDE_AS_ITS_FIGURE}
       />
-      <StatTile label="Trips" value={today ? String(today.trips) : unknown} />
+      <StatTile
+        label="Trips"
+        value={today ? String(today.trips) : unknown}
+        style={AS_WIDE_AS_ITS_FIGURE}
+      />
     </Row>
   );
 }
@@ -124,6 +131,5 @@ export function DriverHome() {
 
 const styles = StyleSheet.create({
   page: { paddingTop: space.lg },
-  earned: { flexGrow: 2 },
   outlook: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { formatMoney } from '../../../common/money.js';
 import { dropOf, pickupOf, RIDE } from '../../../common/rides.js';
 import {
   Avatar,
   Button,
+  Divider,
   MapScreen,
   RatingBadge,
-  RouteCard,
   Row,
   Stack,
   Text,
@@ -22,24 +21,31 @@ import { CoopContact } from '../shared/receipt/CoopContact';
 import { LocationTrouble } from './LocationTrouble';
 import { StayAwake } from './StayAwake';
 import { CancelRide } from './trip/CancelRide';
-import { NewDestination } from './trip/NewDestination';
+import { NextStop } from './trip/NextStop';
 import { StepButton } from './trip/StepButton';
 import { hasStarted } from './trip/steps';
 import { TurnBanner } from './trip/TurnBanner';
+import { useGuidance } from './trip/useGuidance';
 import { WaitingTaps } from './trip/WaitingTaps';
 
+const legOf = (ride) => (hasStarted(ride) ? 'drop' : 'pickup');
 const onServerClock = (fix) => fix && { ...fix, ts: fix.ts + serverNow() - sourceNow() };
 
 /** Fixes re-render this alone, and not the screen around it. */
-function OwnCarMap({ ride, leg, line, insets }) {
+function OwnCarMap({ ride, route, insets }) {
+  const guidance = useGuidance(route);
   const fix = useLocationState((state) => state.fix);
   const trouble = useLocationState(troubleOf);
   const car = useMemo(() => onServerClock(fix), [fix]);
+  const leg = legOf(ride);
+  // A trip started without signal has no turns yet, but it has the line that was quoted.
+  const line = route?.polyline ?? (leg === 'drop' ? ride.polyline : null);
   return (
     <TripMap
       insets={insets}
+      frame={guidance?.frame}
       leg={leg}
-      line={ride.status === RIDE.arrived ? null : line}
+      line={line}
       pickup={leg === 'pickup' ? pickupOf(ride) : null}
       drop={leg === 'drop' ? dropOf(ride) : null}
       car={car}
@@ -54,13 +60,10 @@ function Rider({ ride }) {
     <Row>
       <Avatar name={name} photoUrl={photoUrl} />
       <Stack gap={2} grow>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={1}>
           {name}
         </Text>
-        <Row gap={0} wrap style={{ columnGap: 8 }}>
-          <RatingBadge ratingAvg={ratingAvg} ratingCount={ratingCount} />
-          <Text variant="small">Quoted {formatMoney(ride.quotedFare, ride.currency)}</Text>
-        </Row>
+        <RatingBadge ratingAvg={ratingAvg} ratingCount={ratingCount} />
       </Stack>
       {!hasStarted(ride) && <CancelRide ride={ride} />}
     </Row>
@@ -72,14 +75,12 @@ export function DriverTrip() {
   const latestRoute = useSelector(selectRoute);
   if (!ride) return null;
 
-  const leg = hasStarted(ride) ? 'drop' : 'pickup';
-  const route = latestRoute?.leg === leg ? latestRoute : null;
-  // A trip started without signal has no turns yet, but it has the line that was quoted.
-  const line = route?.polyline ?? (leg === 'drop' ? ride.polyline : null);
+  const driving = ride.status === RIDE.accepted || ride.status === RIDE.inProgress;
+  const route = driving && latestRoute?.leg === legOf(ride) ? latestRoute : null;
 
   return (
     <MapScreen
-      map={(insets) => <OwnCarMap ride={ride} leg={leg} line={line} insets={insets} />}
+      map={(insets) => <OwnCarMap ride={ride} route={route} insets={insets} />}
       top={<TurnBanner ride={ride} route={route} />}
       footer={
         ride.status === RIDE.completed ? (
@@ -92,9 +93,9 @@ export function DriverTrip() {
       <StayAwake />
       <LocationTrouble />
       <WaitingTaps taps={ride.waiting} />
-      {ride.status === RIDE.inProgress && <NewDestination ride={ride} />}
       <Rider ride={ride} />
-      <RouteCard bare pickup={ride.pickupLabel} drop={ride.dropLabel} />
+      <Divider />
+      <NextStop ride={ride} />
       <CoopContact coop={ride.coop} />
     </MapScreen>
   );

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { SECOND } from '../../../common/rules.js';
 import { selectRide } from '../../store/ride';
 import { drive, driverStore, serveShift } from '../../test/driving';
@@ -124,7 +124,9 @@ test('the driver is told when the rider cancels', async () => {
   await open('accepted');
   const cancelled = { version: 3, status: 'cancelled', cancelledBy: 'rider', amountDue: 0 };
   await fakeSocket.serverEmits('ride', anAcceptedRide(cancelled));
-  expectText('The rider cancelled');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'The rider cancelled. You are free for the next offer.',
+  );
 });
 
 describe('a changed destination', () => {
@@ -139,7 +141,7 @@ describe('a changed destination', () => {
     server.on(ACKNOWLEDGE, NO_CONNECTION);
     await riderChangesIt();
     await advance(50);
-    expectText('New destination: Central Station');
+    ['New destination', 'Central Station', '€14.50'].forEach(expectText);
 
     const changed = { destinationChanged: true, dropLabel: 'Central Station', quotedFare: 1450 };
     server.on(ACKNOWLEDGE, underWay({ version: 4, ...changed }));
@@ -149,7 +151,7 @@ describe('a changed destination', () => {
       'quote-2',
       'quote-2',
     ]);
-    expectText('The whole trip is now quoted at €14.50.');
+    ['New destination', 'Central Station', '€14.50'].forEach(expectText);
   });
 
   test('rings in a pocket, and is not acknowledged before the driver can see it', async () => {

@@ -28,7 +28,7 @@ function Directions({ ride, route }) {
       <MapBanner
         icon="navigate"
         title={`Drive to ${target.label}`}
-        detail={distance ? `${distance} away in a straight line` : 'Finding your position…'}
+        detail={distance ? `${distance} away in a straight line` : 'Your position is not known.'}
       />
     );
   }

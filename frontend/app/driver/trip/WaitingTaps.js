@@ -15,9 +15,7 @@ function Waiting({ taps, connected }) {
       tone="warning"
       icon="time-outline"
       title={`Waiting to send: ${taps.map(titleOfTap).join(', ')}`}
-    >
-      Saved on this phone with the time you tapped.
-    </Notice>
+    />
   );
 }
 
@@ -25,9 +23,5 @@ export function WaitingTaps({ taps }) {
   const connected = useSelector(selectOnline);
   if (taps.length > 0) return <Waiting taps={taps} connected={connected} />;
   if (connected) return null;
-  return (
-    <Notice tone="warning" icon="cloud-offline-outline" title="Carry on as usual">
-      Your taps and your route are saved until the signal is back.
-    </Notice>
-  );
+  return <Notice tone="warning" icon="save-outline" title="Drive on: the trip is being saved" />;
 }

@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+import { formatMoney } from '../../../../common/money.js';
+import { RIDE } from '../../../../common/rides.js';
+import { SECOND } from '../../../../common/rules.js';
+import { Pill, PlaceDot, Row, Stack, Text } from '../../../components/kit';
+import { isInFront } from '../../../services/deviceAlerts';
+import { useAcknowledgeDestinationMutation } from '../../../store/driver';
+
+const RETRY_MS = 3 * SECOND;
+
+/** The new price binds the rider only once the driver can see where to go. */
+function useAcknowledgement(rideId, quoteId) {
+  const [acknowledge] = useAcknowledgeDestinationMutation();
+  useEffect(() => {
+    if (!quoteId) return undefined;
+    const attempt = () => isInFront() && acknowledge({ rideId, quoteId });
+    attempt();
+    const timer = setInterval(attempt, RETRY_MS);
+    return () => clearInterval(timer);
+  }, [acknowledge, quoteId, rideId]);
+}
+
+/** Where the driver is going next, and the quoted fare. A rider's change shows here at once. */
+export function NextStop({ ride }) {
+  const pending = ride.status === RIDE.inProgress ? ride.pendingDestination : null;
+  useAcknowledgement(ride.id, pending?.quoteId);
+  const toPickup = ride.status === RIDE.accepted;
+  return (
+    <Row accessible>
+      <PlaceDot end={toPickup ? 'pickup' : 'drop'} />
+      <Stack gap={2} grow>
+        {pending || ride.destinationChanged ? (
+          <Pill tone="info" label="New destination" />
+        ) : (
+          <Text variant="small">{toPickup ? 'Pick up at' : 'Drop off at'}</Text>
+        )}
+        <Text variant="strong" numberOfLines={3}>
+          {toPickup ? ride.pickupLabel : (pending?.label ?? ride.dropLabel)}
+        </Text>
+      </Stack>
+      <Stack gap={2} align="flex-end">
+        <Text variant="small">Quoted</Text>
+        <Text variant="strong">{formatMoney(pending?.fare ?? ride.quotedFare, ride.currency)}</Text>
+      </Stack>
+    </Row>
+  );
+}
