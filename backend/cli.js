@@ -19,6 +19,14 @@ const program = new Command('coop-rideshare')
   .showHelpAfterError('Add --help to see the options.')
   .addHelpText('after', '\nSettings come from the environment, or from a .env file here.');
 
+program
+  .command('demo')
+  .description('try it all in a demo town, with scripted drivers and riders')
+  .option('--port <number>', 'the port to listen on, in place of PORT or 3000')
+  .option('--memory', 'keep the database in memory, and so start afresh')
+  .option('--no-drivers', 'leave out the scripted people, the simulated GPS and Skip ahead')
+  .option('--lan', 'let phones on this network connect')
+  .action(run('demo', 'demo'));
 program.command('serve').description('run the real service').action(run('serve', 'serve'));
 
 const coop = program.command('coop').description('found co-ops and keep them up to date');

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { SingleBar } from 'cli-progress';
 import { RATE_NAMES, minorUnits } from '../../../common/fields.js';
 import { formatMoney, parseAmount } from '../../../common/money.js';
 import { Refusal, parseOrRefuse } from '../refusal.js';
@@ -9,7 +8,7 @@ import { badArea } from '../services/coops/areaFile.js';
 import { coopDetails, currencyCode } from '../services/coops/details.js';
 import { foundCoop } from '../services/coops/founding.js';
 import { changeArea, changeMap, chooseCoop, describeCoops } from '../services/coops/upkeep.js';
-import { contactOf, say, withContext } from './terminal.js';
+import { contactOf, say, withContext, withProgress } from './terminal.js';
 
 const flagOf = (name) => `--${name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`)}`;
 
@@ -28,19 +27,6 @@ async function readArea(file) {
     );
   });
   return parseArea(text);
-}
-
-/** Shows a bar from the first report on, so that an early refusal stands alone. */
-async function withProgress(work) {
-  const bar = new SingleBar({ format: '[{bar}] {percentage}% {step}', noTTYOutput: true });
-  try {
-    return await work(({ step, fraction }) => {
-      if (!bar.isActive) bar.start(100, 0, { step });
-      bar.update(Math.floor(fraction * 100), { step });
-    });
-  } finally {
-    bar.stop();
-  }
 }
 
 const count = (number) => number.toLocaleString('en');

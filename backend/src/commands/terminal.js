@@ -1,3 +1,4 @@
+import { SingleBar } from 'cli-progress';
 import { readSettings } from '../config/settings.js';
 import { openContext } from '../context.js';
 
@@ -12,6 +13,19 @@ export async function withContext(work, settings = readSettings(process.env)) {
     await ctx.close();
     // A processor module may hold a connection open, which must not keep the command from ending.
     setTimeout(() => process.exit(), EXIT_GRACE_MS).unref();
+  }
+}
+
+/** Shows a bar from the first report on, so that an early refusal stands alone. */
+export async function withProgress(work) {
+  const bar = new SingleBar({ format: '[{bar}] {percentage}% {step}', noTTYOutput: true });
+  try {
+    return await work(({ step, fraction }) => {
+      if (!bar.isActive) bar.start(100, 0, { step });
+      bar.update(Math.floor(fraction * 100), { step });
+    });
+  } finally {
+    bar.stop();
   }
 }
 

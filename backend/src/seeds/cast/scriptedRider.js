@@ -1,0 +1,49 @@
+import { sort } from 'd3-array';
+import { EVENT } from '../../../../common/events.js';
+import { RIDE } from '../../../../common/rides.js';
+import { metresBetween } from '../../../../common/routeLine.js';
+import { LANDMARKS } from '../landmarks.js';
+import { isRefused } from './client.js';
+
+const PICKUP_BEYOND_METRES = 400;
+const DROP_BEYOND_METRES = 1200;
+const DROPS_TO_CHOOSE_FROM = 5;
+
+const landmarksBeyond = (point, metres) =>
+  sort(LANDMARKS, (landmark) => metresBetween(point, landmark)).filter(
+    (landmark) => metresBetween(point, landmark) > metres,
+  );
+
+/** A short drive to the pickup and a trip of a few minutes, another for each `turn`. */
+export function tripNear(car, turn) {
+  const [pickup] = landmarksBeyond(car, PICKUP_BEYOND_METRES);
+  const drop = landmarksBeyond(pickup, DROP_BEYOND_METRES)[turn % DROPS_TO_CHOOSE_FROM];
+  return { pickup, drop };
+}
+
+const unlessRefused = (error) => (isRefused(error) ? null : Promise.reject(error));
+
+/** A rider for whoever takes the driver's seat. */
+export async function startScriptedRider({ http, socket }) {
+  const cards = await http.get('/payment-methods');
+  if (cards.length === 0) await http.post('/payment-methods', { providerToken: 'fake_ok' });
+
+  const toRate = new Set();
+  socket.on(EVENT.ride, ({ id, status, myRating }) => {
+    if (status === RIDE.completed && !myRating) toRate.add(id);
+  });
+
+  return {
+    async request(trip) {
+      const quote = await http.post('/quote', trip);
+      await http.post('/rides', { quoteId: quote.id });
+    },
+    cancel: (rideId) => http.post(`/rides/${rideId}/cancel`, {}).catch(unlessRefused),
+    async act() {
+      for (const id of toRate) {
+        toRate.delete(id);
+        await http.post(`/rides/${id}/rating`, { stars: 5 }).catch(unlessRefused);
+      }
+    },
+  };
+}
