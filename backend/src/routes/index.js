@@ -1,8 +1,11 @@
 import { accountRoutes } from './accountRoutes.js';
+import { adminRoutes } from './adminRoutes.js';
+import { coopRoutes } from './coopRoutes.js';
 import { driverRoutes } from './driverRoutes.js';
 import { describeRoutes } from './openapi.js';
 import { paymentRoutes } from './paymentRoutes.js';
 import { placeRoutes } from './placeRoutes.js';
+import { profileRoutes } from './profileRoutes.js';
 import { rideRoutes } from './rideRoutes.js';
 import { serviceRoutes } from './serviceRoutes.js';
 
@@ -22,4 +25,7 @@ export const routes = [
   ...paymentRoutes,
   ...rideRoutes,
   ...driverRoutes,
+  ...profileRoutes,
+  ...coopRoutes,
+  ...adminRoutes,
 ];

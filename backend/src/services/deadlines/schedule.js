@@ -3,6 +3,7 @@ export const DEADLINE = Object.freeze({
   payment: 'payment',
   abandonment: 'abandonment',
   accountNews: 'account-news',
+  deletion: 'deletion',
   sweep: 'sweep',
 });
 

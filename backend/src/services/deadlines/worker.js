@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, SECOND } from '../../../../common/rules.js';
+import { carryOutDeletion } from '../accounts/deletion.js';
 import { announceAccount } from '../accounts/users.js';
 import { advanceSearch } from '../dispatch/search.js';
 import { settleRide } from '../payments/ledger.js';
@@ -13,6 +14,7 @@ const HANDLERS = {
   [DEADLINE.payment]: settleRide,
   [DEADLINE.abandonment]: endIfAbandoned,
   [DEADLINE.accountNews]: announceAccount,
+  [DEADLINE.deletion]: carryOutDeletion,
   [DEADLINE.sweep]: sweep,
 };
 

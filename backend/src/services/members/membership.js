@@ -1,13 +1,13 @@
 import { Refusal, notFound } from '../../refusal.js';
+import { withCardsLocked } from '../payments/cards.js';
 import { announceAccount, publicPerson, viewDriver } from '../accounts/users.js';
 import { findAccount, leaveAccountNews } from '../coops/admins.js';
 import { withdrawOffer } from '../dispatch/offers.js';
 import { newestFirst } from '../paging.js';
-import { withCardsLocked as withUserLocked } from '../payments/cards.js';
 import { pick } from '../pick.js';
 
 /** Accepting an offer takes the same lock, so a ride cannot begin while the profile changes. */
-export async function lockProfile(tx, userId) {
+async function lockProfile(tx, userId) {
   await tx.$executeRaw`SELECT 1 FROM "DriverProfile" WHERE "userId" = ${userId}::uuid FOR NO KEY UPDATE`;
   return tx.driverProfile.findUnique({ where: { userId } });
 }
@@ -48,7 +48,7 @@ async function storeApplication(tx, userId, application) {
 /** A first application, a new try, or a change of vehicle or co-op. Returns the driver profile. */
 export async function applyToDrive(ctx, user, application) {
   await ctx.coops.get(application.coopId);
-  const changed = await withUserLocked(ctx, user.id, (tx) =>
+  const changed = await withCardsLocked(ctx, user.id, (tx) =>
     storeApplication(tx, user.id, application),
   );
   if (changed) await passOfferOn(ctx, user.id);
@@ -79,7 +79,8 @@ export const listMembers = (ctx, coopId, { status, ...page }) =>
   loadMembers(ctx.db, coopId, newestFirst({ coopId, status }, page, 'userId'));
 
 /** Repeating the standing decision records nothing. `byUserId` is null for the operator. */
-async function recordDecision(tx, { userId, coopId, status, reason = null, ...made }) {
+async function recordDecision(tx, { userId, coopId, status, reason: typed, ...made }) {
+  const reason = typed || null;
   const profile = await lockProfile(tx, userId);
   if (profile?.coopId !== coopId) throw notFound('member');
   if (profile.status === status) return;

@@ -1,0 +1,42 @@
+import { listOpenDeletions, markDeletionDone } from '../services/accounts/deletion.js';
+import { changeFares, previewFares } from '../services/fares/tables.js';
+import { memberTotals } from '../services/members/earnings.js';
+import { decideOnMember, listMembers } from '../services/members/membership.js';
+import { showRide } from '../services/rides/history.js';
+import * as oversight from '../services/rides/oversight.js';
+import { listFlaggedRatings } from '../services/rides/ratings.js';
+
+// The co-op is always the admin's own, never one that the request names.
+
+export const members = (ctx, { user, query }) => listMembers(ctx, user.coopId, query);
+
+export const decide = (ctx, { user, params, body }) =>
+  decideOnMember(ctx, user, params.userId, body);
+
+export const totals = (ctx, { user, query }) => memberTotals(ctx, user.coopId, query.week);
+
+export const preview = (ctx, { user, body }) => previewFares(ctx, user.coopId, body);
+
+export const setFares = (ctx, { user, body }) => changeFares(ctx, user, body);
+
+export const rides = (ctx, { user, query }) => oversight.listCoopRides(ctx, user, query);
+
+const onOwnRide =
+  (action) =>
+  async (ctx, { user, params, body }) => {
+    await action(ctx, user.coopId, params.id, body);
+    return showRide(ctx, user, params.id);
+  };
+
+export const refund = onOwnRide(oversight.refundAsAdmin);
+
+export const end = onOwnRide(oversight.endAsAdmin);
+
+export const reviewed = onOwnRide(oversight.markReviewed);
+
+export const flagged = (ctx, { user, query }) => listFlaggedRatings(ctx, user.coopId, query);
+
+export const deletions = (ctx, { user, query }) => listOpenDeletions(ctx, user.coopId, query);
+
+export const deletionDone = (ctx, { user, params }) =>
+  markDeletionDone(ctx, user.coopId, params.id);

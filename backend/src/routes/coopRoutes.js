@@ -1,0 +1,38 @@
+import { driverApplication } from '../../../common/fields.js';
+import * as coop from '../controllers/coopController.js';
+import * as member from '../controllers/memberController.js';
+import { idParam, page } from './schemas.js';
+
+export const coopRoutes = [
+  {
+    method: 'get',
+    path: '/coops',
+    access: 'user',
+    summary: 'Every co-op on this server, oldest first',
+    handle: coop.list,
+  },
+  {
+    method: 'get',
+    path: '/coops/:id',
+    access: 'user',
+    summary: 'A co-op with its area, its fare table, every earlier table and a worked example',
+    params: idParam,
+    handle: coop.show,
+  },
+  {
+    method: 'post',
+    path: '/driver/application',
+    access: 'user',
+    summary: 'Apply to drive for a co-op, or change your vehicle, which needs approval again',
+    body: driverApplication,
+    handle: member.apply,
+  },
+  {
+    method: 'get',
+    path: '/driver/earnings',
+    access: 'driver',
+    summary: 'Your totals for today and this week, and a page of your trips',
+    query: page,
+    handle: member.earnings,
+  },
+];

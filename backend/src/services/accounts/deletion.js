@@ -1,0 +1,103 @@
+import { DAY, DELETION_DAYS } from '../../../../common/rules.js';
+import { Refusal, notFound } from '../../refusal.js';
+import { DEADLINE, schedule, unschedule } from '../deadlines/schedule.js';
+import { passOfferOn } from '../members/membership.js';
+import { newestFirst } from '../paging.js';
+import { discardCard, withCardsLocked } from '../payments/cards.js';
+import { amountOwed } from '../payments/plan.js';
+import { pick } from '../pick.js';
+import { activeRideOf } from '../rides/history.js';
+import { erasePerson } from './erasure.js';
+import { endSessions } from './sessions.js';
+
+const WITH_PERSON = {
+  user: { include: { ridesTaken: { where: { paymentStatus: 'failed' }, take: 1 } } },
+};
+
+const dueAt = (request) => +request.createdAt + DELETION_DAYS * DAY;
+
+function viewRequest(ctx, request) {
+  const [unpaid] = request.user.ridesTaken;
+  return {
+    ...pick(request, ['id', 'userId', 'status', 'createdAt']),
+    name: request.user.name,
+    daysLeft: Math.max(0, Math.ceil((dueAt(request) - ctx.clock.now()) / DAY)),
+    debt: unpaid ? { amount: amountOwed(unpaid), currency: unpaid.currency } : null,
+  };
+}
+
+async function assertNoRide(tx, userId, message) {
+  // Going offline first locks the profile, so that no offer is accepted after the count.
+  await tx.driverProfile.updateMany({ where: { userId }, data: { online: false } });
+  if (await tx.ride.count({ where: activeRideOf(userId) })) {
+    throw new Refusal(409, 'ride_active', message);
+  }
+}
+
+async function openRequest(tx, user, createdAt) {
+  const userId = user.id;
+  await assertNoRide(tx, userId, 'Finish or cancel your ride before deleting your data.');
+  const where = { userId, status: 'open' };
+  const repeated = await tx.deletionRequest.findFirst({ where, include: WITH_PERSON });
+  if (repeated) return repeated;
+  const [lastRide] = await tx.ride.findMany(newestFirst({ riderId: userId }, { limit: 1 }));
+  const request = await tx.deletionRequest.create({
+    data: { userId, coopId: user.coopId ?? lastRide?.coopId, createdAt },
+    include: WITH_PERSON,
+  });
+  await schedule(tx, DEADLINE.deletion, request.id, dueAt(request));
+  return request;
+}
+
+export async function requestDeletion(ctx, user) {
+  const request = await withCardsLocked(ctx, user.id, (tx) =>
+    openRequest(tx, user, ctx.clock.date()),
+  );
+  await endSessions(ctx, { userId: user.id });
+  ctx.tracker.refresh(user.id);
+  await passOfferOn(ctx, user.id);
+  return viewRequest(ctx, request);
+}
+
+/**
+ * Cards go last, so that a processor that is down holds up nothing else. The request stays open
+ * until they are gone there too, and its deadline keeps trying.
+ */
+export async function carryOutDeletion(ctx, id) {
+  const request = await ctx.db.deletionRequest.findFirst({ where: { id, status: 'open' } });
+  if (!request) return;
+  const { userId } = request;
+  await withCardsLocked(ctx, userId, async (tx) => {
+    await assertNoRide(tx, userId, 'This person has a ride under way. End it first.');
+    await erasePerson(tx, userId, ctx.clock.date());
+  });
+  for (const card of await ctx.db.paymentMethod.findMany({ where: { userId } })) {
+    await discardCard(ctx, card);
+  }
+  await ctx.db.deletionRequest.update({ where: { id }, data: { status: 'done' } });
+  await unschedule(ctx.db, [DEADLINE.deletion], id);
+}
+
+/** A request of someone who never had a co-op is any admin's to handle. */
+const handledBy = (coopId) => ({ OR: [{ coopId }, { coopId: null }] });
+
+export async function listOpenDeletions(ctx, coopId, page) {
+  const requests = await ctx.db.deletionRequest.findMany({
+    ...newestFirst({ status: 'open', ...handledBy(coopId) }, page),
+    include: WITH_PERSON,
+  });
+  return requests.map((request) => viewRequest(ctx, request));
+}
+
+export async function markDeletionDone(ctx, coopId, id) {
+  const find = () =>
+    ctx.db.deletionRequest.findFirst({ where: { id, ...handledBy(coopId) }, include: WITH_PERSON });
+  if (!(await find())) throw notFound('deletion request');
+  await carryOutDeletion(ctx, id).catch(async (error) => {
+    if (error.code !== 'processor_down') throw error;
+    await schedule(ctx.db, DEADLINE.deletion, id, ctx.clock.now());
+    const message = 'All but their cards is deleted. Those go once the card service answers again.';
+    throw new Refusal(error.status, error.code, message);
+  });
+  return viewRequest(ctx, await find());
+}

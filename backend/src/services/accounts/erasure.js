@@ -1,0 +1,42 @@
+const DELETED_NAME = 'Deleted user';
+const DELETED_REASON = 'The reason was deleted with a person’s data.';
+
+const PLACE_COLUMNS = 'pickupLat pickupLng pickupLabel dropLat dropLng dropLabel polyline';
+const NO_PLACES = Object.fromEntries(PLACE_COLUMNS.split(' ').map((name) => [name, null]));
+
+/**
+ * Removes all that says who someone was or where they went, but for their cards. Amounts, dates
+ * and stars stay. Free text about them goes as well as theirs, since it may name them.
+ */
+export async function erasePerson(tx, userId, deletedAt) {
+  await tx.user.update({
+    where: { id: userId },
+    data: {
+      name: DELETED_NAME,
+      phone: null,
+      email: null,
+      photoUrl: null,
+      role: 'rider',
+      coopId: null,
+      deletedAt,
+    },
+  });
+  for (const table of [tx.session, tx.photo, tx.driverProfile]) {
+    await table.deleteMany({ where: { userId } });
+  }
+  await tx.quote.deleteMany({ where: { riderId: userId } });
+
+  const nextVersion = { version: { increment: 1 } };
+  await tx.ride.updateMany({ where: { riderId: userId }, data: { ...NO_PLACES, ...nextVersion } });
+  await tx.paymentOperation.updateMany({
+    where: { ride: { riderId: userId } },
+    data: { brand: 'Card', last4: '····' },
+  });
+  for (const theirs of [{ riderId: userId }, { driverId: userId }]) {
+    await tx.rating.updateMany({ where: { ride: theirs }, data: { comment: null } });
+    await tx.ride.updateMany({
+      where: { ...theirs, refundReason: { not: null } },
+      data: { refundReason: DELETED_REASON, ...nextVersion },
+    });
+  }
+}

@@ -1,0 +1,52 @@
+import sharp from 'sharp';
+import { HOUR } from '../../../../common/rules.js';
+import { Refusal, notFound } from '../../refusal.js';
+import { withCardsLocked } from '../payments/cards.js';
+import { throttle } from './throttle.js';
+import { viewUser } from './users.js';
+
+const SIDE_PIXELS = 512;
+const MAX_MEGAPIXELS = 64;
+const PHOTOS_PER_USER = { name: 'photos', limit: 30, windowMs: HOUR };
+
+// Only the readers of photographs, so that an upload never reaches that of SVG, say.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`),
+});
+// Nobody's original stays in memory.
+sharp.cache(false);
+
+/** Upright, square and small. Nothing but the pixels is carried over, so no place or camera is. */
+async function reencode(bytes) {
+  try {
+    return await sharp(bytes, { autoOrient: true, limitInputPixels: MAX_MEGAPIXELS * 1e6 })
+      .resize(SIDE_PIXELS, SIDE_PIXELS)
+      .flatten({ background: 'white' })
+      .jpeg()
+      .toBuffer();
+  } catch (error) {
+    const message = /pixel limit/.test(error.message)
+      ? `Choose a photo of at most ${MAX_MEGAPIXELS} megapixels.`
+      : 'That file could not be read as a photo. Choose a JPEG, PNG or WebP.';
+    throw new Refusal(400, 'bad_photo', message);
+  }
+}
+
+/** A new photo gets a new address, and the old one stops working. */
+export async function replacePhoto(ctx, userId, bytes) {
+  await throttle(ctx, PHOTOS_PER_USER, userId);
+  const jpeg = await reencode(bytes);
+  await withCardsLocked(ctx, userId, async (tx) => {
+    await tx.photo.deleteMany({ where: { userId } });
+    const { id } = await tx.photo.create({ data: { userId, jpeg }, select: { id: true } });
+    await tx.user.update({ where: { id: userId }, data: { photoUrl: `/photos/${id}` } });
+  });
+  return viewUser(ctx, userId);
+}
+
+export async function readPhoto(ctx, id) {
+  const photo = await ctx.db.photo.findUnique({ where: { id } });
+  if (!photo) throw notFound('photo');
+  return photo.jpeg;
+}
