@@ -1,17 +1,32 @@
-import { DriverHome } from '../driver/DriverHome';
+import { Earnings } from '../driver/Earnings';
 import { OfferSheet } from '../driver/OfferSheet';
 import { ChangeDestination } from '../rider/ChangeDestination';
 import { Home } from '../rider/Home';
 import { Pin } from '../rider/Pin';
 import { Quote } from '../rider/Quote';
 import { Search } from '../rider/Search';
+import { Apply } from '../shared/Apply';
+import { Membership } from '../shared/Membership';
 import { Notices } from '../shared/Notices';
+import { OurFares } from '../shared/OurFares';
+import { CardsTab, PaymentMethods } from '../shared/PaymentMethods';
+import { Profile } from '../shared/Profile';
 import { Receipt } from '../shared/Receipt';
+import { Trips } from '../shared/Trips';
 
 // A tab's icon is an Ionicons name that also has an `-outline` form.
-export const RIDER_TABS = [{ name: 'Home', icon: 'home', component: Home }];
+export const RIDER_TABS = [
+  { name: 'Home', icon: 'home', component: Home },
+  { name: 'Trips', icon: 'time', component: Trips },
+  { name: 'Cards', icon: 'card', component: CardsTab },
+  { name: 'Profile', icon: 'person', component: Profile },
+];
 
-export const DRIVER_TABS = [{ name: 'Home', icon: 'home', component: DriverHome }];
+export const DRIVER_TABS = [
+  { name: 'Home', icon: 'home', component: Membership },
+  { name: 'Earnings', icon: 'wallet', component: Earnings },
+  { name: 'Profile', icon: 'person', component: Profile },
+];
 
 /** Added to either set, for admins. */
 export const ADMIN_TABS = [];
@@ -23,6 +38,9 @@ export const STACK_SCREENS = {
   Quote,
   ChangeDestination,
   Receipt,
+  PaymentMethods,
+  OurFares,
+  Apply,
 };
 
 export const ADMIN_SCREENS = {};

@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+import { formatMoney } from '../../../common/money.js';
+import { RIDE } from '../../../common/rides.js';
+import { Card, Pill, PlaceDot, Row, Stack, Text } from '../../components/kit';
+import { formatDateTime } from '../../utils/format';
+
+/** Stands for a place once its rider has had their data deleted. */
+const DELETED_PLACE = 'Deleted place';
+
+const RIDE_PILLS = {
+  [RIDE.requested]: { label: 'Finding a driver', tone: 'info' },
+  [RIDE.accepted]: { label: 'Driver on the way', tone: 'info' },
+  [RIDE.arrived]: { label: 'Driver waiting', tone: 'info' },
+  [RIDE.inProgress]: { label: 'On trip', tone: 'info' },
+  [RIDE.completed]: { label: 'Completed', tone: 'good' },
+  [RIDE.cancelled]: { label: 'Cancelled' },
+  [RIDE.noDriver]: { label: 'No driver' },
+};
+
+const PAYMENT_PILLS = {
+  failed: { label: 'Unpaid', tone: 'danger' },
+  refunded: { label: 'Refunded', tone: 'info' },
+};
+
+export function TripStatus({ trip: { status, paymentStatus }, amount }) {
+  const payment = amount > 0 && PAYMENT_PILLS[paymentStatus];
+  return (
+    <Row gap="xs" wrap style={styles.shrinks}>
+      <Pill {...RIDE_PILLS[status]} />
+      {payment && <Pill {...payment} />}
+    </Row>
+  );
+}
+
+function End({ end, label }) {
+  return (
+    <Row>
+      <PlaceDot end={end} />
+      <Text variant="strong" numberOfLines={1}>
+        {label ?? DELETED_PLACE}
+      </Text>
+    </Row>
+  );
+}
+
+/** A ride in a list. `amount` is what it cost, and null while that is still open. */
+export function TripCard({ trip, amount, currency, note, onPress, children }) {
+  const when = formatDateTime(trip.endedAt ?? trip.requestedAt);
+  return (
+    <Card onPress={onPress}>
+      <Text variant="small">{note ? `${when} · ${note}` : when}</Text>
+      <Stack gap="sm">
+        <End end="pickup" label={trip.pickupLabel} />
+        <End end="drop" label={trip.dropLabel} />
+      </Stack>
+      <Row between>
+        <TripStatus trip={trip} amount={amount} />
+        {amount === 0 && <Text variant="small">Not charged</Text>}
+        {amount > 0 && (
+          <Text variant="strong" style={styles.amount}>
+            {formatMoney(amount, currency)}
+          </Text>
+        )}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1 },
+  amount: { flexShrink: 0, fontSize: 17 },
+});
