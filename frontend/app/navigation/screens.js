@@ -1,3 +1,11 @@
+import { AdminHome } from '../admin/AdminHome';
+import { CoopRide } from '../admin/CoopRide';
+import { CoopRides } from '../admin/CoopRides';
+import { Deletions } from '../admin/Deletions';
+import { FareEditor } from '../admin/FareEditor';
+import { FlaggedRatings } from '../admin/FlaggedRatings';
+import { Applications, Members } from '../admin/Members';
+import { MemberTotals } from '../admin/MemberTotals';
 import { Earnings } from '../driver/Earnings';
 import { OfferSheet } from '../driver/OfferSheet';
 import { ChangeDestination } from '../rider/ChangeDestination';
@@ -29,7 +37,7 @@ export const DRIVER_TABS = [
 ];
 
 /** Added to either set, for admins. */
-export const ADMIN_TABS = [];
+export const ADMIN_TABS = [{ name: 'Admin', icon: 'shield-checkmark', component: AdminHome }];
 
 /** Pushed over the tabs, or over the current ride. Their params go in the browser's address. */
 export const STACK_SCREENS = {
@@ -43,7 +51,16 @@ export const STACK_SCREENS = {
   Apply,
 };
 
-export const ADMIN_SCREENS = {};
+export const ADMIN_SCREENS = {
+  Applications,
+  Members,
+  MemberTotals,
+  FareEditor,
+  CoopRides,
+  CoopRide,
+  FlaggedRatings,
+  Deletions,
+};
 
 /** Mounted for as long as someone is signed in. */
 export const OVERLAYS = [Notices, OfferSheet];

@@ -4,8 +4,8 @@ import { RIDE } from '../../../common/rides.js';
 import { Card, Pill, PlaceDot, Row, Stack, Text } from '../../components/kit';
 import { formatDateTime } from '../../utils/format';
 
-/** Stands for a place once its rider has had their data deleted. */
-const DELETED_PLACE = 'Deleted place';
+/** A ride loses its places once its rider's data has been deleted. */
+export const placeName = (label) => label ?? 'Deleted place';
 
 const RIDE_PILLS = {
   [RIDE.requested]: { label: 'Finding a driver', tone: 'info' },
@@ -37,7 +37,7 @@ function End({ end, label }) {
     <Row>
       <PlaceDot end={end} />
       <Text variant="strong" numberOfLines={1}>
-        {label ?? DELETED_PLACE}
+        {placeName(label)}
       </Text>
     </Row>
   );

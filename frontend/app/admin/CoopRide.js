@@ -1,0 +1,91 @@
+import { Figure } from '../../components/Figure';
+import {
+  Avatar,
+  Card,
+  ListRow,
+  Notice,
+  QueryView,
+  RatingBadge,
+  RouteCard,
+  Screen,
+  Stack,
+} from '../../components/kit';
+import { RowGroup } from '../../components/RowGroup';
+import { useGetRideQuery } from '../../store/rideApi';
+import { formatDateTime } from '../../utils/format';
+import { ChargesCard } from '../shared/receipt/ChargesCard';
+import { endingReason } from '../shared/receipt/ending';
+import { FareCard } from '../shared/receipt/FareCard';
+import { placeName, TripStatus } from '../shared/TripCard';
+import { nameOf } from './nameOf';
+import { Doubts } from './rides/Doubts';
+import { hasActions, RideActions } from './rides/RideActions';
+import { useFreshWhileShown } from './useFreshWhileShown';
+
+const MOMENTS = {
+  requestedAt: 'Requested',
+  acceptedAt: 'Accepted',
+  arrivedAt: 'Driver arrived',
+  startedAt: 'Started',
+  endedAt: 'Ended',
+};
+
+function Person({ person, part }) {
+  return (
+    <ListRow
+      left={<Avatar name={person.name} photoUrl={person.photoUrl} size={40} />}
+      title={nameOf(person.name)}
+      detail={part}
+      right={<RatingBadge ratingAvg={person.ratingAvg} ratingCount={person.ratingCount} />}
+    />
+  );
+}
+
+function Times({ ride }) {
+  return (
+    <Card title="Times">
+      <Stack gap="sm">
+        {Object.entries(MOMENTS).map(
+          ([moment, name]) =>
+            ride[moment] && (
+              <Figure key={moment} name={name} value={formatDateTime(ride[moment])} />
+            ),
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+function Details({ ride }) {
+  const ending = endingReason(ride, 'admin');
+  return (
+    <>
+      <TripStatus trip={ride} amount={ride.amountDue} />
+      <Doubts ride={ride} />
+      {ending && <Notice icon="information-circle-outline">{ending}</Notice>}
+      {Boolean(ride.refundReason) && (
+        <Notice icon="arrow-undo-outline" title="Reason for the refund">
+          {ride.refundReason}
+        </Notice>
+      )}
+      <RouteCard pickup={placeName(ride.pickupLabel)} drop={placeName(ride.dropLabel)} />
+      <RowGroup>
+        {ride.rider && <Person person={ride.rider} part="Rider" />}
+        {ride.driver && <Person person={ride.driver} part="Driver" />}
+      </RowGroup>
+      <FareCard ride={ride} />
+      <Times ride={ride} />
+      <ChargesCard ride={ride} />
+    </>
+  );
+}
+
+export function CoopRide({ route }) {
+  const query = useGetRideQuery(route.params?.rideId, useFreshWhileShown());
+  const ride = query.currentData;
+  return (
+    <Screen title="Ride" back footer={ride && hasActions(ride) && <RideActions ride={ride} />}>
+      <QueryView query={query}>{() => <Details ride={ride} />}</QueryView>
+    </Screen>
+  );
+}

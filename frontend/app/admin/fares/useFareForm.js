@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { minorUnits, RATE_NAMES } from '../../../../common/fields.js';
+import { editableAmount, parseAmount } from '../../../../common/money.js';
+import { toast, useConfirm } from '../../../components/kit';
+import { useLazyFarePreviewQuery, usePublishFaresMutation } from '../../../store/admin';
+import { describeChanges } from '../../shared/fares/rates';
+
+const byRate = (valueOf) => Object.fromEntries(RATE_NAMES.map((rate) => [rate, valueOf(rate)]));
+
+const typedAmount = (currency) =>
+  z
+    .string()
+    .transform((typed, context) => {
+      const { minor, error } = parseAmount(typed, currency);
+      if (error) context.addIssue(error);
+      return minor;
+    })
+    .pipe(minorUnits);
+
+const newer = (a, b) => (a.version > b.version ? a : b);
+
+/**
+ * Edits the co-op's newest fare table. When a newer one turns up, the fields that were typed in
+ * keep their text and the others follow it, so that publishing undoes nothing unseen.
+ */
+export function useFareForm({ fareTable, currency }) {
+  const confirm = useConfirm();
+  const [loadPreview] = useLazyFarePreviewQuery();
+  const [publishFares] = usePublishFaresMutation();
+  const [startedFrom, setStartedFrom] = useState(fareTable);
+  const [answered, setAnswered] = useState(fareTable);
+  const table = newer(answered, fareTable);
+
+  const editable = (rates) => byRate((rate) => editableAmount(rates[rate], currency));
+  const schema = useMemo(() => z.object(byRate(() => typedAmount(currency))), [currency]);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    mode: 'onTouched',
+    values: editable(table),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const typed = useWatch({ control: form.control });
+  const rates = useMemo(() => schema.safeParse(typed).data, [schema, typed]);
+
+  async function isMeant(wanted) {
+    const { data, error } = await loadPreview({ rates: wanted, version: table.version }, true);
+    if (error) toast.error(error.message);
+    if (!data?.largeChange) return !error;
+    return confirm({
+      title: 'That is a large change',
+      message: `A price moves by more than half. Check for a slip of the finger.\n\n${describeChanges(table, wanted, currency)}`,
+      confirmLabel: 'Publish anyway',
+    });
+  }
+
+  const publish = form.handleSubmit(async (wanted) => {
+    if (!(await isMeant(wanted))) return;
+    const { data: published, error } = await publishFares({ ...wanted, version: table.version });
+    if (error?.code === 'fares_changed') setAnswered(error.current);
+    if (error) return;
+    form.reset(editable(published), { keepDirtyValues: false });
+    setAnswered(published);
+    setStartedFrom(published);
+    toast.success('New quotes use them from now on.', 'Fares published');
+  });
+
+  return {
+    form,
+    table,
+    rates,
+    changed: !rates || RATE_NAMES.some((rate) => rates[rate] !== table[rate]),
+    overtaken: startedFrom.version < table.version ? startedFrom : null,
+    publish,
+  };
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import {
+  Avatar,
+  Button,
+  Card,
+  Divider,
+  ListRow,
+  Pill,
+  RatingBadge,
+  Row,
+  Stack,
+  Text,
+} from '../../../components/kit';
+import { selectUser } from '../../../store/session';
+import { formatDateTime, plural } from '../../../utils/format';
+import { STANDINGS, vehicleRow } from '../../shared/profile/standing';
+import { Decide } from './Decide';
+
+const DECIDED = { approved: 'Approved', rejected: 'Rejected', suspended: 'Suspended' };
+
+function Decision({ decision: { status, reason, licenceChecked, byName, createdAt } }) {
+  const decider = byName === null ? 'the operator' : byName || 'a former admin';
+  return (
+    <Stack gap={2} accessible>
+      <Text variant="small">
+        {DECIDED[status]} by {decider} · {formatDateTime(createdAt)}
+      </Text>
+      {licenceChecked && <Text variant="small">Licence and experience checked</Text>}
+      {Boolean(reason) && <Text>“{reason}”</Text>}
+    </Stack>
+  );
+}
+
+function Record({ decisions }) {
+  const [whole, setWhole] = useState(false);
+  const shown = whole ? decisions : decisions.slice(0, 1);
+  const hidden = decisions.length - shown.length;
+  if (decisions.length === 0) return null;
+  return (
+    <Stack gap="sm">
+      <Divider />
+      {shown.map((decision, index) => (
+        <Decision key={index} decision={decision} />
+      ))}
+      {hidden > 0 && (
+        <Button
+          variant="text"
+          compact
+          title={`Show ${plural(hidden, 'earlier decision')}`}
+          onPress={() => setWhole(true)}
+          style={{ alignSelf: 'flex-start' }}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function standingOf({ status, online }) {
+  if (status !== 'approved') return STANDINGS[status];
+  return online ? { label: 'Online', tone: 'good', icon: 'radio-outline' } : { label: 'Offline' };
+}
+
+export function MemberCard({ member }) {
+  const isSelf = useSelector(selectUser)?.id === member.userId;
+  return (
+    <Card>
+      <Row>
+        <Avatar name={member.name} photoUrl={member.photoUrl} size={40} />
+        <Stack gap="xs" grow>
+          <Text variant="heading">{member.name}</Text>
+          <Row gap="sm" wrap>
+            <Pill {...standingOf(member)} />
+            <RatingBadge ratingAvg={member.ratingAvg} ratingCount={member.ratingCount} />
+          </Row>
+        </Stack>
+      </Row>
+      <ListRow {...vehicleRow(member)} />
+      <Record decisions={member.decisions} />
+      <Decide member={member} isSelf={isSelf} />
+    </Card>
+  );
+}

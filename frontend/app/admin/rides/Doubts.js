@@ -1,0 +1,27 @@
+import { FAR_FROM_PLACE_METRES, FARE_CAP_PERCENT } from '../../../../common/rules.js';
+import { Notice } from '../../../components/kit';
+
+const REASONS = {
+  fee_driver_silent: 'A cancellation fee was charged while the driver’s phone was silent.',
+  fee_driver_late: 'A cancellation fee was charged while the driver was five minutes late or more.',
+  start_far: `The trip was started over ${FAR_FROM_PLACE_METRES} m from the pickup.`,
+  complete_far: `The trip was completed over ${FAR_FROM_PLACE_METRES} m from the destination.`,
+  start_before_cancel:
+    'The driver, out of signal, had started the trip before the rider cancelled.',
+  uncapped_over: `After a change of destination, the fare passed ${FARE_CAP_PERCENT}% of the new quote.`,
+  system_ended: 'The driver did not end this ride, so it was ended for them.',
+};
+
+/** Why a ride was marked for review, if it ever was. */
+export function Doubts({ ride: { reviewReasons, needsReview } }) {
+  if (!reviewReasons?.length) return null;
+  return (
+    <Notice
+      tone={needsReview ? 'warning' : 'neutral'}
+      icon={needsReview ? 'flag' : 'checkmark'}
+      title={needsReview ? 'Needs review' : 'Reviewed'}
+    >
+      {reviewReasons.map((reason) => REASONS[reason]).join('\n')}
+    </Notice>
+  );
+}

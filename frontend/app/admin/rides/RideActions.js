@@ -1,0 +1,83 @@
+import { reason } from '../../../../common/fields.js';
+import { formatMoney } from '../../../../common/money.js';
+import { isActive, RIDE } from '../../../../common/rides.js';
+import { Button, toast, useAsk, useConfirm } from '../../../components/kit';
+import { TextQuestion } from '../../../components/TextQuestion';
+import {
+  useEndRideMutation,
+  useMarkReviewedMutation,
+  useRefundRideMutation,
+} from '../../../store/admin';
+
+const isRefundable = (ride) =>
+  ride.amountDue > 0 && ['captured', 'failed'].includes(ride.paymentStatus);
+
+function refundTerms({ amountDue, amountOwed, currency }) {
+  const paid = amountDue - amountOwed;
+  const terms = [
+    paid > 0 && `${formatMoney(paid, currency)} goes back to the rider’s card.`,
+    amountOwed > 0 && `The ${formatMoney(amountOwed, currency)} still owed is written off.`,
+    'This cannot be undone.',
+  ];
+  return terms.filter(Boolean).join(' ');
+}
+
+function Refund({ ride }) {
+  const ask = useAsk();
+  const [refundRide] = useRefundRideMutation();
+  const refund = () =>
+    ask(TextQuestion, {
+      title: 'Refund this ride?',
+      message: refundTerms(ride),
+      rule: reason,
+      field: { label: 'Reason', multiline: true },
+      confirmLabel: 'Refund in full',
+      danger: true,
+      save: (text) => refundRide({ rideId: ride.id, reason: text }),
+    });
+  return <Button title="Refund" variant="secondary" onPress={refund} />;
+}
+
+function End({ ride }) {
+  const confirm = useConfirm();
+  const [endRide, { isLoading }] = useEndRideMutation();
+
+  async function end() {
+    const outcome =
+      ride.status === RIDE.inProgress
+        ? 'It is completed and charged as of the car’s last known position.'
+        : 'It is cancelled, and the rider pays nothing.';
+    const question = {
+      title: 'End this ride?',
+      message: `Only for a ride that is stuck. ${outcome}`,
+      confirmLabel: 'End it now',
+      danger: true,
+    };
+    if (await confirm(question)) endRide({ rideId: ride.id });
+  }
+
+  return <Button title="End ride" variant="danger" loading={isLoading} onPress={end} />;
+}
+
+function MarkReviewed({ ride }) {
+  const [markReviewed, { isLoading }] = useMarkReviewedMutation();
+
+  async function mark() {
+    const { error } = await markReviewed({ rideId: ride.id });
+    if (!error) toast.success('Marked as reviewed.');
+  }
+
+  return <Button title="Mark reviewed" loading={isLoading} onPress={mark} />;
+}
+
+export const hasActions = (ride) => isActive(ride) || isRefundable(ride) || ride.needsReview;
+
+export function RideActions({ ride }) {
+  return (
+    <>
+      {ride.needsReview && <MarkReviewed ride={ride} />}
+      {isRefundable(ride) && <Refund ride={ride} />}
+      {isActive(ride) && <End ride={ride} />}
+    </>
+  );
+}
