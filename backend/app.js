@@ -23,6 +23,8 @@ export function createApp(ctx, { extraRoutes = [], webAppDir = WEB_APP_DIR } = {
   app.use(compression({ threshold: '8kb' }));
   app.use(createRouter(ctx, [...routes, ...extraRoutes]));
   app.use(express.static(webAppDir, { setHeaders: cacheHashedFiles }));
+  // Each screen of the browser app has an address under /app, so that a reload finds it.
+  app.get('/app{/*screen}', (req, res) => res.sendFile('index.html', { root: webAppDir }));
   app.use(refuseUnknownRoute, answerErrors(ctx));
   return app;
 }
