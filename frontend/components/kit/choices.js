@@ -1,14 +1,25 @@
-import { StyleSheet } from 'react-native';
-import { Switch as PaperSwitch } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../../theme';
 import { Touchable } from './Button';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
-export function Switch({ label, style, ...props }) {
+/** Drawn here, because the platforms' own are too small for a thumb in a car. */
+export function Switch({ label, value, onValueChange, disabled, style }) {
   return (
-    <PaperSwitch aria-label={label} color={colors.pickup} style={style} hitSlop={12} {...props} />
+    <Touchable
+      role="switch"
+      label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onValueChange(!value)}
+      style={style}
+    >
+      <View style={[styles.track, value && styles.on, disabled && styles.disabled]}>
+        <View style={styles.knob} />
+      </View>
+    </Touchable>
   );
 }
 
@@ -68,6 +79,10 @@ export function Segments({ value, onChange, options, style }) {
 const outlined = { backgroundColor: colors.surface, borderWidth: 1.5, borderColor: colors.border };
 
 const styles = StyleSheet.create({
+  track: { width: 58, padding: 3, borderRadius: radius.round, backgroundColor: colors.stale },
+  on: { alignItems: 'flex-end', backgroundColor: colors.pickup },
+  disabled: { opacity: 0.5 },
+  knob: { width: 28, height: 28, borderRadius: radius.round, backgroundColor: colors.surface },
   option: { ...outlined, minHeight: size.control, padding: space.lg, borderRadius: radius.card },
   chosen: { borderColor: colors.ink },
   segment: { ...outlined, paddingHorizontal: space.lg, borderRadius: radius.round },

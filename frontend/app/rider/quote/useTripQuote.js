@@ -8,11 +8,14 @@ import { usePlaceAtQuery } from '../../../store/places';
 import { useCreateQuoteMutation } from '../../../store/quotes';
 import { UNNAMED_PLACE } from '../places/PinPicker';
 
-/** Where the rider stood when the quote opened, named so that a driver can find it. */
+/** More than GPS jitter: the first fix was a rough one, or the rider has walked on. */
+const MOVED_METRES = 100;
+
+/** Where the rider stands, named so that a driver can find it. */
 export function usePlaceHere(position) {
-  const point = useSteadyPoint(position, Infinity);
-  const { data, isError } = usePlaceAtQuery(point ?? skipToken);
-  const label = data || isError ? (data?.label ?? UNNAMED_PLACE) : null;
+  const point = useSteadyPoint(position, MOVED_METRES);
+  const { currentData: found, isError } = usePlaceAtQuery(point ?? skipToken);
+  const label = found || isError ? (found?.label ?? UNNAMED_PLACE) : null;
   return useMemo(() => (point && label ? { ...point, label } : null), [point, label]);
 }
 

@@ -1,0 +1,70 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act, screen } from '@testing-library/react-native';
+import { SERVER_URL } from './services/serverAddress';
+import { readToken } from './services/tokenStorage';
+import { createStore } from './store';
+import { signOut } from './store/account';
+import { tripPlanned } from './store/booking';
+import { aRide, aUser, PLACES } from './test/fixtures';
+import { advance } from './test/render';
+import { renderApp, setOnline } from './test/renderApp';
+import { NO_CONNECTION, refusal, server } from './test/server';
+
+const [probe] = NetInfo.configure.mock.lastCall;
+
+test('the connection probe asks our own server only', () => {
+  expect(probe.reachabilityUrl).toBe(`${SERVER_URL}/health`);
+});
+
+test('an expired token returns to Welcome', async () => {
+  server.on('GET /me', refusal(401, 'signed_out', 'Sign in again.'));
+  await renderApp();
+  expect(screen.getByText('Co-op Rideshare')).toBeOnTheScreen();
+  expect(screen.getByText(/Your sign-in has ended/)).toBeOnTheScreen();
+  expect(await readToken()).toBeNull();
+});
+
+test('a restart without a network stays signed in and returns to the ride', async () => {
+  server.on('GET /.*', NO_CONNECTION);
+  const { persistor } = await renderApp({ state: { ride: { current: aRide() } } });
+  await persistor.flush();
+  screen.unmount();
+
+  const { store } = await renderApp({ store: createStore() });
+  expect(store.getState().ride.current.id).toBe('ride-1');
+  expect(screen.getByRole('button', { name: /Cancel/ })).toBeOnTheScreen();
+});
+
+test('signing out clears the device, even when the server cannot be told', async () => {
+  server.on('POST /auth/sign-out', NO_CONNECTION);
+  const { store, persistor } = await renderApp();
+  act(() => store.dispatch(tripPlanned({ pickup: PLACES.square })));
+  await act(() => store.dispatch(signOut()));
+  await advance(100);
+  await persistor.flush();
+
+  expect(await readToken()).toBeNull();
+  expect(await AsyncStorage.getItem('persist:app')).not.toMatch(/Maja|Market Square/);
+});
+
+test('offline shows a banner, and coming back refreshes what is on screen', async () => {
+  await renderApp();
+  await setOnline(false);
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+
+  server.on('GET /me', aUser({ name: 'Mia Berg' }));
+  server.on('GET /places/recent', [PLACES.park]);
+  await setOnline(true);
+  expect(screen.queryByText('No connection')).toBeNull();
+  expect(await screen.findByText(/, Mia$/)).toBeOnTheScreen();
+  expect(screen.getByText('City Park')).toBeOnTheScreen();
+});
+
+test.each([
+  ['admin', 1],
+  ['rider', 0],
+])('the role %s has %i Admin tabs', async (role, count) => {
+  await renderApp({ user: aUser({ role }) });
+  expect(screen.queryAllByLabelText('Admin')).toHaveLength(count);
+});
