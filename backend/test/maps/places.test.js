@@ -28,6 +28,8 @@ const map = await mapFrom((file) =>
     const pizza = { amenity: 'restaurant', name: 'Pizza Hut' };
     for (const east of [10_100, 12_100, 14_100]) addNode(at(east, 2010), pizza);
     addWay(TOWN.corners(10_090, 2005, 10_110, 2025), { ...pizza, building: 'yes' });
+    addNode(at(7100, 256), { highway: 'bus_stop', name: 'D' });
+    addNode(at(7500, 760), { place: 'square', name: 'Corn Exchange' });
     addNode(at(4100, 1510), { amenity: 'bar', name: "Ray's" });
     addNode(at(4100, 2510), { tourism: 'museum', name: '故宫博物院', 'name:en': 'Palace Museum' });
     addNode(at(1010, -600), { 'addr:street': 'Hauptstraße', 'addr:housenumber': '12b' });
@@ -146,7 +148,8 @@ test.each([
   ['on a place', at(2105, 505), 'Café Zoë'],
   ['by a landmark', at(1040, 1000), 'Central Station'],
   ['at a house', at(600, 510), '12 Market Street'],
-  ['on a street', at(7100, 255), 'Mill Street'],
+  ['on a square', at(7510, 750), 'Corn Exchange'],
+  ['on a street, by a lettered bus bay', at(7100, 255), 'Mill Street'],
   ['off the road', at(19_125, -200), 'Near Harbour Street'],
   ['far from everything', at(0, -9000), undefined],
 ])('a pin %s is named after what is there', async (_, point, label) => {

@@ -14,7 +14,7 @@ import { prepareGraph } from './routing/buildGraph.js';
 import { writeTiles } from './tiles.js';
 
 // Raise it when an import's output changes, so that importing a file again builds it anew.
-const FORMAT_VERSION = 3;
+const FORMAT_VERSION = 5;
 
 const NO_ROADS =
   'has no roads for cars. It may be a filtered or unfinished download: get a complete extract.';

@@ -1,7 +1,9 @@
 import { open } from 'node:fs/promises';
+import { getHeapStatistics } from 'node:v8';
 import { Refusal } from '../../../refusal.js';
 
-export const MAX_EXTRACT_MB = 150;
+// An import holds about 30 times the file's size in the heap. Past that, Node would just crash.
+export const MAX_EXTRACT_MB = Math.floor(getHeapStatistics().heap_size_limit / 1e6 / 38);
 
 const DOWNLOAD = 'Download the extract as .osm.pbf, for example from download.geofabrik.de.';
 const convert = (suffix) =>
@@ -46,7 +48,8 @@ export async function checkFile(file) {
   if (size > MAX_EXTRACT_MB * 1e6) {
     throw badMap(
       file,
-      `is ${Math.ceil(size / 1e6)} MB, and the limit is ${MAX_EXTRACT_MB} MB. Cut out your region: ` +
+      `is ${Math.ceil(size / 1e6)} MB, and the limit is ${MAX_EXTRACT_MB} MB with the memory ` +
+        'that Node has here. Cut out your region: ' +
         'osmium extract --bbox WEST,SOUTH,EAST,NORTH map.osm.pbf -o region.osm.pbf',
     );
   }

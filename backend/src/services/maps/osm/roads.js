@@ -25,10 +25,19 @@ export function stretchesOf(way, nodes) {
   return stretches.filter((refs) => refs.length > 1);
 }
 
+/** The letter or number of a bus bay or a loading lane, which means nothing away from its site. */
+export const isBayName = (name) => /^[A-Z\d]{1,2}([ ,;/-]+[A-Z\d]{1,2})*$/.test(name);
+
+function withoutBayName(tags) {
+  const isStreet = ['highway', 'major', 'minor'].includes(roadClass(tags));
+  return !isStreet && isBayName(tags.name) ? { ...tags, name: undefined } : tags;
+}
+
 /** Roads, and lanes and steps that have a name, as `{tags, line}`. */
 export const roadsOf = ({ ways, nodes }) =>
   [...ways.values()]
     .filter(({ tags }) => roadClass(tags) || (tags.name && LANES.includes(tags.highway)))
-    .flatMap((way) =>
-      stretchesOf(way, nodes).map((refs) => ({ tags: way.tags, line: nodes.lineOf(refs) })),
-    );
+    .flatMap((way) => {
+      const tags = withoutBayName(way.tags);
+      return stretchesOf(way, nodes).map((refs) => ({ tags, line: nodes.lineOf(refs) }));
+    });

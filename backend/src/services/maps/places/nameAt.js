@@ -8,7 +8,9 @@ const NEAR_METRES = 500;
 
 /** Returns the function that names a pin: what it is on, else its street, else what is near. */
 export function pinNamer(places, roadIndex) {
-  const spots = places.filter(({ kind }) => kind === 'place' || kind === 'address');
+  const spots = places.filter(
+    ({ kind, prominent }) => kind !== 'locality' && (kind !== 'street' || prominent),
+  );
   const spotsNear = indexByPosition(spots);
   const localityOf = localityFinder(places);
 

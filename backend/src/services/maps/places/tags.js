@@ -1,3 +1,5 @@
+import { isBayName } from '../osm/roads.js';
+
 /** How far from its centre a settlement or district lends its name, in metres. */
 export const LOCALITY_REACH = new Map(
   Object.entries({
@@ -55,7 +57,7 @@ function typeOf(tags) {
 /** What sort of place a named element is, or undefined if it is nowhere to ride to. */
 export function categoryOf(tags) {
   const type = typeOf(tags);
-  if (!type) return undefined;
+  if (!type || (STOPS.has(type) && isBayName(tags.name))) return undefined;
   const words = type.replaceAll('_', ' ');
   const kind = type === 'square' ? 'street' : 'place';
   return {
