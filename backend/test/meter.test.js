@@ -135,6 +135,16 @@ describe('five minutes parked, with 5 m of noise, add under 30 m', () => {
   });
 });
 
+test('half an hour parked between tall buildings adds little', async () => {
+  const city = { noise: 12, readings: ['accuracy'], parkedSeconds: 1800 };
+  for (const seed of [1, 2, 3]) await expectKm(5, trip(FIVE_KM, { seed, ...city }).pings);
+});
+
+test('a flood of pings in no time gives no figure', async () => {
+  const flood = Array.from({ length: 50_000 }, (_, i) => ({ ...TOWN.at(i % 7, 0), ts: i / 100 }));
+  expect(await meterTrip(map, flood)).toBeNull();
+});
+
 test('a crawl through a jam is not taken for drift', async () => {
   const { pings } = trip(FIVE_KM, { everyMs: 400 });
   await expectKm(

@@ -2,7 +2,7 @@ import { median } from 'd3-array';
 import { metresBetween } from '../../../../../common/routeLine.js';
 
 /** In metres a second. */
-export const TOP_SPEED = 60;
+const TOP_SPEED = 60;
 /** A phone that is less sure than this is guessing from masts. */
 const WORST_ACCURACY_METRES = 150;
 const USUAL_ACCURACY_METRES = 10;
@@ -24,11 +24,13 @@ function isWellFormed({ lat, lng, ts, accuracy }) {
   return [lat, lng, ts].every(Number.isFinite) && onEarth && !(accuracy > WORST_ACCURACY_METRES);
 }
 
+/** One fix a second is kept: more tell nothing new, and would make the work unbounded. */
 function inOrder(pings) {
+  const secondOf = (ping) => Math.floor(ping.ts / 1000);
   return pings
     .filter(isWellFormed)
     .sort((a, b) => a.ts - b.ts || a.lat - b.lat || a.lng - b.lng)
-    .filter((ping, i, all) => ping.ts !== all[i - 1]?.ts);
+    .filter((ping, i, all) => i === 0 || secondOf(ping) !== secondOf(all[i - 1]));
 }
 
 function stepBetween(from, to) {

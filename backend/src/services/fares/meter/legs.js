@@ -1,12 +1,9 @@
-import { quantile } from 'd3-array';
+import { quantile, sum } from 'd3-array';
 import { measureLine, metresBetween } from '../../../../../common/routeLine.js';
-import { facing, matchToRoads, quickestWay } from './roads.js';
+import { bridge, GAP_SECONDS } from './gaps.js';
+import { matchToRoads } from './roads.js';
 import { secondsDriven } from './standing.js';
 
-/** A longer wait between fixes is a gap, in which the car took roads that nobody saw. */
-export const GAP_SECONDS = 20;
-/** How much faster than its pace nearby, or than the router expects, a car may have gone. */
-const HASTE = 1.3;
 const PACE_WINDOW = 6;
 /** A road between two fixes is longer than the straight line, by its bends and by a corner. */
 const BENDS = 1.15;
@@ -23,28 +20,12 @@ function paceAround(points, index) {
   return quantile(speeds, 0.7);
 }
 
-export const isQuickEnough = (way, seconds) => way.seconds <= HASTE * seconds + GAP_SECONDS;
-
-/** The likeliest way that fits the time. When none does, the straight line, which cannot be over. */
-async function bridge(map, { from, to, start, end, straight, matched, seconds, pace }) {
-  const fits = (way) =>
-    way &&
-    way.metres >= 0.9 * straight &&
-    way.metres <= 4 * straight + 200 &&
-    (isQuickEnough(way, seconds) || way.metres <= HASTE * pace * seconds);
-
-  // The matcher takes the shortest way, but drivers take the quickest.
-  const onward = start && end && (await quickestWay(map, facing(start, -1), facing(end, 1)));
-  if (fits(onward) && onward.metres <= HASTE * (matched ?? Infinity)) return onward.metres;
-  const anyWay = await quickestWay(map, start ?? from, end ?? to);
-  return [anyWay, matched && { metres: matched }].find(fits)?.metres ?? straight;
-}
-
 /** The road's length where the car had time to drive it; otherwise the length of its own track. */
-function drivenMetres({ straight, track, matched, seconds, pace, isOuter }, noise) {
-  const most = Math.max(straight, pace * seconds);
-  if (matched === null || matched > BENDS * most + CORNER_METRES + 2 * noise)
-    return Math.min(track, most);
+function drivenMetres({ straight, track, matched, seconds, pace, isOuter, skips }, noise) {
+  // Points that were not matched still show how far the car went.
+  const most = Math.max(straight, Math.min(pace * seconds, skips ? track : Infinity));
+  const longestRoad = BENDS * most + CORNER_METRES + 2 * noise;
+  if (matched === null || matched > longestRoad) return Math.min(track, most);
   // A fix matched short is made up for by the next leg, but at either end there is none.
   return isOuter ? Math.max(matched, straight) : matched;
 }
@@ -61,15 +42,18 @@ function jointsOf(points, spots) {
  * it falls behind them by more than noise explains, the car turned round or left the map's roads.
  */
 function shortfallOf(legs, noise) {
-  let [total, run, peak] = [0, 0, 0];
-  for (const { straight, metres } of [...legs, { straight: 0, metres: Infinity }]) {
-    run += straight - metres - noise * 0.3;
-    peak = Math.max(peak, run);
-    if (run > 0) continue;
-    if (peak > 3 * noise) total += peak;
-    [run, peak] = [0, 0];
+  const runs = [];
+  for (const { straight, metres } of legs) {
+    if (!(runs.at(-1)?.unexplained > 0)) runs.push({ behind: 0, unexplained: 0, peak: 0 });
+    const run = runs.at(-1);
+    run.behind += straight - metres;
+    run.unexplained += straight - metres - 0.3 * noise;
+    run.peak = Math.max(run.peak, run.unexplained);
   }
-  return total;
+  // A match that caught up again was only late.
+  return sum(runs, ({ behind, peak }) =>
+    peak > 3 * noise ? Math.max(0, Math.min(behind, peak)) : 0,
+  );
 }
 
 /** Cuts a run of points into legs of `{ metres, unseenSeconds }`, each measured the best way. */
@@ -92,14 +76,16 @@ export async function measureLegs(map, points, noise) {
       matched: start && start.piece === end?.piece && !offRoad ? end.along - start.along : null,
       seconds: secondsDriven(from, to),
       pace: offRoad ? Infinity : paceAround(points, last),
+      skips: last > first + 1,
       isOuter: first === 0 || last === points.length - 1,
     };
-    const isGap = last === first + 1 && leg.seconds > GAP_SECONDS;
+    const isGap = !leg.skips && leg.seconds > GAP_SECONDS;
     legs.push({
       metres: isGap ? await bridge(map, leg) : drivenMetres(leg, noise),
+      // Capped, so that a leap which slipped through is not restored as a shortfall.
       straight: Math.min(leg.straight, 2 * leg.pace * leg.seconds),
       unseenSeconds: isGap ? leg.seconds : 0,
     });
   }
-  return [...legs, { metres: shortfallOf(legs, noise), unseenSeconds: 0 }];
+  return [...legs, { metres: shortfallOf(legs, noise) }];
 }

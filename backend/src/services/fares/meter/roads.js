@@ -33,7 +33,7 @@ export async function matchToRoads(map, points, noise) {
       trace_options: {
         search_radius: Math.min(MAX_SEARCH_METRES, 20 + 3 * noise),
         // Closer points may be in the wrong order, which would be matched as a trip round the block.
-        interpolation_distance: 2.5 * noise,
+        interpolation_distance: 1.5 * noise,
         turn_penalty_factor: TURN_PENALTY,
       },
       filters: { action: 'include', attributes: ATTRIBUTES },

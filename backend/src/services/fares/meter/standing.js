@@ -4,10 +4,12 @@ import { secondsBetween } from './fixes.js';
 
 /** The longer a car stands, the farther its fixes stray; a tight circle keeps slow driving apart. */
 const HALTS = [
-  { seconds: 40, radius: (noise) => 10 + 3 * noise },
+  { seconds: 120, radius: (noise) => 15 + 3.5 * noise },
+  { seconds: 40, radius: (noise) => 15 + 1.5 * noise },
   { seconds: 12, radius: (noise) => 8 + 1.5 * noise },
 ];
-const STANDING_SPEED = 0.5;
+/** Reported speeds, in metres a second, that leave no doubt. An unknown one may come as 0. */
+const SPEED = { standing: 0.5, driving: 3 };
 
 /** Takes fixes for as long as each stays within `radius` of the mean of those before it. */
 function huddleFrom(fixes, first, radius) {
@@ -16,7 +18,8 @@ function huddleFrom(fixes, first, radius) {
   for (; end < fixes.length; end++) {
     const { lat, lng, speed } = fixes[end];
     // Reflections off buildings move a fix, but not the speed that comes with it.
-    const saysStanding = speed > 0 && speed < STANDING_SPEED;
+    const saysStanding = speed > 0 && speed < SPEED.standing;
+    if (speed > SPEED.driving) break;
     if (metresBetween(centre, fixes[end]) > (saysStanding ? 2 : 1) * radius) break;
     centre.lat += (lat - centre.lat) / (end - first + 1);
     centre.lng += (lng - centre.lng) / (end - first + 1);
