@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { startLocationUpdatesAsync } from 'expo-location';
 import { SECOND } from '../../../common/rules.js';
@@ -28,7 +28,7 @@ async function open(online) {
 }
 
 async function flip() {
-  fireEvent(screen.getByLabelText('Online'), 'valueChange', !screen.queryByText('You are online'));
+  await userEvent.press(screen.getByRole('switch', { name: 'Online' }));
   await advance(50);
 }
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
