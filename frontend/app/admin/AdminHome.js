@@ -80,7 +80,7 @@ export function AdminHome() {
           to="Deletions"
           icon="trash-outline"
           title="Deletion requests"
-          waiting={countOf(deletions, ({ status }) => status === 'open')}
+          waiting={countOf(deletions)}
         />
       </RowGroup>
     </Screen>

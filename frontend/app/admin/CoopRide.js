@@ -17,7 +17,6 @@ import { ChargesCard } from '../shared/receipt/ChargesCard';
 import { endingReason } from '../shared/receipt/ending';
 import { FareCard } from '../shared/receipt/FareCard';
 import { placeName, TripStatus } from '../shared/TripCard';
-import { nameOf } from './nameOf';
 import { Doubts } from './rides/Doubts';
 import { hasActions, RideActions } from './rides/RideActions';
 import { useFreshWhileShown } from './useFreshWhileShown';
@@ -34,7 +33,7 @@ function Person({ person, part }) {
   return (
     <ListRow
       left={<Avatar name={person.name} photoUrl={person.photoUrl} size={40} />}
-      title={nameOf(person.name)}
+      title={person.name}
       detail={part}
       right={<RatingBadge ratingAvg={person.ratingAvg} ratingCount={person.ratingCount} />}
     />

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { EmptyState, PagedList, Screen } from '../../components/kit';
 import { useCoopRidesInfiniteQuery } from '../../store/admin';
 import { TripCard } from '../shared/TripCard';
-import { nameOf } from './nameOf';
 import { Doubts } from './rides/Doubts';
 
 export function CoopRides() {
@@ -17,7 +16,7 @@ export function CoopRides() {
             trip={ride}
             amount={ride.amountDue}
             currency={ride.currency}
-            note={ride.driver && nameOf(ride.driver.name)}
+            note={ride.driver?.name}
             onPress={() => navigation.navigate('CoopRide', { rideId: ride.id })}
           >
             {ride.needsReview && <Doubts ride={ride} />}

@@ -14,23 +14,14 @@ import {
 } from '../../components/kit';
 import { useDeletionsInfiniteQuery, useFinishDeletionMutation } from '../../store/admin';
 import { formatDate, plural } from '../../utils/format';
-import { nameOf } from './nameOf';
 
 const URGENT_DAYS = 7;
-
-function progressOf({ status, daysLeft }) {
-  if (status === 'done') return { label: 'Done', tone: 'good' };
-  return {
-    label: `${plural(daysLeft, 'day')} left`,
-    tone: daysLeft <= URGENT_DAYS ? 'warning' : 'neutral',
-  };
-}
 
 function DeletionRequest({ request }) {
   const confirm = useConfirm();
   const [finishDeletion, { isLoading }] = useFinishDeletionMutation();
-  const { id, status, createdAt, debt } = request;
-  const name = request.name || (status === 'open' ? 'Unnamed account' : nameOf());
+  const { id, createdAt, daysLeft, debt } = request;
+  const name = request.name || 'Unnamed account';
 
   async function finish() {
     const question = {
@@ -50,22 +41,25 @@ function DeletionRequest({ request }) {
       <ListRow
         title={name}
         detail={`Asked on ${formatDate(createdAt)}`}
-        right={<Pill {...progressOf(request)} />}
+        right={
+          <Pill
+            label={`${plural(daysLeft, 'day')} left`}
+            tone={daysLeft <= URGENT_DAYS ? 'warning' : 'neutral'}
+          />
+        }
       />
       {debt && (
         <Notice tone="warning" title={`Owes ${formatMoney(debt.amount, debt.currency)}`}>
-          {status === 'open' && 'A debt does not delay the deletion.'}
+          A debt does not delay the deletion.
         </Notice>
       )}
-      {status === 'open' && (
-        <Button
-          compact
-          title="Mark done"
-          accessibilityLabel={`Mark done: ${name}`}
-          loading={isLoading}
-          onPress={finish}
-        />
-      )}
+      <Button
+        compact
+        title="Mark done"
+        accessibilityLabel={`Mark done: ${name}`}
+        loading={isLoading}
+        onPress={finish}
+      />
     </Card>
   );
 }

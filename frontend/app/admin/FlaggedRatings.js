@@ -11,7 +11,6 @@ import {
 } from '../../components/kit';
 import { useFlaggedRatingsInfiniteQuery } from '../../store/admin';
 import { formatDateTime } from '../../utils/format';
-import { nameOf } from './nameOf';
 
 function FlaggedRating({ rating }) {
   const navigation = useNavigation();
@@ -25,8 +24,8 @@ function FlaggedRating({ rating }) {
       </Row>
       {Boolean(comment) && <Text>“{comment}”</Text>}
       <ListRow
-        title={`About ${nameOf(toName)}, ${toRole}`}
-        detail={`From ${nameOf(fromName)}, ${fromRole}`}
+        title={`About ${toName}, ${toRole}`}
+        detail={`From ${fromName}, ${fromRole}`}
         chevron
       />
     </Card>

@@ -15,7 +15,6 @@ import { useMemberTotalsQuery } from '../../store/admin';
 import { space } from '../../theme';
 import { plural } from '../../utils/format';
 import { addWeeks, formatWeek } from '../../utils/weeks';
-import { nameOf } from './nameOf';
 
 function WeekPicker({ week, isLatest, onStep }) {
   return (
@@ -41,7 +40,7 @@ function MemberTotal({ member: { name, trips, collected, unpaid, refunded }, cur
   return (
     <Card>
       <Row between align="baseline">
-        <Text variant="heading">{nameOf(name)}</Text>
+        <Text variant="heading">{name}</Text>
         <Text variant="small" style={{ flexShrink: 0 }}>
           {plural(trips, 'trip')}
         </Text>
@@ -58,8 +57,8 @@ function MemberTotal({ member: { name, trips, collected, unpaid, refunded }, cur
 function Totals({ totals: { members, currency } }) {
   if (members.length === 0) {
     return (
-      <EmptyState icon="wallet-outline" title="No fares that week">
-        Members are listed for the weeks in which they drove.
+      <EmptyState icon="wallet-outline" title="No members yet">
+        Approve an application, and the driver’s fares are added up here.
       </EmptyState>
     );
   }

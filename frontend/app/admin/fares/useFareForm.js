@@ -51,7 +51,7 @@ export function useFareForm({ fareTable, currency }) {
     if (!data?.largeChange) return !error;
     return confirm({
       title: 'That is a large change',
-      message: `A price moves by more than half. Check for a slip of the finger.\n\n${describeChanges(table, wanted, currency)}`,
+      message: `A rate moves by more than half. Check for a slip of the finger.\n\n${describeChanges(table, wanted, currency)}`,
       confirmLabel: 'Publish anyway',
     });
   }

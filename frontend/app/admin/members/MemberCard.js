@@ -20,11 +20,10 @@ import { Decide } from './Decide';
 const DECIDED = { approved: 'Approved', rejected: 'Rejected', suspended: 'Suspended' };
 
 function Decision({ decision: { status, reason, licenceChecked, byName, createdAt } }) {
-  const decider = byName === null ? 'the operator' : byName || 'a former admin';
   return (
     <Stack gap={2} accessible>
       <Text variant="small">
-        {DECIDED[status]} by {decider} · {formatDateTime(createdAt)}
+        {DECIDED[status]} by {byName ?? 'the operator'} · {formatDateTime(createdAt)}
       </Text>
       {licenceChecked && <Text variant="small">Licence and experience checked</Text>}
       {Boolean(reason) && <Text>“{reason}”</Text>}

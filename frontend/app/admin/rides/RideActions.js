@@ -30,12 +30,20 @@ function Refund({ ride }) {
       title: 'Refund this ride?',
       message: refundTerms(ride),
       rule: reason,
+      initial: ride.refundReason ?? '',
       field: { label: 'Reason', multiline: true },
       confirmLabel: 'Refund in full',
       danger: true,
       save: (text) => refundRide({ rideId: ride.id, reason: text }),
     });
-  return <Button title="Refund" variant="secondary" onPress={refund} />;
+  // A reason without a refunded payment means that the processor has not made the refund.
+  return (
+    <Button
+      title={ride.refundReason ? 'Retry refund' : 'Refund'}
+      variant="secondary"
+      onPress={refund}
+    />
+  );
 }
 
 function End({ ride }) {
