@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { DemoBar } from './app/demo/DemoBar';
 import { Navigation } from './app/navigation/Navigation';
 import { DeviceFrame } from './components/DeviceFrame';
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -21,6 +22,7 @@ export function App({ store, persistor }) {
       <DeviceFrame>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <OfflineBanner />
+          <DemoBar />
           {/* Measures again under the banner, which takes the status bar's room while it shows. */}
           <SafeAreaProvider>
             <ErrorBoundary>

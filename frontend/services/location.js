@@ -42,6 +42,9 @@ export function troubleOf({ checked, permission, switchedOff, approximate, silen
 /** The clock that fixes are stamped with. */
 export const sourceNow = () => (source.clock === 'server' ? serverNow() : Date.now());
 
+/** A ping's `sentAt`. Server time needs no correcting, and a jump in it would mislead the server. */
+export const sendingTime = () => (source.clock === 'server' ? undefined : Date.now());
+
 function update(changes) {
   state = { ...state, ...changes };
   listeners.forEach((listener) => listener(state));

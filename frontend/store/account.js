@@ -14,7 +14,7 @@ const startSession =
     dispatch(signedIn(user));
   };
 
-const accountApi = api.injectEndpoints({
+export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     config: build.query({ query: () => '/config' }),
     sendCode: build.mutation({

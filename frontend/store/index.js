@@ -6,6 +6,7 @@ import { accountMiddleware } from './account';
 import { api } from './api';
 import { bookingReducer } from './booking';
 import { connectionReducer } from './connection';
+import { demoMiddleware, demoReducer } from './demo';
 import { driverAlertMiddleware } from './driverAlertMiddleware';
 import { locationPromptReducer } from './locationPrompt';
 import { offerReducer } from './offer';
@@ -28,6 +29,7 @@ const reducers = {
   locationPrompt: locationPromptReducer,
   offer: offerReducer,
   taps: tapsReducer,
+  demo: demoReducer,
 };
 
 const middleware = [
@@ -38,10 +40,11 @@ const middleware = [
   shiftMiddleware,
   tapMiddleware,
   driverAlertMiddleware,
+  demoMiddleware,
 ];
 
 /** Saved on the device. */
-const PERSISTED = ['session', 'booking', 'ride', 'taps', 'locationPrompt'];
+const PERSISTED = ['session', 'booking', 'ride', 'taps', 'locationPrompt', 'demo'];
 /** Work not yet sent, which waits for the same person to sign in again. */
 const KEPT_AFTER_EXPIRY = ['taps'];
 const NOT_PERSONAL = ['connection', api.reducerPath];

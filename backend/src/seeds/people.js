@@ -8,7 +8,7 @@ const scripted = (name) => ({
 });
 
 /** Where a browser that is elsewhere is put, and where the driver's seat starts. */
-export const PLACE_IN_TOWN = at('Central Station');
+export const PLACE_IN_TOWN = at('Gothenburg Opera');
 export const SEAT_START = at('Götaplatsen');
 
 export const DEMO_ACCOUNTS = [

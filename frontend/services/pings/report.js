@@ -2,7 +2,7 @@ import { EVENT } from '../../../common/events.js';
 import { IDLE_PING_MS, MAX_PINGS_PER_BATCH, TRIP_PING_MS } from '../../../common/rules.js';
 import { newestOf } from '../../utils/fix';
 import { isRefusal, request } from '../api';
-import { getLocationState, sourceNow } from '../location';
+import { getLocationState, sendingTime, sourceNow } from '../location';
 import { emitWithAck } from '../socket';
 import { backlog } from './backlog';
 import { createPace } from './pace';
@@ -18,12 +18,12 @@ export function onPingReply(listener) {
 }
 
 function post(pings) {
-  const body = { pings, sentAt: sourceNow() };
+  const body = { pings, sentAt: sendingTime() };
   return request({ url: '/driver/pings', method: 'POST', body });
 }
 
 async function emit(ping) {
-  const { ok } = await emitWithAck(EVENT.ping, { ...ping, sentAt: sourceNow() });
+  const { ok } = await emitWithAck(EVENT.ping, { ...ping, sentAt: sendingTime() });
   return ok;
 }
 

@@ -53,7 +53,7 @@ export function createCast(ctx, moveClock) {
         const drivers = await all(SCRIPTED_DRIVERS, startScriptedDriver);
         const riders = await all(SCRIPTED_RIDERS, startScriptedRider);
         stage = createStage(ctx, { drivers, riders, carOf, moveClock });
-        await stage.play({ stored: true });
+        await stage.cue();
         timer = setInterval(playInRealTime, CUE_EVERY_MS);
       }),
     skipAhead: (userId) => inTurn(() => skipAhead(stage, userId)),

@@ -7,7 +7,10 @@ const LONGEST_SKIP_MS = 2 * HOUR;
 
 const cannotSkip = (message) => new Refusal(409, 'nothing_to_skip', message);
 
-async function bringRider({ hailing }, scene, userId) {
+async function bringRider({ ctx, cue, hailing }, userId) {
+  // A driver who has only just come online is not yet known, and nobody has stood aside.
+  await ctx.tracker.flush();
+  const scene = await cue();
   const seat = scene.seats.find((waiting) => waiting.userId === userId);
   if (!seat) throw cannotSkip('Request a ride, or go online as a driver, and then skip ahead.');
   if (scene.searches.some((ride) => driverAsked(ride) === userId)) {
@@ -24,7 +27,7 @@ export async function skipAhead(stage, userId) {
   const { ctx, drivers, carOf } = stage;
   const scene = await stage.readScene();
   const before = rideOf(scene.rides, userId);
-  if (!before) return bringRider(stage, scene, userId);
+  if (!before) return bringRider(stage, userId);
 
   const limit = ctx.clock.now() + LONGEST_SKIP_MS;
   async function nextStepAt({ rides }) {

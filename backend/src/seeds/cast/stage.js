@@ -17,7 +17,7 @@ export function createStage(ctx, { drivers, riders, carOf, moveClock }) {
     seats.length === 0 ||
     searches.some((ride) => !riders.has(ride.riderId) && isUnanswered(ride, ctx.clock.now()));
 
-  async function cue({ stored }) {
+  async function cue({ stored } = {}) {
     const scene = await look();
     await hailing.giveWay(scene);
     const onDuty = areDriversNeeded(scene);
@@ -50,7 +50,8 @@ export function createStage(ctx, { drivers, riders, carOf, moveClock }) {
     carOf,
     hailing,
     readScene: look,
+    cue,
     playUntil,
-    play: async ({ stored } = {}) => hailing.hailWhoeverWaits(await cue({ stored })),
+    play: async () => hailing.hailWhoeverWaits(await cue()),
   };
 }
