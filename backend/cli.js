@@ -82,6 +82,19 @@ program
   .argument(...CONTACT)
   .action(run('driver', 'approve'));
 
+program
+  .command('processor')
+  .description('work with card processor modules')
+  .command('check')
+  .description('try a module against all that the ledger relies on; use a test account')
+  .argument('<module>', 'its path')
+  .requiredOption('--country <code>', 'such as LI')
+  .requiredOption('--currency <code>', 'such as CHF')
+  .requiredOption('--token <token>', 'a fresh token for a test card that pays')
+  .requiredOption('--declined-token <token>', 'a fresh token for a test card that is declined')
+  .option('--coop-id <id>', 'the id that the module is given', 'trial')
+  .action(run('processor', 'check'));
+
 dotenv.config({ quiet: true });
 try {
   await program.parseAsync();

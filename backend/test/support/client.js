@@ -1,9 +1,10 @@
+import { Agent } from 'node:https';
 import axios from 'axios';
 import { io } from 'socket.io-client';
 import { vi } from 'vitest';
 
 /** Calls the server as an app would. `call` returns `{ status, body }`; the rest expect success. */
-export function createClient(urlOf, token) {
+export function createClient(urlOf, token, { ca, headers } = {}) {
   const events = [];
 
   async function call(method, url, data, options = {}) {
@@ -14,8 +15,13 @@ export function createClient(urlOf, token) {
       data,
       proxy: false,
       validateStatus: null,
+      httpsAgent: new Agent({ ca }),
       ...options,
-      headers: { ...(token && { Authorization: `Bearer ${token}` }), ...options.headers },
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...headers,
+        ...options.headers,
+      },
     });
     return { status: response.status, body: response.data, headers: response.headers };
   }
@@ -45,6 +51,8 @@ export function createClient(urlOf, token) {
         auth: { token },
         reconnection: false,
         forceNew: true,
+        ca,
+        extraHeaders: headers,
       });
       client.socket = socket.onAny((name, payload) => events.push({ name, payload }));
       return new Promise((resolve, reject) =>

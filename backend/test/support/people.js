@@ -11,7 +11,7 @@ export function peopleOf(world) {
   let count = 0;
 
   function client(token) {
-    const made = createClient(() => world.server.url, token);
+    const made = createClient(() => world.server.url, token, world.connection);
     world.clients.push(made);
     return made;
   }

@@ -1,0 +1,136 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+
+const AMOUNT = 1000;
+
+function succeeds(outcome, what) {
+  assert.ok(
+    outcome?.ok === true && typeof outcome.ref === 'string',
+    `${what} must answer { ok: true, ref }`,
+  );
+  return outcome;
+}
+
+const declines = (outcome, what) =>
+  assert.ok(outcome?.ok === false, `${what} must answer { ok: false }`);
+
+const CLAUSES = {
+  'serves the country and currency': async ({ processor, coopId, country, currency }) =>
+    assert.ok(
+      (await processor.serves({ coopId, country, currency })) === true,
+      'serves must answer true',
+    ),
+
+  'saves a card with its brand and last four digits': ({ card }) =>
+    assert.ok(
+      card.token && card.brand && /^\d{4}$/.test(card.last4),
+      'saveCard must answer { ok: true, token, brand, last4 }',
+    ),
+
+  'refuses to save an unknown token': async ({ save }) =>
+    declines(await save('not-a-real-token'), 'saveCard'),
+
+  'captures less than the hold, once': async ({ call, hold }) => {
+    const { ref } = await hold();
+    succeeds(await call('capture', { ref, amount: AMOUNT - 100 }), 'capture');
+    declines(await call('capture', { ref, amount: 100 }), 'A second capture');
+  },
+
+  'captures no more than the hold': async ({ call, hold }) => {
+    const { ref } = await hold();
+    declines(await call('capture', { ref, amount: AMOUNT + 1 }), 'A capture above the hold');
+    succeeds(await call('void', { ref }), 'void');
+  },
+
+  'captures nothing after a void': async ({ call, hold }) => {
+    const { ref } = await hold();
+    succeeds(await call('void', { ref }), 'void');
+    declines(await call('capture', { ref }), 'A capture after a void');
+  },
+
+  'refunds a capture and a charge, once each': async ({ call, hold, card }) => {
+    const captured = succeeds(await call('capture', { ref: (await hold()).ref }), 'capture');
+    const charged = succeeds(await call('charge', { token: card.token }), 'charge');
+    for (const { ref } of [captured, charged]) {
+      succeeds(await call('refund', { ref }), 'refund');
+      declines(await call('refund', { ref }), 'A second refund');
+    }
+  },
+
+  'answers a repeated key with the first outcome, and finds it by lookup': async ({
+    processor,
+    coopId,
+    call,
+    card,
+  }) => {
+    async function twice(method, fields) {
+      const key = randomUUID();
+      const repeated = { key, rideId: randomUUID(), ...fields };
+      const { ref } = succeeds(await call(method, repeated), method);
+      assert.ok(
+        (await call(method, repeated))?.ref === ref,
+        `A repeated ${method} must give the same ref`,
+      );
+      assert.ok(
+        (await processor.lookup({ coopId, key }))?.ref === ref,
+        `lookup must find a ${method}`,
+      );
+      return { ref };
+    }
+    const onCard = { token: card.token };
+    await twice('refund', await twice('capture', await twice('authorize', onCard)));
+    await twice('void', await twice('authorize', onCard));
+    await twice('charge', onCard);
+  },
+
+  'finds nothing for a key that it never saw': async ({ processor, coopId }) =>
+    assert.ok(
+      (await processor.lookup({ coopId, key: randomUUID() })) === null,
+      'lookup must answer null',
+    ),
+
+  'declines a bad card without throwing': async ({ call, save, declinedToken }) => {
+    const bad = await save(declinedToken);
+    if (!bad.ok) return;
+    declines(await call('authorize', { token: bad.token }), 'authorize');
+    declines(await call('charge', { token: bad.token }), 'charge');
+  },
+
+  'removes a card, also twice, and then declines it': async ({ processor, coopId, call, card }) => {
+    await processor.removeCard({ coopId, token: card.token });
+    await processor.removeCard({ coopId, token: card.token });
+    declines(await call('charge', { token: card.token }), 'A charge to a removed card');
+  },
+};
+
+/**
+ * Tries all that the ledger relies on, with test cards: `token` pays and `declinedToken` does not.
+ * Returns `{ clause, failure }` for each clause, where `failure` is undefined if it holds.
+ */
+export async function checkProcessor(processor, trial) {
+  const { coopId, currency } = trial;
+  const userId = randomUUID();
+  const save = (token) => processor.saveCard({ coopId, userId, token });
+  const call = (method, fields) =>
+    processor[method]({
+      coopId,
+      currency,
+      key: randomUUID(),
+      rideId: randomUUID(),
+      amount: AMOUNT,
+      ...fields,
+    });
+  const card = await save(trial.token);
+  const hold = async () => succeeds(await call('authorize', { token: card.token }), 'authorize');
+
+  const results = [];
+  for (const [clause, check] of Object.entries(CLAUSES)) {
+    try {
+      await check({ ...trial, processor, save, call, card, hold });
+      results.push({ clause });
+    } catch (error) {
+      results.push({ clause, failure: error.message });
+    }
+  }
+  return results;
+}

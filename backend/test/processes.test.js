@@ -1,0 +1,86 @@
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { SECOND } from '../../common/rules.js';
+import { startServer } from '../index.js';
+import { openDatabase } from '../src/config/database.js';
+import { openContext } from '../src/context.js';
+import { finishDueWork } from '../src/services/deadlines/worker.js';
+import { createScratchDatabase, onPostgres } from './support/database.js';
+import { PICKUP, peopleOf } from './support/people.js';
+import { useWorld } from './support/world.js';
+
+describe.runIf(onPostgres)('two servers on one PostgreSQL', () => {
+  const world = useWorld();
+  let other;
+
+  beforeEach(async () => {
+    const { clock, log, senders } = world.ctx;
+    const ctx = await openContext(world.settings, { clock, log, senders });
+    other = { ...world, ctx, server: await startServer(ctx, { pollDeadlines: false }) };
+    Object.assign(other, peopleOf(other));
+    const knowsItsPeer = ({ realtime }) => realtime.io.sockets.adapter.nodesMap.size > 0;
+    await vi.waitUntil(() => [world.ctx, ctx].every(knowsItsPeer), { timeout: 30_000 });
+  });
+
+  afterEach(async () => {
+    await other.server.stop();
+    await other.ctx.close();
+  });
+
+  test('a rider on one and a driver on the other complete a ride', async () => {
+    const driver = await other.driver({ contact: 'driver@example.org' });
+    const rider = await world.rider();
+    const path = `/rides/${(await rider.request()).id}`;
+    await driver.emit('offer:response', {
+      offerId: (await driver.heard('offer')).id,
+      accept: true,
+    });
+    await rider.heard('ride', ({ status }) => status === 'accepted');
+    world.tick(4 * SECOND);
+    await driver.emit('ping', driver.fix(PICKUP));
+    await rider.heard('driver:location', ({ ts }) => ts === world.clock.now());
+
+    await driver.post(`${path}/arrive`);
+    await driver.post(`${path}/start`);
+    await driver.drive();
+    await driver.post(`${path}/complete`);
+    expect((await rider.heard('ride', (ride) => ride.paymentStatus === 'captured')).finalFare).toBe(
+      1000,
+    );
+  });
+
+  test('a deadline that both find due is worked off once', async () => {
+    const drivers = [await world.driver(), await world.driver(), await world.driver()];
+    await (await world.rider()).request(PICKUP);
+    world.tick(20 * SECOND);
+    await Promise.all([finishDueWork(world.ctx), finishDueWork(other.ctx)]);
+    const offers = await world.db.offer.findMany({ orderBy: { sentAt: 'asc' } });
+    expect(offers.map(({ response }) => response)).toEqual(['expired', 'pending']);
+    expect(
+      (await Promise.all(drivers.map((driver) => driver.get('/driver/offer')))).filter(Boolean),
+    ).toHaveLength(1);
+  });
+
+  test('signing out on one closes the socket on the other, and throttles hold across both', async () => {
+    const person = await world.person();
+    await other.client(person.token).post('/auth/sign-out');
+    await vi.waitUntil(() => person.socket.disconnected, { timeout: 30_000 });
+
+    const ask = (side) => side.client().call('post', '/auth/code', { contact: 'maja@example.org' });
+    const answers = await Promise.all(
+      Array.from({ length: 10 }, (_, n) => ask(n % 2 ? world : other)),
+    );
+    expect(answers.filter(({ status }) => status === 429)).toHaveLength(2);
+  });
+
+  test('simultaneous starts migrate once', async () => {
+    const { url: databaseUrl, drop } = await createScratchDatabase();
+    const opened = await Promise.all(
+      [1, 2, 3].map(() => openDatabase({ databaseUrl }, world.ctx.log)),
+    );
+    expect(
+      await opened[0].db.$queryRaw`SELECT name FROM schemaversion WHERE version = 1`,
+    ).toHaveLength(1);
+    await Promise.all(opened.map(({ close }) => close()));
+    await drop();
+  });
+});

@@ -1,0 +1,45 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { expect, onTestFinished, test } from 'vitest';
+
+const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
+const source = (path) => JSON.stringify(new URL(`../src/${path}.js`, import.meta.url).href);
+
+function check(moduleText) {
+  const folder = mkdtempSync(join(tmpdir(), 'coop-processor-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  writeFileSync(join(folder, 'bank.mjs'), moduleText);
+  const options =
+    '--country li --currency chf --token fake_ok --declined-token fake_declined'.split(' ');
+  return spawnSync(process.execPath, [CLI, 'processor', 'check', 'bank.mjs', ...options], {
+    cwd: folder,
+    encoding: 'utf8',
+  });
+}
+
+test('processor check reports each clause of a module, and fails on a broken one', () => {
+  const { status, stdout } = check(`
+    import { createClock } from ${source('config/clock')};
+    import { openDatabase } from ${source('config/database')};
+    import { createFakeProcessor } from ${source('services/payments/fakeProcessor')};
+    export default async () => {
+      const { db } = await openDatabase({ inMemory: true });
+      return { ...createFakeProcessor({ db, clock: createClock() }), serves: () => false };
+    };`);
+  expect(stdout).toContain('✓ captures no more than the hold');
+  expect(stdout.match(/✗.*/g)).toEqual([
+    '✗ serves the country and currency: serves must answer true',
+  ]);
+  expect(status).toBe(1);
+});
+
+test('a module that lacks methods is told which', () => {
+  const { status, stderr } = check('export default { serves() {}, lookup() {} };');
+  expect([status, stderr]).toEqual([
+    1,
+    expect.stringContaining('lacks saveCard, removeCard, authorize'),
+  ]);
+});

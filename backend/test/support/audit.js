@@ -1,0 +1,42 @@
+const sum = (entries) => entries.reduce((total, { amount }) => total + amount, 0);
+const describe = ({ kind, amount }, ok) => `${kind} ${amount} ${ok ? 'ok' : 'declined'}`;
+
+function faultsOfRide(ride, entries) {
+  const done = (...kinds) =>
+    entries.filter(({ kind, declineCode }) => kinds.includes(kind) && !declineCode);
+  const collected = sum(done('capture', 'charge'));
+  const isOwed = collected < ride.amountDue && !ride.refundReason;
+  const inLedger = ride.operations.map((operation) =>
+    describe(operation, operation.status === 'succeeded'),
+  );
+  const atProcessor = entries.map((entry) => describe(entry, !entry.declineCode));
+  const faults = {
+    stuck: !ride.endedAt || ride.operations.some(({ status }) => status === 'pending'),
+    overcharged: collected > ride.amountDue,
+    'hold left open': done('authorize').length !== done('capture', 'void').length,
+    'debt not as shown':
+      isOwed !== (ride.paymentStatus === 'failed') || collected !== ride.amountCollected,
+    'refund not as shown':
+      sum(done('refund')) !== ride.amountRefunded || ride.amountRefunded > collected,
+    'ledger differs': inLedger.sort().join() !== atProcessor.sort().join(),
+    'two drivers':
+      ride.offers.filter(({ response }) => response === 'accepted').length >
+      (ride.redispatched ? 2 : 1),
+  };
+  return Object.keys(faults).filter((name) => faults[name]);
+}
+
+/** All that is wrong with the rides and their money once everything should have settled. */
+export async function auditRides(db, processorDb = db) {
+  const rides = await db.ride.findMany({ include: { operations: true, offers: true } });
+  const entries = await processorDb.fakeProcessorEntry.findMany({
+    where: { kind: { not: 'card' } },
+  });
+  const unclaimed = new Map(entries.map((entry) => [entry.key, entry]));
+  const faults = rides.flatMap((ride) => {
+    const own = ride.operations.map(({ id }) => unclaimed.get(id)).filter(Boolean);
+    own.forEach(({ key }) => unclaimed.delete(key));
+    return faultsOfRide(ride, own).map((fault) => `${fault}: ride ${ride.id}`);
+  });
+  return [...faults, ...[...unclaimed.keys()].map((key) => `not in the ledger: ${key}`)];
+}
