@@ -28,7 +28,7 @@ export function Tabs() {
         tabBarInactiveTintColor: colors.muted,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '600' },
         tabBarStyle: {
           height: BAR_HEIGHT + bottom,
           paddingTop: space.xs,

@@ -55,7 +55,8 @@ export function PinPicker({ end, near, typed = '', onPick, onClose }) {
           insets={insets}
           onMoveStart={() => setMoving(true)}
           onCenterChange={settleOn}
-          {...served.map}
+          areas={served.map?.areas}
+          frame={served.nearest?.bounds}
         />
       )}
       top={<BackButton floating onPress={onClose} />}
