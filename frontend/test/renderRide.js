@@ -1,13 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { CurrentRide } from '../app/shared/CurrentRide';
 import { fakeSocket } from './fakeSocket';
-import { advance, renderScreen } from './render';
+import { advance, renderScreen, SETTLE_MS } from './render';
 import { server } from './server';
 
-const SETTLE_MS = 50;
-
-export async function tap(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+export async function pickCard(name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
   await advance(SETTLE_MS);
 }
 
@@ -17,9 +15,12 @@ export async function serverSends(event, payload) {
 }
 
 /** Shows the screen of a ride, with the socket connected. */
-export async function renderRide(ride, { Screen = CurrentRide, ...options } = {}) {
+export async function renderRide(ride, options) {
   server.on('GET /rides/active', ride);
-  const rendered = await renderScreen(Screen, { state: { ride: { current: ride } }, ...options });
+  const rendered = await renderScreen(CurrentRide, {
+    state: { ride: { current: ride } },
+    ...options,
+  });
   rendered.store.dispatch({ type: 'started' });
   await fakeSocket.accept();
   await advance(SETTLE_MS);

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { QUOTE_VALID_MS } from '../../../common/rules.js';
 import { aQuote, PLACES } from '../../test/fixtures';
 import { aCompletedRide, anAcceptedRide } from '../../test/liveRide';
-import { advance, currentRoute } from '../../test/render';
-import { renderRide, serverSends, tap } from '../../test/renderRide';
+import { advance, currentRoute, press } from '../../test/render';
+import { renderRide, serverSends } from '../../test/renderRide';
 import { refusal, server } from '../../test/server';
 import { ChangeDestination } from './ChangeDestination';
 
@@ -14,9 +14,9 @@ const pendingDestination = { quoteId: 'quote-2', ...station, fare: 1500, km: 8, 
 
 async function chooseStation() {
   await renderRide(underWay(), { screens: { ChangeDestination } });
-  await tap('Change destination');
+  await press('Change destination');
   await advance(100);
-  await tap(/Central Station/);
+  await press(/Central Station/);
 }
 
 beforeEach(() => {
@@ -33,7 +33,7 @@ test('tells of the lifted cap first, and keeps the old price until the driver ha
   expect(screen.getByText(/at least €12.00/)).toBeOnTheScreen();
   expect(server.calls('POST /rides/:id/destination')).toEqual([]);
 
-  await tap('Confirm new destination');
+  await press('Confirm new destination');
   expect(server.calls('POST /rides/:id/destination')[0].body).toEqual({ quoteId: 'quote-2' });
   expect(screen.getByText('Waiting for Amir to get the change')).toBeOnTheScreen();
   expect(screen.getByText('€10.00')).toBeOnTheScreen();
@@ -52,7 +52,7 @@ test('says why a place is refused, and goes back to choosing', async () => {
   await chooseStation();
   expect(screen.getByText(tooClose.message)).toBeOnTheScreen();
 
-  await tap('Choose another place');
+  await press('Choose another place');
   expect(screen.getByText('New destination')).toBeOnTheScreen();
 });
 
@@ -61,7 +61,7 @@ test('offers a fresh price in place of a lapsed one', async () => {
   await advance(QUOTE_VALID_MS + 1000);
   expect(screen.queryByRole('button', { name: 'Confirm new destination' })).toBeNull();
 
-  await tap('Refresh the price');
+  await press('Refresh the price');
   expect(screen.getByRole('button', { name: 'Confirm new destination' })).toBeOnTheScreen();
 });
 

@@ -7,8 +7,8 @@ import { connectionChanged } from '../../store/connection';
 import { fakeSocket } from '../../test/fakeSocket';
 import { aCoop } from '../../test/fixtures';
 import { aLocation, anAcceptedRide, aRoute, carMarker, metresToGo } from '../../test/liveRide';
-import { advance, renderScreen } from '../../test/render';
-import { renderRide, serverSends, tap } from '../../test/renderRide';
+import { advance, press, renderScreen } from '../../test/render';
+import { renderRide, serverSends } from '../../test/renderRide';
 import { NO_CONNECTION, refusal, server } from '../../test/server';
 import { CurrentRide } from '../shared/CurrentRide';
 import * as driverCard from './ride/DriverCard';
@@ -148,8 +148,8 @@ describe('cancelling', () => {
     await advance(73_000);
     expect(screen.getByText('Cancelling now costs €3.00')).toBeOnTheScreen();
 
-    await tap('Cancel ride');
-    await tap('Cancel and pay €3.00');
+    await press('Cancel ride');
+    await press('Cancel and pay €3.00');
     expect(acceptedFees()).toEqual([300]);
     expect(screen.getByText('Cancellation fee')).toBeOnTheScreen();
   });
@@ -157,11 +157,11 @@ describe('cancelling', () => {
   test('asks again when the free time ran out while the question was open', async () => {
     server.on('POST /rides/:id/cancel', refusal(409, 'fee_changed', 'Fee.', { fee: 300 }));
     await renderRide(anAcceptedRide());
-    await tap('Cancel ride');
-    await tap('Cancel for free');
+    await press('Cancel ride');
+    await press('Cancel for free');
     expect(screen.getByText('Cancel for €3.00?')).toBeOnTheScreen();
 
-    await tap('Keep my ride');
+    await press('Keep my ride');
     expect(acceptedFees()).toEqual([0]);
     expect(screen.getByText('Your driver is arriving')).toBeOnTheScreen();
   });
@@ -172,8 +172,8 @@ describe('cancelling', () => {
     await advance(180_000);
     expect(screen.getByText('Free to cancel until the trip starts')).toBeOnTheScreen();
 
-    await tap('Cancel ride');
-    await tap('Cancel for free');
+    await press('Cancel ride');
+    await press('Cancel for free');
     expect(screen.getByText('Ride cancelled. You were not charged.')).toBeOnTheScreen();
   });
 });

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { selectRide } from '../../store/ride';
 import { aCard, aQuote, aRide, PLACES } from '../../test/fixtures';
 import { anAcceptedRide } from '../../test/liveRide';
-import { advance } from '../../test/render';
-import { renderRide, serverSends, tap } from '../../test/renderRide';
+import { advance, press } from '../../test/render';
+import { pickCard, renderRide, serverSends } from '../../test/renderRide';
 import { NO_CONNECTION, refusal, server } from '../../test/server';
 
 const unmatched = () => aRide({ version: 2, status: 'no_driver', amountDue: 0 });
@@ -28,7 +28,7 @@ test('cancels in one tap, agreeing to no fee', async () => {
   const cancelled = aRide({ version: 2, status: 'cancelled', cancelledBy: 'rider', amountDue: 0 });
   server.on('POST /rides/:id/cancel', cancelled);
   const { store } = await renderRide(aRide());
-  await tap('Cancel');
+  await press('Cancel');
 
   expect(server.calls('POST /rides/:id/cancel')[0].body).toEqual({ acceptedFee: 0 });
   expect(selectRide(store.getState())).toBeNull();
@@ -47,7 +47,7 @@ test('retries the same trip on the same card when the price has not changed', as
   await renderRide(aRide());
   await serverSends('ride', { ...unmatched(), card: { brand: 'Mastercard', last4: '0341' } });
   expect(screen.getByText('No drivers nearby')).toBeOnTheScreen();
-  await tap('Retry');
+  await press('Retry');
 
   expect(server.calls('POST /quote')[0].body).toEqual({ pickup: PLACES.square, drop: PLACES.park });
   expect(server.calls('POST /rides')[0].body).toEqual({
@@ -60,20 +60,20 @@ test('retries the same trip on the same card when the price has not changed', as
 test('requests nothing at a changed price until the rider agrees to it', async () => {
   server.on('POST /quote', aQuote({ fare: 1100, fareRange: { min: 880, max: 1320 } }));
   await renderRide(unmatched());
-  await tap('Retry');
+  await press('Retry');
   expect(screen.getByText(/was €10.00 and is now €11.00.*€8.80 and €13.20/)).toBeOnTheScreen();
-  await tap('Not now');
+  await press('Not now');
   expect(server.calls('POST /rides')).toEqual([]);
 
-  await tap('Retry');
-  await tap('Request for €11.00');
+  await press('Retry');
+  await press('Request for €11.00');
   expect(server.calls('POST /rides')).toHaveLength(1);
 });
 
 test('says why a retry failed, and stays ready for another', async () => {
   server.on('POST /quote', NO_CONNECTION);
   await renderRide(unmatched());
-  await tap('Retry');
+  await press('Retry');
 
   expect(screen.getByText('No connection')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
@@ -88,8 +88,8 @@ test('offers another card when the hold is declined late', async () => {
     endReason: 'card_declined',
   });
   expect(screen.getByText('Your card was declined')).toBeOnTheScreen();
-  await tap('Try another card');
-  await tap(/Mastercard/, 'radio');
+  await press('Try another card');
+  await pickCard(/Mastercard/);
 
   expect(server.calls('POST /rides')[0].body.paymentMethodId).toBe('card-2');
 });
@@ -97,7 +97,7 @@ test('offers another card when the hold is declined late', async () => {
 test('offers another card when the hold for a retry is declined', async () => {
   server.on('POST /rides', refusal(402, 'card_declined', 'Your card was declined.'));
   await renderRide(unmatched());
-  await tap('Retry');
+  await press('Retry');
 
   expect(screen.getByText('Your card was declined.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Try another card' })).toBeOnTheScreen();

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   Avatar,
@@ -11,6 +10,7 @@ import {
   Screen,
   useConfirm,
 } from '../../components/kit';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { partIn, rideDismissed } from '../../store/ride';
 import { useGetRideQuery } from '../../store/rideApi';
 import { selectUser } from '../../store/session';
@@ -21,6 +21,7 @@ import { endingReason, endingTitle } from './receipt/ending';
 import { FareCard } from './receipt/FareCard';
 import { PayNow } from './receipt/PayNow';
 import { canRate, GivenRating, RatingForm, useRating } from './receipt/Rating';
+import { placeName } from './TripCard';
 
 const DISCARD_COMMENT = {
   title: 'Discard your comment?',
@@ -42,40 +43,43 @@ function Companion({ person, part }) {
   );
 }
 
-/** `justEnded` makes it the last step of the ride; otherwise it was opened from a list. */
-function ReceiptScreen({ ride, justEnded = false, onLeave }) {
+/** With `onDone` it is the last step of the ride; without, it was opened from a list. */
+function ReceiptScreen({ ride, onDone }) {
+  const justEnded = Boolean(onDone);
   const confirm = useConfirm();
   const part = partIn(ride, useSelector(selectUser)?.id);
   const companion = part === 'rider' ? ride.driver : ride.rider;
-  const { form, submit, submitting } = useRating(ride, justEnded ? onLeave : undefined);
+  const { form, submit, submitting } = useRating(ride, onDone);
   const rateable = canRate(ride);
   const reason = endingReason(ride, part);
+  const hasDraft = rateable && Boolean(form.formState.dirtyFields.comment);
+  useDiscardGuard(hasDraft && !justEnded);
 
-  async function leave() {
-    const hasDraft = rateable && form.getValues('comment').trim() !== '';
-    if (!hasDraft || (await confirm(DISCARD_COMMENT))) onLeave();
+  async function skipRating() {
+    if (!hasDraft || (await confirm(DISCARD_COMMENT))) onDone();
   }
 
   return (
     <Screen
       title={justEnded ? endingTitle(ride, part) : 'Receipt'}
       subtitle={`${formatDateTime(ride.endedAt ?? ride.requestedAt)} · ${ride.coop.name}`}
-      back={!justEnded && leave}
+      back={!justEnded}
       action={
         justEnded &&
         rateable && (
-          <Button title="Skip" accessibilityLabel="Skip rating" variant="text" onPress={leave} />
+          <Button
+            title="Skip"
+            accessibilityLabel="Skip rating"
+            variant="text"
+            onPress={skipRating}
+          />
         )
       }
-      footer={justEnded && !rateable && <Button title="Done" onPress={leave} />}
+      footer={justEnded && !rateable && <Button title="Done" onPress={onDone} />}
     >
       {part === 'rider' && ride.paymentStatus === 'failed' && <PayNow ride={ride} />}
       {reason && <Notice icon="information-circle-outline">{reason}</Notice>}
-      {ride.pickupLabel ? (
-        <RouteCard pickup={ride.pickupLabel} drop={ride.dropLabel} />
-      ) : (
-        <Notice tone="neutral">The places were removed with the rider’s data.</Notice>
-      )}
+      <RouteCard pickup={placeName(ride.pickupLabel)} drop={placeName(ride.dropLabel)} />
       <FareCard ride={ride} />
       {rateable && <RatingForm form={form} person={companion} until={ride.rateUntil} />}
       {rateable && <Button title="Submit" loading={submitting} onPress={() => submit()} />}
@@ -89,15 +93,12 @@ function ReceiptScreen({ ride, justEnded = false, onLeave }) {
 
 export function RideEnded({ ride }) {
   const dispatch = useDispatch();
-  return <ReceiptScreen ride={ride} justEnded onLeave={() => dispatch(rideDismissed())} />;
+  return <ReceiptScreen ride={ride} onDone={() => dispatch(rideDismissed())} />;
 }
 
 export function Receipt({ route }) {
-  const navigation = useNavigation();
   const query = useGetRideQuery(route.params.rideId);
-  if (query.currentData) {
-    return <ReceiptScreen ride={query.currentData} onLeave={() => navigation.goBack()} />;
-  }
+  if (query.currentData) return <ReceiptScreen ride={query.currentData} />;
   return (
     <Screen title="Receipt" back>
       <QueryView query={query} />

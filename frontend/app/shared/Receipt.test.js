@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { selectRide } from '../../store/ride';
 import { aCard, aUser } from '../../test/fixtures';
 import { aCharge, aCompletedRide, DRIVER } from '../../test/liveRide';
-import { renderScreen } from '../../test/render';
-import { renderRide, serverSends, tap } from '../../test/renderRide';
+import { press, renderScreen } from '../../test/render';
+import { pickCard, renderRide, serverSends } from '../../test/renderRide';
 import { NO_CONNECTION, refusal, server } from '../../test/server';
 import { Receipt } from './Receipt';
 
@@ -91,13 +91,14 @@ describe('the fare', () => {
     const erased = { pickupLabel: null, dropLabel: null, polyline: null, rider: null, charges: [] };
     await renderRide(aCompletedRide(erased), { user: aUser({ id: DRIVER.id }) });
 
-    expectTexts(/places were removed/, 'Paid', '€10.00');
+    expectTexts('Paid', '€10.00');
+    expect(screen.getAllByText('Deleted place')).toHaveLength(2);
   });
 
   test('offers a retry when it cannot be loaded', async () => {
     await openFromTrips(NO_CONNECTION);
     server.on('GET /rides/ride-1', aCompletedRide());
-    await tap('Retry');
+    await press('Retry');
 
     expectTexts('Paid · Visa ···· 4242');
   });
@@ -116,12 +117,12 @@ test('Pay now settles what is left with any card, after one that is declined', a
   const unpaid = { paymentStatus: 'failed', amountOwed: 200, charges: firstPart };
   await renderRide(aCompletedRide({ ...CAPPED, ...unpaid }));
 
-  await tap('Pay now');
-  await tap(/Visa/, 'radio');
+  await press('Pay now');
+  await pickCard(/Visa/);
   expectTexts('That card was declined.', '€2.00 is still to pay');
 
-  await tap('Pay now');
-  await tap(/Mastercard/, 'radio');
+  await press('Pay now');
+  await pickCard(/Mastercard/);
   expectTexts('Paid');
   expect(screen.queryByRole('button', { name: 'Pay now' })).toBeNull();
 });
@@ -131,9 +132,9 @@ describe('rating', () => {
 
   test('sends stars and comment, then leads home', async () => {
     const { store } = await renderRide(aCompletedRide());
-    await tap('4 stars');
+    await press('4 stars');
     comment(' Smooth ride ');
-    await tap('Submit');
+    await press('Submit');
 
     expect(ratings()).toEqual([{ stars: 4, comment: 'Smooth ride' }]);
     expect(selectRide(store.getState())).toBeNull();
@@ -142,38 +143,47 @@ describe('rating', () => {
   test('needs stars, and counts the comment in characters', async () => {
     await renderRide(aCompletedRide());
     comment('🚕'.repeat(301));
-    await tap('Submit');
+    await press('Submit');
     expectTexts('Choose 1 to 5 stars.', 'Keep the comment to 300 characters.', '301/300');
 
-    await tap('5 stars');
+    await press('5 stars');
     comment('🚕'.repeat(300));
-    await tap('Submit');
+    await press('Submit');
     expect(ratings()).toHaveLength(1);
   });
 
   test('keeps the comment when sending fails, and asks before dropping it', async () => {
     server.on('POST /rides/:id/rating', NO_CONNECTION);
     const { store } = await renderRide(aCompletedRide());
-    await tap('2 stars');
+    await press('2 stars');
     comment('Late');
-    await tap('Submit');
-    await tap('Skip rating');
-    await tap('Go back');
+    await press('Submit');
+    await press('Skip rating');
+    await press('Go back');
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Late');
 
-    await tap('Skip rating');
-    await tap('Discard');
+    await press('Skip rating');
+    await press('Discard');
     expect(selectRide(store.getState())).toBeNull();
   });
 
   test('can be given later from Trips, and is then shown', async () => {
     await openFromTrips(aCompletedRide());
     server.on('GET /rides/ride-1', aCompletedRide({ myRating: { stars: 3, comment: null } }));
-    await tap('3 stars');
-    await tap('Submit');
+    await press('3 stars');
+    await press('Submit');
 
     expect(screen.getByLabelText('3 of 5 stars')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
+  });
+
+  test('asks before Back drops a comment', async () => {
+    await openFromTrips(aCompletedRide());
+    comment('Kind driver');
+    await press('Back');
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Kind driver');
   });
 
   test('is not offered once the seven days are over', async () => {

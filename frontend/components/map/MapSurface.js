@@ -8,6 +8,7 @@ const CENTER = { x: 0.5, y: 0.5 };
 // Google's maps measure a pattern in metres on iOS and in pixels on Android.
 const DOTS = Platform.select({ ios: [3, 3], android: [1, 14] });
 const FIRST_PAINT_MS = 500;
+const PADDING_APPLIED_MS = 100;
 
 const toLatLng = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 const toRing = (ring) => ring.map(([lng, lat]) => toLatLng({ lat, lng }));
@@ -16,13 +17,30 @@ const toCamera = ({ center, zoom }) => ({ center: toLatLng(center), zoom, headin
 export function MapSurface({ ref, initialCamera, insets, onReady, onGesture, onSettle, children }) {
   const map = useRef(null);
   const [ready, setReady] = useState(false);
+  const requested = useRef(null);
 
   useImperativeHandle(ref, () => ({
     moveTo(camera, { animated }) {
-      if (animated) map.current.animateCamera(toCamera(camera), { duration: CAMERA_MOVE_MS });
-      else map.current.setCamera(toCamera(camera));
+      requested.current = toCamera(camera);
+      if (animated) map.current.animateCamera(requested.current, { duration: CAMERA_MOVE_MS });
+      else map.current.setCamera(requested.current);
     },
   }));
+
+  // On Android, new padding moves the camera, which ends any animation that was under way.
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (!requested.current) return;
+      map.current.animateCamera(requested.current, { duration: CAMERA_MOVE_MS });
+    }, PADDING_APPLIED_MS);
+    return () => clearTimeout(timer);
+  }, [insets.top, insets.bottom]);
+
+  function handleMoveStart(_region, { isGesture }) {
+    if (!isGesture) return;
+    requested.current = null;
+    onGesture();
+  }
 
   return (
     <MapView
@@ -43,7 +61,7 @@ export function MapSurface({ ref, initialCamera, insets, onReady, onGesture, onS
         setReady(true);
         onReady();
       }}
-      onRegionChangeStart={(_region, { isGesture }) => isGesture && onGesture()}
+      onRegionChangeStart={handleMoveStart}
       // The region is the part inside the padding.
       onRegionChangeComplete={(region) => onSettle({ lat: region.latitude, lng: region.longitude })}
     >

@@ -17,14 +17,28 @@ import { SERVER_URL } from '../../services/serverAddress';
 import { AREA_FILL, AREA_STROKE, CAMERA_MOVE_MS, LINE_WIDTH, LINK_WIDTH } from './appearance';
 import { FIRST_LABEL_LAYER, FIRST_ROAD_LAYER, tileStyle } from './tileStyle';
 
-setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
+setWorkerUrl(`${SERVER_URL}/maplibre/maplibre-gl-worker.mjs`);
 
 const MapContext = createContext(null);
+const TILE_RETRY_MS = 5000;
 const NOTHING = { type: 'FeatureCollection', features: [] };
 
 const toPair = ({ lat, lng }) => [lng, lat];
 // MapLibre's tiles are twice the size of Google's, which puts its zoom one lower.
 const toView = ({ center, zoom }) => ({ center: toPair(center), zoom: zoom - 1 });
+
+/** MapLibre asks for a tile once, so a spell without signal would leave holes in the map. */
+function retryFailedTiles(map) {
+  let timer = null;
+  map.on('error', ({ error, tile, sourceId }) => {
+    if (!tile) return console.error(error);
+    timer ??= setTimeout(() => {
+      timer = null;
+      map.refreshTiles(sourceId);
+    }, TILE_RETRY_MS);
+  });
+  map.once('remove', () => clearTimeout(timer));
+}
 
 function createMap(container, camera) {
   const map = new MapLibre({
@@ -38,6 +52,7 @@ function createMap(container, camera) {
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
+  retryFailedTiles(map);
   return map;
 }
 

@@ -82,7 +82,8 @@ export function TripMap({
   return (
     <View
       style={[StyleSheet.absoluteFill, styles.map]}
-      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+      // In a browser, a screen that is covered by another measures zero.
+      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setLayout(nativeEvent.layout)}
     >
       <MapBoundary insets={{ top, bottom }}>
         <MapSurface

@@ -105,6 +105,21 @@ test('frames car and target, yields to a pan, and returns with one tap', async (
   expect(metresToGo(lastCamera().center)).toBeCloseTo(300, -1);
 });
 
+test('reframes for a taller sheet, but not a map that the user has moved', async () => {
+  const under = (bottom) => <TripMap {...APPROACH} insets={{ bottom }} />;
+  render(under(200));
+  const { zoom } = lastCamera();
+  screen.rerender(under(900));
+  await advance(1000);
+  expect(lastCamera().zoom).toBeLessThan(zoom - 1);
+
+  pan();
+  moveCamera.mockClear();
+  screen.rerender(under(200));
+  await advance(1000);
+  expect(moveCamera).not.toHaveBeenCalled();
+});
+
 test('does not take its own camera moves for a pan', async () => {
   render(<TripMap {...APPROACH} car={aLocation(2000)} />);
   fireEvent(screen.getByTestId('map'), 'regionChangeStart', {}, { isGesture: false });

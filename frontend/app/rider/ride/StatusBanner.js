@@ -2,9 +2,10 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RIDE } from '../../../../common/rides.js';
-import { Notice, Row, Stack, Text } from '../../../components/kit';
+import { Notice, Stack, Text } from '../../../components/kit';
+import { MapBanner } from '../../../components/MapBanner';
 import { selectEta } from '../../../store/tracking';
-import { colors, radius, shadow, space } from '../../../theme';
+import { colors, shadow } from '../../../theme';
 import { formatEta } from '../../../utils/format';
 
 const WORDING = {
@@ -47,28 +48,18 @@ export function StatusBanner({ ride, signal }) {
   const [title, detail] = WORDING[ride.status](ride);
   return (
     <>
-      <Row style={styles.banner}>
-        <Stack gap={2} grow role="status">
-          <Text variant="heading" color={colors.onInk}>
-            {title}
-          </Text>
-          <Text variant="small" color={colors.mutedOnInk} numberOfLines={2}>
-            {detail}
-          </Text>
-        </Stack>
-        {signal === 'live' && ride.status !== RIDE.arrived && <Eta />}
-      </Row>
+      <Stack role="status">
+        <MapBanner
+          title={title}
+          detail={detail}
+          right={signal === 'live' && ride.status !== RIDE.arrived && <Eta />}
+        />
+      </Stack>
       {signal !== 'live' && <Interruption {...INTERRUPTIONS[signal]} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    padding: space.lg,
-    borderRadius: radius.card,
-    backgroundColor: colors.ink,
-    ...shadow.floating,
-  },
   eta: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

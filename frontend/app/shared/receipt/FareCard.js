@@ -36,7 +36,7 @@ function fareNotes(ride) {
       `The minimum fare is ${money(ride.rates.minFare)}`,
     ride.distanceSource === 'quoted' &&
       'Too few positions came in to meter the trip, so the quoted distance counts',
-    ride.destinationChanged && 'The destination was changed on the way, which lifts the cap',
+    ride.destinationChanged && 'No cap applies, as the destination was changed',
     ride.amountOwed > 0 &&
       ride.amountOwed < ride.amountDue &&
       `${money(ride.amountDue - ride.amountOwed)} is paid and ${money(ride.amountOwed)} is owed`,
