@@ -13,8 +13,8 @@ const CATCH_UP = { minSeconds: 1.5, maxSeconds: 3, speed: 30 };
 const TURN_SECONDS = 0.8;
 /** A marker that ran ahead waits for the car. Past this, it was simply wrong and is moved. */
 const MAX_LEAD_METRES = 120;
-/** Farther than this, a glide would be a flight across town. */
-const MAX_GLIDE_METRES = 3000;
+/** Farther than this, as after a long silence, a glide would only keep the car off the screen. */
+const MAX_GLIDE_METRES = 500;
 const PARKED_SLACK_METRES = 15;
 const HALF_CAR_METRES = 5;
 const METRES_PER_DEGREE = 111_195;

@@ -182,3 +182,8 @@ test('glides without a route, and without speed or heading', () => {
   expect(metresBetween(frames.at(-1), at(320))).toBeLessThan(10);
   expect(frames.at(-1)).toMatchObject({ along: null, heading: expect.closeTo(90, 0) });
 });
+
+test('appears at once where the car is after minutes of silence', () => {
+  const frames = play(live([...cruise(3), fix(150, 1500)]), 150_000);
+  expect(frames.at(-1).along).toBeCloseTo(1500, -1);
+});
