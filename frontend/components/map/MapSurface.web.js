@@ -29,13 +29,14 @@ const toView = ({ center, zoom }) => ({ center: toPair(center), zoom: zoom - 1 }
 
 /** MapLibre asks for a tile once, so a spell without signal would leave holes in the map. */
 function retryFailedTiles(map) {
-  let timer = null;
+  const failed = [];
+  let timer;
   map.on('error', ({ error, tile, sourceId }) => {
     if (!tile) return console.error(error);
-    timer ??= setTimeout(() => {
-      timer = null;
-      map.refreshTiles(sourceId);
-    }, TILE_RETRY_MS);
+    if (failed.length === 0) {
+      timer = setTimeout(() => map.refreshTiles(sourceId, failed.splice(0)), TILE_RETRY_MS);
+    }
+    failed.push(tile.tileID.canonical);
   });
   map.once('remove', () => clearTimeout(timer));
 }
