@@ -47,6 +47,7 @@ export const {
     publishFares: build.mutation({
       query: (body) => ({ url: '/admin/fares', method: 'PUT', body }),
       invalidatesTags: ['Coops'],
+      extraOptions: { silent: ['fares_changed'] },
     }),
 
     coopRides: pagedQuery(build, () => '/admin/rides', { providesTags: ['Rides'] }),

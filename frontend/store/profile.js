@@ -1,19 +1,21 @@
+import { request } from '../services/api';
 import { api, dispatchResult } from './api';
 import { signedOut, userUpdated } from './session';
 
-export const { useUploadPhotoMutation, useRequestDeletionMutation, useApplyToDriveMutation } =
-  api.injectEndpoints({
-    endpoints: (build) => ({
-      uploadPhoto: build.mutation({
-        query: (form) => ({ url: '/me/photo', method: 'PUT', body: form }),
-        onQueryStarted: dispatchResult(userUpdated),
-      }),
-      requestDeletion: build.mutation({
-        query: () => ({ url: '/me/deletion', method: 'POST' }),
-        onQueryStarted: dispatchResult(() => signedOut({ explicit: true })),
-      }),
-      applyToDrive: build.mutation({
-        query: (body) => ({ url: '/driver/application', method: 'POST', body }),
-      }),
+export const { useUploadPhotoMutation, useApplyToDriveMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    uploadPhoto: build.mutation({
+      query: (form) => ({ url: '/me/photo', method: 'PUT', body: form }),
+      onQueryStarted: dispatchResult(userUpdated),
     }),
-  });
+    applyToDrive: build.mutation({
+      query: (body) => ({ url: '/driver/application', method: 'POST', body }),
+    }),
+  }),
+});
+
+/** Not a mutation: the socket reports the ended sign-in before the reply, which would abort one. */
+export const requestDeletion = () => async (dispatch) => {
+  await request({ url: '/me/deletion', method: 'POST' });
+  dispatch(signedOut({ explicit: true }));
+};

@@ -26,7 +26,8 @@ function Totals({ earnings: { week, today, currency } }) {
       <Divider />
       <Figure name={`Today, ${plural(today.trips, 'trip')}`} value={money(today.total)} />
       <Text variant="small">
-        Whole fares and cancellation fees, with no commission taken. Your co-op pays them out.
+        Fares and cancellation fees in full, less refunds. No commission is taken. Your co-op pays
+        them out.
       </Text>
     </Card>
   );

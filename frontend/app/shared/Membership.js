@@ -35,10 +35,14 @@ const STAGES = {
   },
 };
 
-function GoOnAsRider() {
+function GoOnAsRider({ variant = 'text' }) {
   const dispatch = useDispatch();
   return (
-    <Button title="Go on as a rider" variant="text" onPress={() => dispatch(modeChosen('rider'))} />
+    <Button
+      title="Go on as a rider"
+      variant={variant}
+      onPress={() => dispatch(modeChosen('rider'))}
+    />
   );
 }
 
@@ -51,7 +55,7 @@ function Standing({ driver, coop }) {
       footer={
         <>
           {action && <Button {...action} onPress={() => navigation.navigate('Apply')} />}
-          <GoOnAsRider />
+          <GoOnAsRider variant={action ? 'text' : 'primary'} />
         </>
       }
     >

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../common/money.js';
 import { RIDE } from '../../../common/rides.js';
 import { Card, Pill, PlaceDot, Row, Stack, Text } from '../../components/kit';
+import { colors } from '../../theme';
 import { formatDateTime } from '../../utils/format';
 
 /** A ride loses its places once its rider's data has been deleted. */
@@ -57,7 +58,10 @@ export function TripCard({ trip, amount, currency, note, onPress, children }) {
         <TripStatus trip={trip} amount={amount} />
         {amount === 0 && <Text variant="small">Not charged</Text>}
         {amount > 0 && (
-          <Text variant="strong" style={styles.amount}>
+          <Text
+            variant="strong"
+            style={[styles.amount, trip.paymentStatus === 'refunded' && styles.struck]}
+          >
             {formatMoney(amount, currency)}
           </Text>
         )}
@@ -70,4 +74,5 @@ export function TripCard({ trip, amount, currency, note, onPress, children }) {
 const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
   amount: { flexShrink: 0, fontSize: 17 },
+  struck: { textDecorationLine: 'line-through', color: colors.muted },
 });

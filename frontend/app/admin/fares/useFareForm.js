@@ -59,7 +59,10 @@ export function useFareForm({ fareTable, currency }) {
   const publish = form.handleSubmit(async (wanted) => {
     if (!(await isMeant(wanted))) return;
     const { data: published, error } = await publishFares({ ...wanted, version: table.version });
-    if (error?.code === 'fares_changed') setAnswered(error.current);
+    if (error?.code === 'fares_changed') {
+      setAnswered(error.current);
+      toast.error('Not published: the fares changed.');
+    }
     if (error) return;
     form.reset(editable(published), { keepDirtyValues: false });
     setAnswered(published);

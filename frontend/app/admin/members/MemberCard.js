@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { MINUTE } from '../../../../common/rules.js';
 import {
   Avatar,
   Button,
@@ -12,10 +13,14 @@ import {
   Stack,
   Text,
 } from '../../../components/kit';
+import { serverNow } from '../../../services/serverClock';
 import { selectUser } from '../../../store/session';
 import { formatDateTime, plural } from '../../../utils/format';
 import { STANDINGS, vehicleRow } from '../../shared/profile/standing';
 import { Decide } from './Decide';
+
+/** A phone that died stays switched online, but gets no offers. */
+const SILENT_AFTER_MS = MINUTE;
 
 const DECIDED = { approved: 'Approved', rejected: 'Rejected', suspended: 'Suspended' };
 
@@ -55,9 +60,13 @@ function Record({ decisions }) {
   );
 }
 
-function standingOf({ status, online }) {
+function standingOf({ status, online, lastSeenAt }) {
   if (status !== 'approved') return STANDINGS[status];
-  return online ? { label: 'Online', tone: 'good', icon: 'radio-outline' } : { label: 'Offline' };
+  if (!online) return { label: 'Offline' };
+  const heard = serverNow() - Date.parse(lastSeenAt) < SILENT_AFTER_MS;
+  return heard
+    ? { label: 'Online', tone: 'good', icon: 'radio-outline' }
+    : { label: 'Online, no signal', tone: 'warning' };
 }
 
 export function MemberCard({ member }) {

@@ -66,7 +66,9 @@ export function Identity({ user }) {
         <Photo user={user} />
         <Stack gap={2} grow>
           <Row gap={0} between>
-            <Text variant="heading">{user.name}</Text>
+            <Text variant="heading" style={styles.name}>
+              {user.name}
+            </Text>
             <IconButton
               icon="create-outline"
               label="Edit name"
@@ -96,5 +98,6 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.ink,
   },
+  name: { flex: 1, minWidth: 0 },
   edit: { marginVertical: -space.md, marginRight: -space.md },
 });

@@ -1,13 +1,15 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { formatMoney } from '../../../../common/money.js';
 import { DELETION_DAYS } from '../../../../common/rules.js';
 import { Button, Card, Stack, Text, toast, useConfirm } from '../../../components/kit';
-import { useRequestDeletionMutation } from '../../../store/profile';
+import { requestDeletion } from '../../../store/profile';
 
 const STATEMENT = {
   'What is kept':
     'Your name, photo and phone number or e-mail, your trips and ratings, and the brand and last four digits of your cards. For drivers, also the vehicle and the last position.',
   'Who sees it':
-    'Those you share a ride with see your name, photo and rating, never your phone number or e-mail. The co-op’s admins see its rides and who gave which rating.',
+    'Those you share a ride with see the trip and your name, photo and rating, never your phone number or e-mail. The co-op’s admins see its rides and who gave which rating.',
   Location:
     'A driver is followed only while online, and shown only to their own rider. A trip’s trace is deleted once it is priced. Riders are not followed.',
   'Outside the co-op':
@@ -31,12 +33,19 @@ function deletionQuestion({ unpaidRide }) {
 
 export function Privacy({ user }) {
   const confirm = useConfirm();
-  const [requestDeletion, { isLoading }] = useRequestDeletionMutation();
+  const dispatch = useDispatch();
+  const [asking, setAsking] = useState(false);
 
   async function deleteMyData() {
     if (!(await confirm(deletionQuestion(user)))) return;
-    const { error } = await requestDeletion();
-    if (!error) toast.success(`Your data will be deleted within ${DELETION_DAYS} days.`);
+    setAsking(true);
+    try {
+      await dispatch(requestDeletion());
+      toast.success(`Your data will be deleted within ${DELETION_DAYS} days.`);
+    } catch (error) {
+      toast.error(error.message);
+      setAsking(false);
+    }
   }
 
   return (
@@ -49,7 +58,7 @@ export function Privacy({ user }) {
           </Text>
         </Stack>
       ))}
-      <Button title="Delete my data" variant="danger" loading={isLoading} onPress={deleteMyData} />
+      <Button title="Delete my data" variant="danger" loading={asking} onPress={deleteMyData} />
     </Card>
   );
 }

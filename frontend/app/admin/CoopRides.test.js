@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { fill, renderAsAdmin } from '../../test/coop';
+import { aCompletedRide, anAcceptedRide } from '../../test/liveRide';
+import { press } from '../../test/render';
+import { server } from '../../test/server';
+import { CoopRide } from './CoopRide';
+import { CoopRides } from './CoopRides';
+import { FlaggedRatings } from './FlaggedRatings';
+
+const MARKED = { needsReview: true, reviewReasons: ['complete_far'] };
+
+/** Each action lays its outcome over the ride. */
+function serveRide(ride, outcomes = {}) {
+  server.on('GET /admin/rides', () => [ride]);
+  server.on('GET /rides/:id', () => ride);
+  server.on('POST /admin/rides/:id/:action', ({ params }) =>
+    Object.assign(ride, outcomes[params.action]),
+  );
+}
+
+const openRide = () => renderAsAdmin(CoopRide, { params: { rideId: 'ride-1' } });
+
+test('a marked ride says why, and the list follows once it is reviewed', async () => {
+  serveRide(aCompletedRide(MARKED), { reviewed: { needsReview: false } });
+  await renderAsAdmin(CoopRides, { screens: { CoopRide } });
+  expect(screen.getByText(/completed over 300 m from the destination/)).toBeOnTheScreen();
+  await press('Needs review');
+  await press('Mark reviewed');
+  expect(screen.getByText('Reviewed')).toBeOnTheScreen();
+  await press('Back');
+  expect(screen.getByText('City Park')).toBeOnTheScreen();
+  expect(screen.queryByText('Needs review')).toBeNull();
+});
+
+test('a refund says what goes back and what is written off, and takes a reason', async () => {
+  const partlyPaid = { paymentStatus: 'failed', amountDue: 1200, amountOwed: 200 };
+  serveRide(aCompletedRide(partlyPaid), {
+    refund: { paymentStatus: 'refunded', amountOwed: 0, refundReason: 'Detour' },
+  });
+  await openRide();
+  await press('Refund');
+  expect(screen.getByText(/€10\.00 goes back.*€2\.00 still owed is written off/)).toBeOnTheScreen();
+  await fill('Reason', 'Detour');
+  await press('Refund in full');
+  expect(server.calls('POST /admin/rides/:id/refund')[0].body).toEqual({ reason: 'Detour' });
+  expect(screen.getByText('Detour')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /refund/i })).toBeNull();
+});
+
+test('a stuck ride is ended after a question, and leaves nothing to refund', async () => {
+  serveRide(anAcceptedRide(), { end: { status: 'cancelled', endReason: 'admin', amountDue: 0 } });
+  await openRide();
+  await press('End ride');
+  expect(screen.getByText(/the rider pays nothing/)).toBeOnTheScreen();
+  await press('End it now');
+  expect(screen.getByText('The co-op ended this ride.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Refund|End ride/ })).toBeNull();
+});
+
+test('a flagged rating names both people and opens its ride', async () => {
+  serveRide(aCompletedRide());
+  server.on('GET /admin/flagged-ratings', [
+    {
+      id: 'rating-1',
+      rideId: 'ride-1',
+      stars: 2,
+      comment: 'Too fast',
+      fromName: 'Maja',
+      fromRole: 'rider',
+      toName: 'Amir',
+    },
+  ]);
+  await renderAsAdmin(FlaggedRatings, { screens: { CoopRide } });
+  expect(screen.getByText('About Amir, driver')).toBeOnTheScreen();
+  expect(screen.getByText('From Maja, rider')).toBeOnTheScreen();
+  await press(/Too fast/);
+  expect(server.calls('GET /rides/:id')[0].params.id).toBe('ride-1');
+  expect(screen.getByText('City Park')).toBeOnTheScreen();
+});

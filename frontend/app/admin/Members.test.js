@@ -1,0 +1,97 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { HOUR, MINUTE } from '../../../common/rules.js';
+import { anAdmin, fill, renderAsAdmin } from '../../test/coop';
+import { aDriver } from '../../test/driving';
+import { DRIVER } from '../../test/liveRide';
+import { advance, press, SETTLE_MS } from '../../test/render';
+import { NO_CONNECTION, server } from '../../test/server';
+import { Applications, Members } from './Members';
+
+const aMember = (over) => ({
+  ...DRIVER,
+  ...aDriver().driver,
+  online: false,
+  decisions: [],
+  ...over,
+});
+const decisions = () => server.calls('PUT /admin/drivers/:userId').map(({ body }) => body);
+
+function serveMember(member) {
+  server.on('GET /admin/drivers', ({ query }) => (query.status === member.status ? [member] : []));
+  server.on('PUT /admin/drivers/:userId', ({ body }) => Object.assign(member, body));
+}
+
+test('approving takes the statement on licence and experience', async () => {
+  serveMember(aMember({ status: 'pending' }));
+  await renderAsAdmin(Applications);
+  await press('Approve Amir Lund');
+  expect(screen.getByText(/valid licence and is an experienced professional/)).toBeOnTheScreen();
+  expect(decisions()).toEqual([]);
+  await press('Confirm and approve');
+  expect(decisions()).toEqual([{ status: 'approved', licenceChecked: true }]);
+  expect(screen.getByText('No applications waiting')).toBeOnTheScreen();
+});
+
+test('rejecting needs a reason, which survives a failed save', async () => {
+  const member = aMember({ status: 'pending' });
+  serveMember(member);
+  await renderAsAdmin(Applications);
+  await press('Reject Amir Lund');
+  await press('Reject application');
+  expect(screen.getByText('Enter a reason.')).toBeOnTheScreen();
+
+  server.on('PUT /admin/drivers/:userId', NO_CONNECTION);
+  await fill('Reason', 'No licence');
+  await press('Reject application');
+  serveMember(member);
+  await press('Reject application');
+  expect(decisions().at(-1)).toEqual({ status: 'rejected', reason: 'No licence' });
+  expect(screen.getByText('No applications waiting')).toBeOnTheScreen();
+});
+
+test('a member is suspended and reinstated', async () => {
+  serveMember(aMember());
+  await renderAsAdmin(Members);
+  await press('Suspend Amir Lund');
+  await fill('Reason', 'Insurance lapsed');
+  await press('Suspend member');
+  await userEvent.press(screen.getByRole('radio', { name: 'Suspended' }));
+  await advance(SETTLE_MS);
+  await press('Reinstate Amir Lund');
+  await press('Confirm and reinstate');
+  expect(decisions().map(({ status }) => status)).toEqual(['suspended', 'approved']);
+  expect(screen.getByText('Nobody is suspended')).toBeOnTheScreen();
+});
+
+test('a member shows vehicle, rating, and who decided and when', async () => {
+  const createdAt = '2026-03-02T12:00:00';
+  const record = [
+    { status: 'approved', licenceChecked: true, byName: null, createdAt },
+    { status: 'rejected', reason: 'No licence', byName: 'Karin Berg', createdAt },
+  ];
+  serveMember(aMember({ decisions: record }));
+  await renderAsAdmin(Members);
+  expect(screen.getByText('MLB482 · 4 seats')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rated 4.9 of 5')).toBeOnTheScreen();
+  expect(screen.getByText('Approved by the operator · 2 Mar 2026, 12:00')).toBeOnTheScreen();
+  await press('Show 1 earlier decision');
+  expect(screen.getByText(/Rejected by Karin Berg/)).toBeOnTheScreen();
+  expect(screen.getByText('“No licence”')).toBeOnTheScreen();
+});
+
+test('who is online is kept up to date, and a silent phone is told apart', async () => {
+  const heard = (ago) => aMember({ online: true, lastSeenAt: new Date(Date.now() - ago) });
+  serveMember(heard(HOUR));
+  await renderAsAdmin(Members);
+  expect(screen.getByText('Online, no signal')).toBeOnTheScreen();
+  server.on('GET /admin/drivers', () => [heard(0)]);
+  await advance(MINUTE);
+  expect(screen.getByText('Online')).toBeOnTheScreen();
+});
+
+test('an admin cannot decide on their own application', async () => {
+  serveMember(aMember({ status: 'pending', userId: anAdmin().id }));
+  await renderAsAdmin(Applications);
+  expect(screen.getByText('This is you, so another admin decides.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Approve/ })).toBeNull();
+});
