@@ -18,6 +18,7 @@ export async function indexPlaces(places) {
   const idOf = (word) => wordIds.get(word) ?? wordIds.set(word, wordIds.size).size - 1;
   const names = [];
   const namesWithWord = [];
+  const namesBesideWord = [];
   for (const [i, place] of places.entries()) {
     if (i % PLACES_PER_TURN === 0) await setImmediate();
     const surroundings = [...new Set(wordsOf(place.keywords))].map(idOf);
@@ -34,6 +35,7 @@ export async function indexPlaces(places) {
         prominent: Boolean(place.prominent),
       };
       for (const id of name.words) (namesWithWord[id] ??= []).push(names.length);
+      for (const id of surroundings) (namesBesideWord[id] ??= []).push(names.length);
       names.push(name);
     }
   }
@@ -41,6 +43,7 @@ export async function indexPlaces(places) {
   return {
     names,
     namesWithWord,
+    namesBesideWord,
     vocabulary,
     wordIds,
     wordBits: Int32Array.from(vocabulary, letterBits),
@@ -49,22 +52,33 @@ export async function indexPlaces(places) {
   };
 }
 
-/** The names worth scoring: those that have one of the typed words, or start much like the text. */
-export function candidatesFor(
-  { names, namesWithWord, startBits, needsNumber },
-  { terms, key, digits },
-) {
-  const hasWord = new Uint8Array(names.length);
-  for (const { costs } of terms) {
-    for (let word = 0; word < costs.length; word++) {
-      if (costs[word] < Infinity) for (const id of namesWithWord[word] ?? []) hasWord[id] = 1;
-    }
+function forEachMatch(namesByWord, { costs }, visit) {
+  for (let word = 0; word < costs.length; word++) {
+    if (costs[word] < Infinity) namesByWord[word]?.forEach(visit);
   }
+}
+
+/** The names worth scoring: those that have the typed words, or start much like the text. */
+export function candidatesFor(index, { terms, key, digits }) {
+  const { names, namesWithWord, namesBesideWord, startBits, needsNumber } = index;
+  const inName = new Uint8Array(names.length);
+  const termsFound = new Uint8Array(names.length);
+  for (const term of terms) forEachMatch(namesWithWord, term, (id) => (inName[id] = 1));
+  const required = terms.filter(({ ofNumber }) => !ofNumber);
+  required.forEach((term, earlier) => {
+    const tick = (id) => termsFound[id] === earlier && termsFound[id]++;
+    forEachMatch(namesWithWord, term, tick);
+    forEachMatch(namesBesideWord, term, tick);
+  });
+
   const bits = letterBits(key.slice(0, START_LETTERS));
-  return names.filter(
-    (_, id) =>
-      // Without a number, a street's houses would crowd out everything else.
-      (digits || !needsNumber[id]) &&
-      (hasWord[id] || (key.length >= 3 && couldBeTypo(bits, startBits[id]))),
-  );
+  const candidates = [];
+  for (let id = 0; id < names.length; id++) {
+    // Without a number, a street's houses would crowd out everything else.
+    if (needsNumber[id] && !digits) continue;
+    const hasWords = inName[id] && termsFound[id] === required.length;
+    if (hasWords || (key.length >= 3 && couldBeTypo(bits, startBits[id])))
+      candidates.push(names[id]);
+  }
+  return candidates;
 }
