@@ -10,6 +10,8 @@ export const { useUploadPhotoMutation, useApplyToDriveMutation } = api.injectEnd
     }),
     applyToDrive: build.mutation({
       query: (body) => ({ url: '/driver/application', method: 'POST', body }),
+      // Earnings are those of one co-op, and this may name another.
+      invalidatesTags: ['Earnings'],
     }),
   }),
 });

@@ -81,15 +81,12 @@ function ApplicationForm({ user, coops, header, alternative, onSent }) {
     <Screen
       {...header}
       footer={
-        <>
-          <Button
-            title={isMember ? 'Send for approval' : 'Send application'}
-            loading={isLoading}
-            disabled={isMember && !isDirty}
-            onPress={() => submit()}
-          />
-          {alternative}
-        </>
+        <Button
+          title={isMember ? 'Send for approval' : 'Send application'}
+          loading={isLoading}
+          disabled={isMember && !isDirty}
+          onPress={() => submit()}
+        />
       }
     >
       {isMember && (
@@ -105,6 +102,7 @@ function ApplicationForm({ user, coops, header, alternative, onSent }) {
           approving you.
         </Text>
       )}
+      {alternative}
     </Screen>
   );
 }
