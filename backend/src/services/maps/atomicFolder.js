@@ -1,5 +1,6 @@
-import { rmSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, rmSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { onExit } from 'signal-exit';
 import { HOUR } from '../../../../common/rules.js';
@@ -36,7 +37,7 @@ export async function createAtomically(folder, fill) {
   await mkdir(parent, { recursive: true });
   await removeAbandoned(parent);
 
-  const draft = await mkdtemp(path.join(parent, PREFIX));
+  const draft = path.join(parent, `${PREFIX}${randomUUID()}`);
   const stop = new AbortController();
   function discard() {
     stop.abort();
@@ -44,6 +45,8 @@ export async function createAtomically(folder, fill) {
   }
   const forgetExit = onExit(discard);
   try {
+    // Made only now, and at once, so that no signal comes between the draft and its clearing up.
+    mkdirSync(draft, { mode: 0o700 });
     await fill(draft, stop.signal);
     await rename(draft, folder).catch((error) => {
       // Another import of the same file finished first, with the same result.
