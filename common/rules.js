@@ -17,6 +17,8 @@ export const SEARCH_MS = 3 * MINUTE;
 export const TRIP_PING_MS = 4 * SECOND;
 export const IDLE_PING_MS = 15 * SECOND;
 export const LOCATION_STALE_MS = 30 * SECOND;
+/** A driver whose last ping is older gets no offers. */
+export const PING_FRESH_MS = MINUTE;
 export const MAX_PINGS_PER_BATCH = 1000;
 
 export const RATING_WINDOW_MS = 7 * DAY;

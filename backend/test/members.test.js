@@ -164,3 +164,14 @@ test('members are listed by status, a page at a time', async () => {
   expect(await page('limit=1')).toEqual([second.id]);
   expect(await page(`before=${second.id}`)).toEqual([first.id]);
 });
+
+test('an approval of a vehicle that has since been changed is refused', async () => {
+  const [applicant, admin] = [await world.person(), await world.admin()];
+  const { plate } = await apply(applicant, world.coop);
+  await apply(applicant, world.coop, { plate: 'FL888' });
+  const path = `/admin/drivers/${applicant.id}`;
+  expect((await admin.refused('put', path, { status: 'approved', plate })).code).toBe(
+    'vehicle_changed',
+  );
+  expect((await admin.put(path, { status: 'approved', plate: 'fl 888' })).status).toBe('approved');
+});

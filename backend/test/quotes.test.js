@@ -111,8 +111,8 @@ test('places are searched, named and remembered', async () => {
   for (const drop of [DROP, at(3000, 1000), DROP]) {
     await rider.post(`/rides/${(await rider.request(PICKUP, drop)).id}/cancel`);
   }
-  expect((await rider.get('/places/recent')).map(({ label }) => label)).toEqual([
-    DROP.label,
-    'Pin',
+  expect(await rider.get('/places/recent')).toMatchObject([
+    { label: DROP.label, detail: found.detail },
+    { label: 'Pin', detail: null },
   ]);
 });

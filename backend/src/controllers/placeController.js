@@ -1,5 +1,5 @@
 import { briefCoop } from '../services/coops/directory.js';
-import { drawTile, namePoint, searchPlaces } from '../services/coops/places.js';
+import { describePlaces, drawTile, namePoint, searchPlaces } from '../services/coops/places.js';
 import { recentDestinations } from '../services/rides/history.js';
 
 export const search = (ctx, { query: { q, lat, lng } }) =>
@@ -7,7 +7,8 @@ export const search = (ctx, { query: { q, lat, lng } }) =>
 
 export const nameAt = (ctx, { query }) => namePoint(ctx, query);
 
-export const recent = (ctx, { user }) => recentDestinations(ctx, user.id);
+export const recent = async (ctx, { user }) =>
+  describePlaces(ctx, await recentDestinations(ctx, user.id));
 
 export async function coverage(ctx, { query }) {
   const coop = await ctx.coops.serving(query);

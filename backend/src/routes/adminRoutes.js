@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_COMMENT_LENGTH, reason, text } from '../../../common/fields.js';
+import { MAX_COMMENT_LENGTH, plate, reason, text } from '../../../common/fields.js';
 import * as admin from '../controllers/adminController.js';
 import { payableRates } from '../services/fares/tables.js';
 import { idParam, page } from './schemas.js';
@@ -11,6 +11,7 @@ const decision = z
     status: z.enum(DECISIONS, 'Choose approved, rejected or suspended.'),
     reason: text({ what: 'the reason', min: 0, max: MAX_COMMENT_LENGTH }).nullish(),
     licenceChecked: z.boolean().optional(),
+    plate: plate.optional().describe('The plate that you saw; refused if it has changed since'),
   })
   .refine(({ status, licenceChecked }) => status !== 'approved' || licenceChecked !== false, {
     path: ['licenceChecked'],

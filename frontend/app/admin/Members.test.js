@@ -28,7 +28,9 @@ test('approving takes the statement on licence and experience', async () => {
   expect(screen.getByText(/valid licence and is an experienced professional/)).toBeOnTheScreen();
   expect(decisions()).toEqual([]);
   await press('Confirm and approve');
-  expect(decisions()).toEqual([{ status: 'approved', licenceChecked: true }]);
+  expect(decisions()).toEqual([
+    { status: 'approved', licenceChecked: true, plate: aMember().plate },
+  ]);
   expect(screen.getByText('No applications waiting')).toBeOnTheScreen();
 });
 

@@ -1,9 +1,10 @@
 import { DAY, DELETION_DAYS } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { DEADLINE, schedule, unschedule } from '../deadlines/schedule.js';
-import { passOfferOn } from '../members/membership.js';
+import { withdrawOffer } from '../dispatch/offers.js';
 import { newestFirst } from '../paging.js';
-import { discardCard, withCardsLocked } from '../payments/cards.js';
+import { discardCard } from '../payments/cards.js';
+import { withUserLocked } from './locks.js';
 import { amountOwed } from '../payments/plan.js';
 import { pick } from '../pick.js';
 import { activeRideOf } from '../rides/history.js';
@@ -50,12 +51,12 @@ async function openRequest(tx, user, createdAt) {
 }
 
 export async function requestDeletion(ctx, user) {
-  const request = await withCardsLocked(ctx, user.id, (tx) =>
+  const request = await withUserLocked(ctx, user.id, (tx) =>
     openRequest(tx, user, ctx.clock.date()),
   );
   await endSessions(ctx, { userId: user.id });
   ctx.tracker.refresh(user.id);
-  await passOfferOn(ctx, user.id);
+  await withdrawOffer(ctx, user.id);
   return viewRequest(ctx, request);
 }
 
@@ -67,7 +68,7 @@ export async function carryOutDeletion(ctx, id) {
   const request = await ctx.db.deletionRequest.findFirst({ where: { id, status: 'open' } });
   if (!request) return;
   const { userId } = request;
-  await withCardsLocked(ctx, userId, async (tx) => {
+  await withUserLocked(ctx, userId, async (tx) => {
     await assertNoRide(tx, userId, 'This person has a ride under way. End it first.');
     await erasePerson(tx, userId, ctx.clock.date());
   });

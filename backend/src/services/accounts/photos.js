@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { HOUR } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
-import { withCardsLocked } from '../payments/cards.js';
+import { withUserLocked } from './locks.js';
 import { throttle } from './throttle.js';
 import { viewUser } from './users.js';
 
@@ -37,7 +37,7 @@ async function reencode(bytes) {
 export async function replacePhoto(ctx, userId, bytes) {
   await throttle(ctx, PHOTOS_PER_USER, userId);
   const jpeg = await reencode(bytes);
-  await withCardsLocked(ctx, userId, async (tx) => {
+  await withUserLocked(ctx, userId, async (tx) => {
     await tx.photo.deleteMany({ where: { userId } });
     const { id } = await tx.photo.create({ data: { userId, jpeg }, select: { id: true } });
     await tx.user.update({ where: { id: userId }, data: { photoUrl: `/photos/${id}` } });

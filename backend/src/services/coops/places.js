@@ -36,6 +36,15 @@ export async function namePoint(ctx, point) {
   return { label: null, detail: null, ...names.find(Boolean), ...point };
 }
 
+/** Adds the second line that search would have shown, where the map has the place by that name. */
+export const describePlaces = (ctx, places) =>
+  Promise.all(
+    places.map(async (place) => {
+      const { label, detail } = await namePoint(ctx, { lat: place.lat, lng: place.lng });
+      return { ...place, detail: label === place.label ? detail : null };
+    }),
+  );
+
 /** Where extracts overlap, the one with the most to show. */
 export async function drawTile(ctx, { z, x, y }) {
   const tiles = await Promise.all((await ctx.coops.allMaps()).map((map) => map.tile(z, x, y)));

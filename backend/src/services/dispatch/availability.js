@@ -1,4 +1,5 @@
 import { Refusal } from '../../refusal.js';
+import { lockDriver } from '../accounts/locks.js';
 import { announceAccount } from '../accounts/users.js';
 import { withdrawOffer } from './offers.js';
 
@@ -18,7 +19,7 @@ export async function goOnline(ctx, userId) {
 /** Returns the driver profile, which is still online if a ride is under way. */
 export async function takeOffline(ctx, userId) {
   await ctx.db.$transaction(async (tx) => {
-    await tx.$executeRaw`SELECT 1 FROM "DriverProfile" WHERE "userId" = ${userId}::uuid FOR NO KEY UPDATE`;
+    await lockDriver(tx, userId);
     if (await tx.ride.count({ where: { driverId: userId, endedAt: null } })) return;
     await tx.driverProfile.update({ where: { userId }, data: { online: false } });
   });

@@ -1,8 +1,7 @@
 import CheapRuler from 'cheap-ruler';
-import { MINUTE } from '../../../../common/rules.js';
+import { PING_FRESH_MS } from '../../../../common/rules.js';
 
 const REACH_METRES = 8000;
-const PING_FRESH_MS = MINUTE;
 
 /**
  * The co-op's nearest member who could take an offer now, as `{ userId, lat, lng, metres }`.

@@ -90,5 +90,9 @@ export async function answerOffer(ctx, driverId, { offerId, accept: accepted }) 
 /** Passes on the offer of a driver who is no longer available. */
 export async function withdrawOffer(ctx, driverId) {
   const offer = await findOpenOffer(ctx.db, driverId);
-  if (offer) await answerOffer(ctx, driverId, { offerId: offer.id, accept: false });
+  if (!offer) return;
+  await changeRide(ctx, offer.rideId, async (change) => {
+    const open = await findOpenOffer(change.tx, driverId);
+    if (open?.id === offer.id) await decline(change, driverId);
+  });
 }

@@ -1,24 +1,14 @@
 import { Refusal, notFound } from '../../refusal.js';
-import { withCardsLocked } from '../payments/cards.js';
+import { lockDriver, withUserLocked } from '../accounts/locks.js';
 import { announceAccount, publicPerson, viewDriver } from '../accounts/users.js';
 import { findAccount, leaveAccountNews } from '../coops/admins.js';
 import { withdrawOffer } from '../dispatch/offers.js';
 import { newestFirst } from '../paging.js';
 import { pick } from '../pick.js';
 
-/** Accepting an offer takes the same lock, so a ride cannot begin while the profile changes. */
-async function lockProfile(tx, userId) {
-  await tx.$executeRaw`SELECT 1 FROM "DriverProfile" WHERE "userId" = ${userId}::uuid FOR NO KEY UPDATE`;
-  return tx.driverProfile.findUnique({ where: { userId } });
-}
-
-/** An offer may lapse just as it is withdrawn, which comes to the same. */
-export const passOfferOn = (ctx, userId) =>
-  ctx.background.run('withdraw an offer', () => withdrawOffer(ctx, userId));
-
 async function storeApplication(tx, userId, application) {
   const { role, coopId } = await tx.user.findUniqueOrThrow({ where: { id: userId } });
-  const profile = await lockProfile(tx, userId);
+  const profile = await lockDriver(tx, userId);
   if (role === 'admin' && coopId !== application.coopId) {
     throw new Refusal(409, 'other_coop', 'An admin can only drive for their own co-op.');
   }
@@ -48,10 +38,10 @@ async function storeApplication(tx, userId, application) {
 /** A first application, a new try, or a change of vehicle or co-op. Returns the driver profile. */
 export async function applyToDrive(ctx, user, application) {
   await ctx.coops.get(application.coopId);
-  const changed = await withCardsLocked(ctx, user.id, (tx) =>
+  const changed = await withUserLocked(ctx, user.id, (tx) =>
     storeApplication(tx, user.id, application),
   );
-  if (changed) await passOfferOn(ctx, user.id);
+  if (changed) await withdrawOffer(ctx, user.id);
   return (await announceAccount(ctx, user.id)).driver;
 }
 
@@ -79,10 +69,17 @@ export const listMembers = (ctx, coopId, { status, ...page }) =>
   loadMembers(ctx.db, coopId, newestFirst({ coopId, status }, page, 'userId'));
 
 /** Repeating the standing decision records nothing. `byUserId` is null for the operator. */
-async function recordDecision(tx, { userId, coopId, status, reason: typed, ...made }) {
+async function recordDecision(tx, { userId, coopId, status, reason: typed, plate, ...made }) {
   const reason = typed || null;
-  const profile = await lockProfile(tx, userId);
+  const profile = await lockDriver(tx, userId);
   if (profile?.coopId !== coopId) throw notFound('member');
+  if (plate && plate !== profile.plate) {
+    throw new Refusal(
+      409,
+      'vehicle_changed',
+      'They have just changed their vehicle. Check it first.',
+    );
+  }
   if (profile.status === status) return;
   const approved = status === 'approved';
   await tx.driverProfile.update({
@@ -99,7 +96,7 @@ async function recordDecision(tx, { userId, coopId, status, reason: typed, ...ma
   });
 }
 
-export async function decideOnMember(ctx, admin, userId, { status, reason }) {
+export async function decideOnMember(ctx, admin, userId, { status, reason, plate }) {
   if (userId === admin.id) {
     const message = 'Another admin, or the operator, must decide on your own membership.';
     throw new Refusal(403, 'own_membership', message);
@@ -107,9 +104,9 @@ export async function decideOnMember(ctx, admin, userId, { status, reason }) {
   const { coopId } = admin;
   const made = { byUserId: admin.id, createdAt: ctx.clock.date() };
   await ctx.db.$transaction((tx) =>
-    recordDecision(tx, { userId, coopId, status, reason, ...made }),
+    recordDecision(tx, { userId, coopId, status, reason, plate, ...made }),
   );
-  if (status !== 'approved') await passOfferOn(ctx, userId);
+  if (status !== 'approved') await withdrawOffer(ctx, userId);
   await announceAccount(ctx, userId);
   return (await loadMembers(ctx.db, coopId, { where: { userId } }))[0];
 }

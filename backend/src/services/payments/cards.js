@@ -1,17 +1,11 @@
 import { Refusal, notFound } from '../../refusal.js';
+import { withUserLocked } from '../accounts/locks.js';
 import { pick } from '../pick.js';
 import { inTime } from './processor.js';
 
 const MAX_CARDS = 20;
 
 const viewCard = (card) => pick(card, ['id', 'brand', 'last4', 'isDefault']);
-
-/** One change to a person's cards, or one request that picks a card, at a time. */
-export const withCardsLocked = (ctx, userId, work) =>
-  ctx.db.$transaction(async (tx) => {
-    await tx.$executeRaw`SELECT 1 FROM "User" WHERE id = ${userId}::uuid FOR NO KEY UPDATE`;
-    return work(tx);
-  });
 
 async function callProcessor(ctx, method, call) {
   try {
@@ -57,7 +51,7 @@ export async function addCard(ctx, user, { providerToken, coopId }) {
   });
   if (!saved.ok)
     throw new Refusal(402, 'card_refused', 'That card could not be saved. Try another.');
-  return withCardsLocked(ctx, userId, async (tx) => {
+  return withUserLocked(ctx, userId, async (tx) => {
     const isDefault = (await tx.paymentMethod.count({ where: { userId } })) === 0;
     const { token, brand, last4 } = saved;
     const data = { userId, coopId: coop.id, providerToken: token, brand, last4, isDefault };
@@ -72,7 +66,7 @@ async function ownCard(db, userId, id) {
 }
 
 export const makeDefault = (ctx, userId, id) =>
-  withCardsLocked(ctx, userId, async (tx) => {
+  withUserLocked(ctx, userId, async (tx) => {
     await ownCard(tx, userId, id);
     await tx.paymentMethod.updateMany({ where: { userId }, data: { isDefault: false } });
     return viewCard(await tx.paymentMethod.update({ where: { id }, data: { isDefault: true } }));
@@ -81,7 +75,7 @@ export const makeDefault = (ctx, userId, id) =>
 /** Removes the card at the processor first, so that a failure leaves no card we have lost track of. */
 export async function discardCard(ctx, { id, userId, coopId, providerToken }) {
   await callProcessor(ctx, 'removeCard', { coopId, token: providerToken });
-  await withCardsLocked(ctx, userId, async (tx) => {
+  await withUserLocked(ctx, userId, async (tx) => {
     await tx.paymentMethod.deleteMany({ where: { id } });
     const heir = await tx.paymentMethod.findFirst({
       where: { userId },

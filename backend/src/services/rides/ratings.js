@@ -1,7 +1,7 @@
 import { RIDE } from '../../../../common/rides.js';
 import { DAY, RATING_WINDOW_MS } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
-import { withCardsLocked } from '../payments/cards.js';
+import { withUserLocked } from '../accounts/locks.js';
 import { newestFirst } from '../paging.js';
 import { pick } from '../pick.js';
 
@@ -26,7 +26,7 @@ export async function rateRide(ctx, fromUserId, rideId, { stars, comment }) {
   assertRatable(ride, createdAt);
   const toUserId = fromUserId === ride.riderId ? ride.driverId : ride.riderId;
 
-  return withCardsLocked(ctx, toUserId, async (tx) => {
+  return withUserLocked(ctx, toUserId, async (tx) => {
     const { deletedAt } = await tx.user.findUniqueOrThrow({ where: { id: toUserId } });
     // Words about someone whose data is deleted could name them again.
     const words = comment && !deletedAt ? comment : null;

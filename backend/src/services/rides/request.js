@@ -1,9 +1,10 @@
 import { SEARCH_MS } from '../../../../common/rules.js';
 import { Refusal } from '../../refusal.js';
+import { withUserLocked } from '../accounts/locks.js';
 import { findUnpaidRide } from '../accounts/users.js';
 import { DEADLINE, schedule } from '../deadlines/schedule.js';
 import { liveQuote, quotedTerms } from '../fares/quotes.js';
-import { chooseCard, withCardsLocked } from '../payments/cards.js';
+import { chooseCard } from '../payments/cards.js';
 import {
   appendOperation,
   operationsOf,
@@ -60,7 +61,7 @@ async function createRide(tx, now, riderId, { quoteId, paymentMethodId }) {
 
 /** Returns the ride's id. The search for a driver starts once the hold is in place. */
 export async function requestRide(ctx, riderId, order) {
-  const ride = await withCardsLocked(ctx, riderId, (tx) =>
+  const ride = await withUserLocked(ctx, riderId, (tx) =>
     createRide(tx, ctx.clock.now(), riderId, order),
   );
   if (ride.paymentStatus !== 'pending') return ride.id;

@@ -13,7 +13,7 @@ function DecisionButton({ member, decision }) {
   const save = (grounds) => decide({ userId: member.userId, status, ...grounds });
 
   const withStatement = async () =>
-    (await confirm(question)) && !(await save({ licenceChecked: true })).error;
+    (await confirm(question)) && !(await save({ licenceChecked: true, plate: member.plate })).error;
 
   const withReason = () =>
     ask(TextQuestion, {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { MINUTE } from '../../../../common/rules.js';
+import { PING_FRESH_MS } from '../../../../common/rules.js';
 import {
   Avatar,
   Button,
@@ -18,9 +18,6 @@ import { selectUser } from '../../../store/session';
 import { formatDateTime, plural } from '../../../utils/format';
 import { STANDINGS, vehicleRow } from '../../shared/profile/standing';
 import { Decide } from './Decide';
-
-/** A phone that died stays switched online, but gets no offers. */
-const SILENT_AFTER_MS = MINUTE;
 
 const DECIDED = { approved: 'Approved', rejected: 'Rejected', suspended: 'Suspended' };
 
@@ -63,7 +60,7 @@ function Record({ decisions }) {
 function standingOf({ status, online, lastSeenAt }) {
   if (status !== 'approved') return STANDINGS[status];
   if (!online) return { label: 'Offline' };
-  const heard = serverNow() - Date.parse(lastSeenAt) < SILENT_AFTER_MS;
+  const heard = serverNow() - Date.parse(lastSeenAt) < PING_FRESH_MS;
   return heard
     ? { label: 'Online', tone: 'good', icon: 'radio-outline' }
     : { label: 'Online, no signal', tone: 'warning' };
