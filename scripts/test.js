@@ -1,4 +1,4 @@
-// Runs every check, or only those named: npm test -- server browser
+// Runs the usual checks, or only those named: npm test -- server browser
 import { buildBrowserApp, buildDatabaseClient } from './build.js';
 import { installChromium } from './chromium.js';
 import { installPackages } from './install.js';
@@ -33,9 +33,14 @@ const CHECKS = {
     buildBrowserApp();
     check('Browser tests', ['playwright', 'test']);
   },
+  package: () =>
+    check('The installed package', ['vitest', 'run', 'installed'], {
+      env: { TEST_INSTALL: process.env.TEST_INSTALL ?? 'tarball' },
+    }),
 };
+const BY_DEFAULT = ['lint', 'server', 'app', 'exports', 'browser'];
 
-const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(CHECKS);
+const names = process.argv.length > 2 ? process.argv.slice(2) : BY_DEFAULT;
 const unknown = names.find((name) => !Object.hasOwn(CHECKS, name));
 if (unknown) {
   console.error(`There is no check "${unknown}". Choose from: ${Object.keys(CHECKS).join(', ')}.`);

@@ -1,37 +1,16 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, watch } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { json } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { DEMO_AREA, writeDemoMap } from '../src/seeds/demoMap.js';
-import { createClient } from './support/client.js';
 import { apply } from './support/coops.js';
-import { createScratchDatabase, onPostgres } from './support/database.js';
+import { onPostgres } from './support/database.js';
+import { creation, useOperator } from './support/operator.js';
 import { DROP, PICKUP } from './support/people.js';
 import { TOWN, writeTinyTown } from './support/tinyTown.js';
 
 // These tests follow one operator, in order, each command a process of its own.
 
-const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
-const OPTIONS = {
-  name: 'Tiny Town',
-  area: 'west.geojson',
-  map: 'town.osm.pbf',
-  country: 'li',
-  currency: 'chf',
-  timezone: 'europe/vaduz',
-  admin: 'Karin@example.org',
-  'base-fare': '2.50',
-  'per-km': '1,20',
-  'per-min': '.15',
-  'min-fare': 'CHF 5',
-  'cancel-fee': '3',
-};
 const EAST = {
   name: 'East End',
   area: 'east.geojson',
@@ -43,65 +22,11 @@ const EAST = {
   'min-fare': '1,000',
 };
 
-const texts = [];
-const gateway = createServer(async (request, response) => {
-  texts.push(await json(request));
-  response.end();
-});
-const running = new Set();
-let folder, database, serving;
-
-function launch(args, env) {
-  const options = {
-    cwd: folder,
-    env: { PATH: process.env.PATH, DATA_DIR: 'data', DATABASE_URL: database.url, ...env },
-  };
-  let child;
-  const ended = new Promise((resolve) => {
-    child = execFile(CLI, args, options, (error, stdout, stderr) =>
-      resolve({ code: child.exitCode ?? child.signalCode, stdout, stderr }),
-    );
-  });
-  running.add(child);
-  return { child, ended };
-}
-
-const run = (...args) => launch(args).ended;
-const creation = (change) => [
-  'coop',
-  'create',
-  ...Object.entries({ ...OPTIONS, ...change }).flatMap(([name, value]) => [`--${name}`, value]),
-];
-
-async function succeed(...args) {
-  const { code, stdout, stderr } = await run(...args);
-  expect(code, stderr).toBe(0);
-  return stdout;
-}
-
-async function serve() {
-  const server = launch(['serve'], serving);
-  const failed = server.ended.then(({ stderr }) => Promise.reject(new Error(stderr)));
-  const [output] = await Promise.race([once(server.child.stdout, 'data'), failed]);
-  const [url] = /http:\S+/.exec(output);
-  const client = (token) =>
-    createClient(() => url, token, { headers: { 'X-Forwarded-Proto': 'https' } });
-  async function signIn(contact) {
-    await client().post('/auth/code', { contact });
-    const code = texts.at(-1).text.slice(0, 6);
-    return client((await client().post('/auth/verify', { contact, code })).token);
-  }
-  return { ...server, signIn };
-}
+const { launch, path, run, serve, succeed } = useOperator();
 
 beforeAll(async () => {
-  folder = await mkdtemp(join(tmpdir(), 'coop-cli-'));
-  database = await createScratchDatabase();
-  await once(gateway.listen(0, '127.0.0.1'), 'listening');
-  const SMS_GATEWAY_URL = `http://127.0.0.1:${gateway.address().port}`;
-  serving = { PORT: '0', TRUST_PROXY: '1', PAYMENT_PROCESSOR: 'fake', SMS_GATEWAY_URL };
-  await writeTinyTown(join(folder, 'town.osm.pbf'));
-  await writeDemoMap(join(folder, 'city.osm.pbf'));
+  await writeTinyTown(path('town.osm.pbf'));
+  await writeDemoMap(path('city.osm.pbf'));
   const areas = {
     west: TOWN.area(0, 0, 15_000, 4000),
     east: TOWN.area(15_000, 0, 20_000, 4000),
@@ -109,14 +34,8 @@ beforeAll(async () => {
     city: DEMO_AREA,
   };
   for (const [name, area] of Object.entries(areas)) {
-    await writeFile(join(folder, `${name}.geojson`), JSON.stringify(area));
+    await writeFile(path(`${name}.geojson`), JSON.stringify(area));
   }
-});
-afterEach(() => running.forEach((child) => child.kill('SIGKILL')));
-afterAll(async () => {
-  gateway.close();
-  await database.drop();
-  await rm(folder, { recursive: true, maxRetries: 5 });
 });
 
 describe('before anything is opened', () => {
@@ -132,13 +51,13 @@ describe('before anything is opened', () => {
       stdout: '',
       stderr: expect.stringMatching(message),
     });
-    expect(existsSync(join(folder, 'data'))).toBe(false);
+    expect(existsSync(path('data'))).toBe(false);
   });
 
   test('settings are read from a .env file, without a word about it', async () => {
-    await writeFile(join(folder, '.env'), 'PORT=soon\n');
+    await writeFile(path('.env'), 'PORT=soon\n');
     const answer = await run('coop', 'list');
-    await rm(join(folder, '.env'));
+    await rm(path('.env'));
     expect(answer).toEqual({
       code: 1,
       stdout: '',
@@ -148,7 +67,7 @@ describe('before anything is opened', () => {
 });
 
 test('an interrupted import leaves no co-op and no map', async () => {
-  const maps = join(folder, 'data', 'maps');
+  const maps = path('data', 'maps');
   await mkdir(maps, { recursive: true });
   const watcher = watch(maps);
   const { child, ended } = launch(creation({ area: 'city.geojson', map: 'city.osm.pbf' }));
