@@ -92,7 +92,7 @@ test('two people ride together, and the rider’s skip moves the driver’s car'
   await expect
     .poll(() => demo.ctx.db.driverProfile.findMany({ where: { online: true } }))
     .toMatchObject([{ plate: 'MLB482' }]);
-  await requestRide(rider, 'Järntorget');
+  await requestRide(rider, 'Ullevi');
   await tap(driver, 'Accept');
 
   await expect(rider.getByText('Amir Lund')).toBeVisible();

@@ -15,6 +15,8 @@ const TURN_SECONDS = 0.8;
 const MAX_LEAD_METRES = 120;
 /** Farther than this, as after a long silence, a glide would only keep the car off the screen. */
 const MAX_GLIDE_METRES = 500;
+/** After a longer silence, such as a phone in a pocket, there is no movement to carry on. */
+const MAX_GLIDE_GAP_MS = 60_000;
 const PARKED_SLACK_METRES = 15;
 const HALF_CAR_METRES = 5;
 const METRES_PER_DEGREE = 111_195;
@@ -97,7 +99,10 @@ export function advanceCar(motion, { fix, line = null, now }) {
   const stays = settled && metresBetween(last, track.rest) < PARKED_SLACK_METRES;
   if (!rerouted && (stays || track.fix === before?.fix)) return { ...motion, latest: track };
 
-  const glides = last && metresBetween(last, track.fix) < MAX_GLIDE_METRES;
+  const glides =
+    last &&
+    metresBetween(last, track.fix) < MAX_GLIDE_METRES &&
+    track.fix.ts - before.fix.ts < MAX_GLIDE_GAP_MS;
   const shown = glides ? { ...last, along: rerouted ? null : last.along } : null;
   const next = { line, track, since: now, catchUp: 1, ...joinCourse(track, line, shown, now) };
   const joined = onCourse(next, now);

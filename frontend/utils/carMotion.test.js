@@ -140,6 +140,11 @@ test('never goes back for late or repeated pings', () => {
   expect(worstSlideBack(play(events))).toBeLessThan(0.001);
 });
 
+test('is put straight where the car is after minutes of silence', () => {
+  const frames = play(live([fix(0, 0), fix(180, 400)]), 180_000);
+  expect(frames.at(-1).along).toBeCloseTo(400, -1);
+});
+
 test('glides to the newest of ten old fixes that arrive at once', () => {
   const [first, ...batch] = cruise(11);
   const frames = play([[0, first, ROAD], ...batch.map((one) => [75_000, one, ROAD])]);

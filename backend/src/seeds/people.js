@@ -8,7 +8,7 @@ const scripted = (name) => ({
 });
 
 /** Where a browser that is elsewhere is put, and where the driver's seat starts. */
-export const PLACE_IN_TOWN = at('Gothenburg Opera');
+export const PLACE_IN_TOWN = at('Järntorget');
 export const SEAT_START = at('Götaplatsen');
 
 export const DEMO_ACCOUNTS = [
@@ -24,7 +24,7 @@ export const DEMO_ACCOUNTS = [
 
 export const SCRIPTED_DRIVERS = [
   ['Sara Nilsson', car('Volvo', 'EX40', 'GBG214'), at('Ullevi')],
-  ['Yusuf Demir', car('Toyota', 'Corolla', 'HSN907'), at('Järntorget')],
+  ['Yusuf Demir', car('Toyota', 'Corolla', 'HSN907'), at('Masthugg Church')],
   ['Elin Holm', car('Kia', 'Niro', 'ELH533'), at('Chalmers University')],
   ['Daniel Tesfay', car('Polestar', '2', 'DTF061'), at('Backaplan')],
   ['Ingrid Sand', car('Skoda', 'Octavia', 'ISD778'), at('Mariaplan')],

@@ -6,8 +6,11 @@ const HAIL_AFTER_MS = { first: 3 * SECOND, next: 15 * SECOND, riderAbout: 2 * MI
 /** Long enough for the search to have asked a driver, if it can. */
 const UNANSWERED_MS = 3 * SECOND;
 
-export const isUnanswered = (search, now) =>
-  !driverAsked(search) && now - search.searchStartedAt >= UNANSWERED_MS;
+/** Whether a search has got past the people at the wheel, to a scripted driver or to nobody. */
+export function hasPassedPeople(search, drivers, now) {
+  const asked = driverAsked(search);
+  return asked ? drivers.has(asked) : now - search.searchStartedAt >= UNANSWERED_MS;
+}
 
 /** Sends scripted riders to the people in a driver's seat, and keeps them out of everyone's way. */
 export function createHailing(ctx, { riders, drivers, scriptedIds }) {
@@ -29,7 +32,7 @@ export function createHailing(ctx, { riders, drivers, scriptedIds }) {
   async function giveWay({ searches }) {
     const personWaits = searches.some((ride) => !riders.has(ride.riderId) && !driverAsked(ride));
     for (const ride of searches.filter(({ riderId }) => riders.has(riderId))) {
-      const unwanted = drivers.has(driverAsked(ride)) || isUnanswered(ride, ctx.clock.now());
+      const unwanted = hasPassedPeople(ride, drivers, ctx.clock.now());
       if (personWaits || unwanted) await riders.get(ride.riderId).cancel(ride.id);
     }
   }

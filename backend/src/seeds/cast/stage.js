@@ -1,6 +1,6 @@
 import { SECOND } from '../../../../common/rules.js';
 import { finishDueWork } from '../../services/deadlines/worker.js';
-import { createHailing, isUnanswered } from './hailing.js';
+import { createHailing, hasPassedPeople } from './hailing.js';
 import { readScene } from './scene.js';
 
 const SHORTEST_STEP_MS = SECOND;
@@ -15,7 +15,9 @@ export function createStage(ctx, { drivers, riders, carOf, moveClock }) {
   /** Scripted drivers stand aside for a person at the wheel, until that leaves a rider waiting. */
   const areDriversNeeded = ({ seats, searches }) =>
     seats.length === 0 ||
-    searches.some((ride) => !riders.has(ride.riderId) && isUnanswered(ride, ctx.clock.now()));
+    searches.some(
+      (ride) => !riders.has(ride.riderId) && hasPassedPeople(ride, drivers, ctx.clock.now()),
+    );
 
   async function cue({ stored } = {}) {
     const scene = await look();
