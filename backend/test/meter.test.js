@@ -9,7 +9,7 @@ import {
   simulateDrive,
   simulatePings,
 } from '../../bench/support/drive.js';
-import { measureLine } from '../../common/routeLine.js';
+import { measureLine, pointAt } from '../../common/routeLine.js';
 import { HOUR, MINUTE } from '../../common/rules.js';
 import { meterTrip } from '../src/services/fares/meter/index.js';
 import { importMap, openMap } from '../src/services/maps/index.js';
@@ -240,4 +240,19 @@ describe('a phone that is silent', () => {
     ['after the first few pings', pings.slice(0, 6)],
     ['but for the first and last few', outside(200, 4800)],
   ])('%s gives no figure', async (_, few) => expect(await meterTrip(map, few, ends)).toBeNull());
+});
+
+test('a fast turn just after the start or before the end is not taken for a leap', async () => {
+  const corners = [
+    [1000, 1080],
+    [1000, 1000],
+    [2000, 1000],
+    [2000, 1080],
+  ];
+  const line = measureLine(corners.map((corner) => TOWN.at(...corner)));
+  const pings = Array.from({ length: 16 }, (_, n) => {
+    const { lat, lng } = pointAt(line, (line.length * n) / 15);
+    return { lat, lng, ts: DRIVE_START + 4000 * n };
+  });
+  expect(await meterTrip(map, pings)).toBeCloseTo(1.16, 2);
 });

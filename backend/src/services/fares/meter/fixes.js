@@ -41,7 +41,8 @@ function stepBetween(from, to) {
 
 /** The steps that end far from where the velocity around them leads, and by how much. */
 function leapsIn(fixes) {
-  const slack = FIX_SLACK_METRES + 3 * noiseOf(fixes);
+  const noise = noiseOf(fixes);
+  const slack = FIX_SLACK_METRES + 3 * noise;
   const steps = fixes.slice(1).map((fix, i) => stepBetween(fixes[i], fix));
   return steps.flatMap((step, i) => {
     const first = Math.max(0, Math.min(i - 2, steps.length - 5));
@@ -50,8 +51,13 @@ function leapsIn(fixes) {
       (axis) => step[axis] - step.seconds * median(around, (near) => near[axis] / near.seconds),
     );
     const metres = Math.hypot(east, north);
+    // A sharp turn leaves the course too, but covers no more ground than the steps around it.
+    const pace = median(around, (near) => Math.hypot(near.east, near.north) / near.seconds);
+    const isLong = Math.hypot(step.east, step.north) > pace * step.seconds + 3 * noise;
     // Hard braking or turning, at 2 m/s², moves a car off its course by seconds² metres.
-    return metres > slack + step.seconds ** 2 ? [{ landing: i + 1, east, north, metres }] : [];
+    return metres > slack + step.seconds ** 2
+      ? [{ landing: i + 1, east, north, metres, isLong }]
+      : [];
   });
 }
 
@@ -72,6 +78,7 @@ function withoutExcursions(fixes) {
     );
     if (back >= 0) strays.push([landing, leaps[(i += back + 1)].landing]);
     else if (overlapped) strays.push([landing, overlapped.landing].sort((a, b) => a - b));
+    else if (!leaps[i].isLong) continue;
     else if (landing <= 2) strays.push([0, landing]);
     else if (landing >= fixes.length - 2) strays.push([landing, fixes.length]);
   }
