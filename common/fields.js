@@ -30,7 +30,11 @@ export const plate = z
       .replace(/[\s\p{Pd}]/gu, '')
       .toUpperCase(),
   )
-  .pipe(z.string().regex(/^[\p{L}\p{N}]{2,10}$/u, 'A plate has 2 to 10 letters or digits.'));
+  .pipe(
+    z
+      .string()
+      .regex(/^(?:[\p{L}\p{N}]\p{M}{0,3}){2,10}$/u, 'A plate has 2 to 10 letters or digits.'),
+  );
 
 const SEATS_MESSAGE = 'Enter 1 to 16 passenger seats.';
 

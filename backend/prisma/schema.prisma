@@ -275,6 +275,8 @@ model Ride {
   destinationChanged Boolean @default(false)
   /// A quote that the rider confirmed and the driver's app has yet to acknowledge.
   pendingQuote       Json?
+  /// Earlier quotes and when each was replaced, in case a Complete from before then is on its way.
+  replacedTerms      Json?
 
   actualKm       Float?
   actualMin      Float?
@@ -367,6 +369,8 @@ model PaymentMethod {
   brand         String
   last4         String
   isDefault     Boolean
+  /// Set while the processor is removing it, so that no ride takes it up.
+  isLeaving     Boolean @default(false)
 
   user       User               @relation(fields: [userId], references: [id])
   operations PaymentOperation[]

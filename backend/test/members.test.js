@@ -175,3 +175,9 @@ test('an approval of a vehicle that has since been changed is refused', async ()
   );
   expect((await admin.put(path, { status: 'approved', plate: 'fl 888' })).status).toBe('approved');
 });
+
+test('a plate may be in a script with vowel signs', async () => {
+  expect((await apply(await world.person(), world.coop, { plate: 'ঢাকা ১২৩৪' })).plate).toBe(
+    'ঢাকা১২৩৪',
+  );
+});

@@ -106,7 +106,7 @@ test('places are searched, named and remembered', async () => {
   expect((await rider.get(`/places/at?lat=${found.lat}&lng=${found.lng}`)).label).toBe(
     'General Hospital',
   );
-  expect(await rider.get('/places?q=')).toEqual([]);
+  expect(await rider.get('/places?q=&lat=&lng=')).toEqual([]);
   expect(await rider.get('/places/recent')).toEqual([]);
   for (const drop of [DROP, at(3000, 1000), DROP]) {
     await rider.post(`/rides/${(await rider.request(PICKUP, drop)).id}/cancel`);

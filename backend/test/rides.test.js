@@ -311,6 +311,19 @@ describe('changing the destination', () => {
     });
   });
 
+  test('it does not bind a trip whose Complete was tapped before the acknowledgement', async () => {
+    const { driver, quote, path } = await propose();
+    await driver.drive({ fromMetres: 3500, minutes: 5 });
+    const tappedAt = world.clock.now();
+    world.tick(MINUTE);
+    await driver.post(`${path}/destination/acknowledge`, { quoteId: quote.id });
+    expect(await driver.post(`${path}/complete`, { tappedAt })).toMatchObject({
+      dropLabel: DROP.label,
+      destinationChanged: false,
+      finalFare: 1000,
+    });
+  });
+
   test('a move under 200 m is refused, and such a quote makes no ride of its own', async () => {
     const { rider, driver, quote, path } = await propose();
     const drop = { ...TOWN.at(6150, 1000), label: 'Next door' };

@@ -181,6 +181,7 @@ CREATE TABLE "Ride" (
     "routeSeconds" DOUBLE PRECISION NOT NULL,
     "destinationChanged" BOOLEAN NOT NULL DEFAULT false,
     "pendingQuote" JSONB,
+    "replacedTerms" JSONB,
     "actualKm" DOUBLE PRECISION,
     "actualMin" DOUBLE PRECISION,
     "finalFare" INTEGER,
@@ -241,6 +242,7 @@ CREATE TABLE "PaymentMethod" (
     "brand" TEXT NOT NULL,
     "last4" TEXT NOT NULL,
     "isDefault" BOOLEAN NOT NULL,
+    "isLeaving" BOOLEAN NOT NULL DEFAULT false,
 
     CONSTRAINT "PaymentMethod_pkey" PRIMARY KEY ("id")
 );

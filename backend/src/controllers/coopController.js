@@ -1,7 +1,11 @@
 import { briefCoop } from '../services/coops/directory.js';
 import { fareHistory, workedExample } from '../services/fares/tables.js';
 
-export const list = async (ctx) => (await ctx.coops.all()).map(briefCoop);
+export async function list(ctx, { query: { limit, before } }) {
+  const coops = await ctx.coops.all();
+  const rest = coops.slice(coops.findIndex(({ id }) => id === before) + 1);
+  return rest.slice(0, limit).map(briefCoop);
+}
 
 export async function show(ctx, { params }) {
   // Reading them all first brings the area up to date.

@@ -1,6 +1,6 @@
 import * as cards from '../services/payments/cards.js';
 
-export const list = (ctx, { user }) => cards.listCards(ctx, user.id);
+export const list = (ctx, { user, query }) => cards.listCards(ctx, user.id, query);
 
 export const add = (ctx, { user, body }) => cards.addCard(ctx, user, body);
 

@@ -9,6 +9,7 @@ export const coopRoutes = [
     path: '/coops',
     access: 'user',
     summary: 'Every co-op on this server, oldest first',
+    query: page.extend({ limit: page.shape.limit.unwrap().optional() }),
     handle: coop.list,
   },
   {

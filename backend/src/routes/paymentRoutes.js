@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { text } from '../../../common/fields.js';
 import * as payment from '../controllers/paymentController.js';
-import { idParam } from './schemas.js';
+import { idParam, page } from './schemas.js';
 
 const providerToken = text({ what: 'the processor’s token', max: 500 }).refine(
   (token) => !/^[\d\s-]{12,25}$/.test(token),
@@ -14,6 +14,7 @@ export const paymentRoutes = [
     path: '/payment-methods',
     access: 'user',
     summary: 'Your saved cards',
+    query: page,
     handle: payment.list,
   },
   {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_SEARCH_LENGTH, text } from '../../../common/fields.js';
 import * as place from '../controllers/placeController.js';
-import { positionQuery } from './schemas.js';
+import { optionalPositionQuery, positionQuery } from './schemas.js';
 
 const tileNumber = (max) => z.coerce.number().int().min(0).max(max);
 
@@ -11,9 +11,9 @@ export const placeRoutes = [
     path: '/places',
     access: 'user',
     summary: 'Search places, streets and addresses, nearest first among equals',
-    query: positionQuery
-      .partial()
-      .extend({ q: text({ what: 'the search', min: 0, max: MAX_SEARCH_LENGTH }) }),
+    query: optionalPositionQuery.extend({
+      q: text({ what: 'the search', min: 0, max: MAX_SEARCH_LENGTH }),
+    }),
     handle: place.search,
   },
   {

@@ -10,9 +10,16 @@ export const page = z.object({
 
 const degrees = (range) => z.string().trim().min(1).pipe(z.coerce.number()).pipe(range);
 
+const blankAsAbsent = (schema) => z.preprocess((typed) => typed || undefined, schema.optional());
+
 export const positionQuery = z.object({
   lat: degrees(position.shape.lat),
   lng: degrees(position.shape.lng),
+});
+
+export const optionalPositionQuery = z.object({
+  lat: blankAsAbsent(positionQuery.shape.lat),
+  lng: blankAsAbsent(positionQuery.shape.lng),
 });
 
 /** Epoch milliseconds on a phone's clock, which may be years wrong. */

@@ -4,7 +4,7 @@ import { Refusal } from '../../refusal.js';
 
 export const SESSION_IDLE_MS = 30 * DAY;
 
-const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
+export const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
 
 export async function openSession(ctx, userId) {
   const session = await ctx.db.session.create({ data: { userId, lastUsedAt: ctx.clock.date() } });

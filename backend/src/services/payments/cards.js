@@ -1,5 +1,6 @@
 import { Refusal, notFound } from '../../refusal.js';
 import { withUserLocked } from '../accounts/locks.js';
+import { newestFirst } from '../paging.js';
 import { pick } from '../pick.js';
 import { inTime } from './processor.js';
 
@@ -16,8 +17,8 @@ async function callProcessor(ctx, method, call) {
   }
 }
 
-export async function listCards(ctx, userId) {
-  const cards = await ctx.db.paymentMethod.findMany({ where: { userId }, orderBy: { id: 'desc' } });
+export async function listCards(ctx, userId, page) {
+  const cards = await ctx.db.paymentMethod.findMany(newestFirst({ userId }, page));
   return cards.map(viewCard);
 }
 
@@ -27,6 +28,7 @@ export async function chooseCard(db, userId, id) {
     where: id ? { userId, id } : { userId, isDefault: true },
   });
   if (!card) throw new Refusal(402, 'no_card', 'Add a card to pay with.');
+  if (card.isLeaving) throw new Refusal(402, 'no_card', 'That card is being removed. Use another.');
   return { cardId: card.id, brand: card.brand, last4: card.last4 };
 }
 
@@ -85,15 +87,24 @@ export async function discardCard(ctx, { id, userId, coopId, providerToken }) {
   });
 }
 
-export async function removeCard(ctx, userId, id) {
-  const card = await ownCard(ctx.db, userId, id);
-  const inUse = await ctx.db.paymentOperation.count({
+async function retireCard(tx, userId, id) {
+  await ownCard(tx, userId, id);
+  const inUse = await tx.paymentOperation.count({
     where: {
       cardId: id,
       OR: [{ status: 'pending' }, { ride: { paymentStatus: { in: ['pending', 'authorized'] } } }],
     },
   });
-  if (inUse)
+  if (inUse) {
     throw new Refusal(409, 'card_in_use', 'This card is paying for a ride. Remove it afterwards.');
-  await discardCard(ctx, card);
+  }
+  return tx.paymentMethod.update({ where: { id }, data: { isLeaving: true } });
+}
+
+export async function removeCard(ctx, userId, id) {
+  const card = await withUserLocked(ctx, userId, (tx) => retireCard(tx, userId, id));
+  await discardCard(ctx, card).catch(async (error) => {
+    await ctx.db.paymentMethod.updateMany({ where: { id }, data: { isLeaving: false } });
+    throw error;
+  });
 }

@@ -114,6 +114,7 @@ export async function checkProcessor(processor, trial) {
   const call = (method, fields) =>
     processor[method]({
       coopId,
+      cardCoopId: coopId,
       currency,
       key: randomUUID(),
       rideId: randomUUID(),

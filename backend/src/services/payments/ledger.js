@@ -5,6 +5,7 @@ import { DEADLINE, schedule, unschedule } from '../deadlines/schedule.js';
 import { continueSearch } from '../dispatch/search.js';
 import { changeRide, updateRide } from '../rides/change.js';
 import { endRide } from '../rides/ending.js';
+import { markForReview } from '../rides/review.js';
 import { nextOperation, paymentState } from './plan.js';
 import { askProcessor } from './processor.js';
 
@@ -39,7 +40,12 @@ async function recordOutcome(change, operation, outcome) {
       ? { status: 'succeeded', ref: outcome.ref }
       : { status: 'declined', declineCode: outcome.code ?? 'declined' },
   });
-  if (count === 1 && operation.kind === 'authorize' && !outcome.ok) {
+  if (count === 0 || outcome.ok) return;
+  if (operation.kind === 'refund') {
+    const review = markForReview(change.ride, { refund_declined: true });
+    await updateRide(change, { ...review, needsReview: true });
+  }
+  if (operation.kind === 'authorize') {
     // Nothing came of the quote, so the rider may use it with another card.
     await updateRide(change, { quoteId: null });
     if (isActive(change.ride)) {
@@ -67,6 +73,8 @@ async function takeNextStep(change) {
   const planned = !operation && nextOperation(ride, operations);
   if (planned) operations.push((operation = await appendOperation(change, operations, planned)));
   await updatePaymentState(change, operations);
+  // The search may have just given up, which leaves a hold to void.
+  if (!operation && change.ride.status !== ride.status) return takeNextStep(change);
   if (!operation) return void (await unschedule(tx, [DEADLINE.payment], ride.id));
   return tx.paymentOperation.update({
     where: { id: operation.id },

@@ -54,7 +54,7 @@ async function send(processor, { id: key, kind, amount, targetRef, card, ride, r
   const call = { coopId, key, rideId, amount, currency };
   if (targetRef) return processor[kind]({ ...call, ref: targetRef });
   if (!card) return { ok: false, code: 'card_removed' };
-  return processor[kind]({ ...call, token: card.providerToken });
+  return processor[kind]({ ...call, token: card.providerToken, cardCoopId: card.coopId });
 }
 
 /** Sends a ledger operation. Returns `{ ok, ref }` or `{ ok: false, code }`, or throws. */

@@ -23,7 +23,12 @@ export async function endStuckRide(ctx, ride, endReason) {
   if (ride.status === RIDE.inProgress) {
     const { lastSeenAt, lastLat: lat, lastLng: lng } = await lastPing(ctx, ride);
     const until = Math.max(+ride.startedAt, +lastSeenAt);
-    measured = await measureTrip(ctx, ride, until, lat === null ? undefined : { lat, lng });
+    const end = lat === null ? undefined : { lat, lng };
+    measured = await measureTrip(ctx, ride, until, end).catch((err) => {
+      // This is the last way out of a ride, so it must work even if the meter does not.
+      ctx.log.error({ err, rideId: ride.id }, 'trip not metered');
+      return { until, trace: [], km: null };
+    });
   }
   await changeRide(ctx, ride.id, async (change) => {
     // A move since then shows that the ride is not stuck after all.

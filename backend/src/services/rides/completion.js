@@ -23,11 +23,14 @@ export async function measureTrip(ctx, ride, until, end = dropOf(ride)) {
 }
 
 export function completeRide(change, { until: completedAt, trace, km }, { endReason } = {}) {
-  const { ride } = change;
+  // A change of destination acknowledged after the tap came too late to bind.
+  const terms = change.ride.replacedTerms?.find(({ until }) => completedAt < until)?.terms;
+  const ride = { ...change.ride, ...terms };
   const minutes = (completedAt - ride.startedAt) / MINUTE;
   const priced = priceFinishedTrip(ride, { km: km ?? ride.quotedKm, minutes });
   const doubts = doubtsAboutTrip(ride, trace, { completedAt, fare: priced.fare });
   return endRide(change, 'complete', {
+    ...terms,
     completedAt: new Date(completedAt),
     // Earnings go to the day of the tap, however late it reached us.
     endedAt: new Date(completedAt),

@@ -3,6 +3,7 @@ import { MINUTE, MIN_TRIP_METRES } from '../../../../common/rules.js';
 import { DbNull } from '../../config/database.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { assertFarEnough, liveQuote, planRoute, quotedTerms, storeQuote } from '../fares/quotes.js';
+import { pick } from '../pick.js';
 import { changeRide, updateRide } from './change.js';
 import { measureTrip } from './completion.js';
 
@@ -66,9 +67,11 @@ export const acknowledgeDestination = (ctx, driverId, rideId, { quoteId }) =>
     const { ride } = change;
     if (ride.driverId !== driverId) throw notFound('ride');
     if (ride.pendingQuote?.id !== quoteId) return;
+    const terms = { ...quotedTerms(ride.pendingQuote), destinationChanged: true };
+    const replaced = { until: change.now, terms: pick(ride, Object.keys(terms)) };
     await updateRide(change, {
-      ...quotedTerms(ride.pendingQuote),
-      destinationChanged: true,
+      ...terms,
+      replacedTerms: [...(ride.replacedTerms ?? []), replaced],
       pendingQuote: DbNull,
       liveRoute: DbNull,
     });

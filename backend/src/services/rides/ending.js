@@ -22,6 +22,7 @@ export async function endRide(change, move, data) {
     endedAt: new Date(change.now),
     liveRoute: DbNull,
     pendingQuote: DbNull,
+    replacedTerms: DbNull,
     ...data,
   });
   await closeOpenOffer(change, 'expired');

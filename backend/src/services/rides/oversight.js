@@ -1,6 +1,7 @@
 import { isActive } from '../../../../common/rides.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { newestFirst } from '../paging.js';
+import { operationsOf } from '../payments/ledger.js';
 import { refundRide } from '../payments/settlement.js';
 import { endStuckRide } from './abandonment.js';
 import { changeRide, refusalForStatus, updateRide } from './change.js';
@@ -48,6 +49,10 @@ export async function refundAsAdmin(ctx, coopId, id, { reason }) {
     await refundRide(change, reason);
     await closeReview(change);
   });
+  const last = (await operationsOf(ctx.db, id)).at(-1);
+  if (last.kind === 'refund' && last.status === 'declined') {
+    throw new Refusal(402, 'refund_declined', 'The card service declined the refund.');
+  }
 }
 
 export async function endAsAdmin(ctx, coopId, id) {

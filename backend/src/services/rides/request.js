@@ -1,6 +1,7 @@
 import { SEARCH_MS } from '../../../../common/rules.js';
 import { Refusal } from '../../refusal.js';
-import { withUserLocked } from '../accounts/locks.js';
+import { lockDriver, withUserLocked } from '../accounts/locks.js';
+import { signedOut } from '../accounts/sessions.js';
 import { findUnpaidRide } from '../accounts/users.js';
 import { DEADLINE, schedule } from '../deadlines/schedule.js';
 import { liveQuote, quotedTerms } from '../fares/quotes.js';
@@ -18,6 +19,10 @@ import { activeRideOf } from './history.js';
 const HOLD_PATIENCE_MS = 8000;
 
 async function assertMayRequest(tx, riderId) {
+  const leaving = await tx.deletionRequest.count({ where: { userId: riderId, status: 'open' } });
+  if (leaving) throw signedOut();
+  // A member may be accepting an offer at this very moment.
+  await lockDriver(tx, riderId);
   if (await tx.ride.count({ where: activeRideOf(riderId) })) {
     throw new Refusal(409, 'ride_active', 'You already have a ride under way.');
   }

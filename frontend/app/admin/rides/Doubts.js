@@ -9,6 +9,7 @@ const REASONS = {
   start_before_cancel:
     'The driver, out of signal, had started the trip before the rider cancelled.',
   uncapped_over: `After a change of destination, the fare passed ${FARE_CAP_PERCENT}% of the new quote.`,
+  refund_declined: 'The card service declined a refund.',
   system_ended: 'The driver did not end this ride, so it was ended for them.',
 };
 
