@@ -1,12 +1,11 @@
 import { PLACE_IN_TOWN } from '../backend/src/seeds/people.js';
 import { expect, signInToDemo, tap, test } from './support/demo.js';
+import { liveCar } from './support/marker.js';
+import { chooseDestination } from './support/riding.js';
+import { LONDON } from './support/town.js';
 
-const LONDON = { lat: 51.5072, lng: -0.1276 };
-
-async function requestRide(page, destination) {
-  await tap(page, 'Where to?');
-  await page.getByLabel('Search for a destination').fill(destination);
-  await page.getByRole('button', { name: destination }).first().click();
+async function requestRide(page, label) {
+  await chooseDestination(page, { label });
   await tap(page, 'Request');
   await tap(page, 'Add a card');
   await tap(page, /4242/);
@@ -43,7 +42,7 @@ test('a newcomer far from Gothenburg skips through a whole ride', async ({ demo,
 
   for (const status of ['Your driver is arriving', 'Your driver has arrived', 'On trip']) {
     await expect(page.getByRole('heading', { name: status })).toBeVisible();
-    await expect(page.getByRole('img', { name: 'Car', exact: true })).toBeVisible();
+    await expect(liveCar(page)).toBeVisible();
     await tap(page, 'Skip ahead');
   }
   await expect(page.getByText(/Rate your ride with /)).toBeVisible();
