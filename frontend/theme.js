@@ -53,7 +53,7 @@ export const type = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 export const radius = { small: 10, card: 16, sheet: 28, round: 999 };
-export const size = { control: 56, touch: 44, phoneWidth: 430 };
+export const size = { control: 56, touch: 44, phoneWidth: 430, shortScreen: 700 };
 export const shadow = {
   floating: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.12)' },
   sheet: { boxShadow: '0 -4px 20px rgba(0, 0, 0, 0.08)' },

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { KitProvider } from '../components/kit';
+import { DOUBLE_TAP_MS } from '../components/kit/Button';
 import { writeToken } from '../services/tokenStorage';
 import { createStore } from '../store';
 import { aUser } from './fixtures';
@@ -13,8 +14,9 @@ export const SETTLE_MS = 50;
 /** Moves the clock, and lets what was waiting on it run. */
 export const advance = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-/** Presses a button by its name, and lets a quick reply come back. */
+/** Presses a button by its name once it can be, and lets a quick reply come back. */
 export async function press(name) {
+  if (screen.queryByRole('button', { name, disabled: true })) await advance(DOUBLE_TAP_MS);
   await userEvent.press(screen.getByRole('button', { name }));
   await advance(SETTLE_MS);
 }

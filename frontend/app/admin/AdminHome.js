@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ListRow, Pill, Screen } from '../../components/kit';
+import { Card, ListRow, Pill, Screen } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { RowGroup } from '../../components/RowGroup';
 import {
@@ -56,7 +56,6 @@ export function AdminHome() {
 
   return (
     <Screen title="Admin" subtitle={coop.name}>
-      <AreaMap coop={coop} />
       <RowGroup>
         <Way
           to="Applications"
@@ -83,11 +82,14 @@ export function AdminHome() {
           waiting={countOf(deletions)}
         />
       </RowGroup>
+      <Card title="Where rides can start">
+        <AreaMap coop={coop} />
+      </Card>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: 200, overflow: 'hidden', borderRadius: radius.card },
+  map: { height: 200, overflow: 'hidden', borderRadius: radius.small },
   count: { alignSelf: 'center' },
 });

@@ -55,6 +55,19 @@ function Times({ ride }) {
   );
 }
 
+function RefundNotice({ ride: { refundReason, paymentStatus } }) {
+  const made = paymentStatus === 'refunded';
+  return (
+    <Notice
+      tone={made ? 'info' : 'warning'}
+      icon="arrow-undo-outline"
+      title={made ? 'Reason for the refund' : 'The card processor has not made this refund yet'}
+    >
+      {refundReason}
+    </Notice>
+  );
+}
+
 function Details({ ride }) {
   const ending = endingReason(ride, 'admin');
   return (
@@ -62,11 +75,7 @@ function Details({ ride }) {
       <TripStatus trip={ride} amount={ride.amountDue} />
       <Doubts ride={ride} />
       {ending && <Notice icon="information-circle-outline">{ending}</Notice>}
-      {Boolean(ride.refundReason) && (
-        <Notice icon="arrow-undo-outline" title="Reason for the refund">
-          {ride.refundReason}
-        </Notice>
-      )}
+      {Boolean(ride.refundReason) && <RefundNotice ride={ride} />}
       <RouteCard pickup={placeName(ride.pickupLabel)} drop={placeName(ride.dropLabel)} />
       <RowGroup>
         {ride.rider && <Person person={ride.rider} part="Rider" />}

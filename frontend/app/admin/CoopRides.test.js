@@ -47,6 +47,16 @@ test('a refund says what goes back and what is written off, and takes a reason',
   expect(screen.queryByRole('button', { name: /refund/i })).toBeNull();
 });
 
+test('a refund that the processor has not made says so, and can be tried again', async () => {
+  serveRide(aCompletedRide({ refundReason: 'Detour' }), { refund: { paymentStatus: 'refunded' } });
+  await openRide();
+  expect(screen.getByText(/has not made this refund/)).toBeOnTheScreen();
+  await press('Retry refund');
+  await press('Refund in full');
+  expect(server.calls('POST /admin/rides/:id/refund')[0].body).toEqual({ reason: 'Detour' });
+  expect(screen.queryByText(/has not made this refund/)).toBeNull();
+});
+
 test('a stuck ride is ended after a question, and leaves nothing to refund', async () => {
   serveRide(anAcceptedRide(), { end: { status: 'cancelled', endReason: 'admin', amountDue: 0 } });
   await openRide();

@@ -7,6 +7,7 @@ import { selectSentCode } from '../../store/session';
 import { colors } from '../../theme';
 import { formatCountdown } from '../../utils/format';
 import { useNow } from '../../utils/useNow';
+import { reportRefusal } from './reportRefusal';
 
 const DIGITS = { fontSize: 24, fontWeight: '700', letterSpacing: 8 };
 
@@ -42,7 +43,7 @@ export function Code() {
     const code = signInCode.safeParse(text);
     if (!code.success) return setProblem(code.error.issues[0].message);
     const { error } = await verifyCode({ contact: sent.contact, code: code.data });
-    setProblem(error?.message);
+    if (error) reportRefusal(error, setProblem);
   }
 
   function handleChange(text) {

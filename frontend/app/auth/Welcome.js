@@ -15,6 +15,7 @@ import {
 import { useConfigQuery, useSendCodeMutation } from '../../store/account';
 import { selectExpired } from '../../store/session';
 import { colors, space } from '../../theme';
+import { reportRefusal } from './reportRefusal';
 import { TownPicture } from './TownPicture';
 
 const PHONE_HINT = 'Start a phone number with + and its country code.';
@@ -53,8 +54,8 @@ function ContactForm({ signIn, onSent }) {
     if (isLoading) return;
     if (!contact.trim()) return setProblem(`Enter your ${field.label.toLowerCase()}.`);
     const { error } = await sendCode(contact.trim());
-    setProblem(error?.message);
-    if (!error) onSent();
+    if (error) reportRefusal(error, setProblem);
+    else onSent();
   }
 
   return (
@@ -113,7 +114,7 @@ export function Welcome({ navigation }) {
       <TownPicture />
       <Stack gap="xs">
         <Text variant="amount" role="heading">
-          Co-op Rideshare
+          Co Op Rideshare
         </Text>
         <Text color={colors.muted}>
           Local drivers who own the service. Open fares, no surge, at any hour.

@@ -61,7 +61,7 @@ test.each([
   expect(await readToken()).toBeNull();
 });
 
-test('a sender that is down is reported beside the contact, which is kept', async () => {
+test('a sender that is down is reported, and the contact is kept', async () => {
   server.on('POST /auth/code', refusal(424, 'sender_down', 'We could not send the code.'));
   await askForCode();
   expect(screen.getByText('We could not send the code.')).toBeOnTheScreen();

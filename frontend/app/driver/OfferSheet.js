@@ -60,7 +60,7 @@ function Offer({ offer }) {
           label={`Trip, about ${formatEta(offer.minutes)}`}
         />
       </Row>
-      <RouteCard bare pickup={offer.pickup.label} drop={offer.drop.label} />
+      <RouteCard bare lines={2} pickup={offer.pickup.label} drop={offer.drop.label} />
     </ModalSheet>
   );
 }

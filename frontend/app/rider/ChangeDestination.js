@@ -9,6 +9,7 @@ import {
   Button,
   Divider,
   FareLines,
+  GuardedButton,
   MapScreen,
   Notice,
   RouteCard,
@@ -58,9 +59,9 @@ function Confirm({ ride, quote, onRefresh, onDone }) {
   return (
     <>
       {lapsed ? (
-        <Button title="Refresh the price" onPress={onRefresh} />
+        <Button title="Refresh price" icon="refresh" onPress={onRefresh} />
       ) : (
-        <Button title="Confirm new destination" loading={isLoading} onPress={confirm} />
+        <GuardedButton title="Confirm new destination" loading={isLoading} onPress={confirm} />
       )}
       <PriceHold quote={quote} />
     </>

@@ -61,7 +61,7 @@ test('offers a fresh price in place of a lapsed one', async () => {
   await advance(QUOTE_VALID_MS + 1000);
   expect(screen.queryByRole('button', { name: 'Confirm new destination' })).toBeNull();
 
-  await press('Refresh the price');
+  await press('Refresh price');
   expect(screen.getByRole('button', { name: 'Confirm new destination' })).toBeOnTheScreen();
 });
 

@@ -12,6 +12,7 @@ import {
   Text,
   toast,
   Touchable,
+  useShortScreen,
 } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { useSteadyPoint } from '../../hooks/useSteadyPoint';
@@ -25,8 +26,6 @@ import { PlaceRows } from './places/PlaceRows';
 import { useHomeBounds } from './places/useHomeBounds';
 import { usePlanning } from './places/usePlanning';
 import { UnpaidRide } from './UnpaidRide';
-
-const RECENT_SHOWN = 3;
 
 function greetingAt(hour) {
   if (hour >= 5 && hour < 12) return 'Good morning';
@@ -89,6 +88,7 @@ export function Home({ navigation }) {
   const origin = pickup ?? here;
   const { coop, unserved, ...served } = useCoverage(origin);
   const { data: recent = [] } = useRecentPlacesQuery();
+  const recentShown = useShortScreen() ? 2 : 3;
   const bounds = useHomeBounds();
 
   function search(field) {
@@ -135,10 +135,10 @@ export function Home({ navigation }) {
         />
       )}
       <WhereTo onPress={() => search('drop')} />
-      {recent.length > 0 && (
+      {recent.length > 0 && !unserved && (
         <Stack gap="xs">
           <PlaceRows
-            places={recent.slice(0, RECENT_SHOWN)}
+            places={recent.slice(0, recentShown)}
             near={origin}
             icon="time-outline"
             onPick={(drop) => plan({ drop })}

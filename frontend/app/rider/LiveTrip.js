@@ -92,6 +92,7 @@ export function LiveTrip({ ride }) {
         )
       }
     >
+      {ride.pendingDestination && <PendingDestination ride={ride} />}
       <DriverCard driver={ride.driver} />
       <Divider />
       <Stack gap={6}>
@@ -99,7 +100,6 @@ export function LiveTrip({ ride }) {
         {underWay ? <FareOutlook ride={ride} /> : <CancelTerms ride={ride} />}
         <CoopContact coop={ride.coop} />
       </Stack>
-      {ride.pendingDestination && <PendingDestination ride={ride} />}
     </MapScreen>
   );
 }

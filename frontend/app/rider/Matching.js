@@ -5,6 +5,7 @@ import { MINUTE, SEARCH_MS, SECOND } from '../../../common/rules.js';
 import {
   Button,
   Divider,
+  GuardedButton,
   MapScreen,
   Notice,
   RouteCard,
@@ -67,7 +68,7 @@ function Searching({ ride }) {
 
 function CancelSearch({ ride }) {
   const { cancel, cancelling } = useCancelRide(ride);
-  return <Button title="Cancel" variant="danger" loading={cancelling} onPress={cancel} />;
+  return <GuardedButton title="Cancel" variant="danger" loading={cancelling} onPress={cancel} />;
 }
 
 const wasDeclined = (ride) => ride.endReason === 'card_declined';

@@ -34,6 +34,11 @@ test('cancels in one tap, agreeing to no fee', async () => {
   expect(selectRide(store.getState())).toBeNull();
 });
 
+test('the second half of a double tap on Request does not cancel', async () => {
+  await renderRide(aRide());
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
 test('explains that the first driver cancelled', async () => {
   await renderRide(anAcceptedRide());
   await serverSends('ride', aRide({ version: 3, redispatched: true, cancelFee: 0 }));

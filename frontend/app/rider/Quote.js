@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import {
   BackButton,
   Button,
+  GuardedButton,
   MapScreen,
   Notice,
   RouteCard,
@@ -65,7 +66,8 @@ function Actions({ quote, payment, blocked, onRefresh }) {
       {lapsed && !payment.requesting ? (
         <Button title="Refresh price" icon="refresh" disabled={!online} onPress={onRefresh} />
       ) : (
-        <Button
+        <GuardedButton
+          key={quote?.id}
           title="Request"
           disabled={!quote || !online || blocked}
           loading={payment.requesting}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { QUOTE_VALID_MS } from '../../../common/rules.js';
+import { DOUBLE_TAP_MS } from '../../components/kit/Button';
 import { REQUEST_TIMEOUT_MS } from '../../services/api';
 import { noteServerTime } from '../../services/serverClock';
 import { bodiesOf, standInServedTown } from '../../test/booking';
@@ -15,6 +16,7 @@ async function openQuote(account) {
   const app = await renderApp(account);
   await press(/City Park/);
   await advance(100);
+  await advance(DOUBLE_TAP_MS);
   return app;
 }
 
@@ -162,6 +164,7 @@ test('a quote that failed offline comes by itself when the connection is back', 
   await setOnline(false);
   server.on('POST /quote', aQuote());
   await setOnline(true);
+  await advance(DOUBLE_TAP_MS);
   expect(requestButton()).toBeEnabled();
 });
 

@@ -1,6 +1,7 @@
 import { createElement } from 'react';
 import { useSelector } from 'react-redux';
-import { isTracked, RIDE } from '../../../common/rides.js';
+import { isActive, isTracked, RIDE } from '../../../common/rides.js';
+import { useLeaveWarning } from '../../hooks/useLeaveWarning';
 import { partIn, selectRide } from '../../store/ride';
 import { selectUser } from '../../store/session';
 import { DriverTrip } from '../driver/DriverTrip';
@@ -20,6 +21,7 @@ function screenFor(ride, part) {
 export function CurrentRide() {
   const ride = useSelector(selectRide);
   const userId = useSelector((state) => selectUser(state)?.id);
+  useLeaveWarning(Boolean(ride) && isActive(ride));
   if (!ride) return null;
   return createElement(screenFor(ride, partIn(ride, userId)), { key: ride.id, ride });
 }

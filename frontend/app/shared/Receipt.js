@@ -97,7 +97,7 @@ export function RideEnded({ ride }) {
 }
 
 export function Receipt({ route }) {
-  const query = useGetRideQuery(route.params.rideId);
+  const query = useGetRideQuery(route.params?.rideId);
   if (query.currentData) return <ReceiptScreen ride={query.currentData} />;
   return (
     <Screen title="Receipt" back>

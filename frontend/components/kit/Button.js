@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { useElapsed } from '../../hooks/useElapsed';
 import { colors, radius, shadow, size, space, tones } from '../../theme';
 import { Icon, Spinner } from './Icon';
 import { Text } from './Text';
@@ -28,7 +29,7 @@ export function Button(props) {
     <Touchable
       label={props.accessibilityLabel ?? title}
       onPress={onPress}
-      disabled={Boolean(disabled || loading)}
+      disabled={Boolean(disabled || loading || props.early)}
       aria-busy={loading}
       style={[
         styles.button,
@@ -46,6 +47,16 @@ export function Button(props) {
       </Text>
     </Touchable>
   );
+}
+
+export const DOUBLE_TAP_MS = 800;
+
+/**
+ * For a step that cannot be taken back, and that appears under the finger that took the last one.
+ * It ignores the second half of a double tap. A new `key` makes it wait again.
+ */
+export function GuardedButton(props) {
+  return <Button {...props} early={!useElapsed(DOUBLE_TAP_MS)} />;
 }
 
 export function IconButton({ icon, label, onPress, floating, color, disabled, style }) {

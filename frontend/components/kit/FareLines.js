@@ -8,9 +8,9 @@ const LINES = {
   base: { name: 'Base' },
   distance: { name: 'Distance', formatQuantity: formatKm },
   time: { name: 'Time', formatQuantity: formatMinutes },
-  minimum: { name: 'Up to the minimum fare' },
+  minimum: { name: 'Raised to the minimum fare' },
   cap: { name: `Capped at ${FARE_CAP_PERCENT}% of the quote`, tone: 'good' },
-  floor: { name: `Up to ${FARE_FLOOR_PERCENT}% of the quote` },
+  floor: { name: `Raised to ${FARE_FLOOR_PERCENT}% of the quote` },
   cancel_fee: { name: 'Cancellation fee' },
 };
 

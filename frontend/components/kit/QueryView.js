@@ -1,4 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
+import { isRefusal } from '../../services/api';
 import { space } from '../../theme';
 import { Spinner } from './Icon';
 import { EmptyState, Notice } from './Notice';
@@ -6,6 +7,8 @@ import { useEdges } from './useEdges';
 
 function Waiting({ query }) {
   if (!query.isError || query.isFetching) return <Spinner style={styles.spinner} />;
+  if (isRefusal(query.error))
+    return <EmptyState icon="alert-circle-outline" title={query.error.message} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"

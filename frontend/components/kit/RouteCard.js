@@ -4,6 +4,7 @@ import { Touchable } from './Button';
 import { Card } from './Card';
 import { Divider, Row, Stack } from './layout';
 import { Text } from './Text';
+import { useShortScreen } from './useShortScreen';
 
 const END_NAMES = { pickup: 'Pickup', drop: 'Destination' };
 
@@ -11,19 +12,20 @@ export function PlaceDot({ end }) {
   return <View style={[styles.dot, { backgroundColor: colors[end] }]} />;
 }
 
-function End({ end, label, onPress }) {
+function End({ end, label, onPress, lines, half }) {
+  const style = half && styles.half;
   const name = `${END_NAMES[end]}: ${label}`;
   const row = (
-    <Row style={styles.end}>
+    <Row gap={half ? 'sm' : 'md'} style={[styles.end, !onPress && style]}>
       <PlaceDot end={end} />
-      <Text variant="strong" numberOfLines={onPress ? 1 : 2}>
+      <Text variant="strong" numberOfLines={lines}>
         {label}
       </Text>
     </Row>
   );
   if (!onPress) return row;
   return (
-    <Touchable label={name} accessibilityHint="Changes the place" onPress={onPress}>
+    <Touchable label={name} accessibilityHint="Changes the place" onPress={onPress} style={style}>
       {row}
     </Touchable>
   );
@@ -31,14 +33,18 @@ function End({ end, label, onPress }) {
 
 export function RouteCard(props) {
   const { pickup, drop, onPressPickup, onPressDrop, floating, bare, left, style } = props;
+  // Over a map, the card leaves it as much room as it can.
+  const sideBySide = useShortScreen() && floating;
+  const Ends = sideBySide ? Row : Stack;
+  const shared = { lines: floating ? 1 : props.lines, half: sideBySide };
   const ends = (
     <Row gap="xs" style={bare && style}>
       {left}
-      <Stack gap={0} grow>
-        <End end="pickup" label={pickup} onPress={onPressPickup} />
-        <Divider />
-        <End end="drop" label={drop} onPress={onPressDrop} />
-      </Stack>
+      <Ends gap={sideBySide ? 'sm' : 0} grow>
+        <End end="pickup" label={pickup} onPress={onPressPickup} {...shared} />
+        {!sideBySide && <Divider />}
+        <End end="drop" label={drop} onPress={onPressDrop} {...shared} />
+      </Ends>
     </Row>
   );
   if (bare) return ends;
@@ -52,6 +58,7 @@ export function RouteCard(props) {
 const styles = StyleSheet.create({
   card: { paddingVertical: 2 },
   besideButton: { paddingLeft: space.xs },
-  end: { minHeight: size.touch },
+  end: { minHeight: size.touch, paddingVertical: space.sm },
+  half: { flex: 1, minWidth: 0 },
   dot: { width: 10, height: 10, borderRadius: radius.round },
 });

@@ -7,30 +7,42 @@ import {
   View,
 } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useElapsed } from '../../hooks/useElapsed';
 import { colors, radius, shadow, space } from '../../theme';
 import { IconButton } from './Button';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { useEdges } from './useEdges';
+import { useFocusTrap } from './useFocusTrap';
+import { useShortScreen } from './useShortScreen';
 
 /** A sliver of map that a tall sheet still leaves in sight. */
 const LEAST_MAP = 56;
+const OPENING_MS = 400;
 
-export function Sheet({ footer, onLayout, style, children }) {
+export function Sheet({ footer, style, children, ...props }) {
   const { bottom } = useEdges();
+  const short = useShortScreen();
+  const [room, measureRoom] = useHeight();
+  const [contentHeight, setContentHeight] = useState(0);
+  const scrolls = room > 0 && contentHeight > room + 1;
   return (
-    <View onLayout={onLayout} style={[styles.sheet, { paddingBottom: bottom + space.md }, style]}>
-      <View style={styles.handle} />
+    <View {...props} style={[styles.sheet, { paddingBottom: bottom + space.md }, style]}>
+      <View style={[styles.handle, short && styles.closeHandle]} />
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, short && styles.closeContent]}
+        // Lets a keyboard scroll it.
+        tabIndex={scrolls ? 0 : undefined}
+        onLayout={measureRoom}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         {children}
       </ScrollView>
       {Boolean(footer) && (
-        <Stack gap="sm" style={styles.footer}>
+        <Stack gap="sm" style={[styles.footer, scrolls && styles.underEdge]}>
           {footer}
         </Stack>
       )}
@@ -38,9 +50,15 @@ export function Sheet({ footer, onLayout, style, children }) {
   );
 }
 
+/** Takes the second half of a double tap, which would answer or dismiss a sheet unread. */
+function TapShield() {
+  return !useElapsed(OPENING_MS) && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
+
 /** Without `onClose`, only one of its own buttons can end it. */
 export function ModalSheet({ visible, onClose, title, label = title, footer, children }) {
   const maxHeight = useWindowDimensions().height - useEdges().top - space.xxl;
+  const focusTrap = useFocusTrap(onClose);
   if (!visible) return null;
   return (
     <Portal>
@@ -51,13 +69,8 @@ export function ModalSheet({ visible, onClose, title, label = title, footer, chi
         overlayAccessibilityLabel="Dismiss"
         style={styles.modal}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
-          role="dialog"
-          aria-label={label}
-          style={{ maxHeight }}
-        >
-          <Sheet footer={footer}>
+        <KeyboardAvoidingView behavior="padding" style={{ maxHeight }}>
+          <Sheet footer={footer} role="dialog" aria-label={label} {...focusTrap}>
             {Boolean(title) && (
               <Row between>
                 <Text variant="title">{title}</Text>
@@ -68,6 +81,7 @@ export function ModalSheet({ visible, onClose, title, label = title, footer, chi
           </Sheet>
         </KeyboardAvoidingView>
       </Modal>
+      <TapShield />
     </Portal>
   );
 }
@@ -112,6 +126,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     ...shadow.sheet,
+    // A dialog takes the focus as a whole, which needs no ring.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   handle: {
     alignSelf: 'center',
@@ -123,7 +140,10 @@ const styles = StyleSheet.create({
   },
   scroller: { flexGrow: 0 },
   content: { gap: space.md, paddingHorizontal: space.xl, paddingBottom: space.xs },
+  closeHandle: { marginVertical: space.sm },
+  closeContent: { gap: space.sm },
   footer: { paddingHorizontal: space.xl, paddingTop: space.sm },
+  underEdge: { boxShadow: `0 -1px 0 ${colors.border}` },
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
   ground: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
   overMap: { flex: 1, pointerEvents: 'box-none' },

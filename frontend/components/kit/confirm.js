@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useId, useState } from 'react';
 import { colors } from '../../theme';
 import { Button } from './Button';
 import { ModalSheet } from './Sheet';
@@ -6,8 +6,21 @@ import { Text } from './Text';
 
 const AskContext = createContext(null);
 
-/** Returns `ask(Sheet, props)`, which shows a sheet and resolves to what it passes to `onAnswer`. */
-export const useAsk = () => useContext(AskContext);
+const closeFor = (asker) => (open) => (open?.asker === asker ? null : open);
+
+/**
+ * Returns `ask(Sheet, props)`, which shows a sheet and resolves to what it passes to `onAnswer`.
+ * A question closes unanswered when the component that asked it goes.
+ */
+export function useAsk() {
+  const setOpen = useContext(AskContext);
+  const asker = useId();
+  useEffect(() => () => setOpen(closeFor(asker)), [asker, setOpen]);
+  return useCallback(
+    (Sheet, props) => new Promise((resolve) => setOpen({ asker, Sheet, props, resolve })),
+    [asker, setOpen],
+  );
+}
 
 export function useConfirm() {
   const ask = useAsk();
@@ -38,16 +51,12 @@ function Question({ title, message, confirmLabel, cancelLabel = 'Go back', dange
 
 export function AskProvider({ children }) {
   const [open, setOpen] = useState(null);
-  const ask = useCallback(
-    (Sheet, props) => new Promise((resolve) => setOpen({ Sheet, props, resolve })),
-    [],
-  );
   function handleAnswer(answer) {
-    setOpen(null);
+    setOpen(closeFor(open.asker));
     open.resolve(answer);
   }
   return (
-    <AskContext value={ask}>
+    <AskContext value={setOpen}>
       {children}
       {open && <open.Sheet {...open.props} onAnswer={handleAnswer} />}
     </AskContext>

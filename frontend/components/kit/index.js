@@ -1,5 +1,5 @@
 export { toast } from '../../services/toast';
-export { Button, IconButton, Touchable } from './Button';
+export { Button, GuardedButton, IconButton, Touchable } from './Button';
 export { Card, ListRow, StatTile } from './Card';
 export { Choice, Segments, Switch } from './choices';
 export { useAsk, useConfirm } from './confirm';
@@ -15,4 +15,5 @@ export { PlaceDot, RouteCard } from './RouteCard';
 export { BackButton, Screen } from './Screen';
 export { MapScreen, ModalSheet, Sheet } from './Sheet';
 export { useEdges } from './useEdges';
+export { useShortScreen } from './useShortScreen';
 export { Text } from './Text';

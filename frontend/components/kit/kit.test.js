@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { useElapsed } from '../../hooks/useElapsed';
 import { REQUEST_TIMEOUT_MS } from '../../services/api';
 import { api, pagedQuery } from '../../store/api';
 import { useCoopsQuery } from '../../store/coops';
@@ -79,6 +80,19 @@ test.each([
   await press('Ask');
   await press(button);
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+  expect(screen.queryByText('Sure?')).toBeNull();
+});
+
+test('a question closes when what it was about has gone', async () => {
+  function Asker() {
+    const confirm = useConfirm();
+    return <Button title="Ask" onPress={() => confirm({ title: 'Sure?', confirmLabel: 'Yes' })} />;
+  }
+  const Brief = () => !useElapsed(5000) && <Asker />;
+  await renderScreen(Brief);
+  await press('Ask');
+  expect(screen.getByText('Sure?')).toBeOnTheScreen();
+  await advance(5000);
   expect(screen.queryByText('Sure?')).toBeNull();
 });
 

@@ -10,6 +10,10 @@ export class MapBoundary extends Component {
     return { failed: true };
   }
 
+  componentDidCatch() {
+    this.props.onFail?.();
+  }
+
   render() {
     if (!this.state.failed) return this.props.children;
     return (

@@ -14,7 +14,7 @@ import { useMapCamera } from './useMapCamera';
 
 const SAME_SPOT_METRES = 1;
 const ROOM_FOR_LOCATE_BUTTON = space.xxl + size.touch;
-/** Narrows the frame, so that neither the car nor its target ends up under the button. */
+/** Narrows the frame, so that nothing in it ends up under the button. */
 const BESIDE_LOCATE_BUTTON = 56;
 
 /**
@@ -26,6 +26,7 @@ const BESIDE_LOCATE_BUTTON = 56;
  * - `center`, then `me`, then `bounds`: where to look when there is no trip to show.
  * - `frame`: where to look whatever else there is. Like `bounds`, it is [west, south, east, north].
  * - `picking`: 'pickup' or 'drop', for a pin that stays at the centre while the map moves under it.
+ * - `onFail`: called when this device cannot draw a map.
  */
 export function TripMap({
   pickup,
@@ -44,6 +45,7 @@ export function TripMap({
   onCenterChange,
   onMoveStart,
   onLocate,
+  onFail,
 }) {
   const window = useWindowDimensions();
   const [layout, setLayout] = useState(null);
@@ -56,7 +58,7 @@ export function TripMap({
 
   const { surface, initialCamera, following, onReady, yieldToUser, follow, visit } = useMapCamera({
     points: subjectOf({ frame, car, line, leg, pickup, drop, center, me, bounds }),
-    viewport: { width: car ? width - BESIDE_LOCATE_BUTTON : width, height: room },
+    viewport: { width: car || (me && frame) ? width - BESIDE_LOCATE_BUTTON : width, height: room },
     scene: picking ?? [leg, pickup?.lat, pickup?.lng, drop?.lat, drop?.lng, frame].join(),
   });
 
@@ -85,7 +87,7 @@ export function TripMap({
       // In a browser, a screen that is covered by another measures zero.
       onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setLayout(nativeEvent.layout)}
     >
-      <MapBoundary insets={{ top, bottom }}>
+      <MapBoundary insets={{ top, bottom }} onFail={onFail}>
         <MapSurface
           ref={surface}
           initialCamera={initialCamera}
@@ -121,25 +123,25 @@ export function TripMap({
             />
           )}
         </MapSurface>
-      </MapBoundary>
 
-      <View style={[styles.uncovered, { top, bottom }]}>
-        {picking && <CenterPin kind={picking} />}
-      </View>
-      {room >= ROOM_FOR_LOCATE_BUTTON && Boolean(me || car || onLocate || !following) && (
-        <View style={[styles.locate, { bottom: bottom + space.xxl }]}>
-          <IconButton
-            floating
-            icon="locate"
-            label="Centre the map"
-            color={following ? colors.route : colors.ink}
-            onPress={handleLocate}
-          />
+        <View style={[styles.uncovered, { top, bottom }]}>
+          {picking && <CenterPin kind={picking} />}
         </View>
-      )}
-      <Text variant="small" style={[styles.credit, { bottom: bottom + space.xs }]}>
-        © OpenStreetMap contributors
-      </Text>
+        {room >= ROOM_FOR_LOCATE_BUTTON && Boolean(me || car || onLocate || !following) && (
+          <View style={[styles.locate, { bottom: bottom + space.xxl }]}>
+            <IconButton
+              floating
+              icon="locate"
+              label="Centre the map"
+              color={following ? colors.route : colors.ink}
+              onPress={handleLocate}
+            />
+          </View>
+        )}
+        <Text variant="small" style={[styles.credit, { bottom: bottom + space.xs }]}>
+          © OpenStreetMap contributors
+        </Text>
+      </MapBoundary>
     </View>
   );
 }

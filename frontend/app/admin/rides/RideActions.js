@@ -1,13 +1,15 @@
 import { reason } from '../../../../common/fields.js';
 import { formatMoney } from '../../../../common/money.js';
 import { isActive, RIDE } from '../../../../common/rides.js';
-import { Button, toast, useAsk, useConfirm } from '../../../components/kit';
+import { Button, Row, toast, useAsk, useConfirm } from '../../../components/kit';
 import { TextQuestion } from '../../../components/TextQuestion';
 import {
   useEndRideMutation,
   useMarkReviewedMutation,
   useRefundRideMutation,
 } from '../../../store/admin';
+
+const SHARING_A_ROW = { flexGrow: 1 };
 
 const isRefundable = (ride) =>
   ride.amountDue > 0 && ['captured', 'failed'].includes(ride.paymentStatus);
@@ -41,6 +43,7 @@ function Refund({ ride }) {
     <Button
       title={ride.refundReason ? 'Retry refund' : 'Refund'}
       variant="secondary"
+      style={SHARING_A_ROW}
       onPress={refund}
     />
   );
@@ -64,7 +67,15 @@ function End({ ride }) {
     if (await confirm(question)) endRide({ rideId: ride.id });
   }
 
-  return <Button title="End ride" variant="danger" loading={isLoading} onPress={end} />;
+  return (
+    <Button
+      title="End ride"
+      variant="danger"
+      loading={isLoading}
+      style={SHARING_A_ROW}
+      onPress={end}
+    />
+  );
 }
 
 function MarkReviewed({ ride }) {
@@ -75,17 +86,17 @@ function MarkReviewed({ ride }) {
     if (!error) toast.success('Marked as reviewed.');
   }
 
-  return <Button title="Mark reviewed" loading={isLoading} onPress={mark} />;
+  return <Button title="Mark reviewed" loading={isLoading} style={SHARING_A_ROW} onPress={mark} />;
 }
 
 export const hasActions = (ride) => isActive(ride) || isRefundable(ride) || ride.needsReview;
 
 export function RideActions({ ride }) {
   return (
-    <>
+    <Row gap="sm" wrap>
       {ride.needsReview && <MarkReviewed ride={ride} />}
       {isRefundable(ride) && <Refund ride={ride} />}
       {isActive(ride) && <End ride={ride} />}
-    </>
+    </Row>
   );
 }

@@ -26,22 +26,26 @@ export function NextStop({ ride }) {
   useAcknowledgement(ride.id, pending?.quoteId);
   const toPickup = ride.status === RIDE.accepted;
   return (
-    <Row accessible>
-      <PlaceDot end={toPickup ? 'pickup' : 'drop'} />
-      <Stack gap={2} grow>
+    <Stack gap="xs" accessible>
+      <Row between>
         {pending || ride.destinationChanged ? (
           <Pill tone="info" label="New destination" />
         ) : (
           <Text variant="small">{toPickup ? 'Pick up at' : 'Drop off at'}</Text>
         )}
-        <Text variant="strong" numberOfLines={3}>
+        <Text variant="small">
+          Quoted{' '}
+          <Text variant="strong">
+            {formatMoney(pending?.fare ?? ride.quotedFare, ride.currency)}
+          </Text>
+        </Text>
+      </Row>
+      <Row gap="sm">
+        <PlaceDot end={toPickup ? 'pickup' : 'drop'} />
+        <Text variant="heading" role={undefined}>
           {toPickup ? ride.pickupLabel : (pending?.label ?? ride.dropLabel)}
         </Text>
-      </Stack>
-      <Stack gap={2} align="flex-end">
-        <Text variant="small">Quoted</Text>
-        <Text variant="strong">{formatMoney(pending?.fare ?? ride.quotedFare, ride.currency)}</Text>
-      </Stack>
-    </Row>
+      </Row>
+    </Stack>
   );
 }

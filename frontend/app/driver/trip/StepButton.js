@@ -2,21 +2,16 @@ import { useDispatch } from 'react-redux';
 import { dropOf, RIDE } from '../../../../common/rides.js';
 import { metresBetween } from '../../../../common/routeLine.js';
 import { FAR_FROM_PLACE_METRES } from '../../../../common/rules.js';
-import { Button, useConfirm } from '../../../components/kit';
-import { useElapsed } from '../../../hooks/useElapsed';
+import { GuardedButton, useConfirm } from '../../../components/kit';
 import { getLocationState } from '../../../services/location';
 import { tap } from '../../../store/taps';
 import { formatDistance } from '../../../utils/format';
 import { STEPS } from './steps';
 
-/** Each step appears under the finger that ended the last, and a double tap must not take both. */
-const DOUBLE_TAP_MS = 800;
-
 /** Give it the ride's status as its key. */
 export function StepButton({ ride }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const ready = useElapsed(DOUBLE_TAP_MS);
   const { name, title } = STEPS[ride.status];
 
   function confirmPlace() {
@@ -35,5 +30,5 @@ export function StepButton({ ride }) {
     if (ride.status !== RIDE.inProgress || (await confirmPlace())) dispatch(tap(name));
   }
 
-  return <Button title={title} disabled={!ready} onPress={takeStep} style={{ minHeight: 64 }} />;
+  return <GuardedButton title={title} onPress={takeStep} style={{ minHeight: 64 }} />;
 }

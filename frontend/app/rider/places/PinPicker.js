@@ -4,10 +4,12 @@ import { MAX_LABEL_LENGTH } from '../../../../common/fields.js';
 import {
   BackButton,
   Button,
+  EmptyState,
   Field,
   ListRow,
   MapScreen,
   PlaceDot,
+  Screen,
   Text,
 } from '../../../components/kit';
 import { TripMap } from '../../../components/map/TripMap';
@@ -21,6 +23,16 @@ import { useHomeBounds } from './useHomeBounds';
 export const UNNAMED_PLACE = 'Pin on the map';
 const END_NAMES = { pickup: 'pickup', drop: 'destination' };
 
+function NoMap({ onClose }) {
+  return (
+    <Screen plain back={onClose ?? true}>
+      <EmptyState icon="map-outline" title="This device cannot draw the map">
+        Go back and search for the place, or for one near it.
+      </EmptyState>
+    </Screen>
+  );
+}
+
 /** A place set by moving the map. It is named after what is there, or else in the rider's words. */
 export function PinPicker({ end, near, typed = '', onPick, onClose }) {
   const { position } = useMyPosition();
@@ -30,6 +42,7 @@ export function PinPicker({ end, near, typed = '', onPick, onClose }) {
   const [point, setPoint] = useState(null);
   const [moving, setMoving] = useState(false);
   const [ownLabel, setOwnLabel] = useState(typed);
+  const [mapFailed, setMapFailed] = useState(false);
 
   const lookup = usePlaceAtQuery(point && !typed ? point : skipToken);
   const placed = point && !moving && !lookup.isFetching;
@@ -44,6 +57,7 @@ export function PinPicker({ end, near, typed = '', onPick, onClose }) {
   const confirm = () =>
     onPick({ ...point, label: found?.label ?? (ownLabel.trim() || UNNAMED_PLACE) });
 
+  if (mapFailed) return <NoMap onClose={onClose} />;
   return (
     <MapScreen
       map={(insets) => (
@@ -55,6 +69,7 @@ export function PinPicker({ end, near, typed = '', onPick, onClose }) {
           insets={insets}
           onMoveStart={() => setMoving(true)}
           onCenterChange={settleOn}
+          onFail={() => setMapFailed(true)}
           areas={served.map?.areas}
           frame={served.nearest?.bounds}
         />

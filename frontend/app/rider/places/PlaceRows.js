@@ -2,9 +2,12 @@ import { metresBetween } from '../../../../common/routeLine.js';
 import { ListRow } from '../../../components/kit';
 import { formatDistance } from '../../../utils/format';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function secondLine(place, near) {
   const metres = place.distanceM ?? (near && metresBetween(near, place));
-  return [place.detail, metres != null && formatDistance(metres)].filter(Boolean).join(' · ');
+  const distance = metres != null && formatDistance(metres).replace(' ', NO_BREAK_SPACE);
+  return [place.detail, distance].filter(Boolean).join(' · ');
 }
 
 export function PlaceRows({ places, near, icon, onPick }) {

@@ -1,14 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, Divider, FareLines, Icon, Row, Text, Touchable } from '../../../components/kit';
+import {
+  Button,
+  Divider,
+  FareLines,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  useShortScreen,
+} from '../../../components/kit';
 import { formatCard } from '../../../utils/format';
 import { FareTerms, QuoteHeadline } from './QuoteParts';
 
 export function QuoteDetails({ quote }) {
+  // The headline has the total, and the terms must be read without scrolling.
+  const short = useShortScreen();
   return (
     <>
       <QuoteHeadline quote={quote} />
-      <Divider />
-      <FareLines lines={quote.lines} currency={quote.currency} total={quote.fare} />
+      {!short && <Divider />}
+      <FareLines lines={quote.lines} currency={quote.currency} total={short ? null : quote.fare} />
       <FareTerms quote={quote} />
     </>
   );

@@ -1,21 +1,24 @@
 import { StyleSheet, View } from 'react-native';
-import { Avatar, RatingBadge, Row, Stack, Text } from '../../../components/kit';
+import { Avatar, RatingBadge, Row, Stack, Text, useShortScreen } from '../../../components/kit';
 import { colors, radius, space } from '../../../theme';
+import { firstName } from '../../../utils/format';
 
 export function DriverCard({ driver }) {
+  const short = useShortScreen();
   return (
     <Row wrap>
       <Row grow style={styles.person}>
-        <Avatar name={driver.name} photoUrl={driver.photoUrl} size={52} />
+        <Avatar name={driver.name} photoUrl={driver.photoUrl} size={short ? 44 : 52} />
         <Stack gap={2} grow>
           <Row gap={5} wrap>
-            <Text variant="strong" numberOfLines={2}>
-              {driver.name}
+            <Text variant="strong" numberOfLines={1}>
+              {short ? firstName(driver.name) : driver.name}
             </Text>
             <RatingBadge ratingAvg={driver.ratingAvg} ratingCount={driver.ratingCount} />
           </Row>
           <Text variant="small">
-            {driver.vehicleMake} {driver.vehicleModel} · co‑op member
+            {driver.vehicleMake} {driver.vehicleModel}
+            {!short && ' · co‑op member'}
           </Text>
         </Stack>
       </Row>

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { personName } from '../../../../common/fields.js';
 import {
   Avatar,
+  Button,
   Card,
   Icon,
-  IconButton,
   RatingBadge,
   Row,
   Spinner,
@@ -18,7 +18,7 @@ import { TextQuestion } from '../../../components/TextQuestion';
 import { pickPhoto } from '../../../services/photoPicker';
 import { useUpdateNameMutation } from '../../../store/account';
 import { useUploadPhotoMutation } from '../../../store/profile';
-import { colors, radius, space } from '../../../theme';
+import { colors, radius } from '../../../theme';
 
 function Photo({ user: { name, photoUrl } }) {
   const [upload, { isLoading }] = useUploadPhotoMutation();
@@ -62,24 +62,23 @@ export function Identity({ user }) {
 
   return (
     <Card hero>
-      <Row gap="lg">
+      <Row between align="flex-start">
         <Photo user={user} />
-        <Stack gap={2} grow>
-          <Row gap={0} between>
-            <Text variant="heading" style={styles.name}>
-              {user.name}
-            </Text>
-            <IconButton
-              icon="create-outline"
-              label="Edit name"
-              onPress={rename}
-              style={styles.edit}
-            />
-          </Row>
+        <Button
+          title="Edit name"
+          icon="create-outline"
+          variant="secondary"
+          compact
+          onPress={rename}
+        />
+      </Row>
+      <Stack gap={2}>
+        <Text variant="heading">{user.name}</Text>
+        <Row between>
           <Text variant="small">{user.phone ?? user.email}</Text>
           <RatingBadge ratingAvg={user.ratingAvg} ratingCount={user.ratingCount} />
-        </Stack>
-      </Row>
+        </Row>
+      </Stack>
     </Card>
   );
 }
@@ -98,6 +97,4 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.ink,
   },
-  name: { flex: 1, minWidth: 0 },
-  edit: { marginVertical: -space.md, marginRight: -space.md },
 });
