@@ -23,6 +23,8 @@ export function attachSockets(ctx, server) {
   io.attach(server, {
     allowRequest: (request, answer) => answer('HTTPS only', arrivedSafely(ctx.settings, request)),
   });
+  // Each connection would otherwise keep the HTTP request that opened it.
+  io.engine.on('connection', (connection) => (connection.request = null));
   io.use((socket, next) =>
     admit(ctx, socket).then(next, (error) => {
       const data = error instanceof Refusal ? error.toJSON() : SERVER_FAULT;

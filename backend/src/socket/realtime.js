@@ -13,7 +13,8 @@ export function createRealtime() {
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     connectTimeout: 10_000,
-    pingInterval: 15_000,
+    // A heartbeat costs about as much as a ping, and riders' sockets have them too.
+    pingInterval: 25_000,
     pingTimeout: 10_000,
   });
 

@@ -1,3 +1,4 @@
+import { bisectRight } from 'd3-array';
 import { RIDE } from '../../../../common/rides.js';
 import { decodeLine, locate, metresBetween } from '../../../../common/routeLine.js';
 import { SECOND } from '../../../../common/rules.js';
@@ -8,17 +9,46 @@ const OFF_ROUTE_METRES = 25;
 const BACKWARDS_METRES = 40;
 const LOOK_AHEAD_METRES = 100;
 const FAST_METRES_PER_SECOND = 45;
+/** Only this much of a route is kept decoded, as whole ones for thousands of cars fill the memory. */
+const STRETCH_METRES = 800;
 
 export const legName = (ride) => (ride.status === RIDE.inProgress ? 'drop' : 'pickup');
 
-export const openLeg = (route) => ({ route, line: decodeLine(route.polyline), along: null, ts: 0 });
+export const openLeg = ({ id, polyline, minutes }) => ({
+  routeId: id,
+  polyline,
+  minutes,
+  stretch: null,
+  along: null,
+  ts: 0,
+});
+
+/** A part of a line, which keeps the whole line's length and its metres along. */
+function cutStretch(line, from, to) {
+  const part = (values) =>
+    values.slice(Math.max(0, bisectRight(line.along, from) - 1), bisectRight(line.along, to) + 1);
+  return { ...line, points: part(line.points), along: part(line.along), to };
+}
+
+/** Looks along the whole route at first, and after that only as far as the car could have got. */
+function locateOnLeg(leg, fix) {
+  if (leg.along === null) {
+    const line = decodeLine(leg.polyline);
+    const spot = locate(line, fix);
+    leg.stretch = cutStretch(line, spot.along - BACKWARDS_METRES, spot.along + STRETCH_METRES);
+    return spot;
+  }
+  const from = leg.along - BACKWARDS_METRES;
+  const to = leg.along + LOOK_AHEAD_METRES + (FAST_METRES_PER_SECOND * (fix.ts - leg.ts)) / SECOND;
+  if (!leg.stretch || to > leg.stretch.to) {
+    leg.stretch = cutStretch(decodeLine(leg.polyline), from, to + STRETCH_METRES);
+  }
+  return locate(leg.stretch, fix, { from, to });
+}
 
 /** Moves along the leg with the fix. Returns false if the driver has left the route. */
 export function followLeg(leg, fix) {
-  const ahead = LOOK_AHEAD_METRES + (FAST_METRES_PER_SECOND * (fix.ts - leg.ts)) / SECOND;
-  const window =
-    leg.along === null ? {} : { from: leg.along - BACKWARDS_METRES, to: leg.along + ahead };
-  const { along, offset } = locate(leg.line, fix, window);
+  const { along, offset } = locateOnLeg(leg, fix);
   const tolerance = Math.max(OFF_ROUTE_METRES, 2 * (fix.accuracy ?? 0));
   if (offset <= tolerance && along >= (leg.along ?? 0) - BACKWARDS_METRES) {
     leg.along = Math.max(along, leg.along ?? 0);
@@ -29,8 +59,8 @@ export function followLeg(leg, fix) {
   return Boolean(leg.origin) && metresBetween(leg.origin, fix) <= tolerance;
 }
 
-const minutesLeft = ({ route, line, along }) =>
-  Math.round(10 * route.minutes * (1 - ((along ?? 0) / line.length || 0))) / 10;
+const minutesLeft = ({ minutes, stretch, along }) =>
+  Math.round(10 * minutes * (1 - (along ? along / stretch.length : 0))) / 10;
 
 /** The `driver:location` message. */
 export const viewLocation = (ride, leg, { lat, lng, heading, speed, ts }, serverTime) => ({
@@ -42,5 +72,5 @@ export const viewLocation = (ride, leg, { lat, lng, heading, speed, ts }, server
   ts,
   serverTime,
   etaMin: leg && ride.status !== RIDE.arrived ? minutesLeft(leg) : null,
-  routeId: leg?.route.id ?? null,
+  routeId: leg?.routeId ?? null,
 });

@@ -1,6 +1,7 @@
 import { EVENT } from '../../../../common/events.js';
 import { RIDE } from '../../../../common/rides.js';
 import { MINUTE, SECOND } from '../../../../common/rules.js';
+import { createDriverReader } from './driverReader.js';
 import { advancesPosition, isNullIsland, lastFixOf, toFix } from './fixes.js';
 import { followLeg, openLeg, viewLocation } from './leg.js';
 import { planLeg } from './liveRoute.js';
@@ -13,12 +14,6 @@ const RECHECK_IGNORED_MS = 2 * SECOND;
 const REPLAN_AFTER_FAILURE_MS = 15 * SECOND;
 const REPLAN_AFTER_MS = 3 * SECOND;
 
-const RIDE_COLUMNS = Object.fromEntries(
-  'id version status riderId driverId coopId pickupLat pickupLng dropLat dropLng pickupDueAt liveRoute'
-    .split(' ')
-    .map((name) => [name, true]),
-);
-
 /**
  * Relays pings to riders without a query each. It remembers each driver's ride, and `refresh`
  * makes every process read that again.
@@ -28,22 +23,18 @@ export function createTracker(ctx) {
   const outdate = (id) => {
     if (drivers.has(id)) drivers.get(id).isCurrent = false;
   };
+  const readDriver = createDriverReader(ctx.db);
   const store = createPingStore(ctx.db, outdate);
   ctx.realtime.fromPeers(DRIVER_CHANGED, outdate);
 
   async function read(driver) {
     driver.isCurrent = true;
-    const profile = await ctx.db.driverProfile.findUnique({
-      where: { userId: driver.id },
-      include: {
-        user: { select: { ridesDriven: { where: { endedAt: null }, select: RIDE_COLUMNS } } },
-      },
-    });
-    const ride = profile?.user.ridesDriven[0] ?? null;
+    const profile = await readDriver(driver.id);
+    const { liveRoute, ...columns } = profile?.user.ridesDriven[0] ?? {};
+    const ride = columns.id ? columns : null;
     const stored = profile && lastFixOf(profile);
     if (stored && !(driver.last?.ts >= stored.ts)) driver.last = stored;
-    if (ride?.liveRoute?.id !== driver.leg?.route.id)
-      driver.leg = ride?.liveRoute ? openLeg(ride.liveRoute) : null;
+    if (liveRoute?.id !== driver.leg?.routeId) driver.leg = liveRoute ? openLeg(liveRoute) : null;
     driver.ride = ride;
     driver.counts = Boolean(ride || (profile?.online && profile.status === 'approved'));
     driver.readAt = ctx.clock.now();
