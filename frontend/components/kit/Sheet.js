@@ -57,30 +57,41 @@ function TapShield() {
 
 /** Without `onClose`, only one of its own buttons can end it. */
 export function ModalSheet({ visible, onClose, title, label = title, footer, children }) {
-  const maxHeight = useWindowDimensions().height - useEdges().top - space.xxl;
+  const [room, measureRoom] = useHeight();
+  const { height } = useWindowDimensions();
+  const maxHeight = (room || height) - useEdges().top - space.xxl;
   const focusTrap = useFocusTrap(onClose);
   if (!visible) return null;
   return (
     <Portal>
-      <Modal
-        visible
-        dismissable={Boolean(onClose)}
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.modal}
-      >
-        <KeyboardAvoidingView behavior="padding" style={{ maxHeight }}>
-          <Sheet footer={footer} role="dialog" aria-label={label} {...focusTrap}>
-            {Boolean(title) && (
-              <Row between>
-                <Text variant="title">{title}</Text>
-                {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
-              </Row>
-            )}
-            {children}
-          </Sheet>
-        </KeyboardAvoidingView>
-      </Modal>
+      {/* It knows its place only within its parent, so it must fill the screen. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        <View style={styles.overlay} onLayout={measureRoom}>
+          <Modal
+            visible
+            dismissable={Boolean(onClose)}
+            onDismiss={onClose}
+            overlayAccessibilityLabel="Dismiss"
+            style={styles.modal}
+          >
+            <Sheet
+              footer={footer}
+              role="dialog"
+              aria-label={label}
+              style={{ maxHeight }}
+              {...focusTrap}
+            >
+              {Boolean(title) && (
+                <Row between>
+                  <Text variant="title">{title}</Text>
+                  {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
+                </Row>
+              )}
+              {children}
+            </Sheet>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
       <TapShield />
     </Portal>
   );
@@ -100,7 +111,7 @@ export function MapScreen({ map, top, controls, footer, children }) {
   return (
     <View style={styles.ground}>
       {map({ top: topHeight, bottom: sheetHeight })}
-      <KeyboardAvoidingView behavior="padding" style={styles.overMap}>
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <Stack
           gap="sm"
           onLayout={measureTop}
@@ -146,7 +157,7 @@ const styles = StyleSheet.create({
   underEdge: { boxShadow: `0 -1px 0 ${colors.border}` },
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
   ground: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
-  overMap: { flex: 1, pointerEvents: 'box-none' },
+  overlay: { flex: 1, pointerEvents: 'box-none' },
   top: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
   controls: {
     flexGrow: 1,
