@@ -9,12 +9,21 @@ import { DeviceFrame } from './components/DeviceFrame';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { OfflineBanner } from './components/OfflineBanner';
 import { watchConnection } from './services/connection';
-import { watchForeground } from './services/foreground';
-import { appForegrounded, connectionChanged } from './store/connection';
+import { watchForeground, watchLeaving } from './services/foreground';
+import { appForegrounded, appLeft, connectionChanged } from './store/connection';
 
 export function App({ store, persistor }) {
   useEffect(() => watchConnection((online) => store.dispatch(connectionChanged(online))), [store]);
   useEffect(() => watchForeground(() => store.dispatch(appForegrounded())), [store]);
+  useEffect(
+    () =>
+      watchLeaving(() => {
+        store.dispatch(appLeft());
+        // Saving otherwise waits on a timer, and Android stops those in the background.
+        persistor.flush();
+      }),
+    [store, persistor],
+  );
 
   return (
     <Provider store={store}>

@@ -1,26 +1,46 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
-import { SERVER_URL } from './services/serverAddress';
+import { AppState } from 'react-native';
+import { MINUTE, SECOND } from '../common/rules.js';
 import { readToken } from './services/tokenStorage';
 import { createStore } from './store';
 import { signOut } from './store/account';
 import { tripPlanned } from './store/booking';
+import { fakeSocket } from './test/fakeSocket';
 import { aRide, aUser, PLACES } from './test/fixtures';
+import { aLocation, anAcceptedRide, carMarker, metresToGo } from './test/liveRide';
 import { advance } from './test/render';
 import { renderApp, setOnline } from './test/renderApp';
 import { NO_CONNECTION, refusal, server } from './test/server';
 
-const [probe] = NetInfo.configure.mock.lastCall;
+const [netInfoSettings] = NetInfo.configure.mock.lastCall;
 
-test('the connection probe asks our own server only', () => {
-  expect(probe.reachabilityUrl).toBe(`${SERVER_URL}/health`);
+test('NetInfo probes no address of its own', () => {
+  expect(netInfoSettings.reachabilityShouldRun()).toBe(false);
+});
+
+test('our server decides what online means, whatever Android says of the internet', async () => {
+  await renderApp();
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  report({ isConnected: true, isInternetReachable: false });
+  await advance(SECOND);
+  expect(screen.queryByText('No connection')).toBeNull();
+
+  server.on('GET /health', NO_CONNECTION);
+  report({ isConnected: true, isInternetReachable: true });
+  await advance(SECOND);
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+
+  server.on('GET /health', {});
+  await advance(2 * SECOND);
+  expect(screen.queryByText('No connection')).toBeNull();
 });
 
 test('an expired token returns to Welcome', async () => {
   server.on('GET /me', refusal(401, 'signed_out', 'Sign in again.'));
   await renderApp();
-  expect(screen.getByText('Co-op Rideshare')).toBeOnTheScreen();
+  expect(screen.getByText('Co Op Rideshare')).toBeOnTheScreen();
   expect(screen.getByText(/Your sign-in has ended/)).toBeOnTheScreen();
   expect(await readToken()).toBeNull();
 });
@@ -34,6 +54,24 @@ test('a restart without a network stays signed in and returns to the ride', asyn
   const { store } = await renderApp({ store: createStore() });
   expect(store.getState().ride.current.id).toBe('ride-1');
   expect(screen.getByRole('button', { name: /Cancel/ })).toBeOnTheScreen();
+});
+
+test('a rider who reopens the app without a network sees where the car last was', async () => {
+  server.on('GET /.*', NO_CONNECTION);
+  await renderApp({ state: { ride: { current: anAcceptedRide() } } });
+  await fakeSocket.serverEmits('driver:location', aLocation(1500, { speed: 0 }));
+  // No timer runs between leaving the app and its end.
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, tell]) => tell('inactive')),
+  );
+  screen.unmount();
+  const reopenedAt = Date.now() + MINUTE;
+  jest.clearAllTimers();
+  jest.setSystemTime(reopenedAt);
+
+  await renderApp({ store: createStore() });
+  expect(screen.getByLabelText('Car, last known position')).toBeOnTheScreen();
+  expect(metresToGo(carMarker().coordinate)).toBeCloseTo(1500, 0);
 });
 
 test('signing out clears the device, even when the server cannot be told', async () => {

@@ -5,15 +5,34 @@ const NOTIFICATION_ICON = './assets/notification-icon.png';
 
 const android = (names) => names.map((name) => `android.permission.${name}`);
 
-/** What libraries declare in their own manifests and this app never uses. */
+/** What libraries, and the libraries that they bring, declare and this app never uses. */
 const UNUSED_ANDROID_PERMISSIONS = [
   ...android(['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW']),
+  // expo-secure-store: the biometric prompt.
+  ...android(['USE_BIOMETRIC', 'USE_FINGERPRINT']),
+  // expo-notifications: Firebase push, the install referrer and each launcher's icon badge.
   'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-function refusePlainHttp({ NODE_ENV, EAS_BUILD_PROFILE, EXPO_PUBLIC_SERVER_URL: address }) {
-  const release = NODE_ENV === 'production' || EAS_BUILD_PROFILE === 'production';
-  if (release && address && !/^https:\/\//i.test(address)) {
+function refusePlainHttp({ NODE_ENV, EXPO_PUBLIC_SERVER_URL: address }) {
+  if (NODE_ENV === 'production' && address && !/^https:\/\//i.test(address)) {
     throw new Error(
       `A release build sends data only over https, but EXPO_PUBLIC_SERVER_URL is ${address}.`,
     );

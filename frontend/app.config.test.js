@@ -40,7 +40,15 @@ const NATIVE_CHECKS = {
       ]),
     );
     expect(named('remove')).toEqual(
-      expect.arrayContaining(android(['CAMERA', 'RECORD_AUDIO', 'READ_EXTERNAL_STORAGE'])),
+      expect.arrayContaining(
+        android([
+          'CAMERA',
+          'RECORD_AUDIO',
+          'READ_EXTERNAL_STORAGE',
+          'READ_APP_BADGE',
+          'USE_BIOMETRIC',
+        ]),
+      ),
     );
 
     const [application] = manifest.application;

@@ -10,7 +10,13 @@ export const OFFLINE = { code: 'offline', message: 'No connection' };
 const TIMEOUT = { code: 'timeout', message: 'The server is slow to answer. Try again.' };
 const SERVER_FAULT = { code: 'server', message: 'The server had a problem. Try again.' };
 
-export const client = create({ baseURL: SERVER_URL, validateStatus: null });
+export const client = create({
+  baseURL: SERVER_URL,
+  validateStatus: null,
+  // Kept by the system, for when Android has stopped our own timer in the background. It cannot
+  // replace that timer: Android reports it as a lost connection, and iOS counts idle time only.
+  timeout: REQUEST_TIMEOUT_MS + SECOND,
+});
 
 let onSessionEnded = () => {};
 

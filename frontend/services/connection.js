@@ -1,20 +1,39 @@
-import NetInfo from '@react-native-community/netinfo';
-import { SECOND } from '../../common/rules.js';
-import { SERVER_URL } from './serverAddress';
+import { MINUTE, SECOND } from '../../common/rules.js';
+import { request } from './api';
+import { watchNetwork } from './networkChanges';
 
-// Left alone, NetInfo probes an address of Google's.
-NetInfo.configure({
-  reachabilityUrl: `${SERVER_URL}/health`,
-  reachabilityTest: async (response) => response.ok,
-  reachabilityShortTimeout: 2 * SECOND,
-  useNativeReachability: false,
-});
+let report = null;
+let nextProbe;
+let probes = 0;
 
-/** Reports whether our server can be reached. Returns a function that stops watching. */
-export const watchConnection = (onChange) =>
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    if (isConnected === false) onChange(false);
-    else if (typeof isInternetReachable === 'boolean') onChange(isInternetReachable);
-  });
+const isServerUp = () =>
+  request({ url: '/health' }).then(
+    () => true,
+    () => false,
+  );
 
-export const recheckConnection = () => NetInfo.refresh();
+export async function recheckConnection() {
+  if (!report) return;
+  clearTimeout(nextProbe);
+  const probe = ++probes;
+  const online = await isServerUp();
+  if (probe !== probes || !report) return;
+  report(online);
+  nextProbe = setTimeout(recheckConnection, online ? MINUTE : 2 * SECOND);
+}
+
+/**
+ * Reports whether our server answers, until the returned function is called. The system's own
+ * verdict is about the internet: it is "no" on a network that reaches our server alone, and "yes"
+ * while the server is down.
+ */
+export function watchConnection(onChange) {
+  report = onChange;
+  const unwatch = watchNetwork(recheckConnection);
+  recheckConnection();
+  return () => {
+    report = null;
+    clearTimeout(nextProbe);
+    unwatch();
+  };
+}

@@ -61,13 +61,6 @@ export const announceDestination = ({ label }) =>
     quiet: true,
   });
 
-export const announceUnsentTaps = () =>
-  Notifier.notify({
-    id: 'taps',
-    title: 'Open the app to finish your trip',
-    body: 'The signal is back. The fare will count to the moment you tapped Complete.',
-  });
-
 export const announceSetOffline = (reason) =>
   Notifier.notify({
     title: 'You are now offline',

@@ -1,8 +1,11 @@
 import { AppState } from 'react-native';
 
-export function watchForeground(onForeground) {
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') onForeground();
-  });
+const onAppState = (matches) => (listener) => {
+  const subscription = AppState.addEventListener('change', (state) => matches(state) && listener());
   return () => subscription.remove();
-}
+};
+
+export const watchForeground = onAppState((state) => state === 'active');
+
+/** From iOS's app switcher, an app that is only inactive can be closed with no further word. */
+export const watchLeaving = onAppState((state) => state !== 'active');

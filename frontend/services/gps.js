@@ -1,8 +1,11 @@
 import * as Location from 'expo-location';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { SECOND } from '../../common/rules.js';
-import { toFix } from '../utils/fix';
+import { fixesOf } from './gpsClock';
 import { PRECISE } from './gpsPrecision';
+
+// Access is changed in the phone's settings, so it is worth a look on each return.
+export { watchForeground as watchAccess } from './foreground';
 
 const RESTART_MS = 5 * SECOND;
 
@@ -18,11 +21,6 @@ export const readAccess = async () => describe(await Location.getForegroundPermi
 
 export const askForAccess = async () =>
   describe(await Location.requestForegroundPermissionsAsync());
-
-/** Access is changed in the phone's settings, so it is worth a look on each return. */
-export function watchAccess(onMaybeChanged) {
-  AppState.addEventListener('change', (state) => state === 'active' && onMaybeChanged());
-}
 
 export const openLocationSettings = () => Linking.openSettings();
 
@@ -43,7 +41,7 @@ export function watch(onFixes) {
     if (stopped) return;
     started = Location.watchPositionAsync(
       { ...PRECISE, timeInterval: SECOND, mayShowUserSettingsDialog: false },
-      (location) => onFixes([toFix(location)]),
+      (location) => onFixes(fixesOf([location])),
       startAgain,
     ).catch(startAgain);
   }

@@ -7,7 +7,7 @@ import {
   watchPosition,
 } from './location';
 import { startLocationTask, stopLocationTask } from './locationTask';
-import { pingNow, reportFromScreen } from './pings/report';
+import { reportFromScreen } from './pings/report';
 import { writeShift } from './pings/shift';
 
 let stopFollowing = null;
@@ -18,7 +18,7 @@ const suitsTask = ({ permission, switchedOff, replaced }) =>
   permission === 'granted' && !switchedOff && !replaced;
 
 /** In turn, so that a quick online and offline cannot leave the task running. */
-function updateTask() {
+export function updateTask() {
   taskChanges = taskChanges
     .then(async () => {
       if (stopFollowing && suitsTask(getLocationState())) {
@@ -48,12 +48,8 @@ function followLocation() {
 /** Starts, changes or (given null) ends the sharing of a driver's position. */
 export function shareLocation(shift) {
   writeShift(shift);
-  if (shift) pingNow();
   if (shift && stopFollowing) return;
   stopFollowing?.();
   stopFollowing = shift && followLocation();
   updateTask();
 }
-
-/** Android drops the task's notice with the process, and restores it only from the screen. */
-export const renewLocationTask = updateTask;

@@ -2,19 +2,17 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { TRIP_PING_MS } from '../../common/rules.js';
 import { colors } from '../theme';
-import { toFix } from '../utils/fix';
+import { isRefusal } from './api';
 import { isInFront } from './deviceAlerts';
-import {
-  announceOffer,
-  announceRideEnded,
-  announceSetOffline,
-  announceUnsentTaps,
-} from './driverAlerts';
+import { announceOffer, announceRideEnded, announceSetOffline } from './driverAlerts';
+import { fixesOf } from './gpsClock';
 import { PRECISE } from './gpsPrecision';
 import { noteFixes, refreshAccess } from './location';
 import { backlog } from './pings/backlog';
 import { reportFixes } from './pings/report';
-import { readShift, writeShift } from './pings/shift';
+import { readShift, replaceShift } from './pings/shift';
+import { sendTap } from './taps';
+import { readToken } from './tokenStorage';
 
 const TASK = 'share-driver-location';
 
@@ -42,38 +40,51 @@ export async function stopLocationTask() {
   }
 }
 
+/** The store keeps its own queue, and learns how the taps went by repeating them when it opens. */
+async function sendTaps(shift) {
+  try {
+    for (const tap of shift.taps) await sendTap(tap);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+  }
+  await replaceShift(shift, { ...shift, taps: [] });
+}
+
 /** What the store would do with a ping's reply, for when the task runs without one. */
-async function followReply({ offer, ride, online }) {
-  const shift = await readShift();
-  if (!shift) return;
+async function followReply(shift, { offer, ride, online }) {
   if (offer) await announceOffer(offer);
-  if (shift.finished && ride) await announceUnsentTaps();
+  if (shift.taps.length > 0) return sendTaps(shift);
   if (shift.rideId && !ride) {
     await backlog.clear(shift.userId);
     if (!shift.finished) await announceRideEnded();
   }
+  const rideId = ride?.id ?? null;
   if (!online && !ride) {
-    await writeShift(null);
+    await replaceShift(shift, null);
     await announceSetOffline();
-  } else if (shift.rideId !== (ride?.id ?? null)) {
-    await writeShift({ userId: shift.userId, rideId: ride?.id ?? null });
+  } else if (shift.rideId !== rideId) {
+    await replaceShift(shift, { ...shift, rideId, finished: false });
   }
 }
 
 async function report(fixes) {
   noteFixes(fixes);
+  const shift = await readShift();
+  if (!shift) return;
   try {
+    // The app may have been closed between forgetting its token and forgetting the shift.
+    if (!(await readToken())) return await replaceShift(shift, null);
     const reply = await reportFixes(fixes, { overSocket: isInFront() });
-    if (reply) await followReply(reply);
+    if (reply && shift === (await readShift())) await followReply(shift, reply);
   } catch (error) {
     // Any other failure is the network's, and the next fix tries again.
-    if (error.status === 401) await writeShift(null);
+    if (error.code === 'signed_out') await replaceShift(shift, null);
   }
 }
 
 // At module scope, because the system may start the app for this alone, with no views or socket.
 TaskManager.defineTask(TASK, async ({ data, error }) => {
   if (error) await refreshAccess();
-  else if (data.locations.length > 0) await report(data.locations.map(toFix));
+  else if (data.locations.length > 0) await report(fixesOf(data.locations));
   if (!(await readShift())) await stopLocationTask();
 });

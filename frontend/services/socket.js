@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 import { EVENT } from '../../common/events.js';
+import { OFFLINE } from './api';
 import { SERVER_URL } from './serverAddress';
 import { readToken } from './tokenStorage';
 
@@ -7,7 +8,7 @@ const FIRST_RETRY_MS = 500;
 /** Short enough that tracking is live again within five seconds of the signal's return. */
 const LONGEST_RETRY_MS = 4000;
 const ANSWER_TIMEOUT_MS = 10_000;
-const NO_CONNECTION = { ok: false, code: 'offline', message: 'No connection' };
+const NO_CONNECTION = { ok: false, ...OFFLINE };
 
 let socket = null;
 let retryTimer;

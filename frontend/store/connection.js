@@ -1,6 +1,7 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 
 export const appForegrounded = createAction('connection/appForegrounded');
+export const appLeft = createAction('connection/appLeft');
 
 const slice = createSlice({
   name: 'connection',

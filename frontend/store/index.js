@@ -8,6 +8,7 @@ import { bookingReducer } from './booking';
 import { connectionReducer } from './connection';
 import { demoMiddleware, demoReducer } from './demo';
 import { driverAlertMiddleware } from './driverAlertMiddleware';
+import { lastSeenMiddleware, lastSeenReducer } from './lastSeen';
 import { locationPromptReducer } from './locationPrompt';
 import { offerReducer } from './offer';
 import { realtimeMiddleware } from './realtimeMiddleware';
@@ -26,6 +27,7 @@ const reducers = {
   booking: bookingReducer,
   ride: rideReducer,
   tracking: trackingReducer,
+  lastSeen: lastSeenReducer,
   locationPrompt: locationPromptReducer,
   offer: offerReducer,
   taps: tapsReducer,
@@ -36,6 +38,7 @@ const middleware = [
   api.middleware,
   accountMiddleware,
   rideMiddleware,
+  lastSeenMiddleware,
   realtimeMiddleware,
   shiftMiddleware,
   tapMiddleware,
@@ -44,17 +47,15 @@ const middleware = [
 ];
 
 /** Saved on the device. */
-const PERSISTED = ['session', 'booking', 'ride', 'taps', 'locationPrompt', 'demo'];
-/** Work not yet sent, which waits for the same person to sign in again. */
-const KEPT_AFTER_EXPIRY = ['taps'];
-const NOT_PERSONAL = ['connection', api.reducerPath];
+const PERSISTED = ['session', 'booking', 'ride', 'lastSeen', 'taps', 'locationPrompt', 'demo'];
+/** Taps are work not yet sent, which waits for the same person to sign in again. */
+const KEPT_AT_SIGN_OUT = ['taps', 'connection', api.reducerPath];
 
 const appReducer = combineReducers(reducers);
 
 function forgettingReducer(state, action) {
   if (!signedOut.match(action)) return appReducer(state, action);
-  const kept = [...NOT_PERSONAL, ...(action.payload.explicit ? [] : KEPT_AFTER_EXPIRY)];
-  return appReducer(Object.fromEntries(kept.map((key) => [key, state[key]])), action);
+  return appReducer(Object.fromEntries(KEPT_AT_SIGN_OUT.map((key) => [key, state[key]])), action);
 }
 
 const persistence = {

@@ -1,25 +1,25 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { RIDE } from '../../common/rides.js';
-import { renewLocationTask, shareLocation } from '../services/locationSharing';
+import { shareLocation, updateTask } from '../services/locationSharing';
 import { backlog } from '../services/pings/backlog';
 import { onPingReply, pingNow } from '../services/pings/report';
 import { refreshUser } from './account';
 import { appForegrounded } from './connection';
 import { selectDrivenRide, selectDriverOnline } from './driver';
 import { fetchOffer } from './offer';
-import { offerReceived, resynced, socketConnected } from './realtimeActions';
+import { offerReceived, pingAnswered, resynced, socketConnected } from './realtimeActions';
 import { resync } from './resync';
 import { rideReceived } from './ride';
 import { selectUser, signedOut } from './session';
-import { selectTappedRide } from './taps';
+import { selectMyTaps, selectTappedRide } from './taps';
 
 /** A ride's pings always count, even for a driver who was suspended during it. */
 const selectShift = createSelector(
-  [(state) => selectUser(state)?.id, selectDriverOnline, selectTappedRide],
-  (userId, online, ride) =>
+  [(state) => selectUser(state)?.id, selectDriverOnline, selectTappedRide, selectMyTaps],
+  (userId, online, ride, taps) =>
     online || ride
-      ? { userId, rideId: ride?.id ?? null, finished: ride?.status === RIDE.completed }
+      ? { userId, rideId: ride?.id ?? null, finished: ride?.status === RIDE.completed, taps }
       : null,
 );
 
@@ -34,6 +34,7 @@ export function shiftMiddleware({ dispatch, getState }) {
     if (ride) dispatch(rideReceived(ride));
     else if (selectDrivenRide(getState())) dispatch(resync());
     if (online !== selectDriverOnline(getState())) dispatch(refreshUser());
+    dispatch(pingAnswered());
   });
 
   function followShift() {
@@ -45,20 +46,24 @@ export function shiftMiddleware({ dispatch, getState }) {
     // When it is the sign-in that ended, the pings wait for the next one.
     if (rideLeft && selectUser(getState())) backlog.clear(before.userId);
     shareLocation(after);
+    if (after && after.rideId !== before?.rideId) pingNow();
   }
 
   return (next) => (action) => {
     const user = selectUser(getState());
+    const leavesNothingToSend = selectMyTaps(getState()).length === 0;
     const result = next(action);
     // Until the saved state is back, a driver in mid-trip looks signed out.
     if (!user && !selectUser(getState()) && !getState()._persist?.rehydrated) return result;
 
     followShift();
-    if (signedOut.match(action) && action.payload.explicit && user) backlog.clear(user.id);
+    const choseToLeave = user && signedOut.match(action) && action.payload.explicit;
+    if (choseToLeave && leavesNothingToSend) backlog.clear(user.id);
     if (!shift) return result;
 
     if (socketConnected.match(action)) pingNow();
-    if (appForegrounded.match(action)) renewLocationTask();
+    // Android drops the task's notice with the process, and restores it only from the screen.
+    if (appForegrounded.match(action)) updateTask();
     if (resynced.match(action) && !shift.rideId) dispatch(fetchOffer());
     return result;
   };

@@ -1,11 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { REHYDRATE } from 'redux-persist';
 import { SECOND } from '../../common/rules.js';
-import { isRefusal, request } from '../services/api';
+import { isRefusal } from '../services/api';
 import { Notifier } from '../services/Notifier';
-import { flushPings } from '../services/pings/report';
+import { sendTap } from '../services/taps';
 import { appForegrounded, connectionChanged } from './connection';
-import { socketConnected } from './realtimeActions';
+import { pingAnswered, socketConnected } from './realtimeActions';
 import { resync } from './resync';
 import { rideReceived } from './ride';
 import { signedIn } from './session';
@@ -18,6 +18,7 @@ const isWorthATry = isAnyOf(
   tapQueued,
   signedIn,
   socketConnected,
+  pingAnswered,
   appForegrounded,
   (action) => connectionChanged.match(action) && action.payload,
   (action) => action.type === REHYDRATE,
@@ -32,13 +33,8 @@ export function tapMiddleware({ dispatch, getState }) {
   const nextTap = () => selectMyTaps(getState())[0];
 
   async function deliver(tap) {
-    // The server prices a Complete from the pings that it has at that moment.
-    await flushPings(tap.userId);
-    if (nextTap() !== tap) return;
     try {
-      const body = { tappedAt: tap.tappedAt, sentAt: Date.now() };
-      const ride = await request({ url: `/rides/${tap.rideId}/${tap.name}`, method: 'POST', body });
-      dispatch(rideReceived(ride));
+      dispatch(rideReceived(await sendTap(tap)));
       dispatch(tapDelivered(tap));
     } catch (error) {
       if (!isRefusal(error)) throw error;

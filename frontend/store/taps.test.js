@@ -137,19 +137,22 @@ test('a refusal clears the ride’s taps, with a notice', async () => {
   );
 });
 
-test('taps and pings wait through an expired sign-in, for their own driver only', async () => {
+test.each([
+  ['an expired sign-in', { explicit: false }],
+  ['a sign-out', { explicit: true }],
+])('taps and pings wait through %s, for their own driver only', async (_what, how) => {
   const shift = await begin('in_progress');
   await shift.loseSignal();
   await drive(9);
   await press('complete');
-  store.dispatch(signedOut());
+  store.dispatch(signedOut(how));
   shift.fault = null;
 
   await signIn(aUser());
   await advance(MINUTE);
   expect([shift.taps, shift.pings]).toEqual([[], []]);
 
-  store.dispatch(signedOut());
+  store.dispatch(signedOut({ explicit: true }));
   await signIn(aDriver());
   expect(shift.taps).toMatchObject([{ name: 'complete', pingsByThen: 4 }]);
 });

@@ -28,6 +28,10 @@ export const phone = {
     AppState.currentState = 'background';
   },
 
+  unlock() {
+    AppState.currentState = 'active';
+  },
+
   /** Delivers a fix as the system does: to watches only on screen, to the task always. */
   async moveTo(point) {
     phone.position = point;

@@ -3,6 +3,7 @@ import { act, render } from '@testing-library/react-native';
 import { persistStore } from 'redux-persist';
 import { App } from '../App';
 import { advance, makeStore, SETTLE_MS } from './render';
+import { NO_CONNECTION, server } from './server';
 
 /** Starts the whole app. A `store` of its own, from `createStore()`, is how a test restarts it. */
 export async function renderApp({ store, ...account } = {}) {
@@ -16,7 +17,8 @@ export async function renderApp({ store, ...account } = {}) {
 
 /** Tells the running app that the phone lost or regained its network. */
 export async function setOnline(online) {
+  server.on('GET /health', online ? {} : NO_CONNECTION);
   const [report] = NetInfo.addEventListener.mock.lastCall;
-  act(() => report({ isConnected: online, isInternetReachable: online }));
+  await act(async () => void report({ isConnected: online }));
   await advance(SETTLE_MS);
 }

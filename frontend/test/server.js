@@ -53,7 +53,7 @@ export const server = {
   on: (pattern, answer) => routes.push({ pattern, answer }),
   calls: callsTo,
   reset() {
-    routes = [];
+    routes = [{ pattern: 'GET /health', answer: {} }];
     received = [];
   },
 };

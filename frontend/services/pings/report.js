@@ -49,8 +49,8 @@ async function catchUp(userId) {
 async function sendOnTrip({ userId, finished }, fixes, overSocket) {
   const due = pace.dueAmong(fixes, TRIP_PING_MS, sourceNow());
   if (due.length === 0) return null;
-  // Where the driver goes after Complete is no part of the ride.
-  if (finished) return catchUp(userId);
+  // Where the driver goes after Complete is no part of the ride, but a reply shows there is signal.
+  if (finished) return (await catchUp(userId)) ?? post([]);
   await backlog.add(userId, due);
   if (overSocket && due.length === 1 && (await emit(due[0]))) await backlog.remove(userId, due);
   return (await readShift()) && catchUp(userId);

@@ -4,8 +4,8 @@ const KEY = 'shift';
 let current;
 
 /**
- * `{ userId, rideId, finished }` while the driver shares their position, else null. It is stored
- * apart from the Redux state because the background task may run without a store.
+ * `{ userId, rideId, finished, taps }` while the driver shares their position, else null. It is
+ * stored apart from the Redux state because the background task may run without a store.
  */
 export function readShift() {
   current ??= AsyncStorage.getItem(KEY).then(JSON.parse);
@@ -15,4 +15,10 @@ export function readShift() {
 export function writeShift(shift) {
   current = Promise.resolve(shift);
   return shift ? AsyncStorage.setItem(KEY, JSON.stringify(shift)) : AsyncStorage.removeItem(KEY);
+}
+
+/** For slow work: a sign-out or a new sign-in in the meantime has the last word. */
+export async function replaceShift(seen, shift) {
+  const reading = readShift();
+  if ((await reading) === seen && reading === current) await writeShift(shift);
 }
