@@ -13,7 +13,8 @@ export function readShift() {
 }
 
 export function writeShift(shift) {
-  current = Promise.resolve(shift);
+  // A copy, so that `replaceShift` can tell this shift from an equal one that came before.
+  current = Promise.resolve(shift && { ...shift });
   return shift ? AsyncStorage.setItem(KEY, JSON.stringify(shift)) : AsyncStorage.removeItem(KEY);
 }
 
