@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, space } from '../../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -37,7 +38,7 @@ export function Screen({ scroll = true, footer, plain, style, children, ...heade
   const ground = { backgroundColor: plain ? colors.surface : colors.page, paddingTop: edges.top };
   const clearOfHomeBar = { paddingBottom: edges.bottom + space.lg };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, ground]}>
+    <AboveKeyboard style={[styles.fill, ground]}>
       {Boolean(header.title || header.back) && <Header {...header} />}
       {scroll ? (
         <ScrollView
@@ -59,7 +60,7 @@ export function Screen({ scroll = true, footer, plain, style, children, ...heade
           {footer}
         </Stack>
       )}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,14 +1,9 @@
 import { useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useElapsed } from '../../hooks/useElapsed';
 import { colors, radius, shadow, space } from '../../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -64,8 +59,7 @@ export function ModalSheet({ visible, onClose, title, label = title, footer, chi
   if (!visible) return null;
   return (
     <Portal>
-      {/* It knows its place only within its parent, so it must fill the screen. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <AboveKeyboard style={styles.overlay}>
         <View style={styles.overlay} onLayout={measureRoom}>
           <Modal
             visible
@@ -91,7 +85,7 @@ export function ModalSheet({ visible, onClose, title, label = title, footer, chi
             </Sheet>
           </Modal>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <TapShield />
     </Portal>
   );
@@ -111,7 +105,7 @@ export function MapScreen({ map, top, controls, footer, children }) {
   return (
     <View style={styles.ground}>
       {map({ top: topHeight, bottom: sheetHeight })}
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <AboveKeyboard style={styles.overlay}>
         <Stack
           gap="sm"
           onLayout={measureTop}
@@ -125,7 +119,7 @@ export function MapScreen({ map, top, controls, footer, children }) {
         <Sheet footer={footer} onLayout={measureSheet}>
           {children}
         </Sheet>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }
