@@ -74,6 +74,7 @@ module.exports = () => {
     web: { output: 'single', favicon: './assets/favicon.png' },
     plugins: [
       './plugins/withoutUnusedCapabilities',
+      './plugins/withMapKeysRequired',
       [
         // A shift starts on screen and continues under the system's own notice, which
         // "while using the app" allows. Nobody is asked for "always".

@@ -6,7 +6,7 @@ import appConfig from './app.config';
 const android = (names) => names.map((name) => `android.permission.${name}`);
 
 /** The manifest and plist that a native build would get, after every plugin has run. */
-function introspect() {
+function introspect(settings) {
   const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
   const { stdout, stderr, status } = spawnSync(process.execPath, command, {
     cwd: path.dirname(require.resolve('./package.json')),
@@ -16,6 +16,7 @@ function introspect() {
       EXPO_OFFLINE: '1',
       GOOGLE_MAPS_ANDROID_KEY: 'android-key',
       GOOGLE_MAPS_IOS_KEY: 'ios-key',
+      ...settings,
     },
   });
   if (status !== 0) throw new Error(stderr);
@@ -77,6 +78,11 @@ const NATIVE_CHECKS = {
 
 test('the native configuration has exactly the permissions that the app needs', () => {
   NATIVE_CHECKS[Platform.OS](introspect()[Platform.OS]);
+});
+
+test('a native project is not generated without its map key', () => {
+  const setting = `GOOGLE_MAPS_${Platform.OS.toUpperCase()}_KEY`;
+  expect(() => introspect({ [setting]: '' })).toThrow(`Set ${setting}`);
 });
 
 describe('the server address', () => {
