@@ -46,19 +46,20 @@ export async function showEarnings(ctx, { userId: driverId, coopId }, page) {
   };
 }
 
+const namesOf = (db, where) => db.user.findMany({ where, select: { id: true, name: true } });
+
 /** The week that has `date` in it: every approved member, and anyone else who drove then. */
 export async function memberTotals(ctx, coopId, date) {
   const { currency, timezone } = await ctx.coops.get(coopId);
   const week = weekOf(date ?? localDate(ctx.clock.now(), timezone), timezone);
-  const sums = new Map((await takings(ctx.db, coopId, week)).map((row) => [row.userId, row]));
-  const approved = await ctx.db.driverProfile.findMany({
-    where: { coopId, status: 'approved' },
-    select: { userId: true },
-  });
-  const people = await ctx.db.user.findMany({
-    where: { id: { in: [...new Set([...sums.keys(), ...approved.map(({ userId }) => userId)])] } },
-    select: { id: true, name: true },
-  });
+  const [rows, people] = await Promise.all([
+    takings(ctx.db, coopId, week),
+    namesOf(ctx.db, { driver: { coopId, status: 'approved' } }),
+  ]);
+  const sums = new Map(rows.map((row) => [row.userId, row]));
+  const approved = new Set(people.map(({ id }) => id));
+  const others = [...sums.keys()].filter((id) => !approved.has(id));
+  if (others.length > 0) people.push(...(await namesOf(ctx.db, { id: { in: others } })));
   const members = people
     .map(({ id, name }) => ({ userId: id, name, ...NOTHING, ...sums.get(id) }))
     .sort((a, b) => b.collected - a.collected || a.name.localeCompare(b.name));
