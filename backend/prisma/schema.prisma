@@ -324,7 +324,8 @@ model Ride {
   @@index([driverId, endedAt])
   @@index([coopId, needsReview, id])
   @@index([coopId, endedAt])
-  @@index([riderId], map: "Ride_unpaid", where: raw("\"paymentStatus\" = 'failed'"))
+  // Not partial: Prisma passes an enum as a cast, which the planner cannot match to a predicate.
+  @@index([riderId, paymentStatus])
 }
 
 /// A ride's pings, kept only until it is priced.
@@ -358,6 +359,7 @@ model Offer {
   @@unique([rideId], map: "Offer_one_open_per_ride", where: raw("response = 'pending'"))
   @@unique([driverId], map: "Offer_one_open_per_driver", where: raw("response = 'pending'"))
   @@index([rideId, driverId])
+  @@index([driverId, response])
 }
 
 model PaymentMethod {

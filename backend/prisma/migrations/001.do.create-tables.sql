@@ -347,13 +347,15 @@ CREATE INDEX "Ride_coopId_needsReview_id_idx" ON "Ride"("coopId", "needsReview",
 
 CREATE INDEX "Ride_coopId_endedAt_idx" ON "Ride"("coopId", "endedAt");
 
-CREATE INDEX "Ride_unpaid" ON "Ride"("riderId") WHERE ("paymentStatus" = 'failed');
+CREATE INDEX "Ride_riderId_paymentStatus_idx" ON "Ride"("riderId", "paymentStatus");
 
 CREATE UNIQUE INDEX "Ride_one_active_per_rider" ON "Ride"("riderId") WHERE ("endedAt" IS NULL);
 
 CREATE UNIQUE INDEX "Ride_one_active_per_driver" ON "Ride"("driverId") WHERE ("endedAt" IS NULL);
 
 CREATE INDEX "Offer_rideId_driverId_idx" ON "Offer"("rideId", "driverId");
+
+CREATE INDEX "Offer_driverId_response_idx" ON "Offer"("driverId", "response");
 
 CREATE UNIQUE INDEX "Offer_one_open_per_ride" ON "Offer"("rideId") WHERE (response = 'pending');
 
