@@ -102,6 +102,8 @@ model User {
   fareTables       FareTable[]
   decisionsMade    MemberDecision[]
   deletionRequests DeletionRequest[]
+
+  @@index([coopId])
 }
 
 model Photo {
@@ -323,7 +325,8 @@ model Ride {
   @@index([driverId, id])
   @@index([driverId, endedAt])
   @@index([coopId, needsReview, id])
-  @@index([coopId, endedAt])
+  // Has all that a week's takings need, so that summing them reads no rides.
+  @@index([coopId, endedAt, driverId, status, amountDue, amountCollected, amountRefunded, refundReason], map: "Ride_takings")
   // Not partial: Prisma passes an enum as a cast, which the planner cannot match to a predicate.
   @@index([riderId, paymentStatus])
 }

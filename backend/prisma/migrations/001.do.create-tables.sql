@@ -325,6 +325,8 @@ CREATE UNIQUE INDEX "User_phone_key" ON "User"("phone");
 
 CREATE UNIQUE INDEX "User_email_key" ON "User"("email");
 
+CREATE INDEX "User_coopId_idx" ON "User"("coopId");
+
 CREATE UNIQUE INDEX "Photo_userId_key" ON "Photo"("userId");
 
 CREATE INDEX "Session_userId_idx" ON "Session"("userId");
@@ -345,7 +347,7 @@ CREATE INDEX "Ride_driverId_endedAt_idx" ON "Ride"("driverId", "endedAt");
 
 CREATE INDEX "Ride_coopId_needsReview_id_idx" ON "Ride"("coopId", "needsReview", "id");
 
-CREATE INDEX "Ride_coopId_endedAt_idx" ON "Ride"("coopId", "endedAt");
+CREATE INDEX "Ride_takings" ON "Ride"("coopId", "endedAt", "driverId", "status", "amountDue", "amountCollected", "amountRefunded", "refundReason");
 
 CREATE INDEX "Ride_riderId_paymentStatus_idx" ON "Ride"("riderId", "paymentStatus");
 

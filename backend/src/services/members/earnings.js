@@ -54,7 +54,7 @@ export async function memberTotals(ctx, coopId, date) {
   const week = weekOf(date ?? localDate(ctx.clock.now(), timezone), timezone);
   const [rows, people] = await Promise.all([
     takings(ctx.db, coopId, week),
-    namesOf(ctx.db, { driver: { coopId, status: 'approved' } }),
+    namesOf(ctx.db, { coopId, driver: { status: 'approved' } }),
   ]);
   const sums = new Map(rows.map((row) => [row.userId, row]));
   const approved = new Set(people.map(({ id }) => id));
