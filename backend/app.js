@@ -7,7 +7,7 @@ import { requireHttps, securityHeaders } from './src/middleware/security.js';
 import { routes } from './src/routes/index.js';
 import { createRouter } from './src/routes/router.js';
 
-export const WEB_APP_DIR = fileURLToPath(new URL('../frontend/dist', import.meta.url));
+const WEB_APP_DIR = fileURLToPath(new URL('../frontend/dist', import.meta.url));
 
 function cacheHashedFiles(res, path) {
   if (/[.-][0-9a-f]{32}\.\w+$/.test(path)) res.set('Cache-Control', 'max-age=31536000, immutable');

@@ -25,7 +25,7 @@ function createHttpServer({ tlsCert, tlsKey }, app) {
 async function listen(server, { port, host }) {
   await once(server.listen(port, host), 'listening').catch((error) => {
     const cause = error.code === 'EADDRINUSE' ? 'it is in use' : error.code;
-    const remedy = 'Set PORT or HOST to another';
+    const remedy = error.code === 'EADDRINUSE' ? 'Set PORT to another' : 'Check PORT and HOST';
     throw new Refusal(
       400,
       'bad_settings',

@@ -3,7 +3,7 @@ import currencyCodes from 'currency-codes';
 export const isCurrency = (code) => currencyCodes.code(code) !== undefined;
 
 /** From ISO 4217, because Intl disagrees with it, and so with card processors, on HUF and COP. */
-export const decimalsOf = (currency) => currencyCodes.code(currency).digits;
+const decimalsOf = (currency) => currencyCodes.code(currency).digits;
 
 const formats = new Map();
 

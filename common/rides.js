@@ -9,8 +9,8 @@ export const RIDE = Object.freeze({
 });
 
 /** A driver is assigned, and the rider may see where they are. */
-export const TRACKED_STATUSES = [RIDE.accepted, RIDE.arrived, RIDE.inProgress];
-export const ACTIVE_STATUSES = [RIDE.requested, ...TRACKED_STATUSES];
+const TRACKED_STATUSES = [RIDE.accepted, RIDE.arrived, RIDE.inProgress];
+const ACTIVE_STATUSES = [RIDE.requested, ...TRACKED_STATUSES];
 
 export const isActive = (ride) => ACTIVE_STATUSES.includes(ride?.status);
 export const isTracked = (ride) => TRACKED_STATUSES.includes(ride?.status);

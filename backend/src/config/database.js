@@ -9,7 +9,6 @@ import { lockFolder } from './folderLock.js';
 import { migrate } from './migrate.js';
 
 export const { DbNull } = generated.Prisma;
-export const isUniqueViolation = (error) => error?.code === 'P2002';
 
 export function createPool(connectionString, log, max) {
   const pool = new pg.Pool({

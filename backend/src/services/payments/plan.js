@@ -4,9 +4,9 @@ const succeeded = (operations, ...kinds) =>
   operations.filter(({ kind, status }) => status === 'succeeded' && kinds.includes(kind));
 const total = (operations) => operations.reduce((sum, { amount }) => sum + amount, 0);
 
-export const payments = (operations) => succeeded(operations, 'capture', 'charge');
+const payments = (operations) => succeeded(operations, 'capture', 'charge');
 
-export const sameCard = ({ cardId, brand, last4 }) => ({ cardId, brand, last4 });
+const sameCard = ({ cardId, brand, last4 }) => ({ cardId, brand, last4 });
 
 /** A refund also forgives what was never paid. */
 export const amountOwed = (ride) =>
