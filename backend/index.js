@@ -10,7 +10,7 @@ import { attachSockets } from './src/socket/index.js';
 
 const DEADLINE_POLL_MS = 500;
 /** A batch is acknowledged all at once, and a larger one would hold up the pings behind it. */
-const PING_FLUSH_MS = 250;
+const PING_FLUSH_MS = 500;
 const DRAIN_MS = 10_000;
 
 function createHttpServer({ tlsCert, tlsKey }, app) {
