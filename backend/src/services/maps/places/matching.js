@@ -76,7 +76,7 @@ export function prepareQuery(text, index) {
 }
 
 /** Pairs each typed word with a word of the name, in any order. */
-function costByWords({ terms, key }, name) {
+function costByWords({ terms, key }, name, budget) {
   const { words, surroundings } = name;
   let total = 0;
   let taken = 0;
@@ -102,6 +102,7 @@ function costByWords({ terms, key }, name) {
     else if (best === Infinity) return Infinity;
     else {
       total += best;
+      if (total >= budget) return Infinity;
       if (bestAt >= 0) taken |= 1 << bestAt;
       if (bestAt >= 0) untyped--;
     }
@@ -115,9 +116,10 @@ function costByWords({ terms, key }, name) {
 }
 
 /** Compares letters without spaces, for "pizzahut", "haupt strasse" and typos in short words. */
-function costByLetters({ key, digits, endsInNumber }, name) {
-  if (key.length < 3) return Infinity;
+function costByLetters({ key, digits, endsInNumber }, name, budget) {
+  if (key.length < 3 || budget <= COST.spacing) return Infinity;
   const exact = name.key.startsWith(key);
+  if (!exact && budget <= COST.typo) return Infinity;
   const left = exact ? name.key.length - key.length : leftAfterTypo(key, name.key);
   if (left < 0 || (left > 0 && (endsInNumber || key.length < 5))) return Infinity;
   const unfinished = left > 0 ? COST.unfinishedWord + COST.onlyTheStart : 0;
@@ -126,6 +128,11 @@ function costByLetters({ key, digits, endsInNumber }, name) {
   return COST.typo + unfinished + (sameNumber ? 0 : COST.otherNumber);
 }
 
-/** How far a name is from what was typed: 0 for the same, Infinity for no match. */
-export const costOf = (query, name) =>
-  Math.min(costByWords(query, name), costByLetters(query, name));
+/**
+ * How far a name is from what was typed: 0 for the same, Infinity for no match. A cost that
+ * reaches `budget` is of no use to the caller, and may not be worked out.
+ */
+export function costOf(query, name, budget) {
+  const byWords = costByWords(query, name, budget);
+  return Math.min(byWords, costByLetters(query, name, Math.min(budget, byWords)));
+}

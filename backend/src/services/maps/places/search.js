@@ -14,10 +14,12 @@ function bestMatches(index, text, near, limit) {
   const query = prepareQuery(text, index);
   const best = [];
   for (const name of candidatesFor(index, query)) {
-    const { place } = name;
     const toBeat = best[limit - 1]?.score ?? -Infinity;
-    let score = 1 - costOf(query, name) + (name.prominent ? PROMINENCE : 0);
-    if (score > toBeat && near) score -= distanceCost(metresApart(near, place));
+    const atBest = 1 + (name.prominent ? PROMINENCE : 0);
+    let score = atBest - costOf(query, name, atBest - toBeat);
+    if (score <= toBeat) continue;
+    const { place } = name;
+    if (near) score -= distanceCost(metresApart(near, place));
     if (score <= toBeat) continue;
 
     // A place may match under several of its names.
