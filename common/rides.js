@@ -15,6 +15,14 @@ const ACTIVE_STATUSES = [RIDE.requested, ...TRACKED_STATUSES];
 export const isActive = (ride) => ACTIVE_STATUSES.includes(ride?.status);
 export const isTracked = (ride) => TRACKED_STATUSES.includes(ride?.status);
 
+/** The stop that the car is heading for, or last headed for. */
+export const legOf = (ride) =>
+  [RIDE.inProgress, RIDE.completed].includes(ride?.status) ? 'drop' : 'pickup';
+
+/** What cancelling costs the rider at a moment. */
+export const cancelFeeAt = ({ cancelFee, freeCancelUntil }, now) =>
+  freeCancelUntil && now > new Date(freeCancelUntil) ? cancelFee : 0;
+
 /** The driver's three buttons, in order. Each key is also the last part of its route. */
 export const DRIVER_TAPS = Object.freeze({
   arrive: { from: RIDE.accepted, to: RIDE.arrived, stamp: 'arrivedAt' },

@@ -77,6 +77,7 @@ const ROWS = {
   'post /rides/:id/rating': [ITS_PEOPLE, { body: { stars: 5 } }, 'completed'],
   'post /rides/:id/destination/quote': [ITS_RIDER, { body: { drop } }, 'in_progress'],
   'post /rides/:id/destination': [ITS_RIDER, newDestination, 'in_progress'],
+  'delete /rides/:id/destination': [ITS_RIDER, {}, 'in_progress'],
   'post /rides/:id/destination/acknowledge': [ITS_DRIVER, newDestination, 'in_progress'],
   'post /driver/application': [
     [401, OK, OK, OK, OK, OK, 409],

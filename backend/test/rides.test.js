@@ -311,6 +311,16 @@ describe('changing the destination', () => {
     });
   });
 
+  test('the rider can withdraw it until the driver’s app acknowledges it, but not after', async () => {
+    const { rider, driver, quote, path } = await propose();
+    const acknowledge = () => driver.post(`${path}/destination/acknowledge`, { quoteId: quote.id });
+    expect((await rider.delete(`${path}/destination`)).pendingDestination).toBeNull();
+    expect(await acknowledge()).toMatchObject({ dropLabel: DROP.label, destinationChanged: false });
+    await rider.post(`${path}/destination`, { quoteId: quote.id });
+    await acknowledge();
+    expect((await rider.delete(`${path}/destination`)).dropLabel).toBe('East End');
+  });
+
   test('it does not bind a trip whose Complete was tapped before the acknowledgement', async () => {
     const { driver, quote, path } = await propose();
     await driver.drive({ fromMetres: 3500, minutes: 5 });

@@ -5,6 +5,7 @@ import {
   acknowledgeDestination,
   proposeDestination,
   quoteNewDestination,
+  withdrawDestination,
 } from '../services/rides/destination.js';
 import { listRides, showActiveRide, showRide } from '../services/rides/history.js';
 import { requestRide } from '../services/rides/request.js';
@@ -44,5 +45,7 @@ export const quoteDestination = (ctx, { user, params, body }) =>
   quoteNewDestination(ctx, user.id, params.id, body.drop);
 
 export const changeDestination = thenRide(proposeDestination);
+
+export const keepDestination = thenRide(withdrawDestination);
 
 export const acknowledge = thenRide(acknowledgeDestination);

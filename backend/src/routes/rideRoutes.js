@@ -77,6 +77,11 @@ export const rideRoutes = [
     body: withQuote,
     handle: ride.changeDestination,
   }),
+  onRide('/destination', {
+    method: 'delete',
+    summary: 'Withdraw a new destination that the driver has not yet acknowledged',
+    handle: ride.keepDestination,
+  }),
   onRide('/destination/acknowledge', {
     access: 'driver',
     summary: 'Acknowledge the new destination, which makes it bind',

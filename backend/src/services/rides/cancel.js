@@ -1,4 +1,4 @@
-import { RIDE } from '../../../../common/rides.js';
+import { RIDE, cancelFeeAt } from '../../../../common/rides.js';
 import { DbNull } from '../../config/database.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { continueSearch } from '../dispatch/search.js';
@@ -10,8 +10,7 @@ import { cancelTerms } from './views.js';
 async function cancelAsRider(change, acceptedFee) {
   const { tx, ride, now } = change;
   assertCanMove(ride, 'cancel');
-  const { cancelFee, freeCancelUntil } = cancelTerms(ride);
-  const fee = freeCancelUntil && now > freeCancelUntil ? cancelFee : 0;
+  const fee = cancelFeeAt(cancelTerms(ride), now);
   if (fee > (acceptedFee ?? fee)) {
     throw new Refusal(
       409,

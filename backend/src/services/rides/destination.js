@@ -61,6 +61,13 @@ export const proposeDestination = (ctx, riderId, rideId, { quoteId }) =>
     if (!isRepeat) await updateRide(change, { pendingQuote: quote });
   });
 
+/** Too late once the driver's app has acknowledged, and then it does nothing. */
+export const withdrawDestination = (ctx, riderId, rideId) =>
+  changeRide(ctx, rideId, async (change) => {
+    if (change.ride.riderId !== riderId) throw notFound('ride');
+    if (change.ride.pendingQuote) await updateRide(change, { pendingQuote: DbNull });
+  });
+
 /** An acknowledgement of anything but the waiting quote is a repeat or outdated, and does nothing. */
 export const acknowledgeDestination = (ctx, driverId, rideId, { quoteId }) =>
   changeRide(ctx, rideId, async (change) => {

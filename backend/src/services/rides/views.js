@@ -13,7 +13,7 @@ const SHOWN_FIELDS = `
   quotedKm quotedMin quotedFare actualKm actualMin finalFare distanceSource
   cancelledBy endReason redispatched destinationChanged
   requestedAt searchStartedAt acceptedAt arrivedAt startedAt completedAt endedAt
-  paymentStatus amountDue amountRefunded`
+  paymentStatus amountDue amountCollected amountRefunded`
   .trim()
   .split(/\s+/);
 

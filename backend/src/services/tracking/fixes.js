@@ -1,3 +1,4 @@
+import { knownOrNull } from '../../../../common/fixes.js';
 import { metresBetween } from '../../../../common/routeLine.js';
 
 const FASTEST_METRES_PER_SECOND = 70;
@@ -5,18 +6,15 @@ const LEAP_ALLOWANCE_METRES = 1000;
 /** After this many leaps in a row, it was the position before them that was wrong. */
 const MAX_LEAPS = 4;
 
-/** Phones report an unknown heading, speed or accuracy as a negative number. */
-const known = (value) => (value != null && value >= 0 ? value : null);
-
 /** A ping on the server's clock. The phone's is off by its sending time less our arrival time. */
 export function toFix(ping, batchSentAt, now) {
   const sentAt = batchSentAt ?? ping.sentAt;
   return {
     lat: ping.lat,
     lng: ping.lng,
-    heading: known(ping.heading),
-    speed: known(ping.speed),
-    accuracy: known(ping.accuracy),
+    heading: knownOrNull(ping.heading),
+    speed: knownOrNull(ping.speed),
+    accuracy: knownOrNull(ping.accuracy),
     phoneTs: ping.ts,
     ts: Math.round(sentAt == null ? ping.ts : ping.ts + now - sentAt),
   };

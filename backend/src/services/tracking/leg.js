@@ -12,8 +12,6 @@ const FAST_METRES_PER_SECOND = 45;
 /** Only this much of a route is kept decoded, as whole ones for thousands of cars fill the memory. */
 const STRETCH_METRES = 800;
 
-export const legName = (ride) => (ride.status === RIDE.inProgress ? 'drop' : 'pickup');
-
 export const openLeg = ({ id, polyline, minutes }) => ({
   routeId: id,
   polyline,

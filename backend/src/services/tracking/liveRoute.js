@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { EVENT } from '../../../../common/events.js';
-import { dropOf, isTracked, pickupOf } from '../../../../common/rides.js';
+import { dropOf, isTracked, legOf, pickupOf } from '../../../../common/rides.js';
 import { MINUTE } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { nullIfNoRoute, planRoute } from '../fares/quotes.js';
 import { lastFixOf } from './fixes.js';
-import { followLeg, legName, openLeg, viewLocation } from './leg.js';
+import { followLeg, openLeg, viewLocation } from './leg.js';
 
 /** Below this speed, in metres a second, a phone's heading is noise. */
 const MOVING_SPEED = 2;
 
 /** Routes from the fix to the next stop, stores that and tells both sides. Null if it cannot. */
 export async function planLeg(ctx, ride, fix) {
-  const leg = legName(ride);
+  const leg = legOf(ride);
   const stop = leg === 'drop' ? dropOf(ride) : pickupOf(ride);
   const heading =
     fix.speed === null || fix.speed >= MOVING_SPEED ? (fix.heading ?? undefined) : undefined;
