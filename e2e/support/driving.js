@@ -52,18 +52,13 @@ async function loseGps(page) {
 
 /** The car is at `point` some seconds later, and its ping has reached the server or is kept. */
 export async function moveCar(town, page, point, seconds) {
+  await loseGps(page);
+  await town.time.pass(seconds * SECOND);
+  await page.context().setGeolocation(coordinatesOf(point));
   const connected = await page.evaluate(() => navigator.onLine);
   const isReported = async () =>
     connected ? (await positionOnServer(town)) === point.lat : isKeptOnPhone(page, point);
-  let wait = seconds;
-  // With the clock held, a fix that is missed has no successor, so a later one is given as a GPS would.
-  await expect(async () => {
-    await loseGps(page);
-    await town.time.pass(wait * SECOND);
-    wait = 4;
-    await page.context().setGeolocation(coordinatesOf(point));
-    await expect.poll(isReported, { intervals: [50], timeout: 12_000 }).toBe(true);
-  }).toPass({ timeout: 45_000 });
+  await expect.poll(isReported, { intervals: [50] }).toBe(true);
 }
 
 /**

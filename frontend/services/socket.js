@@ -21,6 +21,14 @@ function retryIfGivenUp() {
   retryTimer = setTimeout(() => socket.connect(), delay);
 }
 
+/**
+ * Past its heartbeat's deadline, a socket still says `connected`, but keeps what is emitted and
+ * then disconnects. Dropped, that fails at once instead of being sent after the reconnect.
+ */
+function dropUnsent() {
+  socket.sendBuffer = [];
+}
+
 /** Connects as the signed-in user and stays connected. `handlers` are by event name. */
 export function openSocket(handlers) {
   closeSocket();
@@ -38,6 +46,7 @@ export function openSocket(handlers) {
     randomizationFactor: 0.5,
     timeout: ANSWER_TIMEOUT_MS,
   });
+  socket.on('disconnect', dropUnsent);
   Object.entries(handlers).forEach(([event, handler]) => socket.on(event, handler));
   socket.on('disconnect', retryIfGivenUp);
   socket.on('connect_error', (error) => {
@@ -60,10 +69,7 @@ export function reconnectSocket() {
 
 export const isSocketConnected = () => socket?.connected ?? false;
 
-/**
- * Resolves to the server's answer, or to a refusal with the code 'offline'. Nothing is emitted
- * while disconnected, because Socket.IO would keep it and send it much later.
- */
+/** Sends now or never. Resolves to the server's answer, or to a refusal with the code 'offline'. */
 export async function emitWithAck(event, payload) {
   if (!isSocketConnected()) return NO_CONNECTION;
   return socket
