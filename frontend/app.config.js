@@ -8,6 +8,8 @@ const android = (names) => names.map((name) => `android.permission.${name}`);
 /** What libraries, and the libraries that they bring, declare and this app never uses. */
 const UNUSED_ANDROID_PERMISSIONS = [
   ...android(['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW']),
+  // NetInfo: the name and strength of the Wi-Fi network.
+  ...android(['ACCESS_WIFI_STATE']),
   // expo-secure-store: the biometric prompt.
   ...android(['USE_BIOMETRIC', 'USE_FINGERPRINT']),
   // expo-notifications: Firebase push, the install referrer and each launcher's icon badge.
@@ -84,7 +86,9 @@ module.exports = () => {
             'Your location sets your pickup point. While you are online as a driver, it goes to your co-op so that riders can follow your car.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Apple refuses an upload that links the library's motion code and has no text for it.
+          motionUsagePermission:
+            'This app does not use your motion or fitness activity, and never asks for it.',
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
           androidForegroundServiceIcon: NOTIFICATION_ICON,

@@ -24,7 +24,7 @@ function introspect(settings) {
 }
 
 const NATIVE_CHECKS = {
-  android({ manifest: { manifest } }) {
+  android({ manifest: { manifest }, strings }) {
     const permissions = manifest['uses-permission'].map(({ $ }) => $);
     const named = (node) =>
       permissions.filter((one) => one['tools:node'] === node).map((one) => one['android:name']);
@@ -43,6 +43,7 @@ const NATIVE_CHECKS = {
     expect(named('remove')).toEqual(
       expect.arrayContaining(
         android([
+          'ACCESS_WIFI_STATE',
           'CAMERA',
           'RECORD_AUDIO',
           'READ_EXTERNAL_STORAGE',
@@ -58,12 +59,17 @@ const NATIVE_CHECKS = {
     expect(application['meta-data']).toContainEqual({
       $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'android-key' },
     });
+    expect(strings.resources.string).toContainEqual({
+      $: expect.objectContaining({ name: 'expo_system_ui_user_interface_style' }),
+      _: 'light',
+    });
   },
 
   ios({ infoPlist, entitlements }) {
     const asked = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
     expect(asked.sort()).toEqual([
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
     expect(entitlements).toEqual({});
