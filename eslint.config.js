@@ -3,6 +3,8 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
+const NOT_ON_PHONES = 'Hermes lacks it, so it would pass the tests and crash on a phone.';
+
 export default defineConfig([
   globalIgnores([
     'backend/prisma/generated',
@@ -22,6 +24,17 @@ export default defineConfig([
   {
     files: ['frontend/**/*.test.js', 'frontend/test/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  {
+    files: ['frontend/**/*.js', 'common/**/*.js'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: NOT_ON_PHONES },
+        { object: 'Object', property: 'groupBy', message: NOT_ON_PHONES },
+        { object: 'Map', property: 'groupBy', message: NOT_ON_PHONES },
+      ],
+    },
   },
   { files: ['frontend/*.config.js'], languageOptions: { globals: globals.node } },
   {
