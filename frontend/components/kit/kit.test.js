@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useElapsed } from '../../hooks/useElapsed';
 import { REQUEST_TIMEOUT_MS } from '../../services/api';
 import { api, pagedQuery } from '../../store/api';
@@ -83,12 +84,20 @@ test.each([
   expect(screen.queryByText('Sure?')).toBeNull();
 });
 
+function AskButton() {
+  const confirm = useConfirm();
+  return <Button title="Ask" onPress={() => confirm({ title: 'Sure?', confirmLabel: 'Yes' })} />;
+}
+
+test('a question puts away the keyboard, which would cover it', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await renderScreen(AskButton);
+  await press('Ask');
+  expect(dismiss).toHaveBeenCalled();
+});
+
 test('a question closes when what it was about has gone', async () => {
-  function Asker() {
-    const confirm = useConfirm();
-    return <Button title="Ask" onPress={() => confirm({ title: 'Sure?', confirmLabel: 'Yes' })} />;
-  }
-  const Brief = () => !useElapsed(5000) && <Asker />;
+  const Brief = () => !useElapsed(5000) && <AskButton />;
   await renderScreen(Brief);
   await press('Ask');
   expect(screen.getByText('Sure?')).toBeOnTheScreen();

@@ -1,0 +1,65 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useElapsed } from '../../hooks/useElapsed';
+import { space } from '../../theme';
+import { AboveKeyboard } from './AboveKeyboard';
+import { IconButton } from './Button';
+import { Row } from './layout';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { useEdges } from './useEdges';
+import { useFocusTrap } from './useFocusTrap';
+import { useHeight } from './useHeight';
+
+const OPENING_MS = 400;
+
+/** Takes the second half of a double tap, which would answer or dismiss a sheet unread. */
+function TapShield() {
+  return !useElapsed(OPENING_MS) && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
+
+/** Without `onClose`, only one of its own buttons can end it. */
+export function ModalSheet({ visible, onClose, title, label = title, footer, children }) {
+  const [room, measureRoom] = useHeight();
+  const { height } = useWindowDimensions();
+  const maxHeight = (room || height) - useEdges().top - space.xxl;
+  const focusTrap = useFocusTrap(onClose);
+  if (!visible) return null;
+  return (
+    <Portal>
+      <AboveKeyboard style={styles.overlay}>
+        <View style={styles.overlay} onLayout={measureRoom}>
+          <Modal
+            visible
+            dismissable={Boolean(onClose)}
+            onDismiss={onClose}
+            overlayAccessibilityLabel="Dismiss"
+            style={styles.modal}
+          >
+            <Sheet
+              footer={footer}
+              role="dialog"
+              aria-label={label}
+              style={{ maxHeight }}
+              {...focusTrap}
+            >
+              {Boolean(title) && (
+                <Row between>
+                  <Text variant="title">{title}</Text>
+                  {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
+                </Row>
+              )}
+              {children}
+            </Sheet>
+          </Modal>
+        </View>
+      </AboveKeyboard>
+      <TapShield />
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, pointerEvents: 'box-none' },
+  modal: { justifyContent: 'flex-end', marginBottom: 0 },
+});
