@@ -23,55 +23,63 @@ export function Switch({ label, value, onValueChange, disabled, style }) {
   );
 }
 
+function Radios({ options, value, onChange, Face, style, checkedStyle }) {
+  return options.map((option) => {
+    const checked = option.value === value;
+    return (
+      <Touchable
+        key={option.value}
+        role="radio"
+        label={option.title}
+        aria-checked={checked}
+        onPress={() => onChange(option.value)}
+        style={[style, checked && checkedStyle]}
+      >
+        <Face {...option} checked={checked} />
+      </Touchable>
+    );
+  });
+}
+
+function ChoiceFace({ title, detail, icon, checked }) {
+  return (
+    <Row>
+      {icon && <Icon name={icon} size={24} />}
+      <Stack gap={2} grow>
+        <Text variant="strong">{title}</Text>
+        {Boolean(detail) && <Text variant="small">{detail}</Text>}
+      </Stack>
+      <Icon
+        name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={checked ? colors.ink : colors.muted}
+      />
+    </Row>
+  );
+}
+
 /** One of a few options, each a card. */
-export function Choice({ label, value, onChange, options, style }) {
+export function Choice({ label, style, ...choice }) {
   return (
     <Stack gap="sm" role="radiogroup" aria-label={label} style={style}>
-      {options.map(({ value: option, title, detail, icon }) => (
-        <Touchable
-          key={option}
-          role="radio"
-          label={title}
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-          style={[styles.option, option === value && styles.chosen]}
-        >
-          <Row>
-            {icon && <Icon name={icon} size={24} />}
-            <Stack gap={2} grow>
-              <Text variant="strong">{title}</Text>
-              {Boolean(detail) && <Text variant="small">{detail}</Text>}
-            </Stack>
-            <Icon
-              name={option === value ? 'checkmark-circle' : 'ellipse-outline'}
-              size={24}
-              color={option === value ? colors.ink : colors.muted}
-            />
-          </Row>
-        </Touchable>
-      ))}
+      <Radios {...choice} Face={ChoiceFace} style={styles.option} checkedStyle={styles.chosen} />
     </Stack>
   );
 }
 
+function SegmentFace({ title, checked }) {
+  return (
+    <Text variant="strong" color={checked ? colors.onInk : colors.ink}>
+      {title}
+    </Text>
+  );
+}
+
 /** One of a few short options, side by side. */
-export function Segments({ value, onChange, options, style }) {
+export function Segments({ style, ...choice }) {
   return (
     <Row gap="sm" wrap role="radiogroup" style={style}>
-      {options.map(({ value: option, title }) => (
-        <Touchable
-          key={option}
-          role="radio"
-          label={title}
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.filled]}
-        >
-          <Text variant="strong" color={option === value ? colors.onInk : colors.ink}>
-            {title}
-          </Text>
-        </Touchable>
-      ))}
+      <Radios {...choice} Face={SegmentFace} style={styles.segment} checkedStyle={styles.filled} />
     </Row>
   );
 }
