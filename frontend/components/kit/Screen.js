@@ -6,9 +6,11 @@ import { IconButton } from './Button';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { useEdges } from './useEdges';
+import { useHardwareBack } from './useHardwareBack';
 
 export function BackButton({ onPress, floating, style }) {
   const navigation = useNavigation();
+  useHardwareBack(onPress);
   return (
     <IconButton
       icon="arrow-back"
