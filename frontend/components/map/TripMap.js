@@ -9,6 +9,7 @@ import { MapBoundary } from './MapBoundary';
 import { MapArea, MapMarker, MapSurface } from './MapSurface';
 import { subjectOf } from './subject';
 import { CenterPin, MyDot } from './symbols';
+import { unlessCovered } from './unlessCovered';
 import { believedFix, useCarMotion } from './useCar';
 import { useMapCamera } from './useMapCamera';
 
@@ -28,7 +29,7 @@ const BESIDE_LOCATE_BUTTON = 56;
  * - `picking`: 'pickup' or 'drop', for a pin that stays at the centre while the map moves under it.
  * - `onFail`: called when this device cannot draw a map.
  */
-export function TripMap({
+export const TripMap = unlessCovered(function TripMap({
   pickup,
   drop,
   line: encodedLine,
@@ -144,7 +145,7 @@ export function TripMap({
       </MapBoundary>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   map: { backgroundColor: colors.mapLand, overflow: 'hidden' },

@@ -1,14 +1,18 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { fireEvent, render as renderBare, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { encodePoints } from '../../../common/routeLine.js';
 import { aLocation, aRoute, carMarker, metresToGo, onRoad } from '../../test/liveRide';
-import { advance } from '../../test/render';
+import { advance, press, renderScreen } from '../../test/render';
+import { BackButton, Button } from '../kit';
 import { TripMap } from './TripMap';
 
 const { moveCamera } = MapView;
 
 const APPROACH = { leg: 'pickup', pickup: onRoad(0), line: aRoute().polyline };
 
+const render = (map) => renderBare(map, { wrapper: NavigationContainer });
 const lastCamera = () => moveCamera.mock.lastCall[0];
 const lines = () => screen.queryAllByTestId('polyline').map(({ props }) => props);
 const pan = () =>
@@ -149,4 +153,23 @@ test('reports where a pin comes to rest, and does not let the GPS drag it about'
   locate();
   screen.rerender(<TripMap {...picker} me={onRoad(200)} />);
   expect(metresToGo(lastCamera().center)).toBeCloseTo(0);
+});
+
+test('on Android a covered screen has no map, and gets a new one that frames the trip', async () => {
+  const Trip = ({ navigation }) => (
+    <>
+      <TripMap {...APPROACH} />
+      <Button title="Cover" onPress={() => navigation.navigate('Cover')} />
+    </>
+  );
+  const maps = () => screen.queryAllByTestId('map', { includeHiddenElements: true });
+  const remade = Platform.OS === 'android';
+  await renderScreen(Trip, { screens: { Cover: BackButton } });
+  await press('Cover');
+  expect(maps()).toHaveLength(remade ? 0 : 1);
+
+  moveCamera.mockClear();
+  await press('Back');
+  expect(maps()).toHaveLength(1);
+  expect(moveCamera.mock.calls.length > 0).toBe(remade);
 });

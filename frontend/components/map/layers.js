@@ -3,7 +3,7 @@ import { metresBetween, pointsAfter } from '../../../common/routeLine.js';
 import { colors } from '../../theme';
 import { LAYER } from './appearance';
 import { MapLine, MapMarker } from './MapSurface';
-import { CarSymbol, PlaceDot } from './symbols';
+import { CarSymbol, PlaceSymbol } from './symbols';
 import { useCarPose } from './useCar';
 
 /** The line is cut in steps small enough to hide under the car, and not redrawn in every frame. */
@@ -24,7 +24,7 @@ export const Place = memo(function Place({ kind, lat, lng, road }) {
         <MapLine points={link} color={colors.muted} dotted />
       )}
       <MapMarker point={{ lat, lng }} layer={LAYER.place}>
-        <PlaceDot kind={kind} />
+        <PlaceSymbol kind={kind} />
       </MapMarker>
     </>
   );

@@ -9,7 +9,7 @@ const PIN_STEM = 20;
 
 const picture = (label) => ({ accessible: true, role: 'img', 'aria-label': label });
 
-export function PlaceDot({ kind }) {
+export function PlaceSymbol({ kind }) {
   const label = kind === 'pickup' ? 'Pickup point' : 'Drop-off point';
   return <View {...picture(label)} style={[styles.dot, { backgroundColor: colors[kind] }]} />;
 }

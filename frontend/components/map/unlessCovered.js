@@ -1,0 +1,2 @@
+/** Only on Android does a map suffer from being covered. */
+export const unlessCovered = (Component) => Component;
