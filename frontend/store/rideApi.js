@@ -14,6 +14,7 @@ export const {
   useCancelAsRiderMutation,
   useQuoteDestinationMutation,
   useChangeDestinationMutation,
+  useKeepDestinationMutation,
   usePayRideMutation,
   useRateRideMutation,
 } = api.injectEndpoints({
@@ -32,11 +33,19 @@ export const {
       extraOptions: { silent: true },
     }),
     changeDestination: build.mutation({ query: post('destination'), onQueryStarted: keepRide }),
+    keepDestination: build.mutation({
+      query: ({ rideId }) => ({ url: `/rides/${rideId}/destination`, method: 'DELETE' }),
+      onQueryStarted: keepRide,
+    }),
     payRide: build.mutation({
       query: post('pay'),
       onQueryStarted: keepRide,
       invalidatesTags: theRide,
     }),
-    rateRide: build.mutation({ query: post('rating'), invalidatesTags: theRide }),
+    rateRide: build.mutation({
+      query: post('rating'),
+      invalidatesTags: theRide,
+      extraOptions: { silent: ['already_rated'] },
+    }),
   }),
 });

@@ -8,6 +8,7 @@ import { refusal, server } from '../../test/server';
 import { ChangeDestination } from './ChangeDestination';
 
 const { station } = PLACES;
+const AT_STATION = { dropLat: station.lat, dropLng: station.lng, dropLabel: station.label };
 const UNCAPPED = { min: 1200, max: null };
 const underWay = (over) => anAcceptedRide({ version: 4, status: 'in_progress', ...over });
 const pendingDestination = { quoteId: 'quote-2', ...station, fare: 1500, km: 8, minutes: 19 };
@@ -38,9 +39,8 @@ test('tells of the lifted cap first, and keeps the old price until the driver ha
   expect(screen.getByText('Waiting for Amir to get the change')).toBeOnTheScreen();
   expect(screen.getByText('€10.00')).toBeOnTheScreen();
 
-  const drop = { dropLat: station.lat, dropLng: station.lng, dropLabel: station.label };
   const price = { quotedFare: 1500, fareRange: UNCAPPED, destinationChanged: true };
-  await serverSends('ride', underWay({ version: 6, ...drop, ...price }));
+  await serverSends('ride', underWay({ version: 6, ...AT_STATION, ...price }));
   expect(screen.queryByText(/Waiting for Amir/)).toBeNull();
   expect(screen.getByText('To Central Station')).toBeOnTheScreen();
   expect(screen.getByText(/at least €12.00, with no cap/)).toBeOnTheScreen();
@@ -71,4 +71,24 @@ test('gives way to the receipt when the trip ends meanwhile', async () => {
 
   expect(currentRoute().name).toBe('Subject');
   expect(screen.getByText('You have arrived')).toBeOnTheScreen();
+});
+
+describe('a change that has not reached the driver', () => {
+  async function keepOldPlace(answer) {
+    server.on('DELETE /rides/ride-1/destination', answer);
+    await renderRide(underWay({ pendingDestination }));
+    await press('Keep City Park');
+  }
+
+  test('can be withdrawn', async () => {
+    await keepOldPlace(underWay({ version: 5 }));
+    expect(screen.queryByText(/Waiting for Amir|Too late/)).toBeNull();
+    expect(screen.getByText('To City Park')).toBeOnTheScreen();
+  });
+
+  test('stands if the driver got it first, and the rider is told', async () => {
+    await keepOldPlace(underWay({ version: 5, ...AT_STATION }));
+    expect(screen.getByText(/Amir already has the change.*Central Station/)).toBeOnTheScreen();
+    expect(screen.getByText('To Central Station')).toBeOnTheScreen();
+  });
 });

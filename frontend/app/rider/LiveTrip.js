@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { formatMoney } from '../../../common/money.js';
-import { dropOf, pickupOf, RIDE } from '../../../common/rides.js';
-import { Button, Divider, MapScreen, Notice, Stack, Text } from '../../components/kit';
+import { cancelFeeAt, dropOf, legOf, pickupOf, RIDE } from '../../../common/rides.js';
+import { Button, Divider, MapScreen, Stack, Text } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
-import { legOf } from '../../store/ride';
 import { selectDriverLocation, selectLegRoute } from '../../store/tracking';
-import { firstName, formatCountdown } from '../../utils/format';
+import { formatCountdown } from '../../utils/format';
 import { useNow } from '../../utils/useNow';
 import { CoopContact } from '../shared/receipt/CoopContact';
 import { DriverCard } from './ride/DriverCard';
+import { PendingDestination } from './ride/PendingDestination';
 import { StatusBanner } from './ride/StatusBanner';
 import { TripSummary } from './ride/TripSummary';
-import { cancelFeeAt, useCancelRide } from './ride/useCancelRide';
+import { useCancelRide } from './ride/useCancelRide';
 import { useSignal } from './ride/useSignal';
 
 /** Pings reach the store through this component alone, so the screen around it stays as it is. */
@@ -55,14 +55,6 @@ function FareOutlook({ ride: { fareRange, currency } }) {
         ? `Metered: at least ${min}, with no cap since the destination changed`
         : `Metered: you pay between ${min} and ${max}`}
     </Text>
-  );
-}
-
-function PendingDestination({ ride: { pendingDestination, driver, currency } }) {
-  return (
-    <Notice icon="time-outline" title={`Waiting for ${firstName(driver.name)} to get the change`}>
-      {`${pendingDestination.label} for ${formatMoney(pendingDestination.fare, currency)}. Until then, your trip and price stand.`}
-    </Notice>
   );
 }
 

@@ -1,12 +1,8 @@
 import { formatMoney } from '../../../../common/money.js';
-import { isTracked } from '../../../../common/rides.js';
+import { cancelFeeAt, isTracked } from '../../../../common/rides.js';
 import { toast, useConfirm } from '../../../components/kit';
 import { serverNow } from '../../../services/serverClock';
 import { useCancelAsRiderMutation } from '../../../store/rideApi';
-
-export function cancelFeeAt(ride, now) {
-  return ride.freeCancelUntil && now > Date.parse(ride.freeCancelUntil) ? ride.cancelFee : 0;
-}
 
 function question(fee, currency) {
   const answers = { cancelLabel: 'Keep my ride', danger: true };
