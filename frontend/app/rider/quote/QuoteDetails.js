@@ -25,20 +25,33 @@ export function QuoteDetails({ quote }) {
   );
 }
 
-export function PaymentRow({ quote, payment: { card, hasNoCard, changeCard } }) {
+function cardControl({ card, hasNoCard, cardsFailed, changeCard, reloadCards }) {
+  const chooser = { icon: 'chevron-down', onPress: changeCard };
+  if (card)
+    return { ...chooser, text: formatCard(card), label: `${formatCard(card)}: change card` };
+  if (hasNoCard) return { ...chooser, text: 'Add a card' };
+  if (!cardsFailed) return { ...chooser, text: 'Loading cards…' };
+  return {
+    icon: 'refresh',
+    onPress: reloadCards,
+    text: 'Cards not loaded',
+    label: 'Cards not loaded: retry',
+    tone: 'danger',
+  };
+}
+
+export function PaymentRow({ quote, payment }) {
   const navigation = useNavigation();
-  const cardName = hasNoCard ? 'Add a card' : card && formatCard(card);
+  const { text, label = text, icon, tone, onPress } = cardControl(payment);
   return (
     <Row between>
-      <Touchable
-        label={card ? `${cardName}: change card` : 'Add a card'}
-        onPress={changeCard}
-        style={{ flexShrink: 1 }}
-      >
+      <Touchable label={label} onPress={onPress} style={{ flexShrink: 1 }}>
         <Row gap="sm">
           <Icon name="card" />
-          <Text numberOfLines={1}>{cardName}</Text>
-          <Icon name="chevron-down" size={16} />
+          <Text numberOfLines={1} tone={tone}>
+            {text}
+          </Text>
+          <Icon name={icon} size={16} />
         </Row>
       </Touchable>
       <Button

@@ -28,7 +28,6 @@ export function QuoteHeadline({ quote, note = nearestDriver(quote) }) {
 }
 
 function rangeOf({ fareRange: { min, max }, currency }) {
-  if (max == null) return `You pay at least ${formatMoney(min, currency)}, with no upper limit`;
   return `You pay between ${formatMoney(min, currency)} and ${formatAmount(max, currency)}`;
 }
 
@@ -38,11 +37,11 @@ function cancelTermsOf({ cancelFee, currency }) {
   return `Free to cancel until ${minutes} min after a driver accepts, then ${formatMoney(cancelFee, currency)}.`;
 }
 
-/** What the rider can end up paying. A trip that is `underWay` can no longer be cancelled. */
-export function FareTerms({ quote, underWay }) {
+/** What the rider can end up paying. */
+export function FareTerms({ quote }) {
   return (
-    <Notice tone={quote.fareRange.max == null ? 'warning' : 'good'} title={rangeOf(quote)}>
-      {`Metered on the real trip. No surge.${underWay ? '' : ` ${cancelTermsOf(quote)}`}`}
+    <Notice tone="good" title={rangeOf(quote)}>
+      {`Metered on the real trip. No surge. ${cancelTermsOf(quote)}`}
     </Notice>
   );
 }

@@ -12,14 +12,16 @@ import { resync } from '../../../store/resync';
 export function useRideRequest(quote, refreshQuote) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { data: cards } = useCardsQuery();
+  const cards = useCardsQuery();
   const [pickedCard, setPickedCard] = useState(null);
   const [picker, setPicker] = useState(null);
   const [requestRide, { isLoading }] = useRequestRideMutation();
-  const card = pickedCard ?? defaultCard(cards);
+  const card = pickedCard ?? defaultCard(cards.data);
+  const hasNoCard = Boolean(cards.data) && !card;
 
   const addFirstCard = () =>
     navigation.navigate('PaymentMethods', { returnToQuote: true, coopId: quote.coopId });
+  const changeCard = () => (hasNoCard ? addFirstCard() : setPicker({}));
 
   const remedies = {
     no_card: addFirstCard,
@@ -33,10 +35,11 @@ export function useRideRequest(quote, refreshQuote) {
   };
 
   async function request() {
-    if (cards && !card) return addFirstCard();
+    // Left to itself, the server would charge a default card that the rider has not seen.
+    if (!card) return changeCard();
     const { data: ride, error } = await requestRide({
       quoteId: quote.id,
-      paymentMethodId: card?.id,
+      paymentMethodId: card.id,
     });
     if (error) return remedies[error.code]?.(error);
     // A repeat returns the quote's one ride, which may have ended while its first reply was lost.
@@ -45,9 +48,11 @@ export function useRideRequest(quote, refreshQuote) {
 
   return {
     card,
-    hasNoCard: cards?.length === 0 && !card,
+    hasNoCard,
+    cardsFailed: cards.isError && !cards.isFetching,
+    reloadCards: () => cards.refetch(),
     picker,
-    changeCard: () => (card ? setPicker({}) : addFirstCard()),
+    changeCard,
     closePicker: () => setPicker(null),
     pickCard(picked) {
       setPickedCard(picked);
