@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { aCard } from '../../test/fixtures';
+import { aCard, aCoop } from '../../test/fixtures';
 import { currentRoute, press, renderScreen } from '../../test/render';
 import { refusal, server } from '../../test/server';
 import { CardsTab, PaymentMethods } from './PaymentMethods';
@@ -8,6 +8,7 @@ const SECOND_CARD = aCard({ id: 'card-2', brand: 'Mastercard', last4: '0341', is
 
 function serveCards(saved) {
   let cards = saved;
+  server.on('GET /coops', [aCoop()]);
   server.on('GET /config', { testCards: true });
   server.on('GET /payment-methods', () => cards);
   server.on('POST /payment-methods', () => (cards = [...cards, aCard()]).at(-1));

@@ -1,19 +1,29 @@
 import { screen } from '@testing-library/react-native';
+import { useMyPosition } from '../../hooks/useMyPosition';
 import { installPaymentSheet } from '../../services/PaymentSheet';
-import { aCard } from '../../test/fixtures';
+import { aCard, aUser, PLACES } from '../../test/fixtures';
+import { phone } from '../../test/phone';
 import { press, renderScreen } from '../../test/render';
-import { server } from '../../test/server';
+import { NO_ANSWER, server } from '../../test/server';
 import { Button } from '../kit';
 import { useAddCard } from './useAddCard';
 
-const AddCard = () => <Button title="Add" onPress={useAddCard('coop-1').addCard} />;
+function AddCard({ route }) {
+  useMyPosition();
+  const { addCard, adding } = useAddCard(route.params.coopId);
+  return <Button title="Add" loading={adding} onPress={addCard} />;
+}
+
+const sheetNamingItsCoop = {
+  present: async ({ coopId }) => ({ providerToken: `token-for-${coopId}` }),
+};
 
 const saved = () => server.calls('POST /payment-methods').map(({ body }) => body);
 
-async function startAdding(config) {
+async function startAdding(config, { params = { coopId: 'coop-1' }, user } = {}) {
   server.on('GET /config', config);
   server.on('POST /payment-methods', aCard());
-  await renderScreen(AddCard);
+  await renderScreen(AddCard, { params, user });
   await press('Add');
 }
 
@@ -32,9 +42,7 @@ test('closing the sheet saves nothing', async () => {
 });
 
 test('with a real processor, the installed sheet takes the card', async () => {
-  installPaymentSheet({
-    present: async ({ coopId }) => ({ providerToken: `token-for-${coopId}` }),
-  });
+  installPaymentSheet(sheetNamingItsCoop);
   await startAdding({ testCards: false });
   expect(saved()).toEqual([{ providerToken: 'token-for-coop-1', coopId: 'coop-1' }]);
 });
@@ -43,4 +51,26 @@ test('with a real processor and no sheet built in, the app says so', async () =>
   await startAdding({ testCards: false });
   expect(screen.getByText(/built without a payment sheet/)).toBeOnTheScreen();
   expect(saved()).toEqual([]);
+});
+
+test.each([
+  ['here', { id: 'here' }, 'own'],
+  ['own', null, 'own'],
+  ['first', null, null],
+])('without a ride, the sheet and the server get the same co-op: %s', async (id, coop, coopId) => {
+  installPaymentSheet(sheetNamingItsCoop);
+  phone.position = PLACES.square;
+  server.on('GET /coverage', { coop });
+  server.on('GET /coops', [{ id: 'first' }, { id: 'here' }]);
+  await startAdding({ testCards: false }, { params: {}, user: aUser({ coopId }) });
+  expect(saved()).toEqual([{ providerToken: `token-for-${id}`, coopId: id }]);
+});
+
+test('a slow sheet shows progress, and is not opened twice', async () => {
+  const present = jest.fn(NO_ANSWER);
+  installPaymentSheet({ present });
+  await startAdding({ testCards: false });
+  await press('Add');
+  expect(screen.getByRole('button', { name: 'Add' })).toBeBusy();
+  expect(present).toHaveBeenCalledTimes(1);
 });
