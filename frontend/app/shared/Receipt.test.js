@@ -83,7 +83,7 @@ describe('the fare', () => {
     const ending = { status: 'cancelled', cancelledBy: 'driver', redispatched: true };
     await renderRide(aCompletedRide({ ...free, ...ending }));
 
-    expectTexts('Ride cancelled', /second driver had to cancel/, 'Not charged');
+    expectTexts('Ride cancelled', /second driver had to cancel.*request again/, 'Not charged');
     expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
   });
 
@@ -164,6 +164,18 @@ describe('rating', () => {
 
     await press('Skip rating');
     await press('Discard');
+    expect(selectRide(store.getState())).toBeNull();
+  });
+
+  test('is done when it arrived and only its reply was lost', async () => {
+    server.on('POST /rides/:id/rating', NO_CONNECTION);
+    const { store } = await renderRide(aCompletedRide());
+    await press('4 stars');
+    await press('Submit');
+    server.on('POST /rides/:id/rating', refusal(409, 'already_rated', 'You have already rated.'));
+    await press('Submit');
+
+    expectTexts('Thank you for your rating.');
     expect(selectRide(store.getState())).toBeNull();
   });
 

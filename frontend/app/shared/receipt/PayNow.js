@@ -17,8 +17,7 @@ export function PayNow({ ride }) {
     const { data } = await payRide({ rideId: ride.id, paymentMethodId: card.id });
     if (!data) return;
     dispatch(refreshUser());
-    if (data.amountOwed === 0) toast.success(`${owed} paid. Thank you.`);
-    else toast.info('Your bank has not answered yet. We will keep checking.');
+    toast.success(`${owed} paid. Thank you.`);
   }
 
   return (

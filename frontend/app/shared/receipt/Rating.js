@@ -14,7 +14,8 @@ export function useRating(ride, onRated) {
 
   const submit = form.handleSubmit(async ({ stars, comment }) => {
     const { error } = await rateRide({ rideId: ride.id, stars, comment: comment || undefined });
-    if (error) return;
+    // A repeat is refused when the first one arrived and its reply was lost.
+    if (error && error.code !== 'already_rated') return;
     toast.success('Thank you for your rating.');
     onRated?.();
   });
