@@ -33,7 +33,12 @@ test('a marked ride says why, and the list follows once it is reviewed', async (
 });
 
 test('a refund says what goes back and what is written off, and takes a reason', async () => {
-  const partlyPaid = { paymentStatus: 'failed', amountDue: 1200, amountOwed: 200 };
+  const partlyPaid = {
+    paymentStatus: 'failed',
+    amountDue: 1200,
+    amountCollected: 1000,
+    amountOwed: 200,
+  };
   serveRide(aCompletedRide(partlyPaid), {
     refund: { paymentStatus: 'refunded', amountOwed: 0, refundReason: 'Detour' },
   });
@@ -48,10 +53,17 @@ test('a refund says what goes back and what is written off, and takes a reason',
 });
 
 test('a refund that the processor has not made says so, and can be tried again', async () => {
-  serveRide(aCompletedRide({ refundReason: 'Detour' }), { refund: { paymentStatus: 'refunded' } });
+  const ordered = {
+    refundReason: 'Detour',
+    amountDue: 1200,
+    amountCollected: 1000,
+    amountRefunded: 300,
+  };
+  serveRide(aCompletedRide(ordered), { refund: { paymentStatus: 'refunded' } });
   await openRide();
   expect(screen.getByText(/has not made this refund/)).toBeOnTheScreen();
   await press('Retry refund');
+  expect(screen.getByText(/^€7\.00 goes back/)).toBeOnTheScreen();
   await press('Refund in full');
   expect(server.calls('POST /admin/rides/:id/refund')[0].body).toEqual({ reason: 'Detour' });
   expect(screen.queryByText(/has not made this refund/)).toBeNull();
@@ -65,6 +77,13 @@ test('a stuck ride is ended after a question, and leaves nothing to refund', asy
   await press('End it now');
   expect(screen.getByText('The co-op ended this ride.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Refund|End ride/ })).toBeNull();
+});
+
+test('the apology for a second cancellation is for the rider alone', async () => {
+  const ending = { status: 'cancelled', cancelledBy: 'driver', redispatched: true, amountDue: 0 };
+  serveRide(anAcceptedRide(ending));
+  await openRide();
+  expect(screen.getByText('The second driver had to cancel too.')).toBeOnTheScreen();
 });
 
 test('a flagged rating names both people and opens its ride', async () => {

@@ -14,8 +14,8 @@ const SHARING_A_ROW = { flexGrow: 1 };
 const isRefundable = (ride) =>
   ride.amountDue > 0 && ['captured', 'failed'].includes(ride.paymentStatus);
 
-function refundTerms({ amountDue, amountOwed, currency }) {
-  const paid = amountDue - amountOwed;
+function refundTerms({ amountCollected, amountRefunded, amountOwed, currency }) {
+  const paid = amountCollected - amountRefunded;
   const terms = [
     paid > 0 && `${formatMoney(paid, currency)} goes back to the rider’s card.`,
     amountOwed > 0 && `The ${formatMoney(amountOwed, currency)} still owed is written off.`,

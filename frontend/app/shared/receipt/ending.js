@@ -21,8 +21,9 @@ export function endingReason(ride, part) {
   const who = ride.cancelledBy === part ? 'You' : `The ${ride.cancelledBy}`;
   if (ride.amountDue > 0)
     return `${who} cancelled after the free time. The fee goes to the driver.`;
-  if (ride.cancelledBy === 'driver' && ride.redispatched) {
-    return 'The second driver had to cancel too. We are sorry: please request again.';
+  if (ride.cancelledBy === 'driver' && ride.redispatched && part !== 'driver') {
+    const apology = part === 'rider' ? ' We are sorry: please request again.' : '';
+    return `The second driver had to cancel too.${apology}`;
   }
   return `${who} cancelled this ride.`;
 }
