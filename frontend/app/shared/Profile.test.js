@@ -7,7 +7,7 @@ import { fill } from '../../test/coop';
 import { aDriver, serveShift } from '../../test/driving';
 import { aCoop, aUser } from '../../test/fixtures';
 import { currentRoute, press, renderScreen } from '../../test/render';
-import { NO_CONNECTION, refusal, server } from '../../test/server';
+import { NO_ANSWER, NO_CONNECTION, refusal, server } from '../../test/server';
 import { Profile } from './Profile';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -71,6 +71,14 @@ test('an online driver goes offline before switching to riding', async () => {
   await press('Go offline');
   expect(shift.online).toBe(false);
   expect(selectMode(store.getState())).toBe('rider');
+});
+
+test('going offline to ride shows progress while the server is slow', async () => {
+  server.on('PUT /driver/online', NO_ANSWER);
+  await renderProfile(aDriver());
+  await press('Switch to riding');
+  await press('Go offline');
+  expect(screen.getByRole('button', { name: 'Switch to riding' })).toBeBusy();
 });
 
 test('signing out clears the device', async () => {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadow, space } from '../../theme';
 import { Touchable } from './Button';
-import { Icon } from './Icon';
+import { Icon, Spinner } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
@@ -18,7 +18,8 @@ export function Card({ title, onPress, label, floating, hero, style, children })
   );
 }
 
-export function ListRow({ icon, left, title, detail, right, onPress, label, chevron, style }) {
+export function ListRow(props) {
+  const { icon, left, title, detail, right, onPress, label, chevron, loading, style } = props;
   const row = (
     <Row style={[styles.row, style]}>
       {left}
@@ -34,12 +35,13 @@ export function ListRow({ icon, left, title, detail, right, onPress, label, chev
         {Boolean(detail) && <Text variant="small">{detail}</Text>}
       </Stack>
       {typeof right === 'string' ? <Text variant="strong">{right}</Text> : right}
-      {chevron && <Icon name="chevron-forward" size={18} color={colors.muted} />}
+      {loading && <Spinner size={18} />}
+      {chevron && !loading && <Icon name="chevron-forward" size={18} color={colors.muted} />}
     </Row>
   );
   if (!onPress) return row;
   return (
-    <Touchable label={label} onPress={onPress}>
+    <Touchable label={label} onPress={onPress} disabled={loading} aria-busy={loading}>
       {row}
     </Touchable>
   );

@@ -17,7 +17,7 @@ function ModeSwitch({ user: { driver, coop } }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const driving = useSelector(selectMode) === 'driver';
-  const [setOnline] = useSetOnlineMutation();
+  const [setOnline, { isLoading }] = useSetOnlineMutation();
 
   async function wentOffline() {
     return (await confirm(GO_OFFLINE)) && !(await setOnline(false)).error;
@@ -39,6 +39,7 @@ function ModeSwitch({ user: { driver, coop } }) {
         driving ? 'Request a ride yourself' : `${STANDINGS[driver.status].label} · ${coop.name}`
       }
       chevron
+      loading={isLoading}
       onPress={flip}
     />
   );
