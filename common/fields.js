@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const MAX_COMMENT_LENGTH = 300;
 export const MAX_LABEL_LENGTH = 200;
 export const MAX_SEARCH_LENGTH = 120;
-/** Keeps any fare inside a 32-bit column. */
+/** Far above any real rate, and well inside a 32-bit column. */
 const MAX_RATE = 10_000_000;
 
 export const characterCount = (text) => [...text].length;

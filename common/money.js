@@ -34,11 +34,16 @@ export const editableAmount = (minor, currency) =>
 
 const NOT_AN_AMOUNT = 'Enter an amount in digits, such as 20.40.';
 
+/** Drops the currency at either end, and spaces wherever they cannot stand for a decimal mark. */
 function withoutDecoration(typed, currency) {
+  const unit = `(?:${currency}|(?!¢)\\p{Sc}|[kf]r\\.?|\\s)+`;
   return typed
     .normalize('NFKC')
-    .replace(new RegExp(`${currency}|\\p{Sc}|[\\s'’]`, 'giu'), '')
-    .replace(/^(kr|fr)\.?|(kr|fr)\.?$|[.,:][-–]$/gi, '');
+    .replace(new RegExp(`^${unit}|${unit}$`, 'giu'), '')
+    .replace(/\s*([.,:−-])\s*/g, '$1')
+    .replace(/[.,:][-–]$/, '')
+    .replace(/(\d)[\s'’](?=\d{3}(?:\D|$))/g, '$1')
+    .replace(/^(\d+)\s*€\s*(\d\d)$/, '$1.$2');
 }
 
 /** Splits at the decimal mark. A lone mark before three digits might group thousands instead. */

@@ -6,6 +6,9 @@ test.each([
   ['20.40', 'EUR', 2040],
   ['20,40', 'EUR', 2040],
   [' 20,4 € ', 'EUR', 2040],
+  ['2€50', 'EUR', 250],
+  ['20, 40', 'EUR', 2040],
+  ['Fr. 1 250 000.–', 'CHF', 125000000],
   ['sek 35', 'SEK', 3500],
   ['35 kr', 'SEK', 3500],
   ['35:-', 'SEK', 3500],
@@ -31,6 +34,9 @@ test.each([
   ['-3', 'EUR', /negative/],
   ['1.2.3', 'EUR', /digits/],
   ['', 'EUR', /digits/],
+  ['2 50', 'EUR', /digits/],
+  ['2 EUR 50', 'EUR', /digits/],
+  ['50¢', 'USD', /digits/],
   ['1e3', 'EUR', /digits/],
 ])('names the cause when it cannot read %s %s', (typed, currency, cause) => {
   expect(parseAmount(typed, currency).error).toMatch(cause);
