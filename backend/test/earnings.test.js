@@ -105,7 +105,7 @@ test('clock change: a Berlin trip ending 2026-10-25T22:30Z is in the week of 19 
   }
 });
 
-test.each(['UTC', 'Europe/Berlin', 'America/Santiago'])(
+test.each(['UTC', 'Europe/London', 'America/Santiago'])(
   'a day is as long as its clocks make it, even if they change at midnight, on a server in %s',
   (serverZone) => {
     vi.stubEnv('TZ', serverZone);
@@ -114,6 +114,7 @@ test.each(['UTC', 'Europe/Berlin', 'America/Santiago'])(
     expect(hours(weekOf('2026-10-25', 'Europe/Berlin'))).toBe(169);
     expect(dayOf('2026-09-06', 'America/Santiago').from).toEqual(new Date('2026-09-06T04:00Z'));
     expect(hours(dayOf('2026-04-04', 'America/Santiago'))).toBe(25);
+    expect(dayOf('2026-10-25', 'America/New_York').from).toEqual(new Date('2026-10-25T04:00Z'));
     expect(dayOf('2026-01-05', 'Europe/London').from).toEqual(new Date('2026-01-05T00:00Z'));
   },
 );

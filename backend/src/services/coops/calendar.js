@@ -1,25 +1,22 @@
-import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone.js';
-import utc from 'dayjs/plugin/utc.js';
+import { Temporal } from 'temporal-polyfill';
 
-dayjs.extend(utc);
-dayjs.extend(timezone);
-
-// Dates are YYYY-MM-DD and are counted in UTC, so that the server's own zone plays no part.
-
-const addDays = (date, days) => dayjs.utc(date).add(days, 'day').format('YYYY-MM-DD');
+// Dates are YYYY-MM-DD. The server's own time zone plays no part.
 
 /** Swedish writes dates the ISO way. */
 export const localDate = (time, timeZone) => new Date(time).toLocaleDateString('sv', { timeZone });
 
-const span = (start, days, zone) => ({
-  start,
-  from: dayjs.tz(start, zone).toDate(),
-  until: dayjs.tz(addDays(start, days), zone).toDate(),
+const beginningOf = (day, zone) => new Date(day.toZonedDateTime(zone).epochMilliseconds);
+
+const span = (first, days, zone) => ({
+  start: first.toString(),
+  from: beginningOf(first, zone),
+  until: beginningOf(first.add({ days }), zone),
 });
 
-export const dayOf = (date, zone) => span(date, 1, zone);
+export const dayOf = (date, zone) => span(Temporal.PlainDate.from(date), 1, zone);
 
 /** Weeks begin on Monday. */
-export const weekOf = (date, zone) =>
-  span(addDays(date, -((dayjs.utc(date).day() + 6) % 7)), 7, zone);
+export function weekOf(date, zone) {
+  const day = Temporal.PlainDate.from(date);
+  return span(day.subtract({ days: day.dayOfWeek - 1 }), 7, zone);
+}
