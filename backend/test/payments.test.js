@@ -228,6 +228,7 @@ describe('the processor contract', () => {
     };
     expect(await failuresOf(careless)).toMatchObject([
       { failure: 'A repeated charge must give the same ref' },
+      { failure: 'Both must give the same ref' },
     ]);
   });
 });

@@ -54,8 +54,12 @@ export async function addCard(ctx, user, { providerToken, coopId }) {
   if (!saved.ok)
     throw new Refusal(402, 'card_refused', 'That card could not be saved. Try another.');
   return withUserLocked(ctx, userId, async (tx) => {
-    const isDefault = (await tx.paymentMethod.count({ where: { userId } })) === 0;
     const { token, brand, last4 } = saved;
+    const cards = await tx.paymentMethod.findMany({ where: { userId } });
+    // Removing a second row of one token would take away the card that the first relies on.
+    const repeated = cards.find((card) => card.providerToken === token && !card.isLeaving);
+    if (repeated) return viewCard(repeated);
+    const isDefault = cards.length === 0;
     const data = { userId, coopId: coop.id, providerToken: token, brand, last4, isDefault };
     return viewCard(await tx.paymentMethod.create({ data }));
   });

@@ -1,18 +1,18 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { outcomeSchema } from './processor.js';
 
 const AMOUNT = 1000;
 
+const asLedgerReads = (outcome) => outcomeSchema.safeParse(outcome).data?.ok;
+
 function succeeds(outcome, what) {
-  assert.ok(
-    outcome?.ok === true && typeof outcome.ref === 'string',
-    `${what} must answer { ok: true, ref }`,
-  );
+  assert.ok(asLedgerReads(outcome) === true, `${what} must answer { ok: true, ref }`);
   return outcome;
 }
 
 const declines = (outcome, what) =>
-  assert.ok(outcome?.ok === false, `${what} must answer { ok: false }`);
+  assert.ok(asLedgerReads(outcome) === false, `${what} must answer { ok: false }`);
 
 const CLAUSES = {
   'serves the country and currency': async ({ processor, coopId, country, currency }) =>
@@ -81,6 +81,16 @@ const CLAUSES = {
     await twice('refund', await twice('capture', await twice('authorize', onCard)));
     await twice('void', await twice('authorize', onCard));
     await twice('charge', onCard);
+  },
+
+  'charges once for a key that is sent twice at once': async ({ call, card }) => {
+    const repeated = { key: randomUUID(), rideId: randomUUID(), token: card.token };
+    // Either may throw, which only says that the outcome is not yet known.
+    const answers = await Promise.allSettled([1, 2].map(async () => call('charge', repeated)));
+    const refs = answers
+      .filter(({ status }) => status === 'fulfilled')
+      .map(({ value }) => succeeds(value, 'A charge whose key is in use, unless it throws,').ref);
+    assert.ok(new Set(refs).size === 1, 'Both must give the same ref');
   },
 
   'finds nothing for a key that it never saw': async ({ processor, coopId }) =>

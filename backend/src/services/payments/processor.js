@@ -19,9 +19,9 @@ const METHODS = [
 const TIMEOUT_MS = 12_000;
 
 /** Anything else counts as no answer, so that a faulty module cannot pass for a decline. */
-const outcomeSchema = z.union([
+export const outcomeSchema = z.union([
   z.object({ ok: z.literal(true), ref: z.string().min(1) }),
-  z.object({ ok: z.literal(false), code: z.string().optional() }),
+  z.object({ ok: z.literal(false), code: z.coerce.string().nullish() }),
 ]);
 
 export const inTime = (call) => pTimeout(Promise.resolve(call), { milliseconds: TIMEOUT_MS });
