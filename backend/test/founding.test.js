@@ -195,6 +195,8 @@ describe('upkeep', () => {
     expect((await member.refused('get', '/admin/rides')).status).toBe(403);
     expect(await member.get('/me')).toMatchObject({ role: 'driver', driver: { online: true } });
     await expect(removeAdmin(world.ctx, first.contact)).rejects.toThrow(/only admin/);
+    await (await world.admin()).post('/me/deletion');
+    await expect(removeAdmin(world.ctx, first.contact)).rejects.toThrow(/only admin/);
     await expect(removeAdmin(world.ctx, 'nobody@example.org')).rejects.toThrow(
       /Nobody signs in as/,
     );

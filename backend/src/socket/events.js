@@ -5,7 +5,7 @@ import { SERVER_FAULT } from '../middleware/errors.js';
 import { REQUESTS_PER_USER_MINUTE, tooMany } from '../middleware/guards.js';
 import { Refusal, parseOrRefuse } from '../refusal.js';
 import { ping } from '../routes/schemas.js';
-import { answerOffer } from '../services/dispatch/offers.js';
+import { answerOffer } from '../services/dispatch/answers.js';
 
 const HANDLERS = {
   [EVENT.ping]: {

@@ -1,15 +1,15 @@
 import { DAY, DELETION_DAYS } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { DEADLINE, schedule, unschedule } from '../deadlines/schedule.js';
-import { withdrawOffer } from '../dispatch/offers.js';
+import { withdrawOffer } from '../dispatch/answers.js';
 import { newestFirst } from '../paging.js';
 import { discardCard } from '../payments/cards.js';
-import { withUserLocked } from './locks.js';
 import { amountOwed } from '../payments/plan.js';
 import { pick } from '../pick.js';
 import { activeRideOf } from '../rides/history.js';
 import { erasePerson } from './erasure.js';
-import { endSessions } from './sessions.js';
+import { withUserLocked } from './locks.js';
+import { deleteSessions } from './sessions.js';
 
 const WITH_PERSON = {
   user: { include: { ridesTaken: { where: { paymentStatus: 'failed' }, take: 1 } } },
@@ -51,10 +51,11 @@ async function openRequest(tx, user, createdAt) {
 }
 
 export async function requestDeletion(ctx, user) {
-  const request = await withUserLocked(ctx, user.id, (tx) =>
-    openRequest(tx, user, ctx.clock.date()),
-  );
-  await endSessions(ctx, { userId: user.id });
+  const [request, sessionIds] = await withUserLocked(ctx, user.id, async (tx) => [
+    await openRequest(tx, user, ctx.clock.date()),
+    await deleteSessions(tx, { userId: user.id }),
+  ]);
+  ctx.realtime.closeSessions(sessionIds);
   ctx.tracker.refresh(user.id);
   await withdrawOffer(ctx, user.id);
   return viewRequest(ctx, request);

@@ -6,8 +6,8 @@ export const SESSION_IDLE_MS = 30 * DAY;
 
 export const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
 
-export async function openSession(ctx, userId) {
-  const session = await ctx.db.session.create({ data: { userId, lastUsedAt: ctx.clock.date() } });
+export async function openSession(ctx, userId, db = ctx.db) {
+  const session = await db.session.create({ data: { userId, lastUsedAt: ctx.clock.date() } });
   return jwt.sign({ sid: session.id }, ctx.secret, { noTimestamp: true });
 }
 
@@ -35,9 +35,13 @@ export async function authenticate(ctx, token) {
   return { user: session.user, sessionId };
 }
 
-/** Ends the matching sign-ins and closes their sockets, on every process. */
-export async function endSessions(ctx, where) {
-  const ids = (await ctx.db.session.findMany({ where, select: { id: true } })).map(({ id }) => id);
-  await ctx.db.session.deleteMany({ where: { id: { in: ids } } });
-  ctx.realtime.closeSessions(ids);
+/** Returns their ids, for closing their sockets after the commit. */
+export async function deleteSessions(db, where) {
+  const ids = (await db.session.findMany({ where, select: { id: true } })).map(({ id }) => id);
+  await db.session.deleteMany({ where: { id: { in: ids } } });
+  return ids;
 }
+
+/** Ends the matching sign-ins and closes their sockets, on every process. */
+export const endSessions = async (ctx, where) =>
+  ctx.realtime.closeSessions(await deleteSessions(ctx.db, where));

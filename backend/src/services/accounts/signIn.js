@@ -4,6 +4,7 @@ import { DAY, MINUTE } from '../../../../common/rules.js';
 import { Refusal } from '../../refusal.js';
 import { takeOffline } from '../dispatch/availability.js';
 import { parseContact } from './contacts.js';
+import { withUserLocked } from './locks.js';
 import { fingerprint } from './secret.js';
 import { endSessions, openSession } from './sessions.js';
 import { throttle } from './throttle.js';
@@ -82,11 +83,14 @@ export async function verifyCode(ctx, { contact: typed, code }, address) {
   await throttle(ctx, TRIES_PER_ADDRESS, ipKeyGenerator(address));
   await spendCode(ctx, contact, code);
   const user = await findOrCreateUser(ctx.db, contact, ctx.clock.date());
-  if (await ctx.db.deletionRequest.count({ where: { userId: user.id, status: 'open' } })) {
-    const message = 'This account is being deleted. You can sign up again once that is done.';
-    throw new Refusal(403, 'deletion_open', message);
-  }
-  return { token: await openSession(ctx, user.id), user: await viewUser(ctx, user.id) };
+  const token = await withUserLocked(ctx, user.id, async (tx) => {
+    if (await tx.deletionRequest.count({ where: { userId: user.id, status: 'open' } })) {
+      const message = 'This account is being deleted. You can sign up again once that is done.';
+      throw new Refusal(403, 'deletion_open', message);
+    }
+    return openSession(ctx, user.id, tx);
+  });
+  return { token, user: await viewUser(ctx, user.id) };
 }
 
 export async function signOut(ctx, user, sessionId) {

@@ -1,24 +1,8 @@
 import { Refusal } from '../../refusal.js';
 import { parseContact } from '../accounts/contacts.js';
+import { findAccount, leaveAccountNews } from '../accounts/fromCommands.js';
 import { findOrCreateUser } from '../accounts/users.js';
-import { DEADLINE, schedule } from '../deadlines/schedule.js';
 import { withCoopsLocked } from './ground.js';
-
-/** A command reaches no sockets itself, so it leaves the news for a running server to pass on. */
-export const leaveAccountNews = (db, userId, now) =>
-  schedule(db, DEADLINE.accountNews, userId, now);
-
-/** The account that signs in with a contact as an operator types it, with its driver profile. */
-export async function findAccount(ctx, typed) {
-  const countries = (await ctx.coops.all()).map(({ country }) => country);
-  const { kind, value } = parseContact(typed, countries);
-  const user = await ctx.db.user.findUnique({
-    where: { [kind]: value },
-    include: { driver: true },
-  });
-  if (!user) throw new Refusal(404, 'not_found', `Nobody signs in as ${value}.`);
-  return user;
-}
 
 /** An account belongs to one co-op, whether as admin, as member or as both. */
 export async function assertMayAdminister(db, coopId, { kind, value }) {
@@ -53,7 +37,8 @@ export async function removeAdmin(ctx, typed) {
   const { id, role, coopId, driver } = await findAccount(ctx, typed);
   if (role !== 'admin') throw new Refusal(409, 'not_admin', `${typed} is not an admin.`);
   return withCoopsLocked(ctx, async (tx) => {
-    if ((await tx.user.count({ where: { coopId, role, id: { not: id } } })) === 0) {
+    const staying = { id: { not: id }, deletionRequests: { none: { status: 'open' } } };
+    if ((await tx.user.count({ where: { coopId, role, ...staying } })) === 0) {
       const message = `${typed} is the co-op’s only admin. Add another first: coop-rideshare admin add`;
       throw new Refusal(409, 'last_admin', message);
     }

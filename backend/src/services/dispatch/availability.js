@@ -1,9 +1,7 @@
 import { Refusal } from '../../refusal.js';
 import { lockDriver } from '../accounts/locks.js';
 import { announceAccount } from '../accounts/users.js';
-import { withdrawOffer } from './offers.js';
-
-const MAX_MISSED_OFFERS = 3;
+import { withdrawOffer } from './answers.js';
 
 /** Returns the driver profile. */
 export async function goOnline(ctx, userId) {
@@ -32,17 +30,4 @@ export async function goOffline(ctx, userId) {
   if (driver.online)
     throw new Refusal(409, 'ride_active', 'Finish your ride before going offline.');
   return driver;
-}
-
-export async function noteMissedOffer({ ctx, tx, afterCommit }, userId) {
-  const { missedOffers, online } = await tx.driverProfile.update({
-    where: { userId },
-    data: { missedOffers: { increment: 1 } },
-  });
-  if (!online || missedOffers < MAX_MISSED_OFFERS) return;
-  await tx.driverProfile.update({
-    where: { userId },
-    data: { online: false, offlineReason: 'missed_offers' },
-  });
-  afterCommit(() => announceAccount(ctx, userId));
 }

@@ -4,9 +4,8 @@ import { OFFER_MS, SEARCH_MS, SECOND } from '../../../../common/rules.js';
 import { DEADLINE, schedule } from '../deadlines/schedule.js';
 import { changeRide } from '../rides/change.js';
 import { endRide } from '../rides/ending.js';
-import { noteMissedOffer } from './availability.js';
 import { nearestFreeDriver } from './candidates.js';
-import { closeOpenOffer, expiryOf, viewOffer } from './offers.js';
+import { closeOpenOffer, expiryOf, noteMissedOffer, viewOffer } from './offers.js';
 
 const MAX_OFFERS = 5;
 const LOOK_AGAIN_MS = SECOND;

@@ -1,8 +1,8 @@
 import { Refusal, notFound } from '../../refusal.js';
+import { findAccount, leaveAccountNews } from '../accounts/fromCommands.js';
 import { lockDriver, withUserLocked } from '../accounts/locks.js';
 import { announceAccount, publicPerson, viewDriver } from '../accounts/users.js';
-import { findAccount, leaveAccountNews } from '../coops/admins.js';
-import { withdrawOffer } from '../dispatch/offers.js';
+import { withdrawOffer } from '../dispatch/answers.js';
 import { newestFirst } from '../paging.js';
 import { pick } from '../pick.js';
 
