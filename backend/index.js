@@ -5,7 +5,8 @@ import https from 'node:https';
 import { createApp } from './app.js';
 import { Refusal } from './src/refusal.js';
 import { startDueWork } from './src/services/deadlines/worker.js';
-import { scheduleSweep } from './src/services/deadlines/sweep.js';
+import { ensureSweep } from './src/services/deadlines/sweep.js';
+import { waitForPhones } from './src/services/rides/silence.js';
 import { attachSockets } from './src/socket/index.js';
 
 const DEADLINE_POLL_MS = 500;
@@ -41,7 +42,8 @@ async function listen(server, { port, host }) {
 export async function startServer(ctx, { pollDeadlines = true, ...appOptions } = {}) {
   const { settings, background } = ctx;
   await ctx.coops.warm();
-  await scheduleSweep(ctx);
+  await ensureSweep(ctx);
+  await waitForPhones(ctx);
   const server = createHttpServer(settings, createApp(ctx, appOptions));
   // Longer than proxies keep an idle connection, or they would reuse one as it closes.
   server.keepAliveTimeout = 75_000;

@@ -37,3 +37,13 @@ export const pickupOf = (trip) => ({
 });
 
 export const dropOf = (trip) => ({ lat: trip.dropLat, lng: trip.dropLng, label: trip.dropLabel });
+
+/** The reverse of `pickupOf` and `dropOf`. */
+export const placeColumns = (pickup, drop) => ({
+  pickupLat: pickup.lat,
+  pickupLng: pickup.lng,
+  pickupLabel: pickup.label,
+  dropLat: drop.lat,
+  dropLng: drop.lng,
+  dropLabel: drop.label,
+});

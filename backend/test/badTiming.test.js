@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { HOUR, SECOND } from '../../common/rules.js';
+import { HOUR, MINUTE, SECOND } from '../../common/rules.js';
 import { requestRide } from '../src/services/rides/request.js';
 import { auditRides } from './support/audit.js';
 import { addNeighbour, ids } from './support/coops.js';
@@ -76,14 +76,77 @@ test('a declined refund is said to be so, marks the ride, and can be ordered aga
   expect(await admin.post(...refund)).toMatchObject({ needsReview: false, amountRefunded: 1000 });
 });
 
-test('an admin can end a trip that the meter cannot measure', async () => {
-  const [admin, { driver, path }] = [await world.admin(), await world.rideAt('in_progress')];
+test.each(['driver', 'admin'])(
+  'the %s can end a trip that the meter cannot measure',
+  async (who) => {
+    const [admin, { driver, path }] = [await world.admin(), await world.rideAt('in_progress')];
+    await driver.drive();
+    vi.spyOn(world.ctx.coops, 'mapOf').mockRejectedValue(new Error('The map is unreadable.'));
+    const ending =
+      who === 'admin' ? admin.post(`/admin${path}/end`) : driver.post(`${path}/complete`);
+    expect(await ending).toMatchObject({ status: 'completed', distanceSource: 'quoted' });
+  },
+);
+
+test.each([null, 51])('a decline whose code is %s is a decline', async (code) => {
+  const { driver, path } = await world.rideAt('in_progress');
+  vi.spyOn(world.ctx.processor, 'capture').mockResolvedValue({ ok: false, code });
   await driver.drive();
-  vi.spyOn(world.ctx.coops, 'mapOf').mockRejectedValue(new Error('The map is unreadable.'));
-  expect(await admin.post(`/admin${path}/end`)).toMatchObject({
-    status: 'completed',
-    distanceSource: 'quoted',
+  expect((await driver.post(`${path}/complete`)).paymentStatus).toBe('failed');
+});
+
+test('a card that the processor knows again is saved once', async () => {
+  const rider = await world.rider({ card: null });
+  const saved = { ok: true, token: 'same', brand: 'Visa', last4: '4242' };
+  vi.spyOn(world.ctx.processor, 'saveCard').mockResolvedValue(saved);
+  const add = () => rider.post('/payment-methods', { providerToken: 'from-the-sheet' });
+  const [card] = await Promise.all([add(), add()]);
+  expect(await rider.get('/payment-methods')).toEqual([card]);
+});
+
+test('a queued Start that loses a race with the rider’s cancel marks the ride', async () => {
+  const [admin, { rider, driver, path }] = [await world.admin(), await world.rideAt('arrived')];
+  const tappedAt = world.clock.now();
+  world.tick(3 * MINUTE);
+  const findRide = world.db.ride.findFirst;
+  vi.spyOn(world.db.ride, 'findFirst').mockImplementationOnce(async (query) => {
+    const seen = await findRide(query);
+    await rider.post(`${path}/cancel`);
+    return seen;
   });
+  expect((await driver.refused('post', `${path}/start`, { tappedAt })).code).toBe('ride_ended');
+  expect((await admin.get(path)).reviewReasons).toContain('start_before_cancel');
+});
+
+test('after hours without a server, phones get time to report before a ride is given up', async () => {
+  const [heard, lost] = [await world.rideAt('in_progress'), await world.rideAt('accepted')];
+  const pings = await heard.driver.drive({ send: false });
+  const tappedAt = world.clock.now();
+  world.tick(3 * HOUR);
+  await world.restart();
+  await world.advance(MINUTE);
+  await heard.driver.post('/driver/pings', { pings });
+  expect(await heard.driver.post(`${heard.path}/complete`, { tappedAt })).toMatchObject({
+    actualKm: 5,
+    endReason: null,
+  });
+  await world.advance(4 * MINUTE);
+  expect((await lost.rider.get(lost.path)).cancelledBy).toBe('system');
+});
+
+test('restarts do not put off the clearing of expired codes', async () => {
+  await world.client().post('/auth/code', { contact: 'maja@example.org' });
+  for (let restarts = 0; restarts < 2; restarts++) {
+    await world.restart();
+    await world.advance(6 * MINUTE);
+  }
+  expect(await world.db.signInCode.count()).toBe(0);
+});
+
+test('a map that cannot be opened takes no other co-op’s search with it', async () => {
+  const rider = await world.rider();
+  await world.addCoop({ name: 'Lost', mapId: 'gone', areaPolygon: TOWN.area(0, 5000, 900, 6000) });
+  expect((await rider.get('/places?q=town hall'))[0].label).toBe('Town Hall');
 });
 
 test('the processor is told whose account a card was saved through', async () => {
@@ -95,4 +158,5 @@ test('the processor is told whose account a card was saved through', async () =>
   );
   expect(seen.mock.calls).toMatchObject([[{ coopId: east.id, cardCoopId: world.coop.id }]]);
   expect(ids(await rider.get(`/coops?limit=1&before=${world.coop.id}`))).toEqual([east.id]);
+  expect((await rider.refused('get', `/coops?before=${rider.id}`)).code).toBe('not_found');
 });

@@ -2,9 +2,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { isLoopback } from '../src/config/settings.js';
 import { createCodeSenders } from '../src/services/accounts/codeSenders.js';
 import { useWorld } from './support/world.js';
+
+vi.mock('../src/config/settings.js', { spy: true });
 
 let trouble;
 
@@ -99,6 +102,14 @@ test.each([
     expect((await world.signIn(contact)).token).toBeTruthy();
   },
 );
+
+test('a mail server on another machine gets no code without TLS', async () => {
+  isLoopback.mockReturnValue(false);
+  onTestFinished(() => isLoopback.mockReset());
+  world.ctx.senders = createCodeSenders(world.settings);
+  expect((await refusalFor('maja@example.org')).code).toBe('sender_down');
+  expect(world.outbox).toEqual([]);
+});
 
 test('only what is configured is offered', async () => {
   world.ctx.senders = createCodeSenders({ ...world.settings, smsGatewayUrl: undefined });

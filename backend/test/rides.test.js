@@ -136,6 +136,17 @@ describe('taps', () => {
     expect(await reviewOf(ride)).toEqual(['complete_far']);
   });
 
+  test.each([
+    ['just before', 5 * SECOND, ['start_far', 'complete_far']],
+    ['long before', MINUTE, ['complete_far']],
+  ])('a trip tapped through with the last ping %s is marked for review', async (_, ago, why) => {
+    const { driver, ride, path } = await world.rideAt('accepted');
+    await driver.drive({ toMetres: 3000, minutes: 2 });
+    world.tick(ago);
+    for (const tap of ['arrive', 'start', 'complete']) await driver.post(`${path}/${tap}`);
+    expect(await reviewOf(ride)).toEqual(why);
+  });
+
   test('starting far from the pickup is marked for review', async () => {
     const { driver, ride, path } = await world.rideAt('arrived');
     await driver.drive({ toMetres: 1500, minutes: 1 });

@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { DAY, MINUTE } from '../../common/rules.js';
-import { scheduleSweep } from '../src/services/deadlines/sweep.js';
+import { ensureSweep } from '../src/services/deadlines/sweep.js';
 import { routes } from '../src/routes/index.js';
 import { PICKUP } from './support/people.js';
 import { useWorld } from './support/world.js';
@@ -89,7 +89,7 @@ test('logs hold no codes, tokens, contacts, search text or positions, even of fa
 test('lapsed quotes, codes, throttles, sign-ins and positions are cleared', async () => {
   const { driver } = await world.rideAt('completed');
   await world.client().post('/auth/code', { contact: 'unused@example.org' });
-  await scheduleSweep(world.ctx);
+  await ensureSweep(world.ctx);
   await world.advance(31 * DAY);
   const tables = ['quote', 'signInCode', 'throttle', 'session'];
   expect(await Promise.all(tables.map((table) => world.db[table].count()))).toEqual([0, 0, 0, 0]);

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import pTimeout from 'p-timeout';
 
 /** Work that outlives its request. It is counted, so that a shutdown can wait for it. */
 export function createBackground(log) {
@@ -16,12 +16,8 @@ export function createBackground(log) {
   return {
     run,
     /** Waits for the work, but no longer than given; it then goes on alone. */
-    async runAndWait(name, work, milliseconds) {
-      const done = new AbortController();
-      const patience = sleep(milliseconds, null, { signal: done.signal }).catch(() => {});
-      await Promise.race([run(name, work), patience]);
-      done.abort();
-    },
+    runAndWait: (name, work, milliseconds) =>
+      pTimeout(run(name, work), { milliseconds, message: false }),
     /** Repeats the work, never overlapping itself. Returns the function that stops it. */
     every(name, milliseconds, work) {
       let task;

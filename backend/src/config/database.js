@@ -10,13 +10,16 @@ import { migrate } from './migrate.js';
 
 export const { DbNull } = generated.Prisma;
 
+/** A database that fails over may never close the old connections, so idle ones are probed. */
+export const connectionTo = (connectionString) => ({
+  connectionString,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  connectionTimeoutMillis: 10_000,
+});
+
 export function createPool(connectionString, log, max) {
-  const pool = new pg.Pool({
-    connectionString,
-    max,
-    options: '-c timezone=UTC',
-    connectionTimeoutMillis: 10_000,
-  });
+  const pool = new pg.Pool({ ...connectionTo(connectionString), max, options: '-c timezone=UTC' });
   // A database restart breaks every connection, and an unheard error would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database lost')));

@@ -1,10 +1,12 @@
+import { notFound } from '../refusal.js';
 import { briefCoop } from '../services/coops/directory.js';
 import { fareHistory, workedExample } from '../services/fares/tables.js';
 
 export async function list(ctx, { query: { limit, before } }) {
   const coops = await ctx.coops.all();
-  const rest = coops.slice(coops.findIndex(({ id }) => id === before) + 1);
-  return rest.slice(0, limit).map(briefCoop);
+  const from = coops.findIndex(({ id }) => id === before) + 1;
+  if (before && from === 0) throw notFound('co-op');
+  return coops.slice(from).slice(0, limit).map(briefCoop);
 }
 
 export async function show(ctx, { params }) {

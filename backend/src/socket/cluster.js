@@ -1,6 +1,6 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
-import { createPool } from '../config/database.js';
+import { connectionTo, createPool } from '../config/database.js';
 
 const HEARTBEAT_MS = 1000;
 /** Long enough that processes still know of each other after a database restart. */
@@ -17,7 +17,7 @@ export function joinCluster({ settings, log, realtime }) {
   // so it listens on a connection of its own.
   async function connect() {
     if (pool.ending) return new Promise(() => {});
-    const client = new pg.Client(settings.databaseUrl).on('error', errorHandler);
+    const client = new pg.Client(connectionTo(settings.databaseUrl)).on('error', errorHandler);
     listener = Object.assign(client, { release: () => client.end() });
     await client.connect();
     return client;

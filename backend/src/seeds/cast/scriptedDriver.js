@@ -1,8 +1,7 @@
 import { EVENT } from '../../../../common/events.js';
-import { RIDE, isTracked } from '../../../../common/rides.js';
+import { RIDE, isTracked, legOf } from '../../../../common/rides.js';
 import { IDLE_PING_MS, MINUTE, SECOND, TRIP_PING_MS } from '../../../../common/rules.js';
 import { fixesSince } from '../../../../common/simulatedDrive.js';
-import { legName } from '../../services/tracking/leg.js';
 import { createCar } from './car.js';
 import { isRefused } from './client.js';
 
@@ -86,7 +85,7 @@ export async function startScriptedDriver({ http, socket }, clock, { stand, last
     if (status === RIDE.arrived) {
       return [Date.parse(ride.arrivedAt) + BOARDING_MS, () => post('start')];
     }
-    if (car.route?.leg !== legName(ride)) {
+    if (car.route?.leg !== legOf(ride)) {
       return [Date.parse(ride.acceptedAt) + GIVE_UP_WITHOUT_ROUTE_MS, () => post('cancel')];
     }
     return [car.drive.arriveAt, status === RIDE.accepted ? () => post('arrive') : complete];

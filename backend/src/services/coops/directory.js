@@ -10,7 +10,7 @@ export const briefCoop = (coop) =>
  * This process's copy of the co-ops and their open maps. Areas are large, so it compares revisions
  * and reads again only what changed, which lets a new co-op, area or map take effect at once.
  */
-export function createCoopDirectory({ db, settings }) {
+export function createCoopDirectory({ db, settings, log }) {
   const known = new Map();
   const maps = new Map();
 
@@ -48,19 +48,23 @@ export function createCoopDirectory({ db, settings }) {
     return maps.get(mapId);
   }
 
+  /** Those that open, so that one co-op's broken map is not every co-op's. */
   async function allMaps() {
-    return [...new Set(await Promise.all((await all()).map(mapOf)))];
+    const opening = (await all()).map((coop) =>
+      mapOf(coop).catch((err) => log.error({ err, coopId: coop.id }, 'map not opened')),
+    );
+    return [...new Set(await Promise.all(opening))].filter(Boolean);
   }
 
   return {
     all,
-    /** As of the last `all`, which is enough for anything but the area. */
+    /** As of the last `all`, so the area and the map may be the previous ones. */
     get,
     mapOf,
     allMaps,
     serving: async (point) =>
       (await all()).find((coop) => areaContains(coop.areaPolygon, point)) ?? null,
-    warm: async () => Promise.all((await allMaps()).map((map) => map.warm())),
+    warm: async () => Promise.all((await all()).map(async (coop) => (await mapOf(coop)).warm())),
     close: () => Promise.allSettled([...maps.values()].map(async (map) => (await map).close())),
   };
 }

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { MINUTE } from '../../../../common/rules.js';
 import { Refusal } from '../../refusal.js';
 import { importMap, openMap } from '../maps/index.js';
 import { MANIFEST } from '../maps/openMap.js';
@@ -8,13 +9,15 @@ import { areasOverlap, assertAreaOnMap } from './area.js';
 import { badArea } from './areaFile.js';
 
 const COOPS_LOCK = 7_201_002;
+/** Counting the roads in a large area with a detailed border is slow. */
+const PATIENCE = { timeout: 10 * MINUTE };
 
 /** One change to the co-ops at a time, across processes, so that no two claim the same ground. */
 export const withCoopsLocked = (ctx, work) =>
   ctx.db.$transaction(async (tx) => {
     await tx.$executeRaw`SELECT pg_advisory_xact_lock(${COOPS_LOCK}::bigint)`;
     return work(tx);
-  });
+  }, PATIENCE);
 
 export async function assertGroundFree(db, area, ownId) {
   const others = await db.coop.findMany({ where: { id: { not: ownId } } });

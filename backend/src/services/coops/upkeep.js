@@ -1,5 +1,5 @@
 import { Refusal } from '../../refusal.js';
-import { currentFareTable } from '../fares/quotes.js';
+import { currentFareTable } from '../fares/tables.js';
 import { assertGroundFree, countRoadsIn, withCoopsLocked, withImportedMap } from './ground.js';
 import { assertMapPresent } from './readiness.js';
 

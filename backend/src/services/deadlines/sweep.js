@@ -4,8 +4,12 @@ import { DEADLINE, schedule } from './schedule.js';
 
 const SWEEP_EVERY_MS = 10 * MINUTE;
 
-export const scheduleSweep = (ctx) =>
-  schedule(ctx.db, DEADLINE.sweep, 'all', ctx.clock.now() + SWEEP_EVERY_MS);
+/** A sweep that is already due keeps its time, or frequent restarts would put it off for ever. */
+export const ensureSweep = ({ db, clock }) =>
+  db.deadline.createMany({
+    data: { kind: DEADLINE.sweep, subjectId: 'all', dueAt: new Date(clock.now() + SWEEP_EVERY_MS) },
+    skipDuplicates: true,
+  });
 
 /** Clears what has lapsed, and positions that nothing needs any more. */
 export async function sweep(ctx) {
@@ -27,5 +31,5 @@ export async function sweep(ctx) {
   });
   await db.$executeRaw`
     DELETE FROM "TracePoint" t USING "Ride" r WHERE r.id = t."rideId" AND r."endedAt" IS NOT NULL`;
-  await scheduleSweep(ctx);
+  await schedule(db, DEADLINE.sweep, 'all', ctx.clock.now() + SWEEP_EVERY_MS);
 }

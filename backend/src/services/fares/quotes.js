@@ -1,30 +1,17 @@
 import { RATE_NAMES } from '../../../../common/fields.js';
-import { dropOf, pickupOf } from '../../../../common/rides.js';
+import { dropOf, pickupOf, placeColumns } from '../../../../common/rides.js';
 import { metresBetween } from '../../../../common/routeLine.js';
 import { MIN_TRIP_METRES, QUOTE_VALID_MS } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { briefCoop } from '../coops/directory.js';
 import { nearestFreeDriver } from '../dispatch/candidates.js';
 import { pick } from '../pick.js';
+import { nullIfNoRoute, planRoute } from './plannedRoute.js';
 import { fareRange, priceTrip } from './pricing.js';
+import { currentFareTable } from './tables.js';
 
 /** Leaves room for the cap within a 32-bit column. */
 const MAX_FARE = 1_000_000_000;
-
-export const currentFareTable = (db, coopId) =>
-  db.fareTable.findFirstOrThrow({ where: { coopId }, orderBy: { version: 'desc' } });
-
-/** The route by road, with the minutes that the co-op has learned to expect for it. */
-export async function planRoute(ctx, coop, from, to, { underWay, ...options } = {}) {
-  const map = await ctx.coops.mapOf(coop);
-  const [route, estimate] = await Promise.all([
-    map.route(from, to, options),
-    ctx.estimators.of(coop),
-  ]);
-  return { ...route, minutes: estimate(route, { underWay }) };
-}
-
-export const nullIfNoRoute = (error) => (error.code === 'no_route' ? null : Promise.reject(error));
 
 export function assertFarEnough(from, to, message) {
   if (metresBetween(from, to) < MIN_TRIP_METRES) throw new Refusal(422, 'too_close', message);
@@ -49,12 +36,7 @@ export async function storeQuote(ctx, { coop, pickup, drop, route, rates, riderI
     rideId,
     coopId: coop.id,
     currency: coop.currency,
-    pickupLat: pickup.lat,
-    pickupLng: pickup.lng,
-    pickupLabel: pickup.label,
-    dropLat: drop.lat,
-    dropLng: drop.lng,
-    dropLabel: drop.label,
+    ...placeColumns(pickup, drop),
     polyline: route.polyline,
     routeSeconds: route.seconds,
     km,

@@ -3,7 +3,6 @@ import { MIN_TRIP_METRES } from '../../../../common/rules.js';
 import { Refusal } from '../../refusal.js';
 import { pick } from '../pick.js';
 import { fareRange, priceTrip } from './pricing.js';
-import { currentFareTable } from './quotes.js';
 
 const SHORTEST_TRIP = { km: MIN_TRIP_METRES / 1000, minutes: 0.1 };
 const EXAMPLE_TRIP = { km: 5, minutes: 10 };
@@ -14,6 +13,9 @@ export const payableRates = fareRates.refine(
   (rates) => priceTrip(rates, SHORTEST_TRIP).fare > 0,
   'With these amounts a short trip would cost nothing. Set a base fare or a minimum fare.',
 );
+
+export const currentFareTable = (db, coopId) =>
+  db.fareTable.findFirstOrThrow({ where: { coopId }, orderBy: { version: 'desc' } });
 
 /** Newest first. The author is null for the table that the co-op was founded with. */
 export async function fareHistory(db, coopId, take) {

@@ -46,7 +46,7 @@ export async function createAtomically(folder, fill) {
   const forgetExit = onExit(discard);
   try {
     // Made only now, and at once, so that no signal comes between the draft and its clearing up.
-    mkdirSync(draft, { mode: 0o700 });
+    mkdirSync(draft);
     await fill(draft, stop.signal);
     await rename(draft, folder).catch((error) => {
       // Another import of the same file finished first, with the same result.

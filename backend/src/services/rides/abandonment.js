@@ -1,16 +1,10 @@
 import { RIDE, isActive } from '../../../../common/rides.js';
-import { HOUR } from '../../../../common/rules.js';
 import { DEADLINE, schedule } from '../deadlines/schedule.js';
 import { changeRide } from './change.js';
 import { completeRide, measureTrip } from './completion.js';
 import { endRide } from './ending.js';
 import { markForReview } from './review.js';
-
-/** Nothing is ended sooner, since the driver may only be out of signal. */
-const SILENCE_MS = 2 * HOUR;
-
-export const watchForAbandonment = ({ tx, ride, now }) =>
-  schedule(tx, DEADLINE.abandonment, ride.id, now + SILENCE_MS);
+import { SILENCE_MS } from './silence.js';
 
 async function lastPing(ctx, ride) {
   await ctx.tracker.flush();
@@ -24,11 +18,7 @@ export async function endStuckRide(ctx, ride, endReason) {
     const { lastSeenAt, lastLat: lat, lastLng: lng } = await lastPing(ctx, ride);
     const until = Math.max(+ride.startedAt, +lastSeenAt);
     const end = lat === null ? undefined : { lat, lng };
-    measured = await measureTrip(ctx, ride, until, end).catch((err) => {
-      // This is the last way out of a ride, so it must work even if the meter does not.
-      ctx.log.error({ err, rideId: ride.id }, 'trip not metered');
-      return { until, trace: [], km: null };
-    });
+    measured = await measureTrip(ctx, ride, until, end);
   }
   await changeRide(ctx, ride.id, async (change) => {
     // A move since then shows that the ride is not stuck after all.

@@ -1,11 +1,17 @@
-import { metresBetween } from '../../../../common/routeLine.js';
-import { FAR_FROM_PLACE_METRES, LOCATION_STALE_MS, MINUTE } from '../../../../common/rules.js';
-import { fareRange } from '../fares/pricing.js';
 import { dropOf, pickupOf } from '../../../../common/rides.js';
+import { metresBetween } from '../../../../common/routeLine.js';
+import {
+  FAR_FROM_PLACE_METRES,
+  LOCATION_STALE_MS,
+  MINUTE,
+  SECOND,
+} from '../../../../common/rules.js';
+import { fareRange } from '../fares/pricing.js';
 
 // The charges apply as written, but these cases are put before the co-op's admin.
 
 const LATE_MS = 5 * MINUTE;
+const TOP_METRES_PER_SECOND = 50;
 
 /** The ride's columns after adding each reason whose value is true. */
 export function markForReview(ride, reasons) {
@@ -36,8 +42,14 @@ function wasFarFrom(place, trace, moment) {
   );
 }
 
+/** Shows without any pings that the two taps were not both at their places. */
+function wasTooQuick(ride, completedAt) {
+  const shortest = metresBetween(pickupOf(ride), dropOf(ride)) - 2 * FAR_FROM_PLACE_METRES;
+  return shortest > (TOP_METRES_PER_SECOND * (completedAt - ride.startedAt)) / SECOND;
+}
+
 export const doubtsAboutTrip = (ride, trace, { completedAt, fare }) => ({
   start_far: wasFarFrom(pickupOf(ride), trace, ride.startedAt),
-  complete_far: wasFarFrom(dropOf(ride), trace, completedAt),
+  complete_far: wasFarFrom(dropOf(ride), trace, completedAt) || wasTooQuick(ride, completedAt),
   uncapped_over: fare > fareRange(ride.rates, ride.quotedFare).max,
 });

@@ -1,10 +1,10 @@
 import { DRIVER_TAPS, RIDE } from '../../../../common/rides.js';
 import { DbNull } from '../../config/database.js';
 import { notFound } from '../../refusal.js';
-import { watchForAbandonment } from './abandonment.js';
 import { assertCanMove, changeRide, moveRide, refusalForStatus, updateRide } from './change.js';
 import { completeRide, measureTrip } from './completion.js';
 import { markForReview } from './review.js';
+import { watchForAbandonment } from './silence.js';
 
 const lastMoveAt = (ride) => +(ride.startedAt ?? ride.arrivedAt ?? ride.acceptedAt);
 
@@ -15,12 +15,25 @@ function tapTime(ride, { tappedAt, sentAt }, arrivedAt) {
   return Math.max(lastMoveAt(ride), Math.min(Math.round(tappedAt + offset), arrivedAt));
 }
 
-/** The rider may have been aboard when they cancelled, which only the admin can sort out. */
-function noteStartBeforeCancel(ctx, ride, tappedAt) {
-  if (ride.cancelledBy !== 'rider' || tappedAt >= ride.endedAt) return undefined;
-  return changeRide(ctx, ride.id, (change) =>
-    updateRide(change, markForReview(change.ride, { start_before_cancel: true })),
-  );
+/** A tap that reached a cancelled ride. Returns its refusal, to be thrown after the commit. */
+async function answerLateTap(change, tap, tappedAt, wasQueued) {
+  const { ride } = change;
+  const cameFirst = tappedAt < ride.endedAt;
+  // A refused Arrived would clear the phone's queue before the Start behind it was heard of.
+  if (tap === 'arrive' && wasQueued && cameFirst) return undefined;
+  // The rider may have been aboard when they cancelled, which only the admin can sort out.
+  if (tap === 'start' && cameFirst && ride.cancelledBy === 'rider') {
+    await updateRide(change, markForReview(ride, { start_before_cancel: true }));
+  }
+  return refusalForStatus(ride);
+}
+
+async function moveOn(change, tap, tappedAt) {
+  const { ctx, ride } = change;
+  const nextLeg = tap === 'start' ? { liveRoute: DbNull } : {};
+  await moveRide(change, tap, { [DRIVER_TAPS[tap].stamp]: new Date(tappedAt), ...nextLeg });
+  await watchForAbandonment(change);
+  if (tap === 'start') change.afterCommit(() => ctx.tracker.startLeg(ride.driverId));
 }
 
 /** Arrived, Start trip or Complete. Repeating one changes nothing and succeeds. */
@@ -31,22 +44,17 @@ export async function applyTap(ctx, driverId, rideId, tap, timing) {
   if (!seen) throw notFound('ride');
   if (seen[stamp]) return;
   const tappedAt = tapTime(seen, timing, arrivedAt);
-  if (seen.status === RIDE.cancelled) {
-    // A refused Arrived would clear the phone's queue before the Start behind it was heard of.
-    if (tap === 'arrive' && timing.tappedAt != null && tappedAt < seen.endedAt) return;
-    if (tap === 'start') await noteStartBeforeCancel(ctx, seen, tappedAt);
-    throw refusalForStatus(seen);
-  }
-  assertCanMove(seen, tap);
-  const measured = tap === 'complete' && (await measureTrip(ctx, seen, tappedAt));
+  const isOn = seen.status !== RIDE.cancelled;
+  if (isOn) assertCanMove(seen, tap);
+  const measured = isOn && tap === 'complete' && (await measureTrip(ctx, seen, tappedAt));
 
-  await changeRide(ctx, rideId, async (change) => {
+  const refusal = await changeRide(ctx, rideId, async (change) => {
     if (change.ride.driverId !== driverId) throw notFound('ride');
-    if (change.ride[stamp]) return;
-    if (measured) return completeRide(change, measured);
-    const nextLeg = tap === 'start' ? { liveRoute: DbNull } : {};
-    await moveRide(change, tap, { [stamp]: new Date(tappedAt), ...nextLeg });
-    await watchForAbandonment(change);
-    if (tap === 'start') change.afterCommit(() => ctx.tracker.startLeg(driverId));
+    if (change.ride.status === RIDE.cancelled) {
+      return answerLateTap(change, tap, tappedAt, timing.tappedAt != null);
+    }
+    if (change.ride[stamp]) return undefined;
+    await (measured ? completeRide(change, measured) : moveOn(change, tap, tappedAt));
   });
+  if (refusal) throw refusal;
 }

@@ -3,7 +3,7 @@ import { EVENT } from '../../../../common/events.js';
 import { dropOf, isTracked, legOf, pickupOf } from '../../../../common/rides.js';
 import { MINUTE } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
-import { nullIfNoRoute, planRoute } from '../fares/quotes.js';
+import { nullIfNoRoute, planRoute } from '../fares/plannedRoute.js';
 import { lastFixOf } from './fixes.js';
 import { followLeg, openLeg, viewLocation } from './leg.js';
 

@@ -2,7 +2,6 @@ import { costOf, prepareQuery } from './matching.js';
 import { candidatesFor } from './nameIndex.js';
 import { metresApart } from './nearby.js';
 
-const MAX_QUERY_LENGTH = 200;
 const PROMINENCE = 0.05;
 // A match this much worse than the best is noise. A name with one typo is just within it.
 const FAR_BEHIND = 0.45;
@@ -32,8 +31,7 @@ function bestMatches(index, text, near, limit) {
 }
 
 /** Best first. Scores from different maps can be compared. */
-export function searchPlaces(index, text, { near, limit = 8 } = {}) {
-  const typed = text.slice(0, MAX_QUERY_LENGTH);
+export function searchPlaces(index, typed, { near, limit = 8 } = {}) {
   // A pasted address ends in a region or a country that the map does not list.
   const parts = typed.split(',');
   const attempts = new Set([typed, parts.slice(0, 2).join(), parts[0]]);
