@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useElapsed } from '../../hooks/useElapsed';
 import { space } from '../../theme';
@@ -24,6 +25,10 @@ export function ModalSheet({ visible, onClose, title, label = title, footer, chi
   const { height } = useWindowDimensions();
   const maxHeight = (room || height) - useEdges().top - space.xxl;
   const focusTrap = useFocusTrap(onClose);
+  // It makes room only for a keyboard that opens later, as one does for a field of its own.
+  useLayoutEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
   if (!visible) return null;
   return (
     <Portal>

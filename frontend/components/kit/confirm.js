@@ -1,5 +1,4 @@
 import { createContext, useCallback, useContext, useEffect, useId, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { colors } from '../../theme';
 import { Button } from './Button';
 import { ModalSheet } from './ModalSheet';
@@ -18,11 +17,7 @@ export function useAsk() {
   const asker = useId();
   useEffect(() => () => setOpen(closeFor(asker)), [asker, setOpen]);
   return useCallback(
-    (Sheet, props) => {
-      // A sheet makes room only for a keyboard that opens after it.
-      Keyboard.dismiss();
-      return new Promise((resolve) => setOpen({ asker, Sheet, props, resolve }));
-    },
+    (Sheet, props) => new Promise((resolve) => setOpen({ asker, Sheet, props, resolve })),
     [asker, setOpen],
   );
 }

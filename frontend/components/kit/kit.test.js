@@ -8,7 +8,16 @@ import { useCoopsQuery } from '../../store/coops';
 import { aCoop } from '../../test/fixtures';
 import { advance, press, renderScreen } from '../../test/render';
 import { NO_ANSWER, NO_CONNECTION, server } from '../../test/server';
-import { Button, EmptyState, FareLines, PagedList, QueryView, Text, useConfirm } from '.';
+import {
+  Button,
+  EmptyState,
+  FareLines,
+  ModalSheet,
+  PagedList,
+  QueryView,
+  Text,
+  useConfirm,
+} from '.';
 
 function FirstCoop() {
   return <QueryView query={useCoopsQuery()}>{([coop]) => <Text>{coop.name}</Text>}</QueryView>;
@@ -84,20 +93,25 @@ test.each([
   expect(screen.queryByText('Sure?')).toBeNull();
 });
 
-function AskButton() {
-  const confirm = useConfirm();
-  return <Button title="Ask" onPress={() => confirm({ title: 'Sure?', confirmLabel: 'Yes' })} />;
-}
-
-test('a question puts away the keyboard, which would cover it', async () => {
+test('a sheet puts away the keyboard that would cover it, before its own fields appear', async () => {
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
-  await renderScreen(AskButton);
-  await press('Ask');
-  expect(dismiss).toHaveBeenCalled();
+  const drawContent = jest.fn(() => null);
+  const Content = () => drawContent();
+  await renderScreen(() => (
+    <ModalSheet visible>
+      <Content />
+    </ModalSheet>
+  ));
+  expect(dismiss).toHaveBeenCalledTimes(1);
+  expect(dismiss.mock.invocationCallOrder[0]).toBeLessThan(drawContent.mock.invocationCallOrder[0]);
 });
 
 test('a question closes when what it was about has gone', async () => {
-  const Brief = () => !useElapsed(5000) && <AskButton />;
+  function Asker() {
+    const confirm = useConfirm();
+    return <Button title="Ask" onPress={() => confirm({ title: 'Sure?', confirmLabel: 'Yes' })} />;
+  }
+  const Brief = () => !useElapsed(5000) && <Asker />;
   await renderScreen(Brief);
   await press('Ask');
   expect(screen.getByText('Sure?')).toBeOnTheScreen();
