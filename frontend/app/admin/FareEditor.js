@@ -11,12 +11,13 @@ import {
   Row,
   Screen,
   Text,
+  useShortScreen,
 } from '../../components/kit';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useCoopQuery } from '../../store/coops';
 import { selectUser } from '../../store/session';
 import { describeChanges, RATE_LABELS } from '../shared/fares/rates';
-import { FarePreview } from './fares/FarePreview';
+import { BriefFarePreview, FarePreview } from './fares/FarePreview';
 import { useFareForm } from './fares/useFareForm';
 
 const HEADER = { title: 'Fare table', back: true };
@@ -25,18 +26,23 @@ function Editor({ coop }) {
   const { currency } = coop;
   const { form, table, rates, changed, overtaken, publish } = useFareForm(coop);
   const { dirtyFields, isSubmitting } = form.formState;
+  const preview = { rates, version: table.version, currency };
+  const short = useShortScreen();
   useDiscardGuard(changed);
 
   return (
     <Screen
       {...HEADER}
       footer={
-        <Button
-          title="Publish fares"
-          disabled={!changed}
-          loading={isSubmitting}
-          onPress={() => publish()}
-        />
+        <>
+          {short && rates && <BriefFarePreview {...preview} />}
+          <Button
+            title="Publish fares"
+            disabled={!changed}
+            loading={isSubmitting}
+            onPress={() => publish()}
+          />
+        </>
       }
     >
       {overtaken && (
@@ -66,7 +72,7 @@ function Editor({ coop }) {
           <View style={styles.cell} />
         </Row>
       </Card>
-      <FarePreview rates={rates} version={table.version} currency={currency} />
+      <FarePreview {...preview} />
       <Text variant="small">
         New quotes use the new rates. Riders and members can see every change.
       </Text>

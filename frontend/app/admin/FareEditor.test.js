@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { SECOND } from '../../../common/rules.js';
 import { aFareTable, aWholeCoop, fill, renderAsAdmin } from '../../test/coop';
 import { RATES } from '../../test/fixtures';
@@ -62,6 +63,20 @@ test('the server’s preview shows old against new, and publishing settles the f
   expect(screen.queryByText(/meanwhile/)).toBeNull();
   await press('Back');
   expect(currentRoute().name).toBe('Tabs');
+});
+
+test('on a short screen, a sample trip stays in sight beside Publish', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 320, height: 568 } });
+  await openEditor();
+  await fill('Per km', '1,5');
+  await advance(SECOND);
+  await advance(SETTLE_MS);
+  const samples = screen.getAllByLabelText('5 km, 10 min: from 10.00 to €11.50');
+  screen.unmount();
+  Dimensions.set({ window });
+
+  expect(samples).toHaveLength(2);
 });
 
 test('a large change is published only after a question', async () => {

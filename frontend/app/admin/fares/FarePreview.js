@@ -7,9 +7,22 @@ import { formatKm, formatMinutes } from '../../../utils/format';
 
 const TYPING_PAUSE_MS = 300;
 
-function Samples({ rates, version, currency }) {
-  const settled = useDebounced(rates, TYPING_PAUSE_MS);
-  const { data, error, isFetching, refetch } = useFarePreviewQuery({ rates: settled, version });
+function usePreview({ rates, version }) {
+  return useFarePreviewQuery({ rates: useDebounced(rates, TYPING_PAUSE_MS), version });
+}
+
+function Sample({ sample: { km, minutes, before, after }, currency }) {
+  return (
+    <Figure
+      name={`${formatKm(km)}, ${formatMinutes(minutes)}`}
+      was={before !== after && formatAmount(before, currency)}
+      value={formatMoney(after, currency)}
+    />
+  );
+}
+
+function Samples({ currency, ...draft }) {
+  const { data, error, isFetching, refetch } = usePreview(draft);
 
   if (error && !isFetching) {
     const retry = { title: 'Retry', onPress: () => refetch() };
@@ -18,13 +31,8 @@ function Samples({ rates, version, currency }) {
   if (!data) return <Spinner />;
   return (
     <Stack gap="sm" aria-busy={isFetching}>
-      {data.samples.map(({ km, minutes, before, after }) => (
-        <Figure
-          key={km}
-          name={`${formatKm(km)}, ${formatMinutes(minutes)}`}
-          was={before !== after && formatAmount(before, currency)}
-          value={formatMoney(after, currency)}
-        />
+      {data.samples.map((sample) => (
+        <Sample key={sample.km} sample={sample} currency={currency} />
       ))}
     </Stack>
   );
@@ -40,5 +48,18 @@ export function FarePreview(props) {
         <Text variant="small">Enter all five amounts to compare sample trips.</Text>
       )}
     </Card>
+  );
+}
+
+/** The middle sample alone, for a screen on which the whole preview is out of sight. */
+export function BriefFarePreview({ currency, ...draft }) {
+  const { data, error } = usePreview(draft);
+  if (!data || error) return null;
+  const sample = data.samples[Math.floor(data.samples.length / 2)];
+  return (
+    <Stack gap={0}>
+      <Text variant="small">Riders would pay · scroll for more trips</Text>
+      <Sample sample={sample} currency={currency} />
+    </Stack>
   );
 }
