@@ -37,25 +37,39 @@ export async function watchAccess(onMaybeChanged) {
 /** A page cannot open the browser's settings. */
 export const openLocationSettings = null;
 
-/** A browser reports changes only, so silence after a slow fix means parked, and is repeated. */
+/**
+ * A browser reports changes only, so silence after a slow fix means parked, and is repeated. A
+ * hidden page may be told nothing, so its silence means nothing, and it asks afresh on its return.
+ */
 export function watch(onFixes) {
   let latest = null;
 
-  const watchId = navigator.geolocation.watchPosition(
-    ({ coords }) => {
-      latest = toFix({ coords, timestamp: Date.now() });
-      onFixes([latest]);
-    },
-    () => (latest = null),
-    { enableHighAccuracy: true },
-  );
+  const startWatch = () =>
+    navigator.geolocation.watchPosition(
+      ({ coords }) => {
+        latest = toFix({ coords, timestamp: Date.now() });
+        onFixes([latest]);
+      },
+      () => (latest = null),
+      { enableHighAccuracy: true },
+    );
+  let watchId = startWatch();
+
+  function restartIfShown() {
+    if (document.hidden) return;
+    latest = null;
+    navigator.geolocation.clearWatch(watchId);
+    watchId = startWatch();
+  }
+  document.addEventListener('visibilitychange', restartIfShown);
 
   const repeat = setInterval(() => {
-    if (!latest || latest.speed > WALKING_SPEED) return;
+    if (document.hidden || !latest || latest.speed > WALKING_SPEED) return;
     if (Date.now() - latest.ts >= PARKED_AFTER_MS) onFixes([{ ...latest, ts: Date.now() }]);
   }, SECOND);
 
   return () => {
+    document.removeEventListener('visibilitychange', restartIfShown);
     navigator.geolocation.clearWatch(watchId);
     clearInterval(repeat);
   };

@@ -5,6 +5,7 @@ let browser;
 
 beforeEach(() => {
   browser = {};
+  global.document = Object.assign(new EventTarget(), { hidden: false });
   global.navigator = {
     permissions: { query: async () => ({ state: 'prompt' }) },
     geolocation: {
@@ -48,6 +49,24 @@ test('a position is not repeated once the browser has lost it', () => {
   browser.failed({ code: 2 });
   jest.advanceTimersByTime(60 * SECOND);
   expect(fixes).toHaveLength(1);
+});
+
+test('a hidden page repeats nothing, and asks the browser afresh on its return', () => {
+  function setHidden(hidden) {
+    document.hidden = hidden;
+    document.dispatchEvent(new Event('visibilitychange'));
+    jest.advanceTimersByTime(60 * SECOND);
+  }
+  const { fixes } = watchFrom(0);
+  const firstWatch = browser;
+  setHidden(true);
+  setHidden(false);
+  expect(fixes).toHaveLength(1);
+  expect(browser).not.toBe(firstWatch);
+
+  browser.found({ coords: { latitude: 57.8, longitude: 11.95, speed: 0 } });
+  jest.advanceTimersByTime(10 * SECOND);
+  expect(fixes.at(-1)).toMatchObject({ lat: 57.8, ts: Date.now() });
 });
 
 test('an answer for this visit only counts, although the browser still says "prompt"', async () => {
