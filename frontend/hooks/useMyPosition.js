@@ -15,7 +15,6 @@ export function useMyPosition() {
   useEffect(() => watchPosition(), []);
   return {
     permission: useLocationState((state) => state.permission),
-    checked: useLocationState((state) => state.checked),
     position: useLocationState((state) => state.position),
     request: requestPermission,
   };

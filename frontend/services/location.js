@@ -7,9 +7,14 @@ import { serverNow } from './serverClock';
 export { openLocationSettings } from './gps';
 
 const NOTICEABLE_METRES = 10;
+/** A fix that is less sure of itself than this could be in another street. */
+const ROUGHEST_PICKUP_METRES = 200;
 const FULL_ACCESS = { permission: 'granted', approximate: false, switchedOff: false };
 
-/** `fix` is the very latest. `position` ignores drift, so that screens showing it stay still. */
+/**
+ * `fix` is the very latest, however old. `position` is where the phone is now, or null. It ignores
+ * drift, so that screens showing it stay still.
+ */
 let state = {
   permission: 'unknown',
   checked: false,
@@ -39,14 +44,22 @@ export function troubleOf({ checked, permission, switchedOff, approximate, silen
   return silent ? 'silent' : null;
 }
 
+/** Why a rider's position cannot be the pickup, or null. Only a fix shows that a browser's is rough. */
+export const pickupTroubleOf = (location) =>
+  troubleOf(location) ??
+  (location.position && location.fix.accuracy > ROUGHEST_PICKUP_METRES ? 'approximate' : null);
+
 /** The clock that fixes are stamped with. */
 export const sourceNow = () => (source.clock === 'server' ? serverNow() : Date.now());
 
 /** A ping's `sentAt`. Server time needs no correcting, and a jump in it would mislead the server. */
 export const sendingTime = () => (source.clock === 'server' ? undefined : Date.now());
 
+const isOutdated = ({ fix, silent }) => !fix || silent || sourceNow() - fix.ts > LOCATION_STALE_MS;
+
 function update(changes) {
   state = { ...state, ...changes };
+  if (isOutdated(state)) state.position = null;
   listeners.forEach((listener) => listener(state));
 }
 
@@ -92,7 +105,7 @@ async function learnAccess(fromDevice) {
   // The source may have been replaced while the device was answering.
   const current = source === gps ? access : FULL_ACCESS;
   if (!current) return state.permission;
-  const forgotten = current.permission !== 'granted' && { fix: null, position: null };
+  const forgotten = current.permission !== 'granted' && { fix: null };
   update({ ...current, ...forgotten, checked: true });
   watchIfWanted();
   return state.permission;
@@ -129,6 +142,6 @@ export function watchPosition(onFixes) {
 export function setPositionSource(replacement) {
   stopWatching();
   source = replacement ?? gps;
-  update({ replaced: source !== gps, fix: null, position: null });
+  update({ replaced: source !== gps, fix: null });
   return refreshAccess();
 }

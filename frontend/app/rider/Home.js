@@ -49,14 +49,14 @@ function CoopPill({ coop, onPress }) {
 }
 
 /** Shown whenever a ride would not start where the rider stands. */
-function PickupRow({ pickup, onChange, onClear }) {
+function PickupRow({ pickup, trouble, onChange, onClear }) {
   return (
     <Row gap={0}>
       <Stack grow>
         <ListRow
           left={<PlaceDot end="pickup" />}
           title={pickup?.label ?? 'Choose a pickup'}
-          detail={pickup ? 'Your pickup' : 'Location is off'}
+          detail={pickup ? 'Your pickup' : trouble.reason}
           chevron={!pickup}
           onPress={onChange}
         />
@@ -83,7 +83,7 @@ function WhereTo({ onPress }) {
 export function Home({ navigation }) {
   const dispatch = useDispatch();
   const user = useSelector(selectUser);
-  const { pickup, position, canLocate, requestLocation, plan } = usePlanning();
+  const { pickup, position, trouble, requestLocation, plan } = usePlanning();
   const here = useSteadyPoint(position);
   const origin = pickup ?? here;
   const { coop, unserved, ...served } = useCoverage(origin);
@@ -97,8 +97,8 @@ export function Home({ navigation }) {
   }
 
   async function locate() {
-    if (canLocate || (await requestLocation()) === 'granted') return;
-    toast.info('Location is off. Allow it in your settings, or type your pickup.');
+    const remaining = trouble && (await requestLocation());
+    if (remaining) toast.info(`${remaining.reason}. ${remaining.remedy}`);
   }
 
   return (
@@ -127,9 +127,10 @@ export function Home({ navigation }) {
       </Text>
       {user.unpaidRide && <UnpaidRide ride={user.unpaidRide} />}
       {unserved && <NotServed nearest={served.nearest} onChangePickup={() => search('pickup')} />}
-      {Boolean(pickup || !canLocate) && (
+      {Boolean(pickup || trouble) && (
         <PickupRow
           pickup={pickup}
+          trouble={trouble}
           onChange={() => search('pickup')}
           onClear={() => dispatch(tripPlanned({ pickup: null }))}
         />

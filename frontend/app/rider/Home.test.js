@@ -47,3 +47,18 @@ test('a pickup chosen earlier is in sight, and can be cleared', async () => {
   expect(screen.queryByText('Central Station')).toBeNull();
   expect(server.calls('GET /coverage').at(-1).query).toEqual({ lat: 57.7, lng: 11.95 });
 });
+
+test.each([
+  ['switched off', { locationOn: false, position: null }, 'Location is off'],
+  ['approximate', { approximate: true }, 'Location is only approximate'],
+  ['rough', { position: { ...PLACES.square, accuracy: 1500 } }, 'Location is only approximate'],
+])('with location %s, Home says so and asks for a pickup', async (_what, settings, reason) => {
+  Object.assign(phone, settings);
+  await openHome();
+  expect(screen.getByText(reason)).toBeOnTheScreen();
+  await press('Centre the map');
+  expect(screen.getByText(/or type your pickup/)).toBeOnTheScreen();
+
+  await press(/City Park/);
+  expect(currentRoute()).toEqual({ name: 'Search', params: { field: 'pickup' } });
+});

@@ -34,7 +34,7 @@ function Waiting({ children }) {
 }
 
 /** Why there is no price yet, and what to do about it. */
-function NoQuote({ missing, locating, error, nearest, onRetry, onChange }) {
+function NoQuote({ missing, trouble, error, nearest, onRetry, onChange }) {
   const choose = (title, end) => ({ title, onPress: () => onChange(end) });
   if (missing === 'drop') {
     return (
@@ -42,8 +42,12 @@ function NoQuote({ missing, locating, error, nearest, onRetry, onChange }) {
     );
   }
   if (missing === 'pickup') {
-    const title = locating ? 'Finding where you are…' : 'Where should your driver pick you up?';
-    return <Notice tone="neutral" title={title} action={choose('Choose a pickup', 'pickup')} />;
+    const title = trouble ? 'Where should your driver pick you up?' : 'Finding where you are…';
+    return (
+      <Notice tone="neutral" title={title} action={choose('Choose a pickup', 'pickup')}>
+        {trouble && `${trouble.reason}.`}
+      </Notice>
+    );
   }
   if (!error) return <Waiting>Working out your fare…</Waiting>;
   if (error.code === 'not_served') {
@@ -86,15 +90,16 @@ function Actions({ quote, payment, blocked, onRefresh }) {
 
 export function Quote({ navigation }) {
   const unpaidRide = useSelector((state) => selectUser(state)?.unpaidRide);
-  const { pickup: chosenPickup, drop, position, canLocate } = usePlanning();
-  const here = usePlaceHere(chosenPickup ? null : position);
+  const { pickup: chosenPickup, drop, position, canLocate, trouble } = usePlanning();
+  const standingAt = canLocate ? position : null;
+  const here = usePlaceHere(chosenPickup ? null : standingAt);
   const pickup = chosenPickup ?? here;
   const { quote, error, refresh } = useTripQuote(pickup, drop);
   const payment = useRideRequest(quote, refresh);
   const served = useServedAreas(error?.code === 'not_served' && pickup);
 
   const change = (field) => navigation.navigate('Search', { field });
-  const missing = (!drop && 'drop') || (!chosenPickup && !position && 'pickup');
+  const missing = (!drop && 'drop') || (!chosenPickup && !standingAt && 'pickup');
 
   return (
     <MapScreen
@@ -132,7 +137,7 @@ export function Quote({ navigation }) {
       ) : (
         <NoQuote
           missing={missing}
-          locating={canLocate}
+          trouble={trouble}
           error={error}
           nearest={served.nearest}
           onRetry={refresh}

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { QUOTE_VALID_MS } from '../../../common/rules.js';
+import { LOCATION_STALE_MS, MINUTE, QUOTE_VALID_MS, SECOND } from '../../../common/rules.js';
 import { DOUBLE_TAP_MS } from '../../components/kit/Button';
 import { REQUEST_TIMEOUT_MS } from '../../services/api';
+import { refreshAccess } from '../../services/location';
 import { noteServerTime } from '../../services/serverClock';
 import { bodiesOf, standInServedTown } from '../../test/booking';
 import { aCard, aQuote, aRide, aUser, PLACES } from '../../test/fixtures';
@@ -72,8 +73,48 @@ test('GPS jitter keeps the price, and a real move is quoted anew', async () => {
   ]);
 });
 
+describe('where the rider was is not the pickup', () => {
+  const expectNoPickup = (text) => {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(requestButton()).toBeDisabled();
+  };
+
+  test('after a time with the GPS off', async () => {
+    await renderApp();
+    screen.unmount();
+    await advance(10 * MINUTE);
+    phone.position = null;
+    await openQuote();
+    expectNoPickup('Finding where you are…');
+
+    server.on('GET /places/at', PLACES.station);
+    await act(() => phone.moveTo(PLACES.station));
+    await advance(SECOND);
+    expect(bodiesOf('POST /quote')).toEqual([{ pickup: PLACES.station, drop: PLACES.park }]);
+  });
+
+  test('when the system begins with a fix that it had kept', async () => {
+    phone.position = { ...PLACES.square, ts: Date.now() - 10 * MINUTE };
+    await openQuote();
+    expectNoPickup('Finding where you are…');
+  });
+
+  test('once the GPS has fallen silent', async () => {
+    await openQuote();
+    await advance(LOCATION_STALE_MS);
+    expectNoPickup('No GPS signal.');
+  });
+
+  test('once location is only approximate', async () => {
+    await openQuote();
+    phone.approximate = true;
+    await act(refreshAccess);
+    expectNoPickup('Location is only approximate.');
+  });
+});
+
 test('a lapsed price must be refreshed before Request', async () => {
-  await openQuote();
+  await openQuote({ state: { booking: { pickup: PLACES.square } } });
   await advance(QUOTE_VALID_MS + 1000);
   expect(screen.queryByRole('button', { name: 'Request' })).toBeNull();
   await press('Refresh price');

@@ -1,18 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { useMyPosition } from '../../../hooks/useMyPosition';
+import { useLocationState, useMyPosition } from '../../../hooks/useMyPosition';
+import { getLocationState, pickupTroubleOf } from '../../../services/location';
 import { selectBooking, tripPlanned } from '../../../store/booking';
+
+const OFF = 'Location is off';
+const NOT_ALLOWED = { reason: OFF, remedy: 'Allow it in your settings, or type your pickup.' };
+const PICKUP_TROUBLES = {
+  unknown: NOT_ALLOWED,
+  denied: NOT_ALLOWED,
+  switchedOff: { reason: OFF, remedy: 'Switch it on in your settings, or type your pickup.' },
+  approximate: {
+    reason: 'Location is only approximate',
+    remedy: 'Switch on precise location, or type your pickup.',
+  },
+  silent: { reason: 'No GPS signal', remedy: 'Try under open sky, or type your pickup.' },
+};
+const troubleIn = (location) => PICKUP_TROUBLES[pickupTroubleOf(location)];
 
 /** The end of the trip that a route's `field` names. A browser's address bar can say anything. */
 export const endIn = (route) => (route.params?.field === 'pickup' ? 'pickup' : 'drop');
 
-/** The trip being planned. `plan(ends)` records a choice and moves on to whatever is still missing. */
+/**
+ * The trip being planned. `plan(ends)` records a choice and moves on to whatever is still missing.
+ * `position` will do for the map and for search, but is a pickup only if `canLocate`.
+ */
 export function usePlanning() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const booking = useSelector(selectBooking);
   const { position, permission, request } = useMyPosition();
-  const canLocate = permission === 'granted';
+  const trouble = useLocationState(troubleIn);
+  const canLocate = permission === 'granted' && !trouble;
+
+  /** Resolves to the trouble that remains, if any. */
+  async function requestLocation() {
+    await request();
+    return troubleIn(getLocationState());
+  }
 
   function plan(ends) {
     dispatch(tripPlanned(ends));
@@ -23,5 +48,5 @@ export function usePlanning() {
     else open('Quote');
   }
 
-  return { ...booking, position, canLocate, requestLocation: request, plan };
+  return { ...booking, position, canLocate, trouble, requestLocation, plan };
 }
