@@ -1,3 +1,4 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
 import { REHYDRATE } from 'redux-persist';
 import { SECOND } from '../../common/rules.js';
 import { whenSessionEnds } from '../services/api';
@@ -61,6 +62,8 @@ export const signOut = () => async (dispatch) => {
 /** Keeps the stored user fresh, and forgets the token and all fetched data at sign-out. */
 export function accountMiddleware({ dispatch, getState }) {
   whenSessionEnds(() => selectUser(getState()) && dispatch(signedOut()));
+  // The default handler listens to a browser's window. Ours are the app's own actions, below.
+  const { onOnline, onFocus } = setupListeners(dispatch, (_dispatch, actions) => actions);
 
   return (next) => (action) => {
     const reconnected =
@@ -70,8 +73,8 @@ export function accountMiddleware({ dispatch, getState }) {
       clearToken();
       dispatch(api.util.resetApiState());
     }
-    if (reconnected) dispatch(api.internalActions.onOnline());
-    if (appForegrounded.match(action)) dispatch(api.internalActions.onFocus());
+    if (reconnected) dispatch(onOnline());
+    if (appForegrounded.match(action)) dispatch(onFocus());
 
     const mayBeStale = reconnected || appForegrounded.match(action) || action.type === REHYDRATE;
     if (mayBeStale && selectUser(getState())) dispatch(refreshUser());

@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { legOf } from '../../common/rides.js';
 import { socketConnected, socketDisconnected } from './realtimeActions';
-import { legOf, routeReceived, selectRide } from './ride';
+import { routeReceived, selectRide } from './ride';
 
 // The shown minutes hold until the estimate is well clear of them, most of all upwards.
 const ETA_FALLS_AFTER = 0.6;

@@ -1,3 +1,4 @@
+import CheapRuler from 'cheap-ruler';
 import { headingBetween, locate, metresBetween, pointAt } from '../../common/routeLine.js';
 // With its extension, so that the benchmark can load this file in Node.
 import { followFix, onLine } from './carTrack.js';
@@ -19,7 +20,6 @@ const MAX_GLIDE_METRES = 500;
 const MAX_GLIDE_GAP_MS = 60_000;
 const PARKED_SLACK_METRES = 15;
 const HALF_CAR_METRES = 5;
-const METRES_PER_DEGREE = 111_195;
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 const turnBetween = (from, to) => ((to - from + 540) % 360) - 180;
@@ -39,12 +39,10 @@ function carried(track, now) {
   return speed * seconds - (braking * seconds ** 2) / 2;
 }
 
-function ahead({ lat, lng }, heading, metres) {
-  const degrees = metres / METRES_PER_DEGREE;
-  return {
-    lat: lat + degrees * Math.cos(radians(heading)),
-    lng: lng + (degrees * Math.sin(radians(heading))) / Math.cos(radians(lat)),
-  };
+function ahead(from, heading, metres) {
+  const ruler = new CheapRuler(from.lat, 'meters');
+  const [lng, lat] = ruler.destination([from.lng, from.lat], metres, heading);
+  return { lat, lng };
 }
 
 /** Metres that the marker has advanced, given that it began `lead` metres ahead of the car. */

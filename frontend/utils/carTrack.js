@@ -1,3 +1,4 @@
+import { knownOrNull } from '../../common/fixes.js';
 import { headingBetween, locate, metresBetween } from '../../common/routeLine.js';
 
 // What the pings say of the car: which to believe, where it is on its route and how fast it goes.
@@ -15,8 +16,7 @@ const FIX_VARIANCE = 5 ** 2;
 const REPORTED_SPEED_DOUBT = 0.7;
 
 const secondsBetween = (earlier, later) => (later.ts - earlier.ts) / 1000;
-// Phones report an unknown speed or heading as null or -1.
-const isKnown = (reading) => Number.isFinite(reading) && reading >= 0;
+const isKnown = (reading) => knownOrNull(reading) !== null;
 
 function isUsable({ lat, lng, ts }) {
   return [lat, lng, ts].every(Number.isFinite) && (lat !== 0 || lng !== 0);

@@ -1,13 +1,12 @@
-/** iOS says -1 for what it does not know, and browsers say null or NaN. */
-const known = (value) => (Number.isFinite(value) && value >= 0 ? value : undefined);
+import { knownOrNull } from '../../common/fixes.js';
 
 /** Turns the platform's location into the shape of a ping. */
 export const toFix = ({ coords, timestamp }) => ({
   lat: coords.latitude,
   lng: coords.longitude,
-  heading: known(coords.heading) ?? null,
-  accuracy: known(coords.accuracy),
-  speed: known(coords.speed),
+  heading: knownOrNull(coords.heading),
+  accuracy: knownOrNull(coords.accuracy) ?? undefined,
+  speed: knownOrNull(coords.speed) ?? undefined,
   ts: Math.round(timestamp),
 });
 

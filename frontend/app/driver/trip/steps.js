@@ -1,4 +1,4 @@
-import { dropOf, pickupOf, RIDE } from '../../../../common/rides.js';
+import { dropOf, legOf, pickupOf, RIDE } from '../../../../common/rides.js';
 
 /** The one large button, by the ride's status. `name` is a key of DRIVER_TAPS. */
 export const STEPS = {
@@ -10,6 +10,6 @@ export const STEPS = {
 export const titleOfTap = ({ name }) =>
   Object.values(STEPS).find((step) => step.name === name).title;
 
-export const hasStarted = ({ status }) => status === RIDE.inProgress || status === RIDE.completed;
+export const hasStarted = (ride) => legOf(ride) === 'drop';
 
 export const targetOf = (ride) => (hasStarted(ride) ? dropOf(ride) : pickupOf(ride));
