@@ -10,6 +10,9 @@ export const Notifier = {
   /** Asks for leave to show notifications, and resolves to whether they are allowed. */
   register: () => device.askToAlert().catch(carryOn),
 
+  /** The same answer, without asking. */
+  isAllowed: () => device.mayAlert().catch(carryOn),
+
   onMessage(handler) {
     handlers.add(handler);
     return () => handlers.delete(handler);

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 const CHANNEL = 'rides';
 
@@ -19,6 +19,10 @@ export async function askToAlert() {
   });
   return granted;
 }
+
+export const mayAlert = async () => (await Notifications.getPermissionsAsync()).granted;
+
+export const openAlertSettings = () => Linking.openSettings();
 
 export function buzz(tone) {
   const { Success, Warning } = Haptics.NotificationFeedbackType;

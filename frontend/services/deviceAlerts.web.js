@@ -3,6 +3,8 @@ import * as Haptics from 'expo-haptics';
 /** The browser build raises in-app messages only, whether or not its tab is showing. */
 export const isInFront = () => true;
 export const askToAlert = async () => true;
+export const mayAlert = async () => true;
+export const openAlertSettings = async () => {};
 export const showAlert = async () => {};
 export const removeAlert = async () => {};
 

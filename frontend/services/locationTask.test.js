@@ -6,6 +6,7 @@ import { anAcceptedRide, onRoad } from '../test/liveRide';
 import { locationAt, phone } from '../test/phone';
 import { advance } from '../test/render';
 import { NO_CONNECTION, refusal, server } from '../test/server';
+import { startedDrivingHere } from '../store/device';
 import { rideReceived } from '../store/ride';
 import { signedIn, signedOut, userUpdated } from '../store/session';
 import { clearToken, writeToken } from './tokenStorage';
@@ -15,6 +16,7 @@ async function goOnline(ride) {
   await writeToken('test-token');
   const store = await startApp();
   store.dispatch(signedIn(aDriver()));
+  store.dispatch(startedDrivingHere());
   if (ride) store.dispatch(rideReceived(ride));
   await advance(50);
   return { shift, store };
@@ -206,6 +208,7 @@ test('a late refusal of an earlier sign-in does not end the present shift', asyn
   await writeToken('next-token');
   const shift = serveShift();
   store.dispatch(signedIn(aDriver()));
+  store.dispatch(startedDrivingHere());
   await advance(50);
   phone.lock();
   answer(refusal(401, 'signed_out', 'Sign in again.'));

@@ -1,5 +1,6 @@
 import { isTracked } from '../../common/rides.js';
 import { api, dispatchResult } from './api';
+import { startedDrivingHere } from './device';
 import { partIn, rideReceived, selectRide } from './ride';
 import { selectUser, userUpdated } from './session';
 
@@ -11,8 +12,13 @@ export function selectDrivenRide(state) {
 
 export const selectDriverOnline = (state) => selectUser(state)?.driver?.online ?? false;
 
-const profileUpdated = (driver) => (dispatch, getState) =>
+export const selectOnShift = (state) =>
+  selectDriverOnline(state) || Boolean(selectDrivenRide(state));
+
+const onlineSwitched = (driver) => (dispatch, getState) => {
   dispatch(userUpdated({ ...selectUser(getState()), driver }));
+  if (driver.online) dispatch(startedDrivingHere());
+};
 
 export const {
   useSetOnlineMutation,
@@ -22,7 +28,7 @@ export const {
   endpoints: (build) => ({
     setOnline: build.mutation({
       query: (online) => ({ url: '/driver/online', method: 'PUT', body: { online } }),
-      onQueryStarted: dispatchResult(profileUpdated),
+      onQueryStarted: dispatchResult(onlineSwitched),
     }),
     cancelAsDriver: build.mutation({
       query: (rideId) => ({ url: `/rides/${rideId}/cancel`, method: 'POST', body: {} }),

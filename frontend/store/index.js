@@ -7,6 +7,7 @@ import { api } from './api';
 import { bookingReducer } from './booking';
 import { connectionReducer } from './connection';
 import { demoMiddleware, demoReducer } from './demo';
+import { deviceReducer } from './device';
 import { driverAlertMiddleware } from './driverAlertMiddleware';
 import { lastSeenMiddleware, lastSeenReducer } from './lastSeen';
 import { locationPromptReducer } from './locationPrompt';
@@ -29,6 +30,7 @@ const reducers = {
   tracking: trackingReducer,
   lastSeen: lastSeenReducer,
   locationPrompt: locationPromptReducer,
+  device: deviceReducer,
   offer: offerReducer,
   taps: tapsReducer,
   demo: demoReducer,
@@ -47,7 +49,16 @@ const middleware = [
 ];
 
 /** Saved on the device. */
-const PERSISTED = ['session', 'booking', 'ride', 'lastSeen', 'taps', 'locationPrompt', 'demo'];
+const PERSISTED = [
+  'session',
+  'booking',
+  'ride',
+  'lastSeen',
+  'device',
+  'taps',
+  'locationPrompt',
+  'demo',
+];
 /** Taps are work not yet sent, which waits for the same person to sign in again. */
 const KEPT_AT_SIGN_OUT = ['taps', 'connection', api.reducerPath];
 

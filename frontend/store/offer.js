@@ -4,6 +4,7 @@ import { request } from '../services/api';
 import { serverNow } from '../services/serverClock';
 import { emitWithAck } from '../services/socket';
 import { toast } from '../services/toast';
+import { startedDrivingHere } from './device';
 import { selectDrivenRide } from './driver';
 import { offerClosed, offerReceived } from './realtimeActions';
 import { resync } from './resync';
@@ -43,6 +44,8 @@ export const fetchOffer = () => async (dispatch, getState) => {
 /** Never queued: an acceptance that arrives late would take the ride from another driver. */
 export const acceptOffer = (offerId) => async (dispatch) => {
   const { ok, code, message } = await emitWithAck(EVENT.offerResponse, { offerId, accept: true });
+  // Without an answer, the acceptance may still have counted.
+  if (ok || code === 'offline') dispatch(startedDrivingHere());
   if (ok) await dispatch(resync());
   else toast.error(message);
   if (code !== 'offline') dispatch(offerClosed({ offerId }));

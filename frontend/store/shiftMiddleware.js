@@ -6,7 +6,8 @@ import { backlog } from '../services/pings/backlog';
 import { onPingReply, pingNow } from '../services/pings/report';
 import { refreshUser } from './account';
 import { appForegrounded } from './connection';
-import { selectDrivenRide, selectDriverOnline } from './driver';
+import { selectDrivingHere, shiftEnded } from './device';
+import { selectDrivenRide, selectDriverOnline, selectOnShift } from './driver';
 import { fetchOffer } from './offer';
 import { offerReceived, pingAnswered, resynced, socketConnected } from './realtimeActions';
 import { resync } from './resync';
@@ -16,14 +17,20 @@ import { selectMyTaps, selectTappedRide } from './taps';
 
 /** A ride's pings always count, even for a driver who was suspended during it. */
 const selectShift = createSelector(
-  [(state) => selectUser(state)?.id, selectDriverOnline, selectTappedRide, selectMyTaps],
-  (userId, online, ride, taps) =>
-    online || ride
+  [
+    (state) => selectUser(state)?.id,
+    selectOnShift,
+    selectDrivingHere,
+    selectTappedRide,
+    selectMyTaps,
+  ],
+  (userId, onShift, drivingHere, ride, taps) =>
+    onShift && drivingHere
       ? { userId, rideId: ride?.id ?? null, finished: ride?.status === RIDE.completed, taps }
       : null,
 );
 
-/** Shares the driver's position exactly while they are online or on a ride. */
+/** Shares the driver's position exactly while they are online or on a ride, on this device. */
 export function shiftMiddleware({ dispatch, getState }) {
   let shift;
 
@@ -57,6 +64,7 @@ export function shiftMiddleware({ dispatch, getState }) {
     if (!user && !selectUser(getState()) && !getState()._persist?.rehydrated) return result;
 
     followShift();
+    if (selectDrivingHere(getState()) && !selectOnShift(getState())) dispatch(shiftEnded());
     const choseToLeave = user && signedOut.match(action) && action.payload.explicit;
     if (choseToLeave && leavesNothingToSend) backlog.clear(user.id);
     if (!shift) return result;

@@ -1,6 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { DRIVER_TAPS } from '../../common/rides.js';
 import { keepLatestFix } from '../services/pings/report';
+import { startedDrivingHere } from './device';
 import { selectDrivenRide } from './driver';
 import { selectUser } from './session';
 
@@ -45,5 +46,6 @@ export const tap = (name) => (dispatch, getState) => {
   const ride = selectTappedRide(getState());
   if (ride?.status !== DRIVER_TAPS[name].from) return;
   keepLatestFix(ride.driverId);
+  dispatch(startedDrivingHere());
   dispatch(tapQueued({ userId: ride.driverId, rideId: ride.id, name, tappedAt: Date.now() }));
 };

@@ -109,8 +109,8 @@ export function serveShift({ ride = null, online = true } = {}) {
 }
 
 /** The store of a driver's app that has just started, on a ride if one is given. */
-export function driverStore({ user = aDriver(), ride = null, route = null } = {}) {
-  const store = makeStore({ user, state: { ride: { current: ride, route } } });
+export function driverStore({ user = aDriver(), ride = null, route = null, driving = true } = {}) {
+  const store = makeStore({ user, state: { ride: { current: ride, route }, device: { driving } } });
   store.dispatch(userUpdated(user));
   return store;
 }

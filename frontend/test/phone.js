@@ -10,6 +10,7 @@ const fresh = () => ({
   position: null,
   /** The options of the background task while it is running. */
   task: null,
+  notificationsAllowed: true,
   notifications: [],
 });
 
@@ -30,6 +31,12 @@ export const phone = {
 
   unlock() {
     AppState.currentState = 'active';
+  },
+
+  /** Unlocks, and tells whoever began to listen during this test. */
+  returnToApp() {
+    phone.unlock();
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
   },
 
   /** Delivers a fix as the system does: to watches only on screen, to the task always. */

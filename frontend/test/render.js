@@ -21,11 +21,15 @@ export async function press(name) {
   await advance(SETTLE_MS);
 }
 
-/** The real store, signed in unless `user` is null. Each slice of `state` is laid over its default. */
+/**
+ * The real store, signed in unless `user` is null. Each slice of `state` is laid over its default.
+ * A driver's shift began on this device, unless `state.device` says otherwise.
+ */
 export function makeStore({ user = aUser(), state = {} } = {}) {
   if (user) writeToken('test-token');
   const defaults = createStore().getState();
-  const slices = Object.entries({ ...state, session: { user, ...state.session } });
+  const device = { driving: Boolean(user?.driver) };
+  const slices = Object.entries({ device, ...state, session: { user, ...state.session } });
   return createStore(
     Object.fromEntries(slices.map(([key, slice]) => [key, { ...defaults[key], ...slice }])),
   );

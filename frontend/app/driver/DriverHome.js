@@ -17,12 +17,15 @@ import { useLocationState } from '../../hooks/useMyPosition';
 import { OFFLINE_REASONS } from '../../services/driverAlerts';
 import { troubleOf } from '../../services/location';
 import { selectOnline } from '../../store/connection';
+import { selectDrivingHere } from '../../store/device';
 import { useEarningsInfiniteQuery } from '../../store/earnings';
 import { selectUser } from '../../store/session';
 import { colors, space } from '../../theme';
 import { plural } from '../../utils/format';
 import { LocationTrouble } from './LocationTrouble';
+import { NotSharing } from './NotSharing';
 import { StayAwake } from './StayAwake';
+import { useAlertsAllowed } from './useAlertsAllowed';
 import { useOnlineSwitch } from './useOnlineSwitch';
 
 /** A large sum takes room from the other tile, and is never broken across lines. */
@@ -59,12 +62,37 @@ function Vehicle({ driver: { vehicleMake, vehicleModel, plate, seats } }) {
   );
 }
 
+function WaitingForRide() {
+  const frontOnly = useLocationState((state) => state.frontOnly);
+  const { allowed, allow } = useAlertsAllowed();
+  if (!frontOnly && !allowed) {
+    return (
+      <Notice
+        tone="warning"
+        icon="notifications-off-outline"
+        title="Offers will not ring"
+        action={{ title: 'Allow notifications', onPress: allow }}
+      >
+        Notifications are off. Keep the app open and on screen to get offers.
+      </Notice>
+    );
+  }
+  return (
+    <EmptyState icon="radio-outline" title="Waiting for a ride" style={styles.outlook}>
+      {frontOnly
+        ? 'Keep the app open and on screen to get offers.'
+        : 'You can lock the screen. An offer will ring.'}
+    </EmptyState>
+  );
+}
+
 /** What the driver can expect now, or what stands in the way. */
-function Outlook({ driver: { online, offlineReason } }) {
+function Outlook({ driver: { online, offlineReason }, switching }) {
   const connected = useSelector(selectOnline);
   const trouble = useLocationState(troubleOf);
-  const frontOnly = useLocationState((state) => state.frontOnly);
+  const drivingHere = useSelector(selectDrivingHere);
 
+  if (online && !drivingHere) return switching ? null : <NotSharing />;
   // Before the first shift, the switch itself asks for location.
   if (trouble && (online || !['unknown', 'silent'].includes(trouble))) return <LocationTrouble />;
   if (online && !connected) {
@@ -74,15 +102,7 @@ function Outlook({ driver: { online, offlineReason } }) {
       </Notice>
     );
   }
-  if (online) {
-    return (
-      <EmptyState icon="radio-outline" title="Waiting for a ride" style={styles.outlook}>
-        {frontOnly
-          ? 'Keep the app open and on screen to get offers.'
-          : 'You can lock the screen. An offer will ring.'}
-      </EmptyState>
-    );
-  }
+  if (online) return <WaitingForRide />;
   if (offlineReason) {
     return (
       <Notice tone="warning" icon="moon-outline" title="You were set offline">
@@ -99,13 +119,14 @@ function Outlook({ driver: { online, offlineReason } }) {
 
 export function DriverHome() {
   const { driver, coop } = useSelector(selectUser);
+  const drivingHere = useSelector(selectDrivingHere);
   const { wanted, flip } = useOnlineSwitch();
   const settled = driver.online ? 'You are online' : 'You are offline';
   const changing = wanted ? 'Going online…' : 'Going offline…';
 
   return (
     <Screen style={styles.page}>
-      {driver.online && <StayAwake />}
+      {drivingHere && <StayAwake />}
       <Card hero>
         <Stack gap="xs">
           <Text variant="section" color={colors.coop}>
@@ -124,7 +145,7 @@ export function DriverHome() {
         <Today />
         <Vehicle driver={driver} />
       </Card>
-      <Outlook driver={driver} />
+      <Outlook driver={driver} switching={wanted !== null} />
     </Screen>
   );
 }

@@ -1,13 +1,14 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { startLocationUpdatesAsync } from 'expo-location';
+import { Linking } from 'react-native';
 import { SECOND } from '../../../common/rules.js';
 import { refreshAccess } from '../../services/location';
 import { aDriver, drive, serveShift } from '../../test/driving';
 import { fakeSocket } from '../../test/fakeSocket';
 import { onRoad } from '../../test/liveRide';
 import { phone } from '../../test/phone';
-import { advance, renderScreen } from '../../test/render';
+import { advance, press, renderScreen } from '../../test/render';
 import { NO_CONNECTION, server } from '../../test/server';
 import { DriverHome } from './DriverHome';
 
@@ -16,14 +17,14 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 
-async function open(online) {
+async function open(online, state) {
   const shift = serveShift({ online });
   server.on('GET /driver/earnings', {
     currency: 'EUR',
     today: { total: 8423, trips: 6 },
     trips: [],
   });
-  await renderScreen(DriverHome, { user: aDriver({ online }) });
+  await renderScreen(DriverHome, { user: aDriver({ online }), state });
   return shift;
 }
 
@@ -133,4 +134,27 @@ test('a driver set offline for missed offers is told why', async () => {
   await advance();
   expectText(/Three offers in a row went unanswered/);
   expect(phone.task).toBeNull();
+});
+
+test('a device that did not go online says that it is not sharing, and takes over in one tap', async () => {
+  Object.assign(phone, { permission: 'undetermined', position: onRoad(0) });
+  const shift = await open(true, { device: { driving: false } });
+  expectText('This device is not sharing your location');
+  await press('Drive with this device');
+  expectText('Waiting for a ride');
+  expect(shift.pings).toHaveLength(1);
+});
+
+test('it promises that an offer will ring only while notifications are allowed', async () => {
+  phone.notificationsAllowed = false;
+  await open(false);
+  await flip();
+  ['You are online', 'Offers will not ring'].forEach(expectText);
+  expect(screen.queryByText(/You can lock the screen/)).toBeNull();
+  await press('Allow notifications');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  phone.notificationsAllowed = true;
+  await act(async () => phone.returnToApp());
+  expectText('You can lock the screen. An offer will ring.');
 });

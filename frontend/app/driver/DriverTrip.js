@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { dropOf, pickupOf, RIDE } from '../../../common/rides.js';
+import { dropOf, legOf, pickupOf, RIDE } from '../../../common/rides.js';
 import {
   Avatar,
   Button,
@@ -15,25 +15,26 @@ import { TripMap } from '../../components/map/TripMap';
 import { useLocationState } from '../../hooks/useMyPosition';
 import { sourceNow, troubleOf } from '../../services/location';
 import { serverNow } from '../../services/serverClock';
+import { selectDrivingHere } from '../../store/device';
 import { selectTappedRide } from '../../store/taps';
 import { selectRoute } from '../../store/tracking';
 import { CoopContact } from '../shared/receipt/CoopContact';
 import { LocationTrouble } from './LocationTrouble';
+import { NotSharing } from './NotSharing';
 import { StayAwake } from './StayAwake';
 import { CancelRide } from './trip/CancelRide';
+import { GuidanceProvider, useGuidance } from './trip/guidance';
 import { NextStop } from './trip/NextStop';
 import { StepButton } from './trip/StepButton';
 import { hasStarted } from './trip/steps';
 import { TurnBanner } from './trip/TurnBanner';
-import { useGuidance } from './trip/useGuidance';
 import { WaitingTaps } from './trip/WaitingTaps';
 
-const legOf = (ride) => (hasStarted(ride) ? 'drop' : 'pickup');
 const onServerClock = (fix) => fix && { ...fix, ts: fix.ts + serverNow() - sourceNow() };
 
 /** Fixes re-render this alone, and not the screen around it. */
 function OwnCarMap({ ride, route, insets }) {
-  const guidance = useGuidance(route);
+  const guidance = useGuidance();
   const fix = useLocationState((state) => state.fix);
   const trouble = useLocationState(troubleOf);
   const car = useMemo(() => onServerClock(fix), [fix]);
@@ -73,30 +74,33 @@ function Rider({ ride }) {
 export function DriverTrip() {
   const ride = useSelector(selectTappedRide);
   const latestRoute = useSelector(selectRoute);
+  const drivingHere = useSelector(selectDrivingHere);
   if (!ride) return null;
 
   const driving = ride.status === RIDE.accepted || ride.status === RIDE.inProgress;
   const route = driving && latestRoute?.leg === legOf(ride) ? latestRoute : null;
 
   return (
-    <MapScreen
-      map={(insets) => <OwnCarMap ride={ride} route={route} insets={insets} />}
-      top={<TurnBanner ride={ride} route={route} />}
-      footer={
-        ride.status === RIDE.completed ? (
-          <Button title="Waiting for the fare" variant="secondary" loading />
-        ) : (
-          <StepButton key={ride.status} ride={ride} />
-        )
-      }
-    >
-      <StayAwake />
-      <LocationTrouble />
-      <WaitingTaps taps={ride.waiting} />
-      <Rider ride={ride} />
-      <Divider />
-      <NextStop ride={ride} />
-      <CoopContact coop={ride.coop} />
-    </MapScreen>
+    <GuidanceProvider route={route}>
+      <MapScreen
+        map={(insets) => <OwnCarMap ride={ride} route={route} insets={insets} />}
+        top={<TurnBanner ride={ride} />}
+        footer={
+          ride.status === RIDE.completed ? (
+            <Button title="Waiting for the fare" variant="secondary" loading />
+          ) : (
+            <StepButton key={ride.status} ride={ride} />
+          )
+        }
+      >
+        <StayAwake />
+        {drivingHere ? <LocationTrouble /> : <NotSharing />}
+        <WaitingTaps taps={ride.waiting} />
+        <Rider ride={ride} />
+        <Divider />
+        <NextStop ride={ride} />
+        <CoopContact coop={ride.coop} />
+      </MapScreen>
+    </GuidanceProvider>
   );
 }

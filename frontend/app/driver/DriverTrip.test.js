@@ -27,9 +27,9 @@ function Subject() {
   );
 }
 
-async function open(status) {
+async function open(status, device) {
   const shift = serveShift({ ride: anAcceptedRide({ status }) });
-  const store = driverStore({ ride: shift.ride, route: aRoute({ turns: TURNS }) });
+  const store = driverStore({ ride: shift.ride, route: aRoute({ turns: TURNS }), ...device });
   await renderScreen(Subject, { store });
   await fakeSocket.accept();
   await advance(SECOND);
@@ -152,6 +152,18 @@ describe('a changed destination', () => {
       'quote-2',
     ]);
     ['New destination', 'Central Station', '€14.50'].forEach(expectText);
+  });
+
+  test('is not acknowledged by a device that is not driving, until it takes over', async () => {
+    const { shift } = await open('in_progress', { driving: false });
+    await riderChangesIt();
+    await drive(10);
+    expectText('This device is not sharing your location');
+    expect([server.calls(ACKNOWLEDGE), shift.pings]).toEqual([[], []]);
+
+    await press('Drive with this device');
+    expect(server.calls(ACKNOWLEDGE)).toHaveLength(1);
+    expect(shift.pings).toHaveLength(1);
   });
 
   test('rings in a pocket, and is not acknowledged before the driver can see it', async () => {

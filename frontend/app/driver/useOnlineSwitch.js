@@ -37,9 +37,7 @@ export function useOnlineSwitch() {
 
   async function goOnline() {
     if (!(await hasLocation())) return;
-    if (!(await Notifier.register())) {
-      toast.info('You will see offers only while the app is open.', 'Notifications are off');
-    }
+    await Notifier.register();
     await setOnline(true);
   }
 

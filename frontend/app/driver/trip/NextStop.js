@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
 import { formatMoney } from '../../../../common/money.js';
 import { RIDE } from '../../../../common/rides.js';
 import { SECOND } from '../../../../common/rules.js';
 import { Pill, PlaceDot, Row, Stack, Text } from '../../../components/kit';
 import { isInFront } from '../../../services/deviceAlerts';
+import { selectDrivingHere } from '../../../store/device';
 import { useAcknowledgeDestinationMutation } from '../../../store/driver';
 
 const RETRY_MS = 3 * SECOND;
@@ -11,13 +13,14 @@ const RETRY_MS = 3 * SECOND;
 /** The new price binds the rider only once the driver can see where to go. */
 function useAcknowledgement(rideId, quoteId) {
   const [acknowledge] = useAcknowledgeDestinationMutation();
+  const drivingHere = useSelector(selectDrivingHere);
   useEffect(() => {
-    if (!quoteId) return undefined;
+    if (!quoteId || !drivingHere) return undefined;
     const attempt = () => isInFront() && acknowledge({ rideId, quoteId });
     attempt();
     const timer = setInterval(attempt, RETRY_MS);
     return () => clearInterval(timer);
-  }, [acknowledge, quoteId, rideId]);
+  }, [acknowledge, drivingHere, quoteId, rideId]);
 }
 
 /** Where the driver is going next, and the quoted fare. A rider's change shows here at once. */

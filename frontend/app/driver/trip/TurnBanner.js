@@ -5,8 +5,8 @@ import { MapBanner } from '../../../components/MapBanner';
 import { useLocationState } from '../../../hooks/useMyPosition';
 import { colors } from '../../../theme';
 import { firstName, formatDistance, formatEta } from '../../../utils/format';
+import { useGuidance } from './guidance';
 import { targetOf } from './steps';
-import { useGuidance } from './useGuidance';
 
 const TURN_ICONS = {
   left: 'arrow-back',
@@ -17,8 +17,8 @@ const TURN_ICONS = {
   arrive: 'flag',
 };
 
-function Directions({ ride, route }) {
-  const guidance = useGuidance(route);
+function Directions({ ride }) {
+  const guidance = useGuidance();
   const position = useLocationState((state) => state.position);
   const target = targetOf(ride);
 
@@ -49,7 +49,7 @@ function Directions({ ride, route }) {
   );
 }
 
-export function TurnBanner({ ride, route }) {
+export function TurnBanner({ ride }) {
   if (ride.status === RIDE.arrived) {
     return (
       <MapBanner
@@ -62,5 +62,5 @@ export function TurnBanner({ ride, route }) {
   if (ride.status === RIDE.completed) {
     return <MapBanner icon="checkmark-circle" title="Trip completed" detail={ride.dropLabel} />;
   }
-  return <Directions ride={ride} route={route} />;
+  return <Directions ride={ride} />;
 }

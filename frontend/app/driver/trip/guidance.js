@@ -1,10 +1,15 @@
-import { useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { decodeLine } from '../../../../common/routeLine.js';
 import { subscribeToLocation } from '../../../services/location';
 import { guidanceAt, progressOn } from '../../../utils/guidance';
 
-/** Follows the car along a route on the phone itself, so it works without signal. Null when off it. */
-export function useGuidance(route) {
+const Guidance = createContext(null);
+
+/** Null when the car is off the route. */
+export const useGuidance = () => use(Guidance);
+
+/** Follows the car along a route on the phone itself, so it works without signal. */
+export function GuidanceProvider({ route, children }) {
   const [latest, setLatest] = useState(null);
 
   useEffect(() => {
@@ -17,5 +22,6 @@ export function useGuidance(route) {
     });
   }, [route]);
 
-  return route && latest?.route === route ? latest.guidance : null;
+  const guidance = route && latest?.route === route ? latest.guidance : null;
+  return <Guidance value={guidance}>{children}</Guidance>;
 }
