@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { isActive, isTracked, RIDE } from '../../common/rides.js';
+import { isActive, isTracked } from '../../common/rides.js';
 
 /** 'rider', 'driver', or null for a ride that is not, or no longer, the user's. */
 export function partIn(ride, userId) {
@@ -7,9 +7,6 @@ export function partIn(ride, userId) {
   if (ride.riderId === userId) return 'rider';
   return ride.driverId === userId ? 'driver' : null;
 }
-
-/** Where the car is heading. */
-export const legOf = (ride) => (ride.status === RIDE.inProgress ? 'drop' : 'pickup');
 
 /** Someone who cancelled for free has nothing more to be told. */
 const isOverFor = (ride, part) => !part || (ride.cancelledBy === part && !ride.amountDue);
