@@ -17,6 +17,20 @@ async function goOnline(page) {
   await page.getByRole('switch', { name: 'Online' }).click();
 }
 
+/** The demo runs on real time, but a slow machine must not miss a window of 20 s. Skips still work. */
+async function withServerHeld({ ctx: { clock } }, work) {
+  clock.hold();
+  await work().finally(clock.release);
+}
+
+async function acceptNextOffer(demo, driver) {
+  await expect.poll(() => demo.ctx.db.offer.count({ where: { response: 'pending' } })).toBe(1);
+  await withServerHeld(demo, async () => {
+    await tap(driver, 'Accept');
+    await expect(driver.getByRole('button', { name: 'Arrived' })).toBeVisible();
+  });
+}
+
 /** `skipper` skips, and the driver's own directions show that the car has got to the stop. */
 async function skipTo(stop, driver, skipper = driver) {
   await expect(driver.getByText(new RegExp(`m to ${stop}$`))).toBeVisible();
@@ -40,11 +54,14 @@ test('a newcomer far from Gothenburg skips through a whole ride', async ({ demo,
   await tap(page, 'Put me there');
   await requestRide(page, 'Liseberg');
 
-  for (const status of ['Your driver is arriving', 'Your driver has arrived', 'On trip']) {
-    await expect(page.getByRole('heading', { name: status })).toBeVisible();
-    await expect(liveCar(page)).toBeVisible();
-    await tap(page, 'Skip ahead');
-  }
+  await expect(page.getByRole('heading', { name: 'Your driver is arriving' })).toBeVisible();
+  await withServerHeld(demo, async () => {
+    for (const status of ['Your driver is arriving', 'Your driver has arrived', 'On trip']) {
+      await expect(page.getByRole('heading', { name: status })).toBeVisible();
+      await expect(liveCar(page)).toBeVisible();
+      await tap(page, 'Skip ahead');
+    }
+  });
   await expect(page.getByText(/Rate your ride with /)).toBeVisible();
   await expectMeteredAndPaid(demo);
 });
@@ -67,7 +84,7 @@ test('the driver’s seat gets a scripted rider and a GPS that follows the route
 }) => {
   const page = await openApp({ at: LONDON });
   await goOnline(page);
-  await tap(page, 'Accept');
+  await acceptNextOffer(demo, page);
   await skipTo('pickup', page);
   await tap(page, 'Arrived');
   await tap(page, 'Start trip');
@@ -92,7 +109,7 @@ test('two people ride together, and the rider’s skip moves the driver’s car'
     .poll(() => demo.ctx.db.driverProfile.findMany({ where: { online: true } }))
     .toMatchObject([{ plate: 'MLB482' }]);
   await requestRide(rider, 'Ullevi');
-  await tap(driver, 'Accept');
+  await acceptNextOffer(demo, driver);
 
   await expect(rider.getByText('Amir Lund')).toBeVisible();
   await skipTo('pickup', driver, rider);

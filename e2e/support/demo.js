@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base } from '@playwright/test';
 import { startDemo } from '../../backend/src/seeds/demo.js';
+import { createHoldableClock } from './time.js';
 
 export { expect } from '@playwright/test';
 
@@ -27,7 +28,8 @@ export const test = base.extend({
 
   async demo({ dataDir, scripted, webAppDir }, use) {
     const env = { PORT: '0', DATA_DIR: dataDir };
-    const demo = await startDemo({ env, memory: true, scripted, webAppDir });
+    const clock = createHoldableClock();
+    const demo = await startDemo({ env, memory: true, scripted, webAppDir, clock });
     await use(demo);
     await demo.stop();
   },
