@@ -15,6 +15,8 @@ export const OFFER_MS = 20 * SECOND;
 export const SEARCH_MS = 3 * MINUTE;
 
 export const TRIP_PING_MS = 4 * SECOND;
+/** On a trip, the app asks the socket to acknowledge one ping in this many. */
+export const PINGS_PER_ANSWER = 3;
 export const IDLE_PING_MS = 15 * SECOND;
 export const LOCATION_STALE_MS = 30 * SECOND;
 /** A driver whose last ping is older gets no offers. */

@@ -21,6 +21,7 @@ export async function openContext(settings, parts = {}) {
     settings,
     log,
     db: database.db,
+    bareDb: database.bareDb,
     clock: parts.clock ?? createClock(),
     senders: parts.senders ?? createCodeSenders(settings),
     demo: parts.demo ?? null,

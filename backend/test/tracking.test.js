@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { decodeLine, locate } from '../../common/routeLine.js';
 import { HOUR, SECOND } from '../../common/rules.js';
 import { PICKUP } from './support/people.js';
@@ -6,6 +6,7 @@ import { TOWN } from './support/tinyTown.js';
 import { useWorld } from './support/world.js';
 
 const world = useWorld();
+afterEach(() => vi.restoreAllMocks());
 
 /** Pings over the socket, four seconds on, and returns once the ping is acknowledged as stored. */
 async function ping(driver, point, fields = {}) {
@@ -110,7 +111,7 @@ test('a batch of old fixes shows only the newest, at its true age, and makes no 
 test('a ping costs no query', async () => {
   const { driver } = await world.rideAt('in_progress');
   await ping(driver, TOWN.at(1010, 1000));
-  const queries = vi.spyOn(world.db, '_request');
+  const queries = [vi.spyOn(world.db, '_request'), vi.spyOn(world.ctx.bareDb, 'query')];
   for (let n = 1; n <= 50; n++) {
     world.tick(SECOND);
     await Promise.race([
@@ -119,8 +120,27 @@ test('a ping costs no query', async () => {
     ]);
   }
   await world.ctx.tracker.flush();
-  expect(queries.mock.calls.length).toBe(2);
-  queries.mockRestore();
+  expect(queries.map(({ mock }) => mock.calls.length)).toEqual([0, 2]);
+});
+
+test('an acknowledgement also answers for the pings before it that asked for none', async () => {
+  const { driver } = await world.rideAt('in_progress');
+  async function pingUnanswered(point) {
+    world.tick(4 * SECOND);
+    driver.socket.emit('ping', driver.fix(point));
+    await driver.caughtUp();
+    await world.ctx.tracker.flush().catch(() => {});
+  }
+  await pingUnanswered({ lat: 91, lng: 0 });
+  await pingUnanswered(TOWN.at(1010, 1000));
+  expect(await ping(driver, TOWN.at(1020, 1000))).toEqual({ ok: true });
+  expect(await world.db.tracePoint.count()).toBe(2);
+
+  await world.db.$executeRaw`ALTER TABLE "TracePoint" RENAME TO "Elsewhere"`;
+  await pingUnanswered(TOWN.at(1030, 1000));
+  await world.db.$executeRaw`ALTER TABLE "Elsewhere" RENAME TO "TracePoint"`;
+  expect(await ping(driver, TOWN.at(1040, 1000))).toMatchObject({ ok: false, code: 'server' });
+  expect(await ping(driver, TOWN.at(1050, 1000))).toEqual({ ok: true });
 });
 
 test('a bad ping is refused, and the socket lives on', async () => {

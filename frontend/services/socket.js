@@ -69,11 +69,15 @@ export function reconnectSocket() {
 
 export const isSocketConnected = () => socket?.connected ?? false;
 
+export const connectionId = () => (isSocketConnected() ? socket.id : null);
+
+export const emit = (event, payload) => isSocketConnected() && socket.emit(event, payload);
+
 /** Sends now or never. Resolves to the server's answer, or to a refusal with the code 'offline'. */
-export async function emitWithAck(event, payload) {
+export async function emitWithAck(event, payload, patience = ANSWER_TIMEOUT_MS) {
   if (!isSocketConnected()) return NO_CONNECTION;
   return socket
-    .timeout(ANSWER_TIMEOUT_MS)
+    .timeout(patience)
     .emitWithAck(event, payload)
     .catch(() => NO_CONNECTION);
 }

@@ -77,6 +77,40 @@ test('a ping that the socket did not confirm as stored is posted', async () => {
   expect(shift.pings).toHaveLength(2);
 });
 
+describe('one answer for three pings', () => {
+  const postedTimes = () => posted().flatMap(({ body }) => body.pings.map(({ ts }) => ts));
+  const keptTimes = async () => (await backlog.of(DRIVER.id)).map(({ ts }) => ts);
+
+  async function withTwoUnanswered() {
+    await begin(anAcceptedRide());
+    await drive(9);
+    const kept = await keptTimes();
+    expect(kept).toHaveLength(2);
+    return kept;
+  }
+
+  test('they are kept until the third is answered', async () => {
+    await withTwoUnanswered();
+    await drive(4);
+    expect([await keptTimes(), postedTimes()]).toEqual([[], []]);
+  });
+
+  test('all three are posted if the answer is no', async () => {
+    const kept = await withTwoUnanswered();
+    fakeSocket.answer('ping', () => ({ ok: false, code: 'server' }));
+    await drive(4);
+    expect(postedTimes()).toEqual([...kept, kept[1] + 4 * SECOND]);
+  });
+
+  test('a new connection cannot answer for the old one’s', async () => {
+    const kept = await withTwoUnanswered();
+    await fakeSocket.drop();
+    await fakeSocket.accept();
+    await drive(4);
+    expect(postedTimes()).toEqual(kept);
+  });
+});
+
 test('fixes that the task delivers late still fill their gap', async () => {
   const { shift } = await begin(anAcceptedRide());
   await drive(1);

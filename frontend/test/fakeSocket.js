@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 
 let listeners;
 let answers;
+let connections = 0;
 
 /** Stands in for the app's one Socket.IO client. It connects when a test calls `accept()`. */
 export const fakeSocket = {
@@ -32,15 +33,16 @@ export const fakeSocket = {
     return fakeSocket;
   },
   timeout: () => fakeSocket,
-  async emitWithAck(event, payload) {
+  emit(event, payload) {
     fakeSocket.sent.push({ event, payload });
     return answers[event]?.(payload) ?? { ok: true };
   },
+  emitWithAck: async (event, payload) => fakeSocket.emit(event, payload),
 
   // The server's side.
   serverEmits: (event, payload) => act(async () => deliver(event, payload)),
   accept() {
-    fakeSocket.connected = true;
+    Object.assign(fakeSocket, { connected: true, id: `connection ${++connections}` });
     return fakeSocket.serverEmits('connect');
   },
   refuse(data) {

@@ -7,16 +7,26 @@ import { Refusal, parseOrRefuse } from '../refusal.js';
 import { ping } from '../routes/schemas.js';
 import { answerOffer } from '../services/dispatch/answers.js';
 
+/** With `cumulative`, an acknowledgement also answers for those since the last that asked for none. */
 const HANDLERS = {
   [EVENT.ping]: {
     schema: ping,
     handle: (ctx, userId, fix) => ctx.tracker.receive(userId, [fix]),
+    cumulative: true,
   },
   [EVENT.offerResponse]: {
     schema: z.object({ offerId: z.uuid(), accept: z.boolean() }),
     handle: answerOffer,
   },
 };
+
+const OK = { ok: true };
+const BEAT_MS = 5;
+let beat = null;
+
+/** The events of a few milliseconds take less CPU together than one by one, while caches are warm. */
+const nextBeat = () =>
+  (beat ??= new Promise((resolve) => setTimeout(() => resolve((beat = null)), BEAT_MS)));
 
 export function handleEvents(ctx, socket) {
   let windowEnd = 0;
@@ -28,16 +38,23 @@ export function handleEvents(ctx, socket) {
     if (++messages > REQUESTS_PER_USER_MINUTE) throw tooMany();
   }
 
-  for (const [event, { schema, handle }] of Object.entries(HANDLERS)) {
+  for (const [event, { schema, handle, cumulative }] of Object.entries(HANDLERS)) {
+    let unanswered = { answer: OK };
     socket.on(event, async (...args) => {
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
+      const run = unanswered;
+      if (acknowledge) unanswered = { answer: OK };
       try {
         countMessage();
+        await nextBeat();
         await handle(ctx, socket.data.userId, parseOrRefuse(schema, args[0]));
-        acknowledge?.({ ok: true });
+        acknowledge?.(run.answer);
       } catch (err) {
         if (!(err instanceof Refusal)) ctx.log.error({ err, event }, 'socket event failed');
-        acknowledge?.({ ok: false, ...(err instanceof Refusal ? err.toJSON() : SERVER_FAULT) });
+        const answer = { ok: false, ...(err instanceof Refusal ? err.toJSON() : SERVER_FAULT) };
+        // Sending an invalid one again would not help.
+        if (cumulative && answer.code !== 'invalid') run.answer = answer;
+        acknowledge?.(answer);
       }
     });
   }

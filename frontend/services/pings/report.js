@@ -1,12 +1,11 @@
-import { EVENT } from '../../../common/events.js';
 import { IDLE_PING_MS, MAX_PINGS_PER_BATCH, TRIP_PING_MS } from '../../../common/rules.js';
 import { newestOf } from '../../utils/fix';
 import { isRefusal, request } from '../api';
 import { getLocationState, sendingTime, sourceNow } from '../location';
-import { emitWithAck } from '../socket';
 import { backlog } from './backlog';
 import { createPace } from './pace';
 import { readShift } from './shift';
+import { streamPing } from './stream';
 
 const pace = createPace();
 let catchingUp = false;
@@ -20,11 +19,6 @@ export function onPingReply(listener) {
 function post(pings) {
   const body = { pings, sentAt: sendingTime() };
   return request({ url: '/driver/pings', method: 'POST', body });
-}
-
-async function emit(ping) {
-  const { ok } = await emitWithAck(EVENT.ping, { ...ping, sentAt: sendingTime() });
-  return ok;
 }
 
 /** Sends what is waiting, and rejects if it may be worth sending again. */
@@ -52,13 +46,17 @@ async function sendOnTrip({ userId, finished }, fixes, overSocket) {
   // Where the driver goes after Complete is no part of the ride, but a reply shows there is signal.
   if (finished) return (await catchUp(userId)) ?? post([]);
   await backlog.add(userId, due);
-  if (overSocket && due.length === 1 && (await emit(due[0]))) await backlog.remove(userId, due);
+  if (overSocket && due.length === 1) {
+    const stored = await streamPing(due[0], { patient: true });
+    if (!stored) return null;
+    await backlog.remove(userId, stored);
+  }
   return (await readShift()) && catchUp(userId);
 }
 
 async function sendWhileIdle(fixes, overSocket) {
   const [ping] = pace.dueAmong([newestOf(fixes)], IDLE_PING_MS, sourceNow());
-  if (!ping || (overSocket && (await emit(ping)))) return null;
+  if (!ping || (overSocket && (await streamPing(ping)).length > 0)) return null;
   return (await readShift()) && post([ping]);
 }
 

@@ -6,18 +6,18 @@ function newBatch() {
 }
 
 /** Pings for a ride that has ended, or left this driver, are dropped here. */
-const storeTrace = (db, trace) => db.$executeRaw`
+const STORE_TRACE = `
   INSERT INTO "TracePoint" ("rideId", "phoneTs", ts, lat, lng, accuracy, speed)
   SELECT p."rideId", p."phoneTs", p.ts, p.lat, p.lng, p.accuracy, p.speed
-  FROM json_to_recordset(${JSON.stringify(trace)}::text::json) AS p("rideId" uuid, "driverId" uuid,
+  FROM json_to_recordset($1::text::json) AS p("rideId" uuid, "driverId" uuid,
     "phoneTs" float8, ts float8, lat float8, lng float8, accuracy float8, speed float8)
   JOIN "Ride" r ON r."driverId" = p."driverId" AND r."endedAt" IS NULL AND r.id = p."rideId"
   ON CONFLICT DO NOTHING`;
 
 /** Returns the drivers whose ride or online state is not what this process believed. */
-const storePositions = (db, positions) => db.$queryRaw`
+const STORE_POSITIONS = `
   WITH p AS (
-    SELECT * FROM json_to_recordset(${JSON.stringify(positions)}::text::json) AS p("driverId" uuid,
+    SELECT * FROM json_to_recordset($1::text::json) AS p("driverId" uuid,
       "rideId" uuid, version int, ts float8, lat float8, lng float8, heading float8)),
   moved AS (
     UPDATE "DriverProfile" d
@@ -30,17 +30,23 @@ const storePositions = (db, positions) => db.$queryRaw`
   LEFT JOIN "Ride" r ON r."driverId" = m."driverId" AND r."endedAt" IS NULL
   WHERE (r.id, r.version) IS DISTINCT FROM (m."rideId", m.version) OR (r.id IS NULL AND NOT m.online)`;
 
-/** Gathers positions and trip traces, and writes each lot in two statements. */
-export function createPingStore(db, onOutdated) {
+/**
+ * Gathers positions and trip traces, and writes each lot in two statements. They bypass Prisma,
+ * which would copy each lot several times.
+ */
+export function createPingStore(bareDb, onOutdated) {
   let batch = newBatch();
   let writing = Promise.resolve();
+
+  const store = async (statement, rows) =>
+    rows.length > 0 ? (await bareDb.query(statement, [JSON.stringify(rows)])).rows : [];
 
   async function write() {
     const { positions, trace, resolve, reject, stored } = batch;
     batch = newBatch();
     try {
-      if (trace.length > 0) await storeTrace(db, trace);
-      const outdated = positions.size > 0 ? await storePositions(db, [...positions.values()]) : [];
+      await store(STORE_TRACE, trace);
+      const outdated = await store(STORE_POSITIONS, [...positions.values()]);
       outdated.forEach(({ driverId }) => onOutdated(driverId));
       resolve();
     } catch (error) {

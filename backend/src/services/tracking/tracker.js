@@ -24,7 +24,7 @@ export function createTracker(ctx) {
     if (drivers.has(id)) drivers.get(id).isCurrent = false;
   };
   const readDriver = createDriverReader(ctx.db);
-  const store = createPingStore(ctx.db, outdate);
+  const store = createPingStore(ctx.bareDb, outdate);
   ctx.realtime.fromPeers(DRIVER_CHANGED, outdate);
 
   async function read(driver) {
@@ -87,26 +87,31 @@ export function createTracker(ctx) {
     ctx.background.run('reroute', () => replan(driver));
   }
 
-  /** Settles once the pings are stored. */
-  async function receive(id, pings, sentAt) {
-    const now = ctx.clock.now();
-    const driver = remembered(id, now);
-    if (driver.reading || !driver.isCurrent) await bringUpToDate(driver);
+  function take(driver, pings, sentAt, now) {
     if (!driver.counts) return undefined;
 
     const before = driver.last;
     const fixes = pings.map((ping) => toFix(ping, sentAt, now)).sort((a, b) => a.ts - b.ts);
     for (const fix of fixes) {
       if (isNullIsland(fix)) continue;
-      if (driver.ride) store.addTrace(id, driver.ride.id, fix);
+      if (driver.ride) store.addTrace(driver.id, driver.ride.id, fix);
       fix.ts = Math.min(fix.ts, now);
       if (advancesPosition(driver, fix)) driver.last = fix;
     }
     if (driver.last !== before) {
       if (driver.ride) follow(driver, now);
-      store.setPosition(id, driver.ride, driver.last);
+      store.setPosition(driver.id, driver.ride, driver.last);
     }
     return store.stored();
+  }
+
+  /** Settles once the pings are stored. */
+  function receive(id, pings, sentAt) {
+    const now = ctx.clock.now();
+    const driver = remembered(id, now);
+    return driver.reading || !driver.isCurrent
+      ? bringUpToDate(driver).then(() => take(driver, pings, sentAt, now))
+      : take(driver, pings, sentAt, now);
   }
 
   let nextPruneAt = 0;
