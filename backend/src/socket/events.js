@@ -21,10 +21,10 @@ const HANDLERS = {
 };
 
 const OK = { ok: true };
-const BEAT_MS = 5;
+const BEAT_MS = 20;
 let beat = null;
 
-/** The events of a few milliseconds take less CPU together than one by one, while caches are warm. */
+/** Events take less CPU in lots than one by one, and nobody notices so short a wait. */
 const nextBeat = () =>
   (beat ??= new Promise((resolve) => setTimeout(() => resolve((beat = null)), BEAT_MS)));
 
