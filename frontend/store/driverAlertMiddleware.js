@@ -1,4 +1,4 @@
-import { RIDE } from '../../common/rides.js';
+import { dropOf, RIDE } from '../../common/rides.js';
 import {
   announceDestination,
   announceOffer,
@@ -21,8 +21,9 @@ function alertToRide(before, after) {
   if (!before || before.id !== after?.id) return;
   const cancelled = after.status === RIDE.cancelled && after.cancelledBy !== 'driver';
   if (cancelled || after.endReason) announceRideEnded(after);
-  const change = after.pendingDestination;
-  if (change && change.quoteId !== before.pendingDestination?.quoteId) announceDestination(change);
+  if (after.status !== RIDE.inProgress) return;
+  const [was, is] = [before, after].map((ride) => ride.pendingDestination ?? dropOf(ride));
+  if (was.lat !== is.lat || was.lng !== is.lng) announceDestination(is);
 }
 
 /** Tells a driver, who may not be looking, of what they did not do themselves. */

@@ -114,6 +114,7 @@ export const aRide = (over) => ({
   paymentStatus: 'authorized',
   amountDue: null,
   amountOwed: 0,
+  amountCollected: 0,
   amountRefunded: 0,
   card: { brand: 'Visa', last4: '4242' },
   charges: [],

@@ -48,6 +48,7 @@ export const aCompletedRide = (over) =>
     status: 'completed',
     finalFare: 1000,
     amountDue: 1000,
+    amountCollected: 1000,
     distanceSource: 'metered',
     paymentStatus: 'captured',
     charges: [aCharge('authorize', 1000), aCharge('capture', 1000)],

@@ -6,7 +6,7 @@ import { useSendCodeMutation, useVerifyCodeMutation } from '../../store/account'
 import { selectSentCode } from '../../store/session';
 import { colors } from '../../theme';
 import { formatCountdown } from '../../utils/format';
-import { useNow } from '../../utils/useNow';
+import { useNow } from '../../hooks/useNow';
 import { reportRefusal } from './reportRefusal';
 
 const DIGITS = { fontSize: 24, fontWeight: '700', letterSpacing: 8 };

@@ -5,7 +5,7 @@ import { Text } from '../../components/kit';
 import { timeLeftOf } from '../../store/offer';
 import { colors, tones } from '../../theme';
 import { plural } from '../../utils/format';
-import { useNow } from '../../utils/useNow';
+import { useNow } from '../../hooks/useNow';
 
 const SIZE = 64;
 const STROKE = 6;

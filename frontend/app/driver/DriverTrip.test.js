@@ -154,6 +154,17 @@ describe('a changed destination', () => {
     ['New destination', 'Central Station', '€14.50'].forEach(expectText);
   });
 
+  test('rings in a pocket, and so does its withdrawal', async () => {
+    await open('in_progress');
+    phone.lock();
+    await riderChangesIt();
+    await fakeSocket.serverEmits('ride', underWay({ version: 4 }));
+    expect(phone.notifications.map(({ body }) => body)).toEqual([
+      'Drive to Central Station.',
+      `Drive to ${underWay().dropLabel}.`,
+    ]);
+  });
+
   test('is not acknowledged by a device that is not driving, until it takes over', async () => {
     const { shift } = await open('in_progress', { driving: false });
     await riderChangesIt();

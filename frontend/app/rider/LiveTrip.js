@@ -6,7 +6,7 @@ import { Button, Divider, MapScreen, Stack, Text } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { selectDriverLocation, selectLegRoute } from '../../store/tracking';
 import { formatCountdown } from '../../utils/format';
-import { useNow } from '../../utils/useNow';
+import { useNow } from '../../hooks/useNow';
 import { CoopContact } from '../shared/receipt/CoopContact';
 import { DriverCard } from './ride/DriverCard';
 import { PendingDestination } from './ride/PendingDestination';

@@ -21,7 +21,7 @@ import { selectOnline } from '../../store/connection';
 import { rideDismissed } from '../../store/ride';
 import { colors } from '../../theme';
 import { formatCard, formatCountdown } from '../../utils/format';
-import { useNow } from '../../utils/useNow';
+import { useNow } from '../../hooks/useNow';
 import { TripSummary } from './ride/TripSummary';
 import { useCancelRide } from './ride/useCancelRide';
 import { useRequestAgain } from './ride/useRequestAgain';

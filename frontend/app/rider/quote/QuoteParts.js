@@ -2,7 +2,7 @@ import { formatAmount, formatMoney } from '../../../../common/money.js';
 import { FREE_CANCEL_MS, MINUTE } from '../../../../common/rules.js';
 import { Notice, Row, Stack, Text } from '../../../components/kit';
 import { formatCountdown, formatEta, formatKm, formatMinutes } from '../../../utils/format';
-import { useNow } from '../../../utils/useNow';
+import { useNow } from '../../../hooks/useNow';
 
 const useTimeLeft = (quote) => Date.parse(quote?.expiresAt) - useNow();
 
