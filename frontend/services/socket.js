@@ -71,7 +71,9 @@ export const isSocketConnected = () => socket?.connected ?? false;
 
 export const connectionId = () => (isSocketConnected() ? socket.id : null);
 
-export const emit = (event, payload) => isSocketConnected() && socket.emit(event, payload);
+/** Sends now or never, with no answer. Returns whether it left. */
+export const emit = (event, payload) =>
+  isSocketConnected() && socket.emit(event, payload).sendBuffer.length === 0;
 
 /** Sends now or never. Resolves to the server's answer, or to a refusal with the code 'offline'. */
 export async function emitWithAck(event, payload, patience = ANSWER_TIMEOUT_MS) {

@@ -102,6 +102,14 @@ describe('one answer for three pings', () => {
     expect(postedTimes()).toEqual([...kept, kept[1] + 4 * SECOND]);
   });
 
+  test('one that the socket kept back is posted at once', async () => {
+    await begin(anAcceptedRide());
+    await drive(1);
+    fakeSocket.answer('ping', (ping) => void fakeSocket.sendBuffer.push(ping));
+    await drive(4);
+    expect(postedTimes()).toEqual([fakeSocket.sendBuffer[0].ts]);
+  });
+
   test('a new connection cannot answer for the old one’s', async () => {
     const kept = await withTwoUnanswered();
     await fakeSocket.drop();

@@ -34,10 +34,10 @@ export const fakeSocket = {
   },
   timeout: () => fakeSocket,
   emit(event, payload) {
-    fakeSocket.sent.push({ event, payload });
-    return answers[event]?.(payload) ?? { ok: true };
+    send(event, payload);
+    return fakeSocket;
   },
-  emitWithAck: async (event, payload) => fakeSocket.emit(event, payload),
+  emitWithAck: async (event, payload) => send(event, payload),
 
   // The server's side.
   serverEmits: (event, payload) => act(async () => deliver(event, payload)),
@@ -59,6 +59,11 @@ export const fakeSocket = {
   },
 };
 
+function send(event, payload) {
+  fakeSocket.sent.push({ event, payload });
+  return answers[event]?.(payload) ?? { ok: true };
+}
+
 function deliver(event, payload) {
   listeners.filter((entry) => entry.event === event).forEach(({ listener }) => listener(payload));
 }
@@ -66,5 +71,11 @@ function deliver(event, payload) {
 beforeEach(() => {
   listeners = [];
   answers = {};
-  Object.assign(fakeSocket, { connected: false, active: false, attempts: 0, sent: [] });
+  Object.assign(fakeSocket, {
+    connected: false,
+    active: false,
+    attempts: 0,
+    sent: [],
+    sendBuffer: [],
+  });
 });

@@ -18,8 +18,7 @@ export async function streamPing(ping, { patient = false } = {}) {
   const isTrusted = Boolean(connection) && connection === trusted;
   unanswered = isTrusted ? [...unanswered, ping] : [ping];
   if (patient && isTrusted && unanswered.length < PINGS_PER_ANSWER) {
-    emit(EVENT.ping, message);
-    return null;
+    return emit(EVENT.ping, message) ? null : [];
   }
   const run = unanswered.splice(0);
   trusted = null;
