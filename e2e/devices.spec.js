@@ -14,12 +14,12 @@ test('a second device keeps its place to itself until it takes the ride over', a
   await acceptOffer(town, first, (await offstageRider(town)).request);
   await expect(button(second, 'Arrived')).toBeVisible();
   await expectText(second, NOT_SHARING);
-  await first.close();
   await town.ctx.tracker.flush();
   const car = await town.db.driverProfile.findFirst({ where: { online: true } });
   expect(car.lastLat).toBe(PICKUP.lat);
 
   await button(second, 'Drive with this device').click();
   await expect(second.getByText(NOT_SHARING)).toHaveCount(0);
+  await expectText(first, NOT_SHARING);
   await town.time.held(() => moveCar(town, second, { ...DROP, lat: DROP.lat + 0.001 }, 60));
 });

@@ -198,6 +198,11 @@ model DriverProfile {
   lastHeading   Float?
   lastSeenAt    DateTime?    @db.Timestamptz(3)
 
+  /// The sign-in of the device in the car. It may have ended since.
+  drivingSessionId String? @db.Uuid
+  /// Rises whenever another sign-in takes over.
+  handovers        Int     @default(0)
+
   user      User             @relation(fields: [userId], references: [id])
   coop      Coop             @relation(fields: [coopId], references: [id])
   decisions MemberDecision[]

@@ -84,6 +84,7 @@ const ROWS = {
     () => ({ body: { coopId: world.coop.id, ...VEHICLE } }),
   ],
   'put /driver/online': [DRIVERS, { body: { online: true } }],
+  'put /driver/device': [DRIVERS],
   'post /driver/pings': [DRIVERS, { body: { pings: [] } }],
   'get /driver/offer': [DRIVERS],
   'get /driver/earnings': [DRIVERS],

@@ -68,5 +68,13 @@ export const announceSetOffline = (reason) =>
     tone: 'warning',
   });
 
+export const announceTakenOver = () =>
+  Notifier.notify({
+    title: 'Another device has taken over',
+    body: 'This one has stopped sharing your location.',
+    tone: 'warning',
+    quiet: true,
+  });
+
 export const announceTrouble = (trouble) =>
   Notifier.notify({ ...LOCATION_TROUBLES[trouble], id: 'location', tone: 'warning', quiet: true });

@@ -4,13 +4,18 @@ import { TRIP_PING_MS } from '../../common/rules.js';
 import { colors } from '../theme';
 import { isRefusal } from './api';
 import { isInFront } from './deviceAlerts';
-import { announceOffer, announceRideEnded, announceSetOffline } from './driverAlerts';
+import {
+  announceOffer,
+  announceRideEnded,
+  announceSetOffline,
+  announceTakenOver,
+} from './driverAlerts';
 import { fixesOf } from './gpsClock';
 import { PRECISE } from './gpsPrecision';
 import { noteFixes, refreshAccess } from './location';
 import { backlog } from './pings/backlog';
 import { reportFixes } from './pings/report';
-import { readShift, replaceShift } from './pings/shift';
+import { isTakenOver, readShift, replaceShift } from './pings/shift';
 import { sendTap } from './taps';
 import { readToken } from './tokenStorage';
 
@@ -51,9 +56,13 @@ async function sendTaps(shift) {
 }
 
 /** What the store would do with a ping's reply, for when the task runs without one. */
-async function followReply(shift, { offer, ride, online }) {
+async function followReply(shift, { offer, ride, online, handovers }) {
   if (offer) await announceOffer(offer);
   if (shift.taps.length > 0) return sendTaps(shift);
+  if (isTakenOver(shift.handover, handovers)) {
+    await replaceShift(shift, null);
+    return announceTakenOver();
+  }
   if (shift.rideId && !ride) {
     await backlog.clear(shift.userId);
     if (!shift.finished) await announceRideEnded();

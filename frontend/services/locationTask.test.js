@@ -73,6 +73,16 @@ test('pings that found no signal outlive the process', async () => {
   expect(gapsOf(shift.pings)).toEqual([4, 4, 4, 4, 4, 4]);
 });
 
+test('it stops, and says so, when another device has taken over', async () => {
+  const shift = await pocketed(anAcceptedRide());
+  shift.handovers++;
+  await drive(20);
+
+  expect(shift.pings).toHaveLength(1);
+  expect(phone.task).toBeNull();
+  expect(titles()).toEqual(['Another device has taken over']);
+});
+
 describe('a Complete that found no signal', () => {
   async function completeInATunnel() {
     const { shift, store } = await goOnline(anAcceptedRide({ status: 'in_progress' }));

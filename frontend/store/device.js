@@ -1,16 +1,23 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+/** `handover` is the driver's `handovers` when this device took over; null until the server knows. */
+const NOT_DRIVING = { driving: false, handover: null };
+
 /** Being online belongs to the account, and every device hears of it. Only one is in the car. */
 const slice = createSlice({
   name: 'device',
-  initialState: { driving: false },
+  initialState: NOT_DRIVING,
   reducers: {
-    startedDrivingHere: () => ({ driving: true }),
-    shiftEnded: () => ({ driving: false }),
+    startedDrivingHere: () => ({ driving: true, handover: null }),
+    handedOver(state, { payload: handover }) {
+      state.handover = handover;
+    },
+    stoppedDrivingHere: () => NOT_DRIVING,
   },
 });
 
 export const deviceReducer = slice.reducer;
-export const { startedDrivingHere, shiftEnded } = slice.actions;
+export const { startedDrivingHere, handedOver, stoppedDrivingHere } = slice.actions;
 
 export const selectDrivingHere = (state) => state.device.driving;
+export const selectHandover = (state) => state.device.handover;

@@ -8,6 +8,7 @@ import { bookingReducer } from './booking';
 import { connectionReducer } from './connection';
 import { demoMiddleware, demoReducer } from './demo';
 import { deviceReducer } from './device';
+import { deviceMiddleware } from './deviceMiddleware';
 import { driverAlertMiddleware } from './driverAlertMiddleware';
 import { lastSeenMiddleware, lastSeenReducer } from './lastSeen';
 import { locationPromptReducer } from './locationPrompt';
@@ -43,6 +44,7 @@ const middleware = [
   lastSeenMiddleware,
   realtimeMiddleware,
   shiftMiddleware,
+  deviceMiddleware,
   tapMiddleware,
   driverAlertMiddleware,
   demoMiddleware,

@@ -4,9 +4,10 @@ import { RIDE } from '../../common/rides.js';
 import { shareLocation, updateTask } from '../services/locationSharing';
 import { backlog } from '../services/pings/backlog';
 import { onPingReply, pingNow } from '../services/pings/report';
+import { isTakenOver } from '../services/pings/shift';
 import { refreshUser } from './account';
 import { appForegrounded } from './connection';
-import { selectDrivingHere, shiftEnded } from './device';
+import { selectDrivingHere, selectHandover, stoppedDrivingHere } from './device';
 import { selectDrivenRide, selectDriverOnline, selectOnShift } from './driver';
 import { fetchOffer } from './offer';
 import { offerReceived, pingAnswered, resynced, socketConnected } from './realtimeActions';
@@ -23,10 +24,17 @@ const selectShift = createSelector(
     selectDrivingHere,
     selectTappedRide,
     selectMyTaps,
+    selectHandover,
   ],
-  (userId, onShift, drivingHere, ride, taps) =>
+  (userId, onShift, drivingHere, ride, taps, handover) =>
     onShift && drivingHere
-      ? { userId, rideId: ride?.id ?? null, finished: ride?.status === RIDE.completed, taps }
+      ? {
+          userId,
+          rideId: ride?.id ?? null,
+          finished: ride?.status === RIDE.completed,
+          taps,
+          handover,
+        }
       : null,
 );
 
@@ -35,12 +43,14 @@ export function shiftMiddleware({ dispatch, getState }) {
   let shift;
 
   // In a pocket the socket may be asleep, and a ping's reply is the only news.
-  onPingReply(({ offer, ride, online }) => {
+  onPingReply(({ offer, ride, online, handovers }) => {
     if (!shift) return;
     if (offer) dispatch(offerReceived(offer));
     if (ride) dispatch(rideReceived(ride));
     else if (selectDrivenRide(getState())) dispatch(resync());
-    if (online !== selectDriverOnline(getState())) dispatch(refreshUser());
+    if (online !== selectDriverOnline(getState()) || isTakenOver(shift?.handover, handovers)) {
+      dispatch(refreshUser());
+    }
     dispatch(pingAnswered());
   });
 
@@ -64,7 +74,7 @@ export function shiftMiddleware({ dispatch, getState }) {
     if (!user && !selectUser(getState()) && !getState()._persist?.rehydrated) return result;
 
     followShift();
-    if (selectDrivingHere(getState()) && !selectOnShift(getState())) dispatch(shiftEnded());
+    if (selectDrivingHere(getState()) && !selectOnShift(getState())) dispatch(stoppedDrivingHere());
     const choseToLeave = user && signedOut.match(action) && action.payload.explicit;
     if (choseToLeave && leavesNothingToSend) backlog.clear(user.id);
     if (!shift) return result;

@@ -26,6 +26,7 @@ export const aDriver = (profile) =>
       seats: 4,
       online: true,
       offlineReason: null,
+      handovers: 1,
       ...profile,
     },
   });
@@ -64,7 +65,7 @@ export const gapsOf = (pings) =>
  * it made, each with the number of pings that it had by then. Set `fault` to break every call.
  */
 export function serveShift({ ride = null, online = true } = {}) {
-  const shift = { ride, online, offer: null, pings: [], taps: [], fault: null };
+  const shift = { ride, online, handovers: 1, offer: null, pings: [], taps: [], fault: null };
   const activeRide = () => (isTracked(shift.ride) ? shift.ride : null);
   const on = (pattern, answer) => server.on(pattern, (call) => shift.fault ?? answer(call));
 
@@ -84,13 +85,20 @@ export function serveShift({ ride = null, online = true } = {}) {
   fakeSocket.answer('ping', (ping) => (shift.fault ? { ok: false } : store(ping)));
   on('POST /driver/pings', ({ body }) => {
     body.pings.forEach(store);
-    return { offer: shift.offer, ride: activeRide(), online: shift.online };
+    return {
+      offer: shift.offer,
+      ride: activeRide(),
+      online: shift.online,
+      handovers: shift.handovers,
+    };
   });
   on('PUT /driver/online', ({ body }) => {
     shift.online = body.online;
     return aDriver(body).driver;
   });
-  on('GET /me', () => aDriver({ online: shift.online }));
+  const account = () => aDriver({ online: shift.online, handovers: shift.handovers });
+  on('PUT /driver/device', () => account().driver);
+  on('GET /me', account);
   on('GET /driver/offer', () => shift.offer);
   on('GET /rides/:id', ({ params }) => (params.id === 'active' ? activeRide() : shift.ride));
   Object.keys(DRIVER_TAPS).forEach((name) =>
@@ -110,7 +118,8 @@ export function serveShift({ ride = null, online = true } = {}) {
 
 /** The store of a driver's app that has just started, on a ride if one is given. */
 export function driverStore({ user = aDriver(), ride = null, route = null, driving = true } = {}) {
-  const store = makeStore({ user, state: { ride: { current: ride, route }, device: { driving } } });
+  const device = { driving, handover: null };
+  const store = makeStore({ user, state: { ride: { current: ride, route }, device } });
   store.dispatch(userUpdated(user));
   return store;
 }

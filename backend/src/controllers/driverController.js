@@ -1,9 +1,12 @@
 import { goOffline, goOnline } from '../services/dispatch/availability.js';
+import { takeOver } from '../services/dispatch/device.js';
 import { showOpenOffer } from '../services/dispatch/offers.js';
 import { showActiveRide } from '../services/rides/history.js';
 
 export const setOnline = (ctx, { user, body }) =>
   (body.online ? goOnline : goOffline)(ctx, user.id);
+
+export const driveHere = (ctx, { user, sessionId }) => takeOver(ctx, user, sessionId);
 
 export const offer = (ctx, { user }) => showOpenOffer(ctx, user.id);
 
@@ -13,5 +16,6 @@ export async function pings(ctx, { user, body }) {
     showOpenOffer(ctx, user.id),
     showActiveRide(ctx, user),
   ]);
-  return { offer: openOffer, ride, online: user.driver.online };
+  const { online, handovers } = user.driver;
+  return { offer: openOffer, ride, online, handovers };
 }

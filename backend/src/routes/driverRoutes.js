@@ -13,6 +13,13 @@ export const driverRoutes = [
     handle: driver.setOnline,
   },
   {
+    method: 'put',
+    path: '/driver/device',
+    access: 'driver',
+    summary: 'Make this sign-in the one in the car',
+    handle: driver.driveHere,
+  },
+  {
     method: 'post',
     path: '/driver/pings',
     access: 'driver',

@@ -11,7 +11,7 @@ const pace = createPace();
 let catchingUp = false;
 let replyListener = null;
 
-/** `listener` hears `{ offer, ride, online }` after each ping that went over HTTP. */
+/** `listener` hears the reply to each ping that went over HTTP. */
 export function onPingReply(listener) {
   replyListener = listener;
 }

@@ -4,8 +4,8 @@ const KEY = 'shift';
 let current;
 
 /**
- * `{ userId, rideId, finished, taps }` while the driver shares their position, else null. It is
- * stored apart from the Redux state because the background task may run without a store.
+ * `{ userId, rideId, finished, taps, handover }` while the driver shares their position, else null.
+ * It is stored apart from the Redux state because the background task may run without a store.
  */
 export function readShift() {
   current ??= AsyncStorage.getItem(KEY).then(JSON.parse);
@@ -17,6 +17,9 @@ export function writeShift(shift) {
   current = Promise.resolve(shift && { ...shift });
   return shift ? AsyncStorage.setItem(KEY, JSON.stringify(shift)) : AsyncStorage.removeItem(KEY);
 }
+
+/** The count only rises, so an answer that was slow on its way cannot stop the right device. */
+export const isTakenOver = (handover, handovers) => handover !== null && handovers > handover;
 
 /** For slow work: a sign-out or a new sign-in in the meantime has the last word. */
 export async function replaceShift(seen, shift) {

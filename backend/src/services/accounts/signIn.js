@@ -3,6 +3,7 @@ import { ipKeyGenerator } from 'express-rate-limit';
 import { DAY, MINUTE } from '../../../../common/rules.js';
 import { Refusal } from '../../refusal.js';
 import { takeOffline } from '../dispatch/availability.js';
+import { drivesElsewhere } from '../dispatch/device.js';
 import { parseContact } from './contacts.js';
 import { withUserLocked } from './locks.js';
 import { fingerprint } from './secret.js';
@@ -94,6 +95,8 @@ export async function verifyCode(ctx, { contact: typed, code }, address) {
 }
 
 export async function signOut(ctx, user, sessionId) {
-  if (user.driver?.online) await takeOffline(ctx, user.id);
+  if (user.driver?.online && !(await drivesElsewhere(ctx, user.driver, sessionId))) {
+    await takeOffline(ctx, user.id);
+  }
   await endSessions(ctx, { id: sessionId });
 }

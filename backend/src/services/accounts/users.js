@@ -19,6 +19,7 @@ export const viewDriver = (profile) =>
     'seats',
     'online',
     'offlineReason',
+    'handovers',
     'lastSeenAt',
   ]);
 

@@ -7,7 +7,13 @@ import { withdrawOffer } from './answers.js';
 export async function goOnline(ctx, userId) {
   await ctx.db.driverProfile.updateMany({
     where: { userId, status: 'approved', online: false },
-    data: { online: true, offlineReason: null, missedOffers: 0, idleSince: ctx.clock.date() },
+    data: {
+      online: true,
+      offlineReason: null,
+      missedOffers: 0,
+      idleSince: ctx.clock.date(),
+      drivingSessionId: null,
+    },
   });
   const { driver } = await announceAccount(ctx, userId);
   if (driver.status === 'approved') return driver;
