@@ -33,6 +33,15 @@ describe('an admin’s rides', () => {
     }
   });
 
+  test('a review by a colleague between two pages hides no marked ride', async () => {
+    const admin = await world.admin();
+    const [older, newer] = [await doubtfulFee(), await doubtfulFee()];
+    const [last] = await admin.get('/admin/rides?limit=1');
+    await (await world.admin()).post(`/admin${newer.path}/reviewed`);
+    const next = `/admin/rides?limit=1&before=${last.id}&beforeMarked=${last.needsReview}`;
+    expect(ids(await admin.get(next))).toEqual([older.ride.id]);
+  });
+
   test('a review is the admin’s alone, and closing it lets the charge stand', async () => {
     const admin = await world.admin();
     const { rider, path } = await doubtfulFee();

@@ -32,7 +32,7 @@ export const {
 } = api.enhanceEndpoints({ addTagTypes: ['Members', 'Deletions'] }).injectEndpoints({
   endpoints: (build) => ({
     members: pagedQuery(build, (status) => ({ url: '/admin/drivers', params: { status } }), {
-      idOf: (member) => member.userId,
+      after: ({ userId }) => ({ before: userId }),
       providesTags: ['Members'],
     }),
     decide: build.mutation({
@@ -50,7 +50,10 @@ export const {
       extraOptions: { silent: ['fares_changed'] },
     }),
 
-    coopRides: pagedQuery(build, () => '/admin/rides', { providesTags: ['Rides'] }),
+    coopRides: pagedQuery(build, () => '/admin/rides', {
+      after: ({ id, needsReview }) => ({ before: id, beforeMarked: needsReview }),
+      providesTags: ['Rides'],
+    }),
     refundRide: actOnRide(build, 'refund'),
     endRide: actOnRide(build, 'end'),
     markReviewed: actOnRide(build, 'reviewed'),

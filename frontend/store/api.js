@@ -33,20 +33,20 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
-/** An endpoint for a list that the server pages with `limit` and `before`. */
+/** An endpoint for a paged list. `after(item)` gives the parameters of the page after that item. */
 export function pagedQuery(build, queryFor, options = {}) {
-  const { idOf = (item) => item.id, itemsOf = (page) => page, ...definition } = options;
+  const { after = ({ id }) => ({ before: id }), itemsOf = (page) => page, ...definition } = options;
   return build.infiniteQuery({
     infiniteQueryOptions: {
-      initialPageParam: '',
+      initialPageParam: {},
       getNextPageParam(page) {
         const items = itemsOf(page);
-        return items.length < PAGE_SIZE ? undefined : idOf(items.at(-1));
+        return items.length < PAGE_SIZE ? undefined : after(items.at(-1));
       },
     },
     query({ queryArg, pageParam }) {
       const { url, params } = asRequest(queryFor(queryArg));
-      return { url, params: { ...params, limit: PAGE_SIZE, before: pageParam || undefined } };
+      return { url, params: { ...params, limit: PAGE_SIZE, ...pageParam } };
     },
     ...definition,
   });

@@ -69,7 +69,7 @@ export const adminRoutes = [
     method: 'get',
     path: '/rides',
     summary: 'Your co-op’s rides, those marked for review first',
-    query: page,
+    query: page.extend({ beforeMarked: z.stringbool().optional() }),
     handle: admin.rides,
   },
   onRide('refund', {

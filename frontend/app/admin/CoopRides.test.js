@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fill, renderAsAdmin } from '../../test/coop';
 import { aCompletedRide, anAcceptedRide } from '../../test/liveRide';
-import { press } from '../../test/render';
+import { advance, press } from '../../test/render';
 import { server } from '../../test/server';
 import { CoopRide } from './CoopRide';
 import { CoopRides } from './CoopRides';
@@ -30,6 +30,21 @@ test('a marked ride says why, and the list follows once it is reviewed', async (
   await press('Back');
   expect(screen.getByText('City Park')).toBeOnTheScreen();
   expect(screen.queryByText('Needs review')).toBeNull();
+});
+
+test('the next page says whether the last ride was marked when it was seen', async () => {
+  server.on('GET /admin/rides', ({ query: { before, limit } }) =>
+    Array.from({ length: before ? 0 : limit }, (_, n) =>
+      aCompletedRide({ ...MARKED, id: `r${n}` }),
+    ),
+  );
+  await renderAsAdmin(CoopRides);
+  fireEvent(screen.getAllByText('Needs review')[0], 'endReached');
+  await advance(50);
+  expect(server.calls('GET /admin/rides')[1].query).toMatchObject({
+    before: 'r29',
+    beforeMarked: true,
+  });
 });
 
 test('a refund says what goes back and what is written off, and takes a reason', async () => {

@@ -17,14 +17,16 @@ async function rideOfCoop(ctx, coopId, id) {
 }
 
 /** Those marked for review, newest first, and then the rest. Each part walks the index alone. */
-export async function listCoopRides(ctx, admin, { limit, before }) {
+export async function listCoopRides(ctx, admin, { limit, before, beforeMarked }) {
   const { coopId } = admin;
   const part = (needsReview, page) =>
     loadRides(ctx, {
       ...newestFirst({ coopId, needsReview, ...REAL_RIDES }, page),
       omit: { polyline: true },
     });
-  const pastMarked = before && !(await rideOfCoop(ctx, coopId, before)).needsReview;
+  // The last ride may have been reviewed or marked since the caller saw it.
+  const pastMarked =
+    before && !(beforeMarked ?? (await rideOfCoop(ctx, coopId, before)).needsReview);
   const rides = pastMarked ? [] : await part(true, { limit, before });
   if (rides.length < limit) {
     rides.push(
