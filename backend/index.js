@@ -4,7 +4,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { createApp } from './app.js';
 import { Refusal } from './src/refusal.js';
-import { startDueWork } from './src/services/deadlines/worker.js';
+import { createDeadlinePoll } from './src/services/deadlines/worker.js';
 import { ensureSweep } from './src/services/deadlines/sweep.js';
 import { waitForPhones } from './src/services/rides/silence.js';
 import { attachSockets } from './src/socket/index.js';
@@ -52,7 +52,7 @@ export async function startServer(ctx, { pollDeadlines = true, ...appOptions } =
 
   const timers = [background.every('store pings', PING_FLUSH_MS, ctx.tracker.flush)];
   if (pollDeadlines) {
-    timers.push(background.every('deadlines', DEADLINE_POLL_MS, () => startDueWork(ctx)));
+    timers.push(background.every('deadlines', DEADLINE_POLL_MS, createDeadlinePoll(ctx)));
   }
 
   async function stop() {

@@ -1,5 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { HOUR, MINUTE, SECOND } from '../../common/rules.js';
+import { createDeadlinePoll } from '../src/services/deadlines/worker.js';
 import { requestRide } from '../src/services/rides/request.js';
 import { auditRides } from './support/audit.js';
 import { addNeighbour, ids } from './support/coops.js';
@@ -132,6 +133,20 @@ test('after hours without a server, phones get time to report before a ride is g
   });
   await world.advance(4 * MINUTE);
   expect((await lost.rider.get(lost.path)).cancelledBy).toBe('system');
+});
+
+test('they get the same time after hours without a database', async () => {
+  const { rider, path } = await world.rideAt('accepted');
+  const poll = createDeadlinePoll(world.ctx);
+  vi.spyOn(world.db, '$queryRaw').mockRejectedValueOnce(new Error('no database'));
+  await expect(poll()).rejects.toThrow('no database');
+  world.tick(3 * HOUR);
+  await poll();
+  await world.advance(4 * MINUTE);
+  expect((await rider.get(path)).status).toBe('accepted');
+  await poll();
+  await world.advance(MINUTE);
+  expect((await rider.get(path)).cancelledBy).toBe('system');
 });
 
 test('restarts do not put off the clearing of expired codes', async () => {

@@ -5,6 +5,7 @@ import { announceAccount } from '../accounts/users.js';
 import { advanceSearch } from '../dispatch/search.js';
 import { settleRide } from '../payments/ledger.js';
 import { endIfAbandoned } from '../rides/abandonment.js';
+import { waitForPhones } from '../rides/silence.js';
 import { DEADLINE } from './schedule.js';
 import { sweep } from './sweep.js';
 
@@ -47,10 +48,25 @@ async function work(ctx, { attempts, ...claimed }) {
 }
 
 /** Starts a batch of due work without waiting for it, so a slow processor delays no offer. */
-export async function startDueWork(ctx) {
+async function startDueWork(ctx) {
   const due = await claimDue(ctx);
   for (const deadline of due) ctx.background.run(deadline.kind, () => work(ctx, deadline));
   return due.length;
+}
+
+/** Returns the function that a server calls again and again. */
+export function createDeadlinePoll(ctx) {
+  let lostDatabase = false;
+  return async () => {
+    try {
+      if (lostDatabase) await waitForPhones(ctx);
+      await startDueWork(ctx);
+      lostDatabase = false;
+    } catch (error) {
+      lostDatabase = true;
+      throw error;
+    }
+  };
 }
 
 /** Works until nothing is due, for those who move the clock. */

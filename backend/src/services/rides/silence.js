@@ -8,7 +8,7 @@ const TIME_TO_RECONNECT_MS = 5 * MINUTE;
 export const watchForAbandonment = ({ tx, ride, now }) =>
   schedule(tx, DEADLINE.abandonment, ride.id, now + SILENCE_MS);
 
-/** At a start the silence may have been ours, and phones may hold pings and taps for us. */
+/** After a start or an outage the silence may have been ours, and phones may hold pings and taps. */
 export function waitForPhones({ db, clock }) {
   const dueAt = new Date(clock.now() + TIME_TO_RECONNECT_MS);
   return db.deadline.updateMany({
