@@ -3,6 +3,7 @@ import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
+import { MINUTE } from '../../../common/rules.js';
 import generated from '../../prisma/generated/index.js';
 import { Refusal } from '../refusal.js';
 import { lockFolder } from './folderLock.js';
@@ -18,11 +19,22 @@ export const connectionTo = (connectionString) => ({
   connectionTimeoutMillis: 10_000,
 });
 
-export function createPool(connectionString, log, max) {
-  const pool = new pg.Pool({ ...connectionTo(connectionString), max, options: '-c timezone=UTC' });
+/** Either end gives up on the other after `patienceMs`, or a vanished host would hold its work. */
+export function createPool(connectionString, log, max, patienceMs = 2 * MINUTE) {
+  const pool = new pg.Pool({
+    ...connectionTo(connectionString),
+    max,
+    options: '-c timezone=UTC',
+    idle_in_transaction_session_timeout: patienceMs,
+  });
   // A database restart breaks every connection, and an unheard error would end the process.
   pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database lost')));
+  pool.on('connect', (client) => {
+    client.on('error', (err) => log.warn({ err }, 'database lost'));
+    // pg's `query_timeout` would keep the connection, with its transaction still open.
+    const socket = client.connection.stream;
+    socket.setTimeout(patienceMs, () => socket.destroy(new Error('The database did not answer.')));
+  });
   return pool;
 }
 
@@ -32,6 +44,8 @@ async function openPostgres({ databaseUrl }, log) {
     const cause = error.message || error.code;
     throw new Refusal(503, 'no_database', `Cannot connect with DATABASE_URL: ${cause}.`);
   });
+  // A migration takes as long as it takes.
+  client.connection.stream.setTimeout(0);
   await migrate((sql) => client.query(sql)).finally(() => client.release(true));
   return { adapter: new PrismaPg(pool), client: pool, close: () => pool.end() };
 }
