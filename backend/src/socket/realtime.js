@@ -22,10 +22,17 @@ export function createRealtime() {
   let hasPeers = () => false;
   const to = (rooms) => (hasPeers() ? io : io.local).to(rooms);
 
+  function toUser(userId, event, payload) {
+    if (hasPeers()) return void io.to(userRoom(userId)).emit(event, payload);
+    // A broadcast prepares its frame for many sockets, which is wasted on a user's one or two.
+    const { adapter, sockets } = io.sockets;
+    adapter.rooms.get(userRoom(userId))?.forEach((id) => sockets.get(id).emit(event, payload));
+  }
+
   return {
     io,
     watchPeers: (check) => (hasPeers = check),
-    toUser: (userId, event, payload) => to(userRoom(userId)).emit(event, payload),
+    toUser,
     closeSessions(ids) {
       for (const id of ids) {
         to(sessionRoom(id)).emit(EVENT.signedOut);

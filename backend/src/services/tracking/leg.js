@@ -25,7 +25,9 @@ export const openLeg = ({ id, polyline, minutes }) => ({
 function cutStretch(line, from, to) {
   const part = (values) =>
     values.slice(Math.max(0, bisectRight(line.along, from) - 1), bisectRight(line.along, to) + 1);
-  return { ...line, points: part(line.points), along: part(line.along), to };
+  // Spelled out, since V8 gives each spread copy a shape of its own, which slows every ping.
+  const { length, ruler } = line;
+  return { points: part(line.points), along: part(line.along), length, ruler, to };
 }
 
 /** Looks along the whole route at first, and after that only as far as the car could have got. */
