@@ -77,6 +77,8 @@ module.exports = () => {
     plugins: [
       './plugins/withoutUnusedCapabilities',
       './plugins/withMapKeysRequired',
+      // Without scenes, a build from Xcode 27 crashes at launch. Expo SDK 58 has them by default.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         // A shift starts on screen and continues under the system's own notice, which
         // "while using the app" allows. Nobody is asked for "always".

@@ -86,6 +86,11 @@ test('the native configuration has exactly the permissions that the app needs', 
   NATIVE_CHECKS[Platform.OS](introspect()[Platform.OS]);
 });
 
+test('the iOS app has the scene life cycle, without which iOS 27 does not launch it', () => {
+  const { UISceneConfigurations } = introspect().ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+});
+
 test('a native project is not generated without its map key', () => {
   const setting = `GOOGLE_MAPS_${Platform.OS.toUpperCase()}_KEY`;
   expect(() => introspect({ [setting]: '' })).toThrow(`Set ${setting}`);
