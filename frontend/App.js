@@ -15,15 +15,7 @@ import { appForegrounded, appLeft, connectionChanged } from './store/connection'
 export function App({ store, persistor }) {
   useEffect(() => watchConnection((online) => store.dispatch(connectionChanged(online))), [store]);
   useEffect(() => watchForeground(() => store.dispatch(appForegrounded())), [store]);
-  useEffect(
-    () =>
-      watchLeaving(() => {
-        store.dispatch(appLeft());
-        // Saving otherwise waits on a timer, and Android stops those in the background.
-        persistor.flush();
-      }),
-    [store, persistor],
-  );
+  useEffect(() => watchLeaving(() => store.dispatch(appLeft())), [store]);
 
   return (
     <Provider store={store}>

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { EVENT } from '../common/events.js';
 import { MINUTE, SECOND } from '../common/rules.js';
 import { readToken } from './services/tokenStorage';
 import { createStore } from './store';
@@ -15,6 +16,9 @@ import { renderApp, setOnline } from './test/renderApp';
 import { NO_CONNECTION, refusal, server } from './test/server';
 
 const [netInfoSettings] = NetInfo.configure.mock.lastCall;
+
+const leaveApp = (state) =>
+  act(async () => AppState.addEventListener.mock.calls.forEach(([, tell]) => tell(state)));
 
 test('NetInfo probes no address of its own', () => {
   expect(netInfoSettings.reachabilityShouldRun()).toBe(false);
@@ -47,8 +51,7 @@ test('an expired token returns to Welcome', async () => {
 
 test('a restart without a network stays signed in and returns to the ride', async () => {
   server.on('GET /.*', NO_CONNECTION);
-  const { persistor } = await renderApp({ state: { ride: { current: aRide() } } });
-  await persistor.flush();
+  await renderApp({ state: { ride: { current: aRide() } } });
   screen.unmount();
 
   const { store } = await renderApp({ store: createStore() });
@@ -61,9 +64,7 @@ test('a rider who reopens the app without a network sees where the car last was'
   await renderApp({ state: { ride: { current: anAcceptedRide() } } });
   await fakeSocket.serverEmits('driver:location', aLocation(1500, { speed: 0 }));
   // No timer runs between leaving the app and its end.
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, tell]) => tell('inactive')),
-  );
+  await leaveApp('inactive');
   screen.unmount();
   const reopenedAt = Date.now() + MINUTE;
   jest.clearAllTimers();
@@ -76,13 +77,20 @@ test('a rider who reopens the app without a network sees where the car last was'
 
 test('signing out clears the device, even when the server cannot be told', async () => {
   server.on('POST /auth/sign-out', NO_CONNECTION);
-  const { store, persistor } = await renderApp();
+  const { store } = await renderApp();
   act(() => store.dispatch(tripPlanned({ pickup: PLACES.square })));
   await act(() => store.dispatch(signOut()));
-  await advance(100);
-  await persistor.flush();
 
   expect(await readToken()).toBeNull();
+  expect(await AsyncStorage.getItem('persist:app')).not.toMatch(/Maja|Market Square/);
+});
+
+test('a sign-in that ends in a pocket, where Android runs no timers, clears the device', async () => {
+  await renderApp({ state: { ride: { current: aRide() } } });
+  await leaveApp('background');
+  expect(await AsyncStorage.getItem('persist:app')).toMatch(/Maja/);
+
+  await fakeSocket.serverEmits(EVENT.signedOut);
   expect(await AsyncStorage.getItem('persist:app')).not.toMatch(/Maja|Market Square/);
 });
 

@@ -1,9 +1,9 @@
 // First, because the system may start the app for this task alone.
 import './services/locationTask';
 import { registerRootComponent } from 'expo';
-import { persistStore } from 'redux-persist';
 import { App } from './App';
 import { createStore } from './store';
+import { startPersisting } from './store/persistence';
 
 let running;
 
@@ -11,7 +11,7 @@ let running;
 function startOnce() {
   if (!running) {
     const store = createStore();
-    running = { store, persistor: persistStore(store) };
+    running = { store, persistor: startPersisting(store) };
   }
   return running;
 }

@@ -1,7 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
-import { FLUSH, PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
-import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+import { FLUSH, PERSIST, REHYDRATE } from 'redux-persist';
 import { accountMiddleware } from './account';
 import { api } from './api';
 import { bookingReducer } from './booking';
@@ -13,6 +11,7 @@ import { driverAlertMiddleware } from './driverAlertMiddleware';
 import { lastSeenMiddleware, lastSeenReducer } from './lastSeen';
 import { locationPromptReducer } from './locationPrompt';
 import { offerReducer } from './offer';
+import { persisted } from './persistence';
 import { realtimeMiddleware } from './realtimeMiddleware';
 import { rideReducer } from './ride';
 import { rideMiddleware } from './rideMiddleware';
@@ -50,17 +49,6 @@ const middleware = [
   demoMiddleware,
 ];
 
-/** Saved on the device. */
-const PERSISTED = [
-  'session',
-  'booking',
-  'ride',
-  'lastSeen',
-  'device',
-  'taps',
-  'locationPrompt',
-  'demo',
-];
 /** Taps are work not yet sent, which waits for the same person to sign in again. */
 const KEPT_AT_SIGN_OUT = ['taps', 'connection', api.reducerPath];
 
@@ -71,19 +59,9 @@ function forgettingReducer(state, action) {
   return appReducer(Object.fromEntries(KEPT_AT_SIGN_OUT.map((key) => [key, state[key]])), action);
 }
 
-const persistence = {
-  key: 'app',
-  storage: AsyncStorage,
-  whitelist: PERSISTED,
-  // The default gives up after 5 s and then overwrites what was saved, queued taps included.
-  timeout: 0,
-  // The default merge would drop fields that a newer version of the app adds to a slice.
-  stateReconciler: autoMergeLevel2,
-};
-
 export const createStore = (preloadedState) =>
   configureStore({
-    reducer: persistReducer(persistence, forgettingReducer),
+    reducer: persisted(forgettingReducer),
     preloadedState,
     middleware: (defaults) =>
       defaults({

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { REHYDRATE } from 'redux-persist';
 import { RIDE } from '../../common/rides.js';
 import { shareLocation, updateTask } from '../services/locationSharing';
 import { backlog } from '../services/pings/backlog';
@@ -41,6 +42,7 @@ const selectShift = createSelector(
 /** Shares the driver's position exactly while they are online or on a ride, on this device. */
 export function shiftMiddleware({ dispatch, getState }) {
   let shift;
+  let rehydrated = false;
 
   // In a pocket the socket may be asleep, and a ping's reply is the only news.
   onPingReply(({ offer, ride, online, handovers }) => {
@@ -70,8 +72,9 @@ export function shiftMiddleware({ dispatch, getState }) {
     const user = selectUser(getState());
     const leavesNothingToSend = selectMyTaps(getState()).length === 0;
     const result = next(action);
+    rehydrated ||= action.type === REHYDRATE;
     // Until the saved state is back, a driver in mid-trip looks signed out.
-    if (!user && !selectUser(getState()) && !getState()._persist?.rehydrated) return result;
+    if (!user && !selectUser(getState()) && !rehydrated) return result;
 
     followShift();
     if (selectDrivingHere(getState()) && !selectOnShift(getState())) dispatch(stoppedDrivingHere());

@@ -11,7 +11,7 @@ const SURVIVORS = Object.entries({
 });
 
 /** Kills the app. Whatever is required afterwards starts afresh, with only what was stored. */
-export function killApp() {
+function killApp() {
   const now = Date.now();
   jest.clearAllTimers();
   jest.setSystemTime(now);
@@ -33,7 +33,7 @@ export async function startApp() {
   killApp();
   AppState.currentState = 'active';
   const store = require('../store').createStore();
-  require('redux-persist').persistStore(store);
+  require('../store/persistence').startPersisting(store);
   await jest.advanceTimersByTimeAsync(50);
   return store;
 }
