@@ -12,6 +12,7 @@ import { refusal, server } from '../test/server';
 import { selectOffer } from './offer';
 import { selectRide } from './ride';
 import { signedOut } from './session';
+import { tap } from './taps';
 
 async function begin(ride, user = aDriver()) {
   const shift = serveShift({ ride, online: user.driver.online });
@@ -147,6 +148,27 @@ test('a backlog over its bound is thinned evenly and keeps both ends', async () 
   expect(kept).toHaveLength(MAX_BACKLOG);
   expect([kept[0], kept.at(-1)]).toEqual([pings[0], pings.at(-1)]);
   expect(Math.max(...gapsOf(kept))).toBe(8);
+});
+
+describe('on a phone whose storage is full', () => {
+  const save = AsyncStorage.setItem.getMockImplementation();
+  const fillUp = () => AsyncStorage.setItem.mockRejectedValue(new Error('disk is full'));
+  afterEach(() => AsyncStorage.setItem.mockImplementation(save));
+
+  test('a trip is still followed, metered through a tunnel, and completed', async () => {
+    const { shift, store } = await begin(anAcceptedRide({ status: 'in_progress' }));
+    await drive(8);
+    fillUp();
+    await drive(8);
+    await shift.loseSignal();
+    await drive(9);
+    await shift.regainSignal();
+    store.dispatch(tap('complete'));
+    await advance(50);
+
+    expect(gapsOf(shift.pings.sort((a, b) => a.ts - b.ts))).toEqual([4, 4, 4, 4, 4, 4]);
+    expect(shift.taps).toMatchObject([{ name: 'complete', pingsByThen: 7 }]);
+  });
 });
 
 test('signing out leaves no position on the phone', async () => {

@@ -5,6 +5,8 @@ export const MAX_BACKLOG = 2000;
 
 const keyOf = (userId) => `pings:${userId}`;
 let lastTurn = Promise.resolve();
+/** By user, a backlog that a full phone could not save. The trip must go on regardless. */
+const unsaved = new Map();
 
 /** The screen and the background task both write here, so each waits for the one before. */
 function inTurn(work) {
@@ -13,10 +15,20 @@ function inTurn(work) {
   return turn;
 }
 
-const read = async (userId) => JSON.parse(await AsyncStorage.getItem(keyOf(userId))) ?? [];
+const read = async (userId) =>
+  unsaved.get(userId) ?? JSON.parse(await AsyncStorage.getItem(keyOf(userId))) ?? [];
 
-const change = (userId, edit) =>
-  inTurn(async () => AsyncStorage.setItem(keyOf(userId), JSON.stringify(edit(await read(userId)))));
+async function write(userId, pings) {
+  try {
+    if (pings.length > 0) await AsyncStorage.setItem(keyOf(userId), JSON.stringify(pings));
+    else await AsyncStorage.removeItem(keyOf(userId));
+    unsaved.delete(userId);
+  } catch {
+    unsaved.set(userId, pings);
+  }
+}
+
+const change = (userId, edit) => inTurn(async () => write(userId, edit(await read(userId))));
 
 /** Drops the ping that is missed least, so a very long trip is thinned but keeps both its ends. */
 function thinned(pings) {
@@ -42,5 +54,5 @@ export const backlog = {
     return change(userId, (kept) => kept.filter(({ ts }) => !stored.has(ts)));
   },
 
-  clear: (userId) => inTurn(() => AsyncStorage.removeItem(keyOf(userId))),
+  clear: (userId) => inTurn(() => write(userId, [])),
 };

@@ -25,8 +25,8 @@ function post(pings) {
 export async function flushPings(userId) {
   const waiting = await backlog.of(userId);
   let reply = null;
-  while (waiting.length > 0) {
-    const batch = waiting.splice(0, MAX_PINGS_PER_BATCH);
+  for (let first = 0; first < waiting.length; first += MAX_PINGS_PER_BATCH) {
+    const batch = waiting.slice(first, first + MAX_PINGS_PER_BATCH);
     // Pings that the server will never take must not hold up a Complete for ever.
     reply = await post(batch).catch((error) => (isRefusal(error) ? null : Promise.reject(error)));
     await backlog.remove(userId, batch);

@@ -12,10 +12,14 @@ export function readShift() {
   return current;
 }
 
-export function writeShift(shift) {
+export async function writeShift(shift) {
   // A copy, so that `replaceShift` can tell this shift from an equal one that came before.
   current = Promise.resolve(shift && { ...shift });
-  return shift ? AsyncStorage.setItem(KEY, JSON.stringify(shift)) : AsyncStorage.removeItem(KEY);
+  try {
+    await (shift ? AsyncStorage.setItem(KEY, JSON.stringify(shift)) : AsyncStorage.removeItem(KEY));
+  } catch {
+    // On a full phone, the shift lasts as long as the app does.
+  }
 }
 
 /** The count only rises, so an answer that was slow on its way cannot stop the right device. */
