@@ -2,6 +2,7 @@ import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polygon, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { AREA_FILL, AREA_STROKE, CAMERA_MOVE_MS, LINE_WIDTH, LINK_WIDTH } from './appearance';
+import { wrapLng } from './camera';
 import { googleStyle } from './googleStyle';
 
 const CENTER = { x: 0.5, y: 0.5 };
@@ -62,8 +63,10 @@ export function MapSurface({ ref, initialCamera, insets, onReady, onGesture, onS
         onReady();
       }}
       onRegionChangeStart={handleMoveStart}
-      // The region is the part inside the padding.
-      onRegionChangeComplete={(region) => onSettle({ lat: region.latitude, lng: region.longitude })}
+      // The region is the part inside the padding. Across the date line, iOS reports over 180°.
+      onRegionChangeComplete={({ latitude, longitude }) =>
+        onSettle({ lat: latitude, lng: wrapLng(longitude) })
+      }
     >
       {children}
     </MapView>

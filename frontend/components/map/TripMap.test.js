@@ -155,6 +155,16 @@ test('reports where a pin comes to rest, and does not let the GPS drag it about'
   expect(metresToGo(lastCamera().center)).toBeCloseTo(0);
 });
 
+test('a pin just across the date line has a longitude that the server takes', () => {
+  const onCenterChange = jest.fn();
+  const center = { lat: -16.8, lng: 179.75 };
+  render(<TripMap picking="drop" center={center} onCenterChange={onCenterChange} />);
+  pan();
+  settleAt({ lat: -16.8, lng: 180.25 });
+
+  expect(onCenterChange.mock.calls).toEqual([[{ lat: -16.8, lng: -179.75 }]]);
+});
+
 test('on Android a covered screen has no map, and gets a new one that frames the trip', async () => {
   const Trip = ({ navigation }) => (
     <>

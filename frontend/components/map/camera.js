@@ -12,7 +12,7 @@ const RADIANS = Math.PI / 180;
 
 export const WORLD_VIEW = { center: { lat: 20, lng: 0 }, zoom: 2 };
 
-const wrapLng = (lng) => lng - 360 * Math.round(lng / 360);
+export const wrapLng = (lng) => lng - 360 * Math.round(lng / 360);
 
 /** Mercator, in world widths east of `origin`, so that the date line is no edge. */
 const project = ({ lat, lng }, origin) => ({
