@@ -25,9 +25,6 @@ export function attachSockets(ctx, server) {
   });
   // Each connection would otherwise keep the HTTP request that opened it.
   io.engine.on('connection', (connection) => (connection.request = null));
-  // A spent write buffer would keep its packets alive until a full collection. The WebSocket
-  // transport has sent them all by the time the microtask runs.
-  io.engine.on('flush', (connection, packets) => queueMicrotask(() => (packets.length = 0)));
   io.use((socket, next) =>
     admit(ctx, socket).then(next, (error) => {
       const data = error instanceof Refusal ? error.toJSON() : SERVER_FAULT;
