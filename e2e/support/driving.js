@@ -10,14 +10,11 @@ const positionOnServer = async ({ ctx }) => {
   return (await ctx.db.driverProfile.findFirst({ where: { online: true } }))?.lastLat;
 };
 
-const isKeptOnPhone = (page, { lat }) =>
-  page.evaluate(
-    (wanted) =>
-      Object.entries(localStorage).some(
-        ([key, pings]) => key.startsWith('pings:') && pings.includes(wanted),
-      ),
-    String(lat),
-  );
+const positionOnPhone = (page) =>
+  page.evaluate(() => {
+    const key = Object.keys(localStorage).find((name) => name.startsWith('pings:'));
+    return JSON.parse(localStorage.getItem(key))?.at(-1).lat;
+  });
 
 export async function goOnline(town, page) {
   await page.getByRole('switch', { name: 'Online' }).click();
@@ -56,9 +53,8 @@ export async function moveCar(town, page, point, seconds) {
   await town.time.pass(seconds * SECOND);
   await page.context().setGeolocation(coordinatesOf(point));
   const connected = await page.evaluate(() => navigator.onLine);
-  const isReported = async () =>
-    connected ? (await positionOnServer(town)) === point.lat : isKeptOnPhone(page, point);
-  await expect.poll(isReported, { intervals: [50] }).toBe(true);
+  const lastReported = () => (connected ? positionOnServer(town) : positionOnPhone(page));
+  await expect.poll(lastReported, { intervals: [50] }).toBe(point.lat);
 }
 
 /**
