@@ -76,11 +76,12 @@ async function takeNextStep(change) {
   // The search may have just given up, which leaves a hold to void.
   if (!operation && change.ride.status !== ride.status) return takeNextStep(change);
   if (!operation) return void (await unschedule(tx, [DEADLINE.payment], ride.id));
-  return tx.paymentOperation.update({
+  const attempt = await tx.paymentOperation.update({
     where: { id: operation.id },
     data: { attempts: { increment: 1 } },
-    include: { card: true, ride: { select: { coopId: true, currency: true } } },
+    include: { card: true },
   });
+  return { ...attempt, ride };
 }
 
 /**
