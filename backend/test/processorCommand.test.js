@@ -40,6 +40,6 @@ test('a module that lacks methods is told which', () => {
   const { status, stderr } = check('export default { serves() {}, lookup() {} };');
   expect([status, stderr]).toEqual([
     1,
-    expect.stringContaining('lacks saveCard, removeCard, authorize'),
+    expect.stringContaining('Check the module: bank.mjs lacks saveCard, removeCard, authorize'),
   ]);
 });

@@ -4,7 +4,7 @@ import { importProcessor } from '../services/payments/processor.js';
 import { say } from './terminal.js';
 
 export async function check(path, { country, currency, ...trial }) {
-  const processor = await importProcessor(path, { log: createLogger('info') });
+  const processor = await importProcessor(path, { log: createLogger('info') }, 'the module');
   const codes = { country: country.trim().toUpperCase(), currency: currency.trim().toUpperCase() };
   const results = await checkProcessor(processor, { ...trial, ...codes });
   say(

@@ -27,9 +27,8 @@ export const outcomeSchema = z.union([
 export const inTime = (call) => pTimeout(Promise.resolve(call), { milliseconds: TIMEOUT_MS });
 
 /** Imports a module whose default export is a processor, or a function that makes one. */
-export async function importProcessor(path, tools) {
-  const refuse = (cause) =>
-    new Refusal(400, 'bad_settings', `Check PAYMENT_PROCESSOR: ${path} ${cause}.`);
+export async function importProcessor(path, tools, namedBy) {
+  const refuse = (cause) => new Refusal(400, 'bad_settings', `Check ${namedBy}: ${path} ${cause}.`);
   const module = await import(pathToFileURL(resolve(path))).catch((error) => {
     throw refuse(`could not be loaded (${error.message})`);
   });
@@ -43,7 +42,7 @@ export async function importProcessor(path, tools) {
 /** Returns nothing when no processor is set, as for most upkeep commands. */
 export function loadProcessor({ settings: { paymentProcessor }, db, clock, log }) {
   if (paymentProcessor === 'fake') return createFakeProcessor({ db, clock });
-  return paymentProcessor && importProcessor(paymentProcessor, { log });
+  return paymentProcessor && importProcessor(paymentProcessor, { log }, 'PAYMENT_PROCESSOR');
 }
 
 async function send(processor, { id: key, kind, amount, targetRef, card, ride, rideId, attempts }) {
