@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../common/rules.js';
+import { advanceSearch } from '../src/services/dispatch/search.js';
 import { checkProcessor } from '../src/services/payments/contract.js';
 import { RATES, useWorld } from './support/world.js';
 
@@ -81,6 +82,13 @@ test.each(['timeout', 'lost_reply'])(
     expect(await world.processorRecord()).toEqual([`authorize ${quotedFare}`, 'capture 1000']);
   },
 );
+
+test('a search that runs while the hold is unanswered asks no driver', async () => {
+  const [rider, driver] = [await world.rider(), await world.driver()];
+  world.fault = () => 'timeout';
+  await advanceSearch(world.ctx, (await rider.request()).id);
+  expect(await driver.get('/driver/offer')).toBeNull();
+});
 
 test('a hold whose answer comes after the rider cancelled is voided', async () => {
   const rider = await world.rider();
