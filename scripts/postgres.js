@@ -19,7 +19,7 @@ export async function freePort() {
 }
 
 /** Debian keeps the server's programs off the PATH. */
-export function postgresProgram(name) {
+function postgresProgram(name) {
   if (!existsSync(DEBIAN_VERSIONS)) return name;
   return join(DEBIAN_VERSIONS, String(Math.max(...readdirSync(DEBIAN_VERSIONS))), 'bin', name);
 }
