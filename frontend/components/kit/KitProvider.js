@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message';
 import { colors, radius, shadow, space, tones } from '../../theme';
 import { AskProvider } from './confirm';
 import { Stack } from './layout';
+import { TapShieldProvider } from './TapShield';
 import { Text } from './Text';
 import { useEdges } from './useEdges';
 
@@ -47,9 +48,11 @@ export function KitProvider({ children }) {
   const { top } = useEdges();
   return (
     <ThemeProvider theme={paperTheme}>
-      <Portal.Host>
-        <AskProvider>{children}</AskProvider>
-      </Portal.Host>
+      <TapShieldProvider>
+        <Portal.Host>
+          <AskProvider>{children}</AskProvider>
+        </Portal.Host>
+      </TapShieldProvider>
       <Toast config={TOASTS} topOffset={top + space.lg} />
     </ThemeProvider>
   );

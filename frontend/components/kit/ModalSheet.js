@@ -1,23 +1,16 @@
 import { useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { useElapsed } from '../../hooks/useElapsed';
 import { space } from '../../theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Row } from './layout';
 import { Sheet } from './Sheet';
+import { useTapShield } from './TapShield';
 import { Text } from './Text';
 import { useEdges } from './useEdges';
 import { useFocusTrap } from './useFocusTrap';
 import { useHeight } from './useHeight';
-
-const OPENING_MS = 400;
-
-/** Takes the second half of a double tap, which would answer or dismiss a sheet unread. */
-function TapShield() {
-  return !useElapsed(OPENING_MS) && <View collapsable={false} style={StyleSheet.absoluteFill} />;
-}
 
 /** Without `onClose`, only one of its own buttons can end it. */
 export function ModalSheet({ visible, onClose, title, label = title, footer, children }) {
@@ -25,6 +18,7 @@ export function ModalSheet({ visible, onClose, title, label = title, footer, chi
   const { height } = useWindowDimensions();
   const maxHeight = (room || height) - useEdges().top - space.xxl;
   const focusTrap = useFocusTrap(onClose);
+  useTapShield(visible);
   // It makes room only for a keyboard that opens later, as one does for a field of its own.
   useLayoutEffect(() => {
     if (visible) Keyboard.dismiss();
@@ -59,7 +53,6 @@ export function ModalSheet({ visible, onClose, title, label = title, footer, chi
           </Modal>
         </View>
       </AboveKeyboard>
-      <TapShield />
     </Portal>
   );
 }

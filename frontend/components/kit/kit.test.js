@@ -18,6 +18,7 @@ import {
   Text,
   useConfirm,
 } from '.';
+import { SHIELD_MS } from './TapShield';
 
 function FirstCoop() {
   return <QueryView query={useCoopsQuery()}>{([coop]) => <Text>{coop.name}</Text>}</QueryView>;
@@ -91,6 +92,20 @@ test.each([
   await press(button);
   expect(await screen.findByText(expected)).toBeOnTheScreen();
   expect(screen.queryByText('Sure?')).toBeNull();
+});
+
+test('taps are held off for a moment as a sheet opens, and again as it closes', async () => {
+  function Asker() {
+    const confirm = useConfirm();
+    return <Button title="Ask" onPress={() => confirm({ title: 'Sure?', confirmLabel: 'Yes' })} />;
+  }
+  await renderScreen(Asker);
+  for (const name of ['Ask', 'Go back']) {
+    await press(name);
+    expect(screen.getByTestId('tap-shield')).toBeOnTheScreen();
+    await advance(SHIELD_MS);
+    expect(screen.queryByTestId('tap-shield')).toBeNull();
+  }
 });
 
 test('a sheet puts away the keyboard that would cover it, before its own fields appear', async () => {
