@@ -12,7 +12,7 @@ import { Welcome } from '../auth/Welcome';
 import { CurrentRide } from '../shared/CurrentRide';
 import { LocationPrompt, useLocationPromptDue } from '../shared/LocationPrompt';
 import { linkingFrom } from './linking';
-import { ADMIN_SCREENS, OVERLAYS, STACK_SCREENS } from './screens';
+import { ADMIN_SCREENS, OVERLAYS, RIDE_SCREENS, STACK_SCREENS } from './screens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -36,7 +36,8 @@ function useRoot() {
 
 function screensOver(root, isAdmin) {
   if (root === 'Welcome') return { Code };
-  if (root !== 'Tabs' && root !== 'Ride') return {};
+  if (root === 'Ride') return RIDE_SCREENS;
+  if (root !== 'Tabs') return {};
   return { ...STACK_SCREENS, ...(isAdmin && ADMIN_SCREENS) };
 }
 

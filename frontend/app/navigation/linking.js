@@ -1,4 +1,11 @@
-import { ADMIN_SCREENS, ADMIN_TABS, DRIVER_TABS, RIDER_TABS, STACK_SCREENS } from './screens';
+import {
+  ADMIN_SCREENS,
+  ADMIN_TABS,
+  DRIVER_TABS,
+  RIDE_SCREENS,
+  RIDER_TABS,
+  STACK_SCREENS,
+} from './screens';
 
 /** Under /app, since the server's own routes take the names beside it. */
 const pathOf = (name) => `app/${name.replace(/\B[A-Z]/g, '-$&').toLowerCase()}`;
@@ -14,7 +21,7 @@ export const linkingFrom = (root) => ({
     initialRouteName: root,
     screens: {
       ...pathsOf(['Welcome', 'Code', 'SignUp', 'LocationPrompt', 'Ride']),
-      ...pathsOf(Object.keys({ ...STACK_SCREENS, ...ADMIN_SCREENS })),
+      ...pathsOf(Object.keys({ ...STACK_SCREENS, ...RIDE_SCREENS, ...ADMIN_SCREENS })),
       Tabs: { screens: pathsOf(tabNames) },
     },
   },

@@ -39,17 +39,19 @@ export const DRIVER_TABS = [
 /** Added to either set, for admins. */
 export const ADMIN_TABS = [{ name: 'Admin', icon: 'shield-checkmark', component: AdminHome }];
 
-/** Pushed over the tabs, or over the current ride. Their params go in the browser's address. */
+/** Pushed over the tabs. Their params go in the browser's address. */
 export const STACK_SCREENS = {
   Search,
   Pin,
   Quote,
-  ChangeDestination,
   Receipt,
   PaymentMethods,
   OurFares,
   Apply,
 };
+
+/** Nothing else may cover a ride, though a browser's history still holds the way to its quote. */
+export const RIDE_SCREENS = { ChangeDestination };
 
 export const ADMIN_SCREENS = {
   Applications,
