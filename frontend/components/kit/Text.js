@@ -2,6 +2,8 @@ import { Text as PaperText } from 'react-native-paper';
 import { colors, tones, type } from '../../theme';
 
 const HEADINGS = ['title', 'heading'];
+/** Without `minWidth`, a browser lets one long word, such as an e-mail address, overflow its row. */
+const SHRINKS = { flexShrink: 1, minWidth: 0 };
 
 export function Text({ variant = 'body', tone, color, center, style, ...props }) {
   return (
@@ -11,7 +13,7 @@ export function Text({ variant = 'body', tone, color, center, style, ...props })
       style={[
         type[variant],
         { color: color ?? tones[tone]?.text ?? type[variant].color ?? colors.ink },
-        { flexShrink: 1 },
+        SHRINKS,
         center && { textAlign: 'center' },
         style,
       ]}
