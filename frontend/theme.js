@@ -57,4 +57,6 @@ export const size = { control: 56, touch: 44, phoneWidth: 430, shortScreen: 700 
 export const shadow = {
   floating: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.12)' },
   sheet: { boxShadow: '0 -4px 20px rgba(0, 0, 0, 0.08)' },
+  /** The line that content scrolls under. */
+  fold: { boxShadow: `0 -1px 0 ${colors.border}` },
 };

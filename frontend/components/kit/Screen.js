@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
-import { colors, space } from '../../theme';
+import { colors, shadow, space } from '../../theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { useEdges } from './useEdges';
 import { useHardwareBack } from './useHardwareBack';
+import { useOverflow } from './useOverflow';
 
 export function BackButton({ onPress, floating, style }) {
   const navigation = useNavigation();
@@ -37,6 +38,7 @@ function Header({ title, subtitle, back, action }) {
 
 export function Screen({ scroll = true, footer, plain, style, children, ...header }) {
   const edges = useEdges();
+  const [overflows, scrollProps] = useOverflow();
   const ground = { backgroundColor: plain ? colors.surface : colors.page, paddingTop: edges.top };
   const clearOfHomeBar = { paddingBottom: edges.bottom + space.lg };
   return (
@@ -51,6 +53,7 @@ export function Screen({ scroll = true, footer, plain, style, children, ...heade
             !footer && clearOfHomeBar,
             style,
           ]}
+          {...scrollProps}
         >
           {children}
         </ScrollView>
@@ -58,7 +61,7 @@ export function Screen({ scroll = true, footer, plain, style, children, ...heade
         <Stack style={[styles.fill, styles.content, style]}>{children}</Stack>
       )}
       {Boolean(footer) && (
-        <Stack gap="sm" style={[styles.footer, clearOfHomeBar]}>
+        <Stack gap="sm" style={[styles.footer, clearOfHomeBar, overflows && shadow.fold]}>
           {footer}
         </Stack>
       )}

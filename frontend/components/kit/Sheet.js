@@ -1,17 +1,14 @@
-import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadow, space } from '../../theme';
 import { Stack } from './layout';
 import { useEdges } from './useEdges';
-import { useHeight } from './useHeight';
+import { useOverflow } from './useOverflow';
 import { useShortScreen } from './useShortScreen';
 
 export function Sheet({ footer, style, children, ...props }) {
   const { bottom } = useEdges();
   const short = useShortScreen();
-  const [room, measureRoom] = useHeight();
-  const [contentHeight, setContentHeight] = useState(0);
-  const scrolls = room > 0 && contentHeight > room + 1;
+  const [overflows, scrollProps] = useOverflow();
   return (
     <View {...props} style={[styles.sheet, { paddingBottom: bottom + space.md }, style]}>
       <View style={[styles.handle, short && styles.closeHandle]} />
@@ -20,15 +17,12 @@ export function Sheet({ footer, style, children, ...props }) {
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={[styles.content, short && styles.closeContent]}
-        // Lets a keyboard scroll it.
-        tabIndex={scrolls ? 0 : undefined}
-        onLayout={measureRoom}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        {...scrollProps}
       >
         {children}
       </ScrollView>
       {Boolean(footer) && (
-        <Stack gap="sm" style={[styles.footer, scrolls && styles.underEdge]}>
+        <Stack gap="sm" style={[styles.footer, overflows && shadow.fold]}>
           {footer}
         </Stack>
       )}
@@ -60,5 +54,4 @@ const styles = StyleSheet.create({
   closeHandle: { marginVertical: space.sm },
   closeContent: { gap: space.sm },
   footer: { paddingHorizontal: space.xl, paddingTop: space.sm },
-  underEdge: { boxShadow: `0 -1px 0 ${colors.border}` },
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { useElapsed } from '../../hooks/useElapsed';
 import { REQUEST_TIMEOUT_MS } from '../../services/api';
 import { api, pagedQuery } from '../../store/api';
@@ -15,6 +15,7 @@ import {
   ModalSheet,
   PagedList,
   QueryView,
+  Screen,
   Text,
   useConfirm,
 } from '.';
@@ -132,6 +133,16 @@ test('a question closes when what it was about has gone', async () => {
   expect(screen.getByText('Sure?')).toBeOnTheScreen();
   await advance(5000);
   expect(screen.queryByText('Sure?')).toBeNull();
+});
+
+test('a screen that is too long for the phone can be scrolled by keyboard', async () => {
+  await renderScreen(() => <Screen title="Terms" />);
+  const scroller = screen.UNSAFE_getByType(ScrollView);
+  fireEvent(scroller, 'layout', { nativeEvent: { layout: { height: 500 } } });
+  fireEvent(scroller, 'contentSizeChange', 320, 500);
+  expect(scroller.props.tabIndex).toBeUndefined();
+  fireEvent(scroller, 'contentSizeChange', 320, 900);
+  expect(scroller.props.tabIndex).toBe(0);
 });
 
 test('fare lines show their arithmetic in the decimals of the currency', async () => {
