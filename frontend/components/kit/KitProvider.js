@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { MD3LightTheme, Portal, ThemeProvider } from 'react-native-paper';
 import Toast from 'react-native-toast-message';
 import { colors, radius, shadow, space, tones } from '../../theme';
 import { AskProvider } from './confirm';
-import { Stack } from './layout';
 import { TapShieldProvider } from './TapShield';
 import { Text } from './Text';
 import { useEdges } from './useEdges';
@@ -27,13 +26,20 @@ const paperTheme = {
   },
 };
 
-function ToastCard({ text1: title, text2: message, edge }) {
+/** It covers Back and the online switch, so a tap puts it away. It then stays mounted, out of sight. */
+function ToastCard({ text1: title, text2: message, edge, isVisible, hide }) {
   if (!message) return null;
   return (
-    <Stack gap={2} role="alert" accessible style={[styles.toast, { borderLeftColor: edge }]}>
+    <Pressable
+      role="alert"
+      aria-hidden={!isVisible}
+      tabIndex={-1}
+      onPress={() => hide()}
+      style={[styles.toast, { borderLeftColor: edge }]}
+    >
       {Boolean(title) && <Text variant="strong">{title}</Text>}
       <Text>{message}</Text>
-    </Stack>
+    </Pressable>
   );
 }
 
@@ -61,6 +67,7 @@ export function KitProvider({ children }) {
 const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
+    gap: 2,
     marginHorizontal: space.lg,
     padding: space.lg,
     borderLeftWidth: 5,

@@ -17,6 +17,7 @@ import {
   QueryView,
   Screen,
   Text,
+  toast,
   useConfirm,
 } from '.';
 import { SHIELD_MS } from './TapShield';
@@ -143,6 +144,13 @@ test('a screen that is too long for the phone can be scrolled by keyboard', asyn
   expect(scroller.props.tabIndex).toBeUndefined();
   fireEvent(scroller, 'contentSizeChange', 320, 900);
   expect(scroller.props.tabIndex).toBe(0);
+});
+
+test('a tap puts a toast away, for a screen reader too', async () => {
+  await renderScreen(() => <Button title="Save" onPress={() => toast.error('Not saved')} />);
+  await press('Save');
+  fireEvent.press(screen.getByRole('alert', { name: 'Not saved' }));
+  expect(screen.queryByText('Not saved')).toBeNull();
 });
 
 test('fare lines show their arithmetic in the decimals of the currency', async () => {
