@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { SECOND } from '../../../common/rules.js';
+import { connectionChanged } from '../../store/connection';
 import { selectRide } from '../../store/ride';
 import { drive, driverStore, serveShift } from '../../test/driving';
 import { fakeSocket } from '../../test/fakeSocket';
@@ -109,6 +110,20 @@ test('without signal, taps show at once, are marked as waiting, and go in order'
   await advance(50);
   expect(tapsOf(shift)).toEqual(['arrive', 'start', 'complete']);
 });
+
+test.each([
+  ['the device in the car', { driving: true }, 'granted', 1],
+  ['another device', { driving: false }, 'granted', 0],
+  ['a device without location', { driving: true }, 'denied', 0],
+])(
+  'offline, %s says that it saves the trip only if it does',
+  async (_which, device, permission, notices) => {
+    phone.permission = permission;
+    const { store } = await open('in_progress', device);
+    act(() => void store.dispatch(connectionChanged(false)));
+    expect(screen.queryAllByText('Drive on: the trip is being saved')).toHaveLength(notices);
+  },
+);
 
 test('the driver can give the ride up, after a question', async () => {
   const { store } = await open('arrived');

@@ -1,7 +1,10 @@
 import { useSelector } from 'react-redux';
 import { Notice } from '../../../components/kit';
 import { useElapsed } from '../../../hooks/useElapsed';
+import { useLocationState } from '../../../hooks/useMyPosition';
+import { troubleOf } from '../../../services/location';
 import { selectOnline } from '../../../store/connection';
+import { selectDrivingHere } from '../../../store/device';
 import { titleOfTap } from './steps';
 
 /** On a good connection a tap is confirmed before this, and nothing flashes up. */
@@ -21,7 +24,9 @@ function Waiting({ taps, connected }) {
 
 export function WaitingTaps({ taps }) {
   const connected = useSelector(selectOnline);
+  const drivingHere = useSelector(selectDrivingHere);
+  const trouble = useLocationState(troubleOf);
   if (taps.length > 0) return <Waiting taps={taps} connected={connected} />;
-  if (connected) return null;
+  if (connected || !drivingHere || trouble) return null;
   return <Notice tone="warning" icon="save-outline" title="Drive on: the trip is being saved" />;
 }
