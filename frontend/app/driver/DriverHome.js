@@ -63,7 +63,7 @@ function Vehicle({ driver: { vehicleMake, vehicleModel, plate, seats } }) {
 }
 
 function WaitingForRide() {
-  const frontOnly = useLocationState((state) => state.frontOnly);
+  const frontOnly = useLocationState((state) => state.frontOnly || state.replaced);
   const { allowed, allow } = useAlertsAllowed();
   if (!frontOnly && !allowed) {
     return (

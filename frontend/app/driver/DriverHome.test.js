@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { startLocationUpdatesAsync } from 'expo-location';
 import { Linking } from 'react-native';
 import { SECOND } from '../../../common/rules.js';
-import { refreshAccess } from '../../services/location';
+import { refreshAccess, setPositionSource } from '../../services/location';
 import { aDriver, drive, serveShift } from '../../test/driving';
 import { fakeSocket } from '../../test/fakeSocket';
 import { onRoad } from '../../test/liveRide';
@@ -115,6 +115,16 @@ test('a watch that the system ends is started again', async () => {
   await advance(5 * SECOND);
   expect(phone.watches.size).toBe(1);
   expect(phone.watches.has(broken)).toBe(false);
+});
+
+describe('with a simulated GPS', () => {
+  beforeEach(() => setPositionSource({ watch: () => () => {} }));
+  afterEach(() => act(() => setPositionSource(null)));
+
+  test('it does not say that the screen can be locked', async () => {
+    await open(true);
+    expectText('Keep the app open and on screen to get offers.');
+  });
 });
 
 test('without background location it says to keep the app open, and still pings', async () => {
