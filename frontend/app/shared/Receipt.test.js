@@ -78,6 +78,13 @@ describe('the fare', () => {
     expectTexts('Refunded', '€10.00 was refunded');
   });
 
+  test('of a late cancellation is the driver’s, and the driver is told so', async () => {
+    const ride = aCompletedRide({ status: 'cancelled', cancelledBy: 'rider', amountDue: 300 });
+    await renderRide(ride, { user: aUser({ id: DRIVER.id }) });
+
+    expectTexts('The rider cancelled after the free time. The fee goes to you.');
+  });
+
   test('is nothing when the second driver cancelled too', async () => {
     const free = { amountDue: 0, lines: [], paymentStatus: 'voided', rateUntil: null };
     const ending = { status: 'cancelled', cancelledBy: 'driver', redispatched: true };

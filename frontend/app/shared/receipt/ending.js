@@ -19,8 +19,8 @@ export function endingReason(ride, part) {
   if (ride.status !== RIDE.cancelled) return null;
 
   const who = ride.cancelledBy === part ? 'You' : `The ${ride.cancelledBy}`;
-  if (ride.amountDue > 0)
-    return `${who} cancelled after the free time. The fee goes to the driver.`;
+  const earner = part === 'driver' ? 'you' : 'the driver';
+  if (ride.amountDue > 0) return `${who} cancelled after the free time. The fee goes to ${earner}.`;
   if (ride.cancelledBy === 'driver' && ride.redispatched && part !== 'driver') {
     const apology = part === 'rider' ? ' We are sorry: please request again.' : '';
     return `The second driver had to cancel too.${apology}`;
