@@ -55,7 +55,7 @@ export function TurnBanner({ ride }) {
       <MapBanner
         icon="person"
         title={`Waiting for ${firstName(ride.rider.name)}`}
-        detail="Start the trip once they are in the car."
+        detail="Start once they are in the car."
       />
     );
   }

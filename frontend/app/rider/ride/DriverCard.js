@@ -7,7 +7,7 @@ export function DriverCard({ driver }) {
   const short = useShortScreen();
   return (
     <Row wrap>
-      <Row grow style={styles.person}>
+      <Row grow style={short ? styles.closePerson : styles.person}>
         <Avatar name={driver.name} photoUrl={driver.photoUrl} size={short ? 44 : 52} />
         <Stack gap={2} grow>
           <Row gap={5} wrap>
@@ -38,7 +38,8 @@ export function DriverCard({ driver }) {
 
 const styles = StyleSheet.create({
   // A long plate or large text sends the plate to a line of its own.
-  person: { minWidth: 160 },
+  person: { minWidth: 190 },
+  closePerson: { minWidth: 160 },
   plate: {
     paddingHorizontal: space.sm,
     paddingVertical: 6,
