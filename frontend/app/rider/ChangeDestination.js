@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { formatMoney } from '../../../common/money.js';
-import { dropOf, RIDE } from '../../../common/rides.js';
+import { dropOf, pickupOf, RIDE } from '../../../common/rides.js';
 import { FARE_CAP_PERCENT } from '../../../common/rules.js';
 import {
   BackButton,
@@ -16,6 +16,7 @@ import {
   Spinner,
 } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
+import { useSteadyPoint } from '../../hooks/useSteadyPoint';
 import { isRefusal } from '../../services/api';
 import { selectRide } from '../../store/ride';
 import { useChangeDestinationMutation, useQuoteDestinationMutation } from '../../store/rideApi';
@@ -23,9 +24,18 @@ import { selectDriverLocation } from '../../store/tracking';
 import { space } from '../../theme';
 import { PlacePicker } from './places/PlacePicker';
 import { PriceHold, QuoteHeadline, useQuoteLapsed } from './quote/QuoteParts';
+import { useSignal } from './ride/useSignal';
 
 function RouteFromCar(props) {
-  return <TripMap {...props} car={useSelector(selectDriverLocation)} />;
+  const car = useSelector(selectDriverLocation);
+  return <TripMap {...props} car={car} carStale={useSignal() !== 'live'} />;
+}
+
+function PlacesNearCar({ ride, ...handlers }) {
+  const near = useSelector(selectDriverLocation) ?? pickupOf(ride);
+  // The list must not reorder itself under the finger as the car drives on.
+  const steady = useSteadyPoint(near, Infinity);
+  return <PlacePicker title="New destination" near={steady} pinAt={dropOf(ride)} {...handlers} />;
 }
 
 function NewTerms({ quote }) {
@@ -78,11 +88,7 @@ function Steps({ ride, onDone }) {
     quoteDestination({ rideId: ride.id, drop: { lat, lng, label } });
   }
 
-  if (!drop) {
-    return (
-      <PlacePicker title="New destination" near={dropOf(ride)} onPick={priceTo} onClose={onDone} />
-    );
-  }
+  if (!drop) return <PlacesNearCar ride={ride} onPick={priceTo} onClose={onDone} />;
   const refresh = () => priceTo(drop);
   const afterFailure =
     error && isRefusal(error)

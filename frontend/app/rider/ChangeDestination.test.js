@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { QUOTE_VALID_MS } from '../../../common/rules.js';
+import { LOCATION_STALE_MS, QUOTE_VALID_MS } from '../../../common/rules.js';
 import { aQuote, PLACES } from '../../test/fixtures';
-import { aCompletedRide, anAcceptedRide } from '../../test/liveRide';
+import { aCompletedRide, aLocation, anAcceptedRide } from '../../test/liveRide';
 import { advance, currentRoute, press } from '../../test/render';
 import { renderRide, serverSends } from '../../test/renderRide';
 import { refusal, server } from '../../test/server';
@@ -13,10 +13,14 @@ const UNCAPPED = { min: 1200, max: null };
 const underWay = (over) => anAcceptedRide({ version: 4, status: 'in_progress', ...over });
 const pendingDestination = { quoteId: 'quote-2', ...station, fare: 1500, km: 8, minutes: 19 };
 
-async function chooseStation() {
+async function openPlaces() {
   await renderRide(underWay(), { screens: { ChangeDestination } });
   await press('Change destination');
   await advance(100);
+}
+
+async function chooseStation() {
+  await openPlaces();
   await press(/Central Station/);
 }
 
@@ -44,6 +48,20 @@ test('tells of the lifted cap first, and keeps the old price until the driver ha
   expect(screen.queryByText(/Waiting for Amir/)).toBeNull();
   expect(screen.getByText('To Central Station')).toBeOnTheScreen();
   expect(screen.getByText(/at least €12.00, with no cap/)).toBeOnTheScreen();
+});
+
+test('says how far each place is from the car', async () => {
+  server.on('GET /rides/:id/live', { location: aLocation(3000) });
+  server.on('GET /places/recent', [PLACES.square]);
+  await openPlaces();
+  expect(screen.getByText('3 km')).toBeOnTheScreen();
+});
+
+test('greys a car that has gone silent, as the live trip does', async () => {
+  server.on('GET /rides/:id/live', { location: aLocation(3000) });
+  await chooseStation();
+  await advance(LOCATION_STALE_MS + 1000);
+  expect(screen.getByLabelText('Car, last known position')).toBeOnTheScreen();
 });
 
 test('says why a place is refused, and goes back to choosing', async () => {
@@ -77,7 +95,7 @@ describe('a change that has not reached the driver', () => {
   async function keepOldPlace(answer) {
     server.on('DELETE /rides/ride-1/destination', answer);
     await renderRide(underWay({ pendingDestination }));
-    await press('Keep City Park');
+    await press('Undo the change');
   }
 
   test('can be withdrawn', async () => {

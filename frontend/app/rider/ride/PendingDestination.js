@@ -24,7 +24,7 @@ export function PendingDestination({ ride }) {
     <Notice
       icon="time-outline"
       title={`Waiting for ${driver} to get the change`}
-      action={{ title: `Keep ${ride.dropLabel}`, loading: isLoading, onPress: keep }}
+      action={{ title: 'Undo the change', loading: isLoading, onPress: keep }}
     >
       {`${label} for ${formatMoney(fare, ride.currency)}. Until then, your trip and price stand.`}
     </Notice>
