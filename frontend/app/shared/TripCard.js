@@ -54,7 +54,7 @@ export function TripCard({ trip, amount, currency, note, onPress, children }) {
         <End end="pickup" label={trip.pickupLabel} />
         <End end="drop" label={trip.dropLabel} />
       </Stack>
-      <Row between>
+      <Row between wrap gap="sm">
         <TripStatus trip={trip} amount={amount} />
         {amount === 0 && <Text variant="small">Not charged</Text>}
         {amount > 0 && (
@@ -73,6 +73,6 @@ export function TripCard({ trip, amount, currency, note, onPress, children }) {
 
 const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
-  amount: { flexShrink: 0, fontSize: 17 },
+  amount: { flexShrink: 0, marginLeft: 'auto', fontSize: 17 },
   struck: { textDecorationLine: 'line-through', color: colors.muted },
 });

@@ -30,7 +30,7 @@ export function NextStop({ ride }) {
   const toPickup = ride.status === RIDE.accepted;
   return (
     <Stack gap="xs" accessible>
-      <Row between>
+      <Row between wrap gap="xs">
         {pending || ride.destinationChanged ? (
           <Pill tone="info" label="New destination" />
         ) : (

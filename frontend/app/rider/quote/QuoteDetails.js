@@ -44,7 +44,7 @@ export function PaymentRow({ quote, payment }) {
   const navigation = useNavigation();
   const { text, label = text, icon, tone, onPress } = cardControl(payment);
   return (
-    <Row between>
+    <Row between wrap style={{ rowGap: 0 }}>
       <Touchable label={label} onPress={onPress} style={{ flexShrink: 1 }}>
         <Row gap="sm">
           <Icon name="card" />
