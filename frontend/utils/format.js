@@ -24,6 +24,6 @@ export function formatCountdown(ms) {
 export const formatDate = (time) => dayjs(time).format('D MMM YYYY');
 export const formatDateTime = (time) => dayjs(time).format('D MMM YYYY, HH:mm');
 
-export const formatCard = ({ brand, last4 }) => `${brand} ···· ${last4}`;
+export const formatCard = ({ brand, last4 }) => `${brand} ····\u00a0${last4}`;
 export const firstName = (name) => name.split(/\s+/)[0];
 export const plural = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { paddingVertical: space.lg, textAlignVertical: 'top' },
+  // A margin, since text that scrolls would run through padding and into the border.
+  multiline: { minHeight: 56, marginVertical: space.md, textAlignVertical: 'top' },
   suffix: { flexShrink: 0 },
 });
