@@ -100,4 +100,6 @@ test('an admin’s screens have no serious fault of access', async ({ town }) =>
     await tap(admin, 'Back');
     await expectHeading(admin, 'Admin');
   }
+  await admin.goto(`/app/coop-ride?rideId=${id}`);
+  await scan(admin, 'Card activity');
 });
