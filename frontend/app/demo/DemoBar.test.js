@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { metresBetween } from '../../../common/routeLine.js';
 import { MINUTE, SECOND } from '../../../common/rules.js';
+import { fixAt, parkedAt, planDrive } from '../../../common/simulatedDrive.js';
 import { getLocationState, setPositionSource } from '../../services/location';
 import { noteServerTime, resetServerClock } from '../../services/serverClock';
 import { aDriver, serveShift } from '../../test/driving';
@@ -73,4 +75,23 @@ test('after a skip the driver’s app sends the pings of the time in between', a
   const times = shift.pings.map(({ ts }) => ts);
   expect(times.at(-1) - times[0]).toBeGreaterThan(MINUTE - 5 * SECOND);
   expect(Math.max(...times.slice(1).map((ts, i) => ts - times[i]))).toBeLessThan(8 * SECOND);
+});
+
+test('a skip just after setting off follows the new journey, with no leap', async () => {
+  const ride = anAcceptedRide();
+  const shift = serveShift({ ride });
+  const route = { polyline: aRoute().polyline, turns: [] };
+  let journey = parkedAt(fixAt(planDrive({ ...route, setOffAt: 0 }), 0));
+  server.on('GET /demo/journey', () => journey);
+  server.on('POST /demo/skip', () => noteServerTime(Date.now() + MINUTE) ?? {});
+  await open(DEMO, { user: aDriver(), ride });
+  await advance(2 * SECOND);
+  journey = { ...route, setOffAt: Date.now() };
+  await press('Skip ahead');
+  await advance(5 * SECOND);
+
+  const { pings } = shift;
+  const steps = pings.slice(1).map((ping, i) => metresBetween(pings[i], ping));
+  expect(metresBetween(pings[0], pings.at(-1))).toBeGreaterThan(300);
+  expect(Math.max(...steps)).toBeLessThan(130);
 });
