@@ -242,6 +242,32 @@ describe('a phone that is silent', () => {
   ])('%s gives no figure', async (_, few) => expect(await meterTrip(map, few, ends)).toBeNull());
 });
 
+describe('a GPS that sticks, and comes back only at the drop-off,', () => {
+  const { pings, ends, outside } = trip();
+  function stuckFrom(metres, pingsAtDrop) {
+    const { lat, lng, ts } = outside(metres, 5001).at(-1);
+    return pings.map((ping, i) => {
+      if (i >= pings.length - pingsAtDrop) return { ...ping, ...ends.drop };
+      return ping.ts > ts ? { ...ping, lat, lng, speed: 0 } : ping;
+    });
+  }
+
+  test.each([1, 2, 5])('for %i pings, is metered to there', (count) =>
+    expectKm(5, stuckFrom(3200, count), ends, 0.02),
+  );
+
+  test('having stuck at the pickup, gives no figure', async () =>
+    expect(await meterTrip(map, stuckFrom(30, 2), ends)).toBeNull());
+});
+
+test('a wild last fix adds nothing to a trip that is metered as far as the car', async () => {
+  const { ends, outside } = trip();
+  const driven = outside(2000, 5001);
+  const wild = moved(driven, driven.length - 1, 1, 900);
+  const car = wild.at(-1);
+  await expectKm(1.95, wild, { ...ends, car, completedAt: car.ts }, 0.04);
+});
+
 test('a fast turn just after the start or before the end is not taken for a leap', async () => {
   const corners = [
     [1000, 1080],

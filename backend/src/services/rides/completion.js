@@ -21,7 +21,7 @@ async function meter(ctx, ride, trace, ends) {
 }
 
 /** Meters a trip from its start until a moment. It is slow work, so it runs outside the lock. */
-export async function measureTrip(ctx, ride, until, end = dropOf(ride)) {
+export async function measureTrip(ctx, ride, until, car) {
   await ctx.tracker.flush();
   const startedAt = +ride.startedAt;
   // The pings before Start show a review where it was tapped.
@@ -31,7 +31,7 @@ export async function measureTrip(ctx, ride, until, end = dropOf(ride)) {
       AND ts BETWEEN ${startedAt - LOCATION_STALE_MS}::float8 AND ${until + MARGIN_MS}::float8
     ORDER BY ts LIMIT ${MAX_TRACE_POINTS}`;
   const driven = trace.filter(({ ts }) => ts >= startedAt - MARGIN_MS);
-  const ends = { startedAt, completedAt: until, pickup: pickupOf(ride), drop: end };
+  const ends = { startedAt, completedAt: until, pickup: pickupOf(ride), drop: dropOf(ride), car };
   return { until, trace, km: await meter(ctx, ride, driven, ends) };
 }
 

@@ -1,4 +1,5 @@
 import { metresBetween } from '../../../../../common/routeLine.js';
+import { FAR_FROM_PLACE_METRES } from '../../../../../common/rules.js';
 import { secondsBetween } from './fixes.js';
 import { facing, quickestWay } from './roads.js';
 
@@ -11,6 +12,9 @@ const HASTE = 1.3;
 const AT_PLACE_METRES = 50;
 
 const isQuickEnough = (way, seconds) => way.seconds <= HASTE * seconds + GAP_SECONDS;
+
+const wayBetween = (map, ...places) =>
+  quickestWay(map, ...places.map(({ lat, lng }) => ({ lat, lng })));
 
 /** The likeliest way that fits the time. When none does, the straight line, which cannot be over. */
 export async function bridge(map, leg) {
@@ -36,7 +40,18 @@ export async function silentEnd(map, from, to) {
   const seconds = secondsBetween(from, to);
   const straight = metresBetween(from, to);
   if (!(seconds > GAP_SECONDS && straight > AT_PLACE_METRES)) return { metres: 0 };
-  const way = await quickestWay(map, ...[from, to].map(({ lat, lng }) => ({ lat, lng })));
+  const way = await wayBetween(map, from, to);
   if (way && isQuickEnough(way, seconds)) return { metres: way.metres, unseenSeconds: seconds };
   return { metres: 0, unknownMetres: seconds > GUESS_AFTER_SECONDS ? straight : 0 };
+}
+
+/** Whether the GPS stuck, and came back only at the drop-off. */
+export const hasLeaptTo = (drop, lastFix, lastPing) =>
+  metresBetween(lastPing, drop) <= AT_PLACE_METRES &&
+  metresBetween(lastFix, drop) > FAR_FROM_PLACE_METRES;
+
+/** The leg that a stuck GPS hid. The car did drive it, but nothing tells when it set off. */
+export async function stuckEnd(map, from, to) {
+  const way = await wayBetween(map, from, to);
+  return { metres: way?.metres ?? metresBetween(from, to), unseenSeconds: Infinity };
 }

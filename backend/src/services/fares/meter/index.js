@@ -1,7 +1,7 @@
-import { sum } from 'd3-array';
+import { greatest, sum } from 'd3-array';
 import { metresBetween } from '../../../../../common/routeLine.js';
 import { believableFixes, noiseOf } from './fixes.js';
-import { GUESS_AFTER_SECONDS, silentEnd } from './gaps.js';
+import { GUESS_AFTER_SECONDS, hasLeaptTo, silentEnd, stuckEnd } from './gaps.js';
 import { measureLegs } from './legs.js';
 import { withoutDrift } from './standing.js';
 
@@ -27,6 +27,7 @@ function stretchesOf(points) {
 /**
  * The kilometres driven, or null when the pings are too few to tell. They may come in any order.
  * `ends`, `{ startedAt, completedAt, pickup, drop }`, covers a phone that was silent at either end.
+ * Its `car` is where to stop instead, on a trip that the driver has not completed.
  */
 export async function meterTrip(map, pings, ends) {
   const fixes = believableFixes(pings);
@@ -39,7 +40,10 @@ export async function meterTrip(map, pings, ends) {
   }
   if (ends) {
     legs.push(await silentEnd(map, { ...ends.pickup, ts: ends.startedAt }, fixes[0]));
-    legs.push(await silentEnd(map, fixes.at(-1), { ...ends.drop, ts: ends.completedAt }));
+    const lastPing = greatest(pings, ({ ts }) => ts);
+    const lastLeg = hasLeaptTo(ends.drop, fixes.at(-1), lastPing) ? stuckEnd : silentEnd;
+    const end = { ...(ends.car ?? ends.drop), ts: ends.completedAt };
+    legs.push(await lastLeg(map, fixes.at(-1), end));
   }
 
   const metres = sum(legs, (leg) => leg.metres);
