@@ -77,18 +77,19 @@ test('after a skip the driver’s app sends the pings of the time in between', a
   expect(Math.max(...times.slice(1).map((ts, i) => ts - times[i]))).toBeLessThan(8 * SECOND);
 });
 
-test('a skip just after setting off follows the new journey, with no leap', async () => {
+test('a skip just after setting off waits for the new journey, and makes no leap', async () => {
   const ride = anAcceptedRide();
   const shift = serveShift({ ride });
   const route = { polyline: aRoute().polyline, turns: [] };
-  let journey = parkedAt(fixAt(planDrive({ ...route, setOffAt: 0 }), 0));
-  server.on('GET /demo/journey', () => journey);
+  server.on('GET /demo/journey', parkedAt(fixAt(planDrive({ ...route, setOffAt: 0 }), 0)));
   server.on('POST /demo/skip', () => noteServerTime(Date.now() + MINUTE) ?? {});
   await open(DEMO, { user: aDriver(), ride });
   await advance(2 * SECOND);
-  journey = { ...route, setOffAt: Date.now() };
+  const journey = { ...route, setOffAt: Date.now() };
+  const slowly = () => new Promise((resolve) => setTimeout(resolve, 1.5 * SECOND, journey));
+  server.on('GET /demo/journey', slowly);
   await press('Skip ahead');
-  await advance(5 * SECOND);
+  await advance(8 * SECOND);
 
   const { pings } = shift;
   const steps = pings.slice(1).map((ping, i) => metresBetween(pings[i], ping));
