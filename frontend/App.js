@@ -8,9 +8,9 @@ import { Navigation } from './app/navigation/Navigation';
 import { DeviceFrame } from './components/DeviceFrame';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { OfflineBanner } from './components/OfflineBanner';
-import { watchConnection } from './services/connection';
 import { watchForeground, watchLeaving } from './services/foreground';
-import { appForegrounded, appLeft, connectionChanged } from './store/connection';
+import { watchConnection } from './services/server/connection';
+import { appForegrounded, appLeft, connectionChanged } from './store/connection/slice';
 
 export function App({ store, persistor }) {
   useEffect(() => watchConnection((online) => store.dispatch(connectionChanged(online))), [store]);

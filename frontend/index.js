@@ -1,5 +1,5 @@
 // First, because the system may start the app for this task alone.
-import './services/locationTask';
+import './services/shift/backgroundTask';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { createStore } from './store';

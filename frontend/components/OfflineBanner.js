@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { OFFLINE } from '../services/api';
-import { selectOnline } from '../store/connection';
+import { OFFLINE } from '../services/server/api';
+import { selectOnline } from '../store/connection/slice';
 import { space, tones } from '../theme';
 import { Icon, Row, Text } from './kit';
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { serverNow } from '../services/serverClock';
+import { serverNow } from '../services/server/clock';
 
 /** The server's time, renewed at an interval, for countdowns that a wrong phone clock cannot bend. */
 export function useNow(intervalMs = 1000) {

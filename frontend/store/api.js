@@ -1,8 +1,8 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { OFFLINE, request } from '../services/api';
-import { recheckConnection } from '../services/connection';
-import { toast } from '../services/toast';
-import { selectOnline } from './connection';
+import { toast } from '../services/alerts/toast';
+import { OFFLINE, request } from '../services/server/api';
+import { recheckConnection } from '../services/server/connection';
+import { selectOnline } from './connection/slice';
 
 const PAGE_SIZE = 30;
 

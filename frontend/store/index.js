@@ -1,25 +1,25 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, REHYDRATE } from 'redux-persist';
-import { accountMiddleware } from './account';
+import { accountMiddleware } from './account/endpoints';
+import { locationPromptReducer } from './account/locationPrompt';
+import { sessionReducer, signedOut } from './account/slice';
 import { api } from './api';
-import { bookingReducer } from './booking';
-import { connectionReducer } from './connection';
-import { demoMiddleware, demoReducer } from './demo';
-import { deviceReducer } from './device';
-import { deviceMiddleware } from './deviceMiddleware';
-import { driverAlertMiddleware } from './driverAlertMiddleware';
-import { lastSeenMiddleware, lastSeenReducer } from './lastSeen';
-import { locationPromptReducer } from './locationPrompt';
-import { offerReducer } from './offer';
+import { bookingReducer } from './booking/slice';
+import { realtimeMiddleware } from './connection/listeners';
+import { connectionReducer } from './connection/slice';
+import { demoMiddleware, demoReducer } from './demo/slice';
+import { driverAlertMiddleware } from './driver/alertListeners';
+import { deviceReducer } from './driver/device';
+import { deviceMiddleware } from './driver/deviceListeners';
+import { offerReducer } from './driver/offer';
+import { shiftMiddleware } from './driver/shiftListeners';
+import { tapMiddleware } from './driver/tapListeners';
+import { tapsReducer } from './driver/taps';
 import { persisted } from './persistence';
-import { realtimeMiddleware } from './realtimeMiddleware';
-import { rideReducer } from './ride';
-import { rideMiddleware } from './rideMiddleware';
-import { sessionReducer, signedOut } from './session';
-import { shiftMiddleware } from './shiftMiddleware';
-import { tapMiddleware } from './tapMiddleware';
-import { tapsReducer } from './taps';
-import { trackingReducer } from './tracking';
+import { lastSeenMiddleware, lastSeenReducer } from './ride/lastSeen';
+import { rideMiddleware } from './ride/listeners';
+import { rideReducer } from './ride/slice';
+import { trackingReducer } from './ride/tracking';
 
 const reducers = {
   [api.reducerPath]: api.reducer,

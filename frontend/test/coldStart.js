@@ -5,7 +5,7 @@ import { phone } from './phone';
 const SURVIVORS = Object.entries({
   '@react-native-async-storage/async-storage': require('@react-native-async-storage/async-storage'),
   'expo-secure-store': require('expo-secure-store'),
-  '../services/api': require('../services/api'),
+  '../services/server/api': require('../services/server/api'),
   './fakeSocket': require('./fakeSocket'),
   './phone': require('./phone'),
 });
@@ -25,7 +25,7 @@ function killApp() {
 export function startHeadless() {
   killApp();
   phone.lock();
-  require('../services/locationTask');
+  require('../services/shift/backgroundTask');
 }
 
 /** Starts the app as a tap on its icon does, and resolves to its store. */

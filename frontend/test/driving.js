@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { DRIVER_TAPS, isTracked } from '../../common/rides.js';
 import { HOUR, OFFER_MS, SECOND } from '../../common/rules.js';
-import { shareLocation } from '../services/locationSharing';
-import { userUpdated } from '../store/session';
+import { shareLocation } from '../services/shift/sharing';
+import { userUpdated } from '../store/account/slice';
 import { fakeSocket } from './fakeSocket';
 import { aCoop, aUser, PLACES } from './fixtures';
 import { DRIVER, onRoad } from './liveRide';

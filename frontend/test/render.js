@@ -4,7 +4,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { KitProvider } from '../components/kit';
 import { DOUBLE_TAP_MS } from '../components/kit/Button';
-import { writeToken } from '../services/tokenStorage';
+import { writeToken } from '../services/server/tokenStorage';
 import { createStore } from '../store';
 import { aUser } from './fixtures';
 

@@ -1,4 +1,4 @@
-import { client } from '../services/api';
+import { client } from '../services/server/api';
 
 const REFUSED = Symbol('refused');
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { resetServerClock } from '../services/serverClock';
-import { clearToken } from '../services/tokenStorage';
+import { resetServerClock } from '../services/server/clock';
+import { clearToken } from '../services/server/tokenStorage';
 import { phone } from './phone';
 import { server } from './server';
 

@@ -5,13 +5,13 @@ import { useSelector } from 'react-redux';
 import { Card, ListRow, Pill, Screen } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { RowGroup } from '../../components/RowGroup';
+import { selectUser } from '../../store/account/slice';
 import {
   useCoopRidesInfiniteQuery,
   useDeletionsInfiniteQuery,
   useMembersInfiniteQuery,
-} from '../../store/admin';
-import { useCoopQuery } from '../../store/coops';
-import { selectUser } from '../../store/session';
+} from '../../store/admin/endpoints';
+import { useCoopQuery } from '../../store/coops/endpoints';
 import { radius } from '../../theme';
 import { useFreshWhileShown } from './useFreshWhileShown';
 

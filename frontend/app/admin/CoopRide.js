@@ -11,7 +11,7 @@ import {
   Stack,
 } from '../../components/kit';
 import { RowGroup } from '../../components/RowGroup';
-import { useGetRideQuery } from '../../store/rideApi';
+import { useGetRideQuery } from '../../store/ride/endpoints';
 import { formatDateTime } from '../../utils/format';
 import { ChargesCard } from '../shared/receipt/ChargesCard';
 import { endingReason } from '../shared/receipt/ending';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, PagedList, Screen } from '../../components/kit';
-import { useCoopRidesInfiniteQuery } from '../../store/admin';
+import { useCoopRidesInfiniteQuery } from '../../store/admin/endpoints';
 import { TripCard } from '../shared/TripCard';
 import { Doubts } from './rides/Doubts';
 

@@ -12,7 +12,7 @@ import {
   toast,
   useConfirm,
 } from '../../components/kit';
-import { useDeletionsInfiniteQuery, useFinishDeletionMutation } from '../../store/admin';
+import { useDeletionsInfiniteQuery, useFinishDeletionMutation } from '../../store/admin/endpoints';
 import { formatDate, plural } from '../../utils/format';
 
 const URGENT_DAYS = 7;

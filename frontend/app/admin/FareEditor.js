@@ -14,8 +14,8 @@ import {
   useShortScreen,
 } from '../../components/kit';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useCoopQuery } from '../../store/coops';
-import { selectUser } from '../../store/session';
+import { selectUser } from '../../store/account/slice';
+import { useCoopQuery } from '../../store/coops/endpoints';
 import { describeChanges, RATE_LABELS } from '../shared/fares/rates';
 import { BriefFarePreview, FarePreview } from './fares/FarePreview';
 import { useFareForm } from './fares/useFareForm';

@@ -9,7 +9,7 @@ import {
   Stars,
   Text,
 } from '../../components/kit';
-import { useFlaggedRatingsInfiniteQuery } from '../../store/admin';
+import { useFlaggedRatingsInfiniteQuery } from '../../store/admin/endpoints';
 import { formatDateTime } from '../../utils/format';
 
 function FlaggedRating({ rating }) {

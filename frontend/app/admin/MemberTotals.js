@@ -11,7 +11,7 @@ import {
   Stack,
   Text,
 } from '../../components/kit';
-import { useMemberTotalsQuery } from '../../store/admin';
+import { useMemberTotalsQuery } from '../../store/admin/endpoints';
 import { space } from '../../theme';
 import { plural } from '../../utils/format';
 import { addWeeks, formatWeek } from '../../utils/weeks';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { EmptyState, PagedList, Screen, Segments } from '../../components/kit';
-import { useMembersInfiniteQuery } from '../../store/admin';
+import { useMembersInfiniteQuery } from '../../store/admin/endpoints';
 import { MemberCard } from './members/MemberCard';
 import { useFreshWhileShown } from './useFreshWhileShown';
 

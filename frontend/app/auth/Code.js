@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { signInCode } from '../../../common/fields.js';
 import { Button, Field, Notice, Screen, Text, toast } from '../../components/kit';
-import { useSendCodeMutation, useVerifyCodeMutation } from '../../store/account';
-import { selectSentCode } from '../../store/session';
+import { useNow } from '../../hooks/useNow';
+import { useSendCodeMutation, useVerifyCodeMutation } from '../../store/account/endpoints';
+import { selectSentCode } from '../../store/account/slice';
 import { colors } from '../../theme';
 import { formatCountdown } from '../../utils/format';
-import { useNow } from '../../hooks/useNow';
 import { reportRefusal } from './reportRefusal';
 
 const DIGITS = { fontSize: 24, fontWeight: '700', letterSpacing: 8 };

@@ -3,8 +3,8 @@ import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 import { personName } from '../../../common/fields.js';
 import { Button, Choice, FormField, Screen, Text, useZodForm } from '../../components/kit';
-import { signOut, useUpdateNameMutation } from '../../store/account';
-import { modeChosen } from '../../store/session';
+import { signOut, useUpdateNameMutation } from '../../store/account/endpoints';
+import { modeChosen } from '../../store/account/slice';
 import { space } from '../../theme';
 
 const schema = z.object({ name: personName });

@@ -12,8 +12,8 @@ import {
   Text,
   toast,
 } from '../../components/kit';
-import { useConfigQuery, useSendCodeMutation } from '../../store/account';
-import { selectExpired } from '../../store/session';
+import { useConfigQuery, useSendCodeMutation } from '../../store/account/endpoints';
+import { selectExpired } from '../../store/account/slice';
 import { colors, space } from '../../theme';
 import { reportRefusal } from './reportRefusal';
 import { TownPicture } from './TownPicture';

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { readToken } from '../../services/tokenStorage';
+import { readToken } from '../../services/server/tokenStorage';
 import { aUser } from '../../test/fixtures';
 import { advance, press } from '../../test/render';
 import { renderApp } from '../../test/renderApp';

@@ -3,7 +3,7 @@ import { metresBetween } from '../../../common/routeLine.js';
 import { MINUTE, SECOND } from '../../../common/rules.js';
 import { fixAt, parkedAt, planDrive } from '../../../common/simulatedDrive.js';
 import { getLocationState, setPositionSource } from '../../services/location';
-import { noteServerTime, resetServerClock } from '../../services/serverClock';
+import { noteServerTime, resetServerClock } from '../../services/server/clock';
 import { aDriver, serveShift } from '../../test/driving';
 import { aUser, PLACES } from '../../test/fixtures';
 import { anAcceptedRide, aRoute } from '../../test/liveRide';

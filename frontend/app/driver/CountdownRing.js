@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { OFFER_MS, SECOND } from '../../../common/rules.js';
 import { Text } from '../../components/kit';
-import { timeLeftOf } from '../../store/offer';
+import { useNow } from '../../hooks/useNow';
+import { timeLeftOf } from '../../store/driver/offer';
 import { colors, tones } from '../../theme';
 import { plural } from '../../utils/format';
-import { useNow } from '../../hooks/useNow';
 
 const SIZE = 64;
 const STROKE = 6;

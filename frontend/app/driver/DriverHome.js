@@ -14,12 +14,12 @@ import {
   Text,
 } from '../../components/kit';
 import { useLocationState } from '../../hooks/useMyPosition';
-import { OFFLINE_REASONS } from '../../services/driverAlerts';
+import { OFFLINE_REASONS } from '../../services/alerts/driverAlerts';
 import { troubleOf } from '../../services/location';
-import { selectOnline } from '../../store/connection';
-import { selectDrivingHere } from '../../store/device';
-import { useEarningsInfiniteQuery } from '../../store/earnings';
-import { selectUser } from '../../store/session';
+import { selectUser } from '../../store/account/slice';
+import { selectOnline } from '../../store/connection/slice';
+import { selectDrivingHere } from '../../store/driver/device';
+import { useEarningsInfiniteQuery } from '../../store/driver/earnings';
 import { colors, space } from '../../theme';
 import { plural } from '../../utils/format';
 import { LocationTrouble } from './LocationTrouble';

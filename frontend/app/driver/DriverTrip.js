@@ -14,10 +14,10 @@ import {
 import { TripMap } from '../../components/map/TripMap';
 import { useLocationState } from '../../hooks/useMyPosition';
 import { sourceNow, troubleOf } from '../../services/location';
-import { serverNow } from '../../services/serverClock';
-import { selectDrivingHere } from '../../store/device';
-import { selectTappedRide } from '../../store/taps';
-import { selectRoute } from '../../store/tracking';
+import { serverNow } from '../../services/server/clock';
+import { selectDrivingHere } from '../../store/driver/device';
+import { selectTappedRide } from '../../store/driver/taps';
+import { selectRoute } from '../../store/ride/tracking';
 import { CoopContact } from '../shared/receipt/CoopContact';
 import { LocationTrouble } from './LocationTrouble';
 import { NotSharing } from './NotSharing';

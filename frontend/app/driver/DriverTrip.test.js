@@ -1,8 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { SECOND } from '../../../common/rules.js';
-import { connectionChanged } from '../../store/connection';
-import { selectRide } from '../../store/ride';
+import { connectionChanged } from '../../store/connection/slice';
+import { selectRide } from '../../store/ride/slice';
 import { drive, driverStore, serveShift } from '../../test/driving';
 import { fakeSocket } from '../../test/fakeSocket';
 import { PLACES } from '../../test/fixtures';

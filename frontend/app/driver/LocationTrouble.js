@@ -1,6 +1,6 @@
 import { Notice } from '../../components/kit';
 import { useLocationState } from '../../hooks/useMyPosition';
-import { LOCATION_TROUBLES } from '../../services/driverAlerts';
+import { LOCATION_TROUBLES } from '../../services/alerts/driverAlerts';
 import { openLocationSettings, requestPermission, troubleOf } from '../../services/location';
 
 const ALLOW = { title: 'Allow location', onPress: requestPermission };

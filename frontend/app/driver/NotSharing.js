@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
 import { Notice } from '../../components/kit';
+import { Notifier } from '../../services/alerts/Notifier';
 import { requestPermission } from '../../services/location';
-import { Notifier } from '../../services/Notifier';
-import { startedDrivingHere } from '../../store/device';
+import { startedDrivingHere } from '../../store/driver/device';
 
 /** For a shift that began on another device, or before this sign-in. */
 export function NotSharing() {

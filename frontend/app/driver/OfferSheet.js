@@ -3,8 +3,8 @@ import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatMoney } from '../../../common/money.js';
 import { Button, ModalSheet, RouteCard, Row, Stack, StatTile, Text } from '../../components/kit';
-import { acceptOffer, declineOffer, selectOffer, timeLeftOf } from '../../store/offer';
-import { offerClosed } from '../../store/realtimeActions';
+import { offerClosed } from '../../store/connection/events';
+import { acceptOffer, declineOffer, selectOffer, timeLeftOf } from '../../store/driver/offer';
 import { formatDistance, formatEta } from '../../utils/format';
 import { CountdownRing } from './CountdownRing';
 

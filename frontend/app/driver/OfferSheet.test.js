@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { HOUR, SECOND } from '../../../common/rules.js';
-import { selectRide } from '../../store/ride';
+import { selectRide } from '../../store/ride/slice';
 import { anOffer, driverStore, serveShift } from '../../test/driving';
 import { fakeSocket } from '../../test/fakeSocket';
 import { anAcceptedRide } from '../../test/liveRide';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { openAlertSettings } from '../../services/deviceAlerts';
+import { openAlertSettings } from '../../services/alerts/deviceAlerts';
+import { Notifier } from '../../services/alerts/Notifier';
 import { watchForeground } from '../../services/foreground';
-import { Notifier } from '../../services/Notifier';
 
 /** `allow` asks, or opens the settings where the system no longer does. */
 export function useAlertsAllowed() {

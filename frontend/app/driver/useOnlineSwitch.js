@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { toast, useConfirm } from '../../components/kit';
-import { LOCATION_TROUBLES } from '../../services/driverAlerts';
+import { LOCATION_TROUBLES } from '../../services/alerts/driverAlerts';
+import { Notifier } from '../../services/alerts/Notifier';
 import {
   getLocationState,
   refreshAccess,
   requestPermission,
   troubleOf,
 } from '../../services/location';
-import { Notifier } from '../../services/Notifier';
-import { useSetOnlineMutation } from '../../store/driver';
+import { useSetOnlineMutation } from '../../store/driver/endpoints';
 
 const WHY_LOCATION = {
   title: 'Share your location to drive',

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Icon } from '../../components/kit';
-import { selectIsAdmin, selectMode } from '../../store/session';
+import { selectIsAdmin, selectMode } from '../../store/account/slice';
 import { colors, space } from '../../theme';
 import { ADMIN_TABS, DRIVER_TABS, RIDER_TABS } from './screens';
 

@@ -17,10 +17,13 @@ import {
 } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { useSteadyPoint } from '../../hooks/useSteadyPoint';
-import { isRefusal } from '../../services/api';
-import { selectRide } from '../../store/ride';
-import { useChangeDestinationMutation, useQuoteDestinationMutation } from '../../store/rideApi';
-import { selectDriverLocation } from '../../store/tracking';
+import { isRefusal } from '../../services/server/api';
+import {
+  useChangeDestinationMutation,
+  useQuoteDestinationMutation,
+} from '../../store/ride/endpoints';
+import { selectRide } from '../../store/ride/slice';
+import { selectDriverLocation } from '../../store/ride/tracking';
 import { space } from '../../theme';
 import { PlacePicker } from './places/PlacePicker';
 import { PriceHold, QuoteHeadline, useQuoteLapsed } from './quote/QuoteParts';

@@ -16,9 +16,9 @@ import {
 } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { useSteadyPoint } from '../../hooks/useSteadyPoint';
-import { tripPlanned } from '../../store/booking';
-import { useRecentPlacesQuery } from '../../store/places';
-import { selectUser } from '../../store/session';
+import { selectUser } from '../../store/account/slice';
+import { useRecentPlacesQuery } from '../../store/booking/places';
+import { tripPlanned } from '../../store/booking/slice';
 import { colors, radius, shadow, size, space } from '../../theme';
 import { firstName } from '../../utils/format';
 import { NotServed, useCoverage } from './NotServed';

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { persistStore } from 'redux-persist';
 import { createStore } from '../../store';
-import { connectionChanged } from '../../store/connection';
+import { connectionChanged } from '../../store/connection/slice';
 import { fakeSocket } from '../../test/fakeSocket';
 import { aCoop } from '../../test/fixtures';
 import { aLocation, anAcceptedRide, aRoute, carMarker, metresToGo } from '../../test/liveRide';

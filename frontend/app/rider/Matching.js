@@ -16,12 +16,12 @@ import {
 } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { CardPicker } from '../../components/payment/CardPicker';
-import { useCardsQuery } from '../../store/cards';
-import { selectOnline } from '../../store/connection';
-import { rideDismissed } from '../../store/ride';
+import { useNow } from '../../hooks/useNow';
+import { useCardsQuery } from '../../store/account/cards';
+import { selectOnline } from '../../store/connection/slice';
+import { rideDismissed } from '../../store/ride/slice';
 import { colors } from '../../theme';
 import { formatCard, formatCountdown } from '../../utils/format';
-import { useNow } from '../../hooks/useNow';
 import { TripSummary } from './ride/TripSummary';
 import { useCancelRide } from './ride/useCancelRide';
 import { useRequestAgain } from './ride/useRequestAgain';

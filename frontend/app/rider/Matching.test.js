@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { selectRide } from '../../store/ride';
+import { selectRide } from '../../store/ride/slice';
 import { aCard, aQuote, aRide, PLACES } from '../../test/fixtures';
 import { anAcceptedRide } from '../../test/liveRide';
 import { advance, press } from '../../test/render';

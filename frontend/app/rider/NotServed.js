@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { metresBetween } from '../../../common/routeLine.js';
 import { Notice } from '../../components/kit';
-import { useCoverageQuery, useNearbyCoopsQuery } from '../../store/coops';
+import { useCoverageQuery, useNearbyCoopsQuery } from '../../store/coops/endpoints';
 
 /** Any farther, and a map of both the rider and the area would show neither. */
 const SHOWN_TOGETHER_METRES = 40_000;

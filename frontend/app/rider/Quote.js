@@ -12,9 +12,9 @@ import {
 } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { CardPicker } from '../../components/payment/CardPicker';
-import { isRefusal, OFFLINE } from '../../services/api';
-import { selectOnline } from '../../store/connection';
-import { selectUser } from '../../store/session';
+import { isRefusal, OFFLINE } from '../../services/server/api';
+import { selectUser } from '../../store/account/slice';
+import { selectOnline } from '../../store/connection/slice';
 import { space } from '../../theme';
 import { NotServed, useServedAreas } from './NotServed';
 import { usePlanning } from './places/usePlanning';

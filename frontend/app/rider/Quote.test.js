@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LOCATION_STALE_MS, MINUTE, QUOTE_VALID_MS, SECOND } from '../../../common/rules.js';
 import { DOUBLE_TAP_MS } from '../../components/kit/Button';
-import { REQUEST_TIMEOUT_MS } from '../../services/api';
 import { refreshAccess } from '../../services/location';
-import { noteServerTime } from '../../services/serverClock';
+import { REQUEST_TIMEOUT_MS } from '../../services/server/api';
+import { noteServerTime } from '../../services/server/clock';
 import { bodiesOf, standInServedTown } from '../../test/booking';
 import { aCard, aQuote, aRide, aUser, PLACES } from '../../test/fixtures';
 import { phone } from '../../test/phone';

@@ -4,8 +4,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, Icon, ListRow, Screen, Stack, Text } from '../../components/kit';
 import { useLocationState } from '../../hooks/useMyPosition';
 import { requestPermission } from '../../services/location';
-import { locationPromptAnswered, selectLocationPromptAnswered } from '../../store/locationPrompt';
-import { selectMode } from '../../store/session';
+import {
+  locationPromptAnswered,
+  selectLocationPromptAnswered,
+} from '../../store/account/locationPrompt';
+import { selectMode } from '../../store/account/slice';
 import { colors, radius, space } from '../../theme';
 
 const PRIVACY = {

@@ -11,7 +11,7 @@ import {
   Stack,
   Text,
 } from '../../components/kit';
-import { modeChosen, selectUser } from '../../store/session';
+import { modeChosen, selectUser } from '../../store/account/slice';
 import { colors, space } from '../../theme';
 import { DriverHome } from '../driver/DriverHome';
 import { Application } from './profile/Application';

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { EVENT } from '../../../common/events.js';
-import { selectMode } from '../../store/session';
+import { selectMode } from '../../store/account/slice';
 import { anAdmin, fill } from '../../test/coop';
 import { aDriver } from '../../test/driving';
 import { aCoop, aUser } from '../../test/fixtures';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { toast } from '../../components/kit';
-import { Notifier } from '../../services/Notifier';
+import { Notifier } from '../../services/alerts/Notifier';
 
 const TOAST_OF = { good: 'success', info: 'info', warning: 'error', danger: 'error' };
 

@@ -17,7 +17,7 @@ import {
   Stack,
   Text,
 } from '../../components/kit';
-import { useCoopQuery } from '../../store/coops';
+import { useCoopQuery } from '../../store/coops/endpoints';
 import { formatDate, formatDateTime, formatKm, formatMinutes } from '../../utils/format';
 import { changedRates } from './fares/rates';
 import { CoopContact } from './receipt/CoopContact';

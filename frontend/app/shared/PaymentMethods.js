@@ -12,7 +12,11 @@ import {
   useConfirm,
 } from '../../components/kit';
 import { useAddCard } from '../../components/payment/useAddCard';
-import { useCardsQuery, useRemoveCardMutation, useSetDefaultCardMutation } from '../../store/cards';
+import {
+  useCardsQuery,
+  useRemoveCardMutation,
+  useSetDefaultCardMutation,
+} from '../../store/account/cards';
 import { tones } from '../../theme';
 import { formatCard } from '../../utils/format';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Screen, useConfirm } from '../../components/kit';
-import { signOut } from '../../store/account';
-import { selectUser } from '../../store/session';
+import { signOut } from '../../store/account/endpoints';
+import { selectUser } from '../../store/account/slice';
 import { Driving } from './profile/Driving';
 import { Identity } from './profile/Identity';
 import { Privacy } from './profile/Privacy';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { MAX_PHOTO_BYTES } from '../../../common/rules.js';
-import { readToken } from '../../services/tokenStorage';
-import { selectMode, selectUser, signedOut } from '../../store/session';
+import { readToken } from '../../services/server/tokenStorage';
+import { selectMode, selectUser, signedOut } from '../../store/account/slice';
 import { fill } from '../../test/coop';
 import { aDriver, serveShift } from '../../test/driving';
 import { aCoop, aUser } from '../../test/fixtures';

@@ -11,9 +11,9 @@ import {
   useConfirm,
 } from '../../components/kit';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { partIn, rideDismissed } from '../../store/ride';
-import { useGetRideQuery } from '../../store/rideApi';
-import { selectUser } from '../../store/session';
+import { selectUser } from '../../store/account/slice';
+import { useGetRideQuery } from '../../store/ride/endpoints';
+import { partIn, rideDismissed } from '../../store/ride/slice';
 import { formatDateTime } from '../../utils/format';
 import { ChargesCard } from './receipt/ChargesCard';
 import { CoopContact } from './receipt/CoopContact';

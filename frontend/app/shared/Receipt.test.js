@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { selectRide } from '../../store/ride';
+import { selectRide } from '../../store/ride/slice';
 import { aCard, aUser } from '../../test/fixtures';
 import { aCharge, aCompletedRide, DRIVER } from '../../test/liveRide';
 import { press, renderScreen } from '../../test/render';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { EmptyState, PagedList, Screen } from '../../components/kit';
-import { selectUser } from '../../store/session';
-import { useTripsInfiniteQuery } from '../../store/trips';
+import { selectUser } from '../../store/account/slice';
+import { useTripsInfiniteQuery } from '../../store/ride/trips';
 import { TripCard } from './TripCard';
 
 export function Trips() {

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { rideReceived } from '../../store/ride';
+import { rideReceived } from '../../store/ride/slice';
 import { aRide } from '../../test/fixtures';
 import { aCompletedRide } from '../../test/liveRide';
 import { advance, currentRoute, press, renderScreen, SETTLE_MS } from '../../test/render';

@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
-import { isRefusal } from '../../services/api';
+import { isRefusal } from '../../services/server/api';
 import { space } from '../../theme';
 import { Spinner } from './Icon';
 import { EmptyState, Notice } from './Notice';

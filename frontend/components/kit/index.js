@@ -1,4 +1,4 @@
-export { toast } from '../../services/toast';
+export { toast } from '../../services/alerts/toast';
 export { Button, GuardedButton, IconButton, Touchable } from './Button';
 export { Card, ListRow, StatTile } from './Card';
 export { Choice, Segments, Switch } from './choices';

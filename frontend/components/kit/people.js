@@ -1,5 +1,5 @@
 import { Avatar as PaperAvatar } from 'react-native-paper';
-import { SERVER_URL } from '../../services/serverAddress';
+import { SERVER_URL } from '../../services/server/address';
 import { colors, size as sizes } from '../../theme';
 import { plural } from '../../utils/format';
 import { Touchable } from './Button';

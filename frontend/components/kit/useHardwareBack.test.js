@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { ChangeDestination } from '../../app/rider/ChangeDestination';
-import { selectUser } from '../../store/session';
+import { selectUser } from '../../store/account/slice';
 import { aUser } from '../../test/fixtures';
 import { aCompletedRide, anAcceptedRide } from '../../test/liveRide';
 import { advance, currentRoute, press, renderScreen, SETTLE_MS } from '../../test/render';

@@ -13,7 +13,7 @@ import {
 } from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
-import { SERVER_URL } from '../../services/serverAddress';
+import { SERVER_URL } from '../../services/server/address';
 import { AREA_FILL, AREA_STROKE, CAMERA_MOVE_MS, LINE_WIDTH, LINK_WIDTH } from './appearance';
 import { FIRST_LABEL_LAYER, FIRST_ROAD_LAYER, tileStyle } from './tileStyle';
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { serverNow } from '../../services/serverClock';
+import { serverNow } from '../../services/server/clock';
 import { advanceCar, carAt } from '../../utils/carMotion';
 
 const FRAME_MS = 1000 / 30;

@@ -1,4 +1,4 @@
-import { useCardsQuery } from '../../store/cards';
+import { useCardsQuery } from '../../store/account/cards';
 import { formatCard } from '../../utils/format';
 import { Button, Choice, ModalSheet, QueryView } from '../kit';
 import { useAddCard } from './useAddCard';

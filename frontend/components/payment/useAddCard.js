@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { getLocationState } from '../../services/location';
 import { paymentSheetFor } from '../../services/PaymentSheet';
-import { useLazyConfigQuery } from '../../store/account';
-import { useAddCardMutation, useLazyLikelyCoopIdQuery } from '../../store/cards';
+import { useAddCardMutation, useLazyLikelyCoopIdQuery } from '../../store/account/cards';
+import { useLazyConfigQuery } from '../../store/account/endpoints';
 import { toast, useAsk } from '../kit';
 import { TestCardSheet } from './TestCardSheet';
 

@@ -2,7 +2,7 @@ import { formatAmount, formatMoney } from '../../../../common/money.js';
 import { Figure } from '../../../components/Figure';
 import { Card, Notice, Spinner, Stack, Text } from '../../../components/kit';
 import { useDebounced } from '../../../hooks/useDebounced';
-import { useFarePreviewQuery } from '../../../store/admin';
+import { useFarePreviewQuery } from '../../../store/admin/endpoints';
 import { formatKm, formatMinutes } from '../../../utils/format';
 
 const TYPING_PAUSE_MS = 300;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { minorUnits, RATE_NAMES } from '../../../../common/fields.js';
 import { editableAmount, parseAmount } from '../../../../common/money.js';
 import { toast, useConfirm } from '../../../components/kit';
-import { useLazyFarePreviewQuery, usePublishFaresMutation } from '../../../store/admin';
+import { useLazyFarePreviewQuery, usePublishFaresMutation } from '../../../store/admin/endpoints';
 import { describeChanges } from '../../shared/fares/rates';
 
 const byRate = (valueOf) => Object.fromEntries(RATE_NAMES.map((rate) => [rate, valueOf(rate)]));

@@ -1,7 +1,7 @@
 import { reason } from '../../../../common/fields.js';
 import { Button, Row, Text, toast, useAsk, useConfirm } from '../../../components/kit';
 import { TextQuestion } from '../../../components/TextQuestion';
-import { useDecideMutation } from '../../../store/admin';
+import { useDecideMutation } from '../../../store/admin/endpoints';
 import { DECISIONS } from './decisions';
 
 function DecisionButton({ member, decision }) {

@@ -13,8 +13,8 @@ import {
   Stack,
   Text,
 } from '../../../components/kit';
-import { serverNow } from '../../../services/serverClock';
-import { selectUser } from '../../../store/session';
+import { serverNow } from '../../../services/server/clock';
+import { selectUser } from '../../../store/account/slice';
 import { formatDateTime, plural } from '../../../utils/format';
 import { STANDINGS, vehicleRow } from '../../shared/profile/standing';
 import { Decide } from './Decide';

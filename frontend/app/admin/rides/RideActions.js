@@ -7,7 +7,7 @@ import {
   useEndRideMutation,
   useMarkReviewedMutation,
   useRefundRideMutation,
-} from '../../../store/admin';
+} from '../../../store/admin/endpoints';
 
 const SHARING_A_ROW = { flexGrow: 1 };
 

@@ -1,5 +1,5 @@
 import { Button, toast, useConfirm } from '../../../components/kit';
-import { useCancelAsDriverMutation } from '../../../store/driver';
+import { useCancelAsDriverMutation } from '../../../store/driver/endpoints';
 import { firstName } from '../../../utils/format';
 
 export function CancelRide({ ride }) {

@@ -4,9 +4,9 @@ import { formatMoney } from '../../../../common/money.js';
 import { RIDE } from '../../../../common/rides.js';
 import { SECOND } from '../../../../common/rules.js';
 import { Pill, PlaceDot, Row, Stack, Text } from '../../../components/kit';
-import { isInFront } from '../../../services/deviceAlerts';
-import { selectDrivingHere } from '../../../store/device';
-import { useAcknowledgeDestinationMutation } from '../../../store/driver';
+import { isInFront } from '../../../services/alerts/deviceAlerts';
+import { selectDrivingHere } from '../../../store/driver/device';
+import { useAcknowledgeDestinationMutation } from '../../../store/driver/endpoints';
 
 const RETRY_MS = 3 * SECOND;
 

@@ -4,7 +4,7 @@ import { metresBetween } from '../../../../common/routeLine.js';
 import { FAR_FROM_PLACE_METRES } from '../../../../common/rules.js';
 import { GuardedButton, useConfirm } from '../../../components/kit';
 import { getLocationState } from '../../../services/location';
-import { tap } from '../../../store/taps';
+import { tap } from '../../../store/driver/taps';
 import { formatDistance } from '../../../utils/format';
 import { STEPS } from './steps';
 

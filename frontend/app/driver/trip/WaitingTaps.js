@@ -3,8 +3,8 @@ import { Notice } from '../../../components/kit';
 import { useElapsed } from '../../../hooks/useElapsed';
 import { useLocationState } from '../../../hooks/useMyPosition';
 import { troubleOf } from '../../../services/location';
-import { selectOnline } from '../../../store/connection';
-import { selectDrivingHere } from '../../../store/device';
+import { selectOnline } from '../../../store/connection/slice';
+import { selectDrivingHere } from '../../../store/driver/device';
 import { titleOfTap } from './steps';
 
 /** On a good connection a tap is confirmed before this, and nothing flashes up. */

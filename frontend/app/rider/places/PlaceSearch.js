@@ -13,7 +13,7 @@ import {
   useEdges,
 } from '../../../components/kit';
 import { useSteadyPoint } from '../../../hooks/useSteadyPoint';
-import { useRecentPlacesQuery } from '../../../store/places';
+import { useRecentPlacesQuery } from '../../../store/booking/places';
 import { space } from '../../../theme';
 import { PlaceRows } from './PlaceRows';
 import { usePlaceSearch } from './usePlaceSearch';

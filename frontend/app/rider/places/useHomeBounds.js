@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { useCoopsQuery } from '../../../store/coops';
-import { selectUser } from '../../../store/session';
+import { selectUser } from '../../../store/account/slice';
+import { useCoopsQuery } from '../../../store/coops/endpoints';
 
 /** What a map shows while it does not know where the rider is. */
 export function useHomeBounds() {

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useDebounced } from '../../../hooks/useDebounced';
-import { useSearchPlacesQuery } from '../../../store/places';
+import { useSearchPlacesQuery } from '../../../store/booking/places';
 
 const TYPING_PAUSE_MS = 150;
 

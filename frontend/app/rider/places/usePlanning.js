@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocationState, useMyPosition } from '../../../hooks/useMyPosition';
 import { getLocationState, pickupTroubleOf } from '../../../services/location';
-import { selectBooking, tripPlanned } from '../../../store/booking';
+import { selectBooking, tripPlanned } from '../../../store/booking/slice';
 
 const OFF = 'Location is off';
 const NOT_ALLOWED = { reason: OFF, remedy: 'Allow it in your settings, or type your pickup.' };

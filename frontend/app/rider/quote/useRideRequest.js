@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { isActive } from '../../../../common/rides.js';
-import { Notifier } from '../../../services/Notifier';
-import { refreshUser } from '../../../store/account';
-import { defaultCard, useCardsQuery } from '../../../store/cards';
-import { useRequestRideMutation } from '../../../store/quotes';
-import { resync } from '../../../store/resync';
+import { Notifier } from '../../../services/alerts/Notifier';
+import { defaultCard, useCardsQuery } from '../../../store/account/cards';
+import { refreshUser } from '../../../store/account/endpoints';
+import { useRequestRideMutation } from '../../../store/booking/quotes';
+import { resync } from '../../../store/ride/resync';
 
 /** The card to pay with, and Request with a way forward from each of its refusals. */
 export function useRideRequest(quote, refreshQuote) {

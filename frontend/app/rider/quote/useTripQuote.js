@@ -2,10 +2,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useSteadyPoint } from '../../../hooks/useSteadyPoint';
-import { OFFLINE } from '../../../services/api';
-import { selectOnline } from '../../../store/connection';
-import { usePlaceAtQuery } from '../../../store/places';
-import { useCreateQuoteMutation } from '../../../store/quotes';
+import { OFFLINE } from '../../../services/server/api';
+import { usePlaceAtQuery } from '../../../store/booking/places';
+import { useCreateQuoteMutation } from '../../../store/booking/quotes';
+import { selectOnline } from '../../../store/connection/slice';
 import { UNNAMED_PLACE } from '../places/PinPicker';
 
 /** More than GPS jitter: the first fix was a rough one, or the rider has walked on. */

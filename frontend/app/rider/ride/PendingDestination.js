@@ -1,6 +1,6 @@
 import { formatMoney } from '../../../../common/money.js';
 import { Notice, toast } from '../../../components/kit';
-import { useKeepDestinationMutation } from '../../../store/rideApi';
+import { useKeepDestinationMutation } from '../../../store/ride/endpoints';
 import { firstName } from '../../../utils/format';
 
 /** A new destination that has not reached the driver, and can be withdrawn until it does. */

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { RIDE } from '../../../../common/rides.js';
 import { Notice, Stack, Text } from '../../../components/kit';
 import { MapBanner } from '../../../components/MapBanner';
-import { selectEta } from '../../../store/tracking';
+import { selectEta } from '../../../store/ride/tracking';
 import { colors, shadow } from '../../../theme';
 import { formatEta } from '../../../utils/format';
 

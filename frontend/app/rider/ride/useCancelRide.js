@@ -1,8 +1,8 @@
 import { formatMoney } from '../../../../common/money.js';
 import { cancelFeeAt, isTracked } from '../../../../common/rides.js';
 import { toast, useConfirm } from '../../../components/kit';
-import { serverNow } from '../../../services/serverClock';
-import { useCancelAsRiderMutation } from '../../../store/rideApi';
+import { serverNow } from '../../../services/server/clock';
+import { useCancelAsRiderMutation } from '../../../store/ride/endpoints';
 
 function question(fee, currency) {
   const answers = { cancelLabel: 'Keep my ride', danger: true };

@@ -1,7 +1,7 @@
 import { formatMoney } from '../../../../common/money.js';
 import { dropOf, pickupOf } from '../../../../common/rides.js';
 import { toast, useConfirm } from '../../../components/kit';
-import { useCreateQuoteMutation, useRequestRideMutation } from '../../../store/quotes';
+import { useCreateQuoteMutation, useRequestRideMutation } from '../../../store/booking/quotes';
 
 const CARD_TROUBLE = ['no_card', 'card_declined'];
 

@@ -2,10 +2,10 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
 import { isTracked } from '../../../../common/rides.js';
 import { LOCATION_STALE_MS } from '../../../../common/rules.js';
-import { serverNow } from '../../../services/serverClock';
-import { selectOnline } from '../../../store/connection';
-import { selectRide } from '../../../store/ride';
-import { selectDriverLocation, selectSocketConnected } from '../../../store/tracking';
+import { serverNow } from '../../../services/server/clock';
+import { selectOnline } from '../../../store/connection/slice';
+import { selectRide } from '../../../store/ride/slice';
+import { selectDriverLocation, selectSocketConnected } from '../../../store/ride/tracking';
 
 const CHECK_MS = 500;
 

@@ -14,9 +14,9 @@ import {
   useZodForm,
 } from '../../../components/kit';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useCoopsQuery } from '../../../store/coops';
-import { useApplyToDriveMutation } from '../../../store/profile';
-import { modeChosen, selectUser, userUpdated } from '../../../store/session';
+import { useApplyToDriveMutation } from '../../../store/account/profile';
+import { modeChosen, selectUser, userUpdated } from '../../../store/account/slice';
+import { useCoopsQuery } from '../../../store/coops/endpoints';
 import { CoopChoice } from './CoopChoice';
 
 const HALF = { flex: 1 };

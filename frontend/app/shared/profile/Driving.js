@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { ListRow, useConfirm } from '../../../components/kit';
 import { RowGroup } from '../../../components/RowGroup';
-import { useSetOnlineMutation } from '../../../store/driver';
-import { modeChosen, selectMode } from '../../../store/session';
+import { modeChosen, selectMode } from '../../../store/account/slice';
+import { useSetOnlineMutation } from '../../../store/driver/endpoints';
 import { STANDINGS, vehicleRow } from './standing';
 
 const GO_OFFLINE = {

@@ -15,9 +15,9 @@ import {
   useAsk,
 } from '../../../components/kit';
 import { TextQuestion } from '../../../components/TextQuestion';
-import { pickPhoto } from '../../../services/photoPicker';
-import { useUpdateNameMutation } from '../../../store/account';
-import { useUploadPhotoMutation } from '../../../store/profile';
+import { pickPhoto } from '../../../services/photos/picker';
+import { useUpdateNameMutation } from '../../../store/account/endpoints';
+import { useUploadPhotoMutation } from '../../../store/account/profile';
 import { colors, radius } from '../../../theme';
 
 function Photo({ user: { name, photoUrl } }) {

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { formatMoney } from '../../../../common/money.js';
 import { DELETION_DAYS } from '../../../../common/rules.js';
 import { Button, Card, Stack, Text, toast, useConfirm } from '../../../components/kit';
-import { requestDeletion } from '../../../store/profile';
+import { requestDeletion } from '../../../store/account/profile';
 
 const STATEMENT = {
   'What is kept':

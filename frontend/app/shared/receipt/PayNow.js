@@ -3,8 +3,8 @@ import { useDispatch } from 'react-redux';
 import { formatMoney } from '../../../../common/money.js';
 import { Notice, toast } from '../../../components/kit';
 import { CardPicker } from '../../../components/payment/CardPicker';
-import { refreshUser } from '../../../store/account';
-import { usePayRideMutation } from '../../../store/rideApi';
+import { refreshUser } from '../../../store/account/endpoints';
+import { usePayRideMutation } from '../../../store/ride/endpoints';
 
 export function PayNow({ ride }) {
   const dispatch = useDispatch();

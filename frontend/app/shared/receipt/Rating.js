@@ -1,8 +1,8 @@
 import { useController, useWatch } from 'react-hook-form';
 import { characterCount, MAX_COMMENT_LENGTH, rating } from '../../../../common/fields.js';
 import { Card, FormField, Stars, Text, toast, useZodForm } from '../../../components/kit';
-import { serverNow } from '../../../services/serverClock';
-import { useRateRideMutation } from '../../../store/rideApi';
+import { serverNow } from '../../../services/server/clock';
+import { useRateRideMutation } from '../../../store/ride/endpoints';
 import { firstName, formatDate } from '../../../utils/format';
 
 export const canRate = (ride) =>

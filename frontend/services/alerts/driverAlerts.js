@@ -1,0 +1,80 @@
+import { formatMoney } from '../../../common/money.js';
+import { formatDistance } from '../../utils/format';
+import { Notifier } from './Notifier';
+
+export const OFFLINE_REASONS = {
+  missed_offers: 'Three offers in a row went unanswered. Go online again when you are ready.',
+  suspended: 'Your co-op has suspended your membership.',
+};
+
+export const LOCATION_TROUBLES = {
+  unknown: { title: 'Location is not allowed yet', body: 'Riders cannot see where you are.' },
+  denied: {
+    title: 'Location is blocked',
+    body: 'Driving needs your location. Allow it for this app in the settings.',
+  },
+  switchedOff: {
+    title: 'Location is switched off',
+    body: 'Switch on location in your phone’s settings to drive.',
+  },
+  approximate: {
+    title: 'Location is only approximate',
+    body: 'Fares are metered from it. Switch on precise location in the settings.',
+  },
+  silent: {
+    title: 'No GPS signal',
+    body: 'Your position is not updating. It resumes by itself under open sky.',
+  },
+};
+
+let announcedOfferId = null;
+
+/** An offer comes by socket, in ping replies and after each reconnect, but rings only once. */
+export function announceOffer({ id, fare, currency, pickupKm, pickup }) {
+  if (id === announcedOfferId) return undefined;
+  announcedOfferId = id;
+  return Notifier.notify({
+    id,
+    title: `Ride offer: ${formatMoney(fare, currency)}`,
+    body: `Pickup at ${pickup.label}, ${formatDistance(pickupKm * 1000)} away.`,
+    quiet: true,
+  });
+}
+
+function endingOf({ cancelledBy, amountDue, currency }) {
+  if (cancelledBy !== 'rider') {
+    return { title: 'The ride has been ended', body: 'There is no need to drive on.' };
+  }
+  const body = amountDue
+    ? `You earn the cancellation fee of ${formatMoney(amountDue, currency)}.`
+    : 'You are free for the next offer.';
+  return { title: 'The rider cancelled', body };
+}
+
+export const announceRideEnded = (ride = {}) =>
+  Notifier.notify({ ...endingOf(ride), tone: 'warning', quiet: true });
+
+export const announceDestination = ({ label }) =>
+  Notifier.notify({
+    title: 'The rider changed the destination',
+    body: `Drive to ${label}.`,
+    quiet: true,
+  });
+
+export const announceSetOffline = (reason) =>
+  Notifier.notify({
+    title: 'You are now offline',
+    body: OFFLINE_REASONS[reason] ?? 'You get no offers until you go online again.',
+    tone: 'warning',
+  });
+
+export const announceTakenOver = () =>
+  Notifier.notify({
+    title: 'Another device has taken over',
+    body: 'This one has stopped sharing your location.',
+    tone: 'warning',
+    quiet: true,
+  });
+
+export const announceTrouble = (trouble) =>
+  Notifier.notify({ ...LOCATION_TROUBLES[trouble], id: 'location', tone: 'warning', quiet: true });

@@ -1,0 +1,51 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { DRIVER_TAPS } from '../../../common/rides.js';
+import { keepLatestFix } from '../../services/shift/pings';
+import { selectUser } from '../account/slice';
+import { startedDrivingHere } from './device';
+import { selectDrivenRide } from './endpoints';
+
+/** Taps that the server has not confirmed: `{ userId, rideId, name, tappedAt }`, oldest first. */
+const slice = createSlice({
+  name: 'taps',
+  initialState: { queue: [] },
+  reducers: {
+    tapQueued(state, { payload: tap }) {
+      state.queue.push(tap);
+    },
+    tapDelivered(state, { payload: { rideId, name } }) {
+      state.queue = state.queue.filter((tap) => tap.rideId !== rideId || tap.name !== name);
+    },
+    tapRefused(state, { payload: { rideId } }) {
+      state.queue = state.queue.filter((tap) => tap.rideId !== rideId);
+    },
+  },
+});
+
+export const tapsReducer = slice.reducer;
+export const { tapQueued, tapDelivered, tapRefused } = slice.actions;
+
+/** Another person's taps wait for that person to sign in again. */
+export const selectMyTaps = createSelector(
+  [(state) => state.taps.queue, (state) => selectUser(state)?.id],
+  (queue, userId) => queue.filter((tap) => tap.userId === userId),
+);
+
+const afterTap = (ride, { name }) =>
+  ride.status === DRIVER_TAPS[name].from ? { ...ride, status: DRIVER_TAPS[name].to } : ride;
+
+/** The ride as the driver sees it, with the taps in `waiting` already applied. */
+export const selectTappedRide = createSelector([selectDrivenRide, selectMyTaps], (ride, taps) => {
+  if (!ride) return null;
+  const waiting = taps.filter((tap) => tap.rideId === ride.id);
+  return waiting.reduce(afterTap, { ...ride, waiting });
+});
+
+/** `name` is a key of DRIVER_TAPS. A tap that is not the ride's next step is ignored. */
+export const tap = (name) => (dispatch, getState) => {
+  const ride = selectTappedRide(getState());
+  if (ride?.status !== DRIVER_TAPS[name].from) return;
+  keepLatestFix(ride.driverId);
+  dispatch(startedDrivingHere());
+  dispatch(tapQueued({ userId: ride.driverId, rideId: ride.id, name, tappedAt: Date.now() }));
+};
