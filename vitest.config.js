@@ -1,9 +1,36 @@
+import { readFileSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
+import { ROOT } from './scripts/run.js';
+
+const testFiles = ['backend', 'common'].flatMap((folder) =>
+  readdirSync(join(ROOT, folder), { recursive: true })
+    .filter((name) => name.endsWith('.test.js'))
+    .map((name) => `${folder}/${name}`),
+);
+/** A module can be replaced only in a process that has not yet loaded it. */
+const mocking = testFiles.filter((file) =>
+  readFileSync(join(ROOT, file), 'utf8').includes('vi.mock('),
+);
 
 export default defineConfig({
   test: {
-    include: ['{backend,common}/**/*.test.js'],
     testTimeout: 120_000,
     hookTimeout: 180_000,
+    // Node loads the generated database client much faster by itself.
+    server: { deps: { external: [/prisma\/generated/] } },
+    projects: [
+      {
+        extends: true,
+        // A new process would spend seconds on loading the server and compiling PGlite again.
+        test: {
+          name: 'shared',
+          include: ['{backend,common}/**/*.test.js'],
+          exclude: mocking,
+          isolate: false,
+        },
+      },
+      { extends: true, test: { name: 'alone', include: mocking } },
+    ],
   },
 });

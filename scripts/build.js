@@ -12,11 +12,13 @@ function hashInto(hash, path) {
   return names.sort().reduce((sum, name) => hashInto(sum, join(path, name)), hash);
 }
 
+/** Changes whenever one of these files or folders does, or an installed package. */
+export const hashOfSources = (sources) =>
+  [...sources, 'package-lock.json'].reduce(hashInto, createHash('sha256')).digest('hex');
+
 function buildIfChanged({ sources, output }, build) {
   const stamp = join(ROOT, output, '.built-from');
-  const hash = [...sources, 'package-lock.json']
-    .reduce(hashInto, createHash('sha256'))
-    .digest('hex');
+  const hash = hashOfSources(sources);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === hash) return;
   build();
   writeFileSync(stamp, hash);

@@ -13,7 +13,7 @@ const CHECKS = {
   },
   server() {
     buildBrowserApp();
-    check('Server tests', ['vitest', 'run']);
+    check('Server tests', ['vitest', 'run', '--maxWorkers=100%']);
   },
   app: () => check('App tests for iOS and Android', ['jest'], { cwd: 'frontend' }),
   exports() {

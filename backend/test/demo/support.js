@@ -7,6 +7,7 @@ import { createLogger } from '../../src/config/logger.js';
 import { startDemo } from '../../src/seeds/demo.js';
 import { LANDMARKS } from '../../src/seeds/landmarks.js';
 import { createClient } from '../support/client.js';
+import { copyDatabase, copyDemoTown } from '../support/templates.js';
 
 export const START = Date.parse('2026-06-10T10:00:00Z');
 export const place = (name) => LANDMARKS.find(({ label }) => label === name);
@@ -57,6 +58,8 @@ export function useDemo({ env, ...options } = {}) {
 
   beforeAll(async () => {
     town.folder = await mkdtemp(join(tmpdir(), 'coop-test-'));
+    await copyDemoTown(join(town.folder, 'demo'));
+    if (!options.memory) await copyDatabase(join(town.folder, 'demo'));
     await town.start();
   });
   afterAll(async () => {

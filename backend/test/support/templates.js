@@ -1,0 +1,62 @@
+// What is slow to make is made once, kept in .cache/, and copied into each test's data folder.
+import { cpSync, existsSync, readdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { hashOfSources } from '../../../scripts/build.js';
+import { ROOT } from '../../../scripts/run.js';
+import { openDatabase } from '../../src/config/database.js';
+import { writeDemoMap } from '../../src/seeds/demoMap.js';
+import { createAtomically } from '../../src/services/maps/atomicFolder.js';
+import { importMap } from '../../src/services/maps/index.js';
+import { writeTinyTown } from './tinyTown.js';
+
+const CACHE = join(ROOT, '.cache', 'test-templates');
+const SERVER_CODE = ['backend/src', 'common'];
+
+/** Copies the folder `part` of what `make(dataDir)` wrote. It is made anew when `sources` change. */
+async function copyTemplate({ name, sources, part, make }, dataDir) {
+  const [versions, version] = [join(CACHE, name), hashOfSources(sources)];
+  if (!existsSync(join(versions, version))) {
+    await createAtomically(join(versions, version), make);
+    // A name with a dot is a draft that another worker is still filling.
+    readdirSync(versions)
+      .filter((other) => other !== version && !other.startsWith('.'))
+      .forEach((old) => rmSync(join(versions, old), { recursive: true, force: true }));
+  }
+  cpSync(join(versions, version, part), join(dataDir, part), { recursive: true });
+}
+
+const DATABASE = {
+  name: 'database',
+  sources: ['backend/prisma/migrations', 'backend/src/config'],
+  part: 'database',
+  make: async (dataDir) => (await openDatabase({ dataDir })).close(),
+};
+
+const importedMap = (name, sources, write) => ({
+  name,
+  sources,
+  part: 'maps',
+  async make(dataDir) {
+    const file = join(dataDir, 'extract.osm.pbf');
+    await write(file);
+    await importMap({ file, mapsDir: join(dataDir, 'maps') });
+  },
+});
+const TINY_TOWN = importedMap(
+  'tiny-town',
+  [...SERVER_CODE, 'backend/test/support/tinyTown.js'],
+  writeTinyTown,
+);
+const DEMO_TOWN = importedMap('demo-town', SERVER_CODE, writeDemoMap);
+
+/** An embedded database that is migrated and empty. */
+export const copyDatabase = (dataDir) => copyTemplate(DATABASE, dataDir);
+
+/** The demo finds its map already imported. */
+export const copyDemoTown = (dataDir) => copyTemplate(DEMO_TOWN, dataDir);
+
+/** Returns the map's id. */
+export async function copyTinyTown(dataDir) {
+  await copyTemplate(TINY_TOWN, dataDir);
+  return readdirSync(join(dataDir, 'maps'))[0];
+}
