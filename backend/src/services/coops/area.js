@@ -1,13 +1,13 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import CheapRuler from 'cheap-ruler';
 import { intersection } from 'polyclip-ts';
+import { areaBounds, partsOf } from '../maps/geometry.js';
 import { badArea, readAreaFile } from './areaFile.js';
 import { cleanPolygon } from './areaRings.js';
 
+export { areaBounds, areaContains } from '../maps/geometry.js';
+
 // Two exports of one border differ by rounding, which leaves slivers that are no real overlap.
 const SLIVER_METRES = 1;
-
-const polygonsOf = ({ type, coordinates }) => (type === 'Polygon' ? [coordinates] : coordinates);
 
 function toArea(polygons) {
   return polygons.length === 1
@@ -18,23 +18,6 @@ function toArea(polygons) {
 /** Turns GeoJSON as people export it into a plain Polygon or MultiPolygon, or refuses it. */
 export const parseArea = (text) => toArea(readAreaFile(text).map(cleanPolygon));
 
-/** The border counts; holes do not. */
-export const areaContains = (area, { lat, lng }) => booleanPointInPolygon([lng, lat], area);
-
-/** `[west, south, east, north]` of a list of `[lng, lat]`. */
-export function boundsOf(positions) {
-  const bounds = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lng, lat] of positions) {
-    bounds[0] = Math.min(bounds[0], lng);
-    bounds[1] = Math.min(bounds[1], lat);
-    bounds[2] = Math.max(bounds[2], lng);
-    bounds[3] = Math.max(bounds[3], lat);
-  }
-  return bounds;
-}
-
-export const areaBounds = (area) => boundsOf(polygonsOf(area).flat(2));
-
 function meanWidth(polygon) {
   const ruler = new CheapRuler(polygon[0][0][1], 'meters');
   return (2 * ruler.area(polygon)) / ruler.lineDistance(polygon[0]);
@@ -42,10 +25,10 @@ function meanWidth(polygon) {
 
 /** Areas that only touch, along a border or at a point, do not overlap. */
 export const areasOverlap = (a, b) =>
-  intersection(polygonsOf(a), polygonsOf(b)).some((shared) => meanWidth(shared) > SLIVER_METRES);
+  intersection(partsOf(a), partsOf(b)).some((shared) => meanWidth(shared) > SLIVER_METRES);
 
 const withAxesSwapped = (area) =>
-  toArea(polygonsOf(area).map((rings) => rings.map((ring) => ring.map(([x, y]) => [y, x]))));
+  toArea(partsOf(area).map((rings) => rings.map((ring) => ring.map(([x, y]) => [y, x]))));
 
 function describe(bounds) {
   const [west, south, east, north] = bounds.map((degrees) => degrees.toFixed(2));

@@ -1,13 +1,11 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { union } from 'polyclip-ts';
+import { side } from '../maps/geometry.js';
 import { badArea } from './areaFile.js';
 
 const same = (a, b) => a[0] === b[0] && a[1] === b[1];
 const near = ([lng, lat]) => `near latitude ${lat.toFixed(5)}, longitude ${lng.toFixed(5)}`;
 const edgesOf = (ring) => ring.slice(1).map((end, i) => [ring[i], end]);
-
-/** Positive when c lies left of the line from a to b. */
-export const side = (a, b, c) => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
 
 const signedArea = (ring) => edgesOf(ring).reduce((sum, [a, b]) => sum + side(ring[0], a, b), 0);
 

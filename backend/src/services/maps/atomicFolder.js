@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, rmSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { existsSync, rmSync } from 'node:fs';
+import { readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { onExit } from 'signal-exit';
 import { HOUR } from '../../../../common/rules.js';
@@ -29,13 +29,12 @@ function removeNow(folder, triesLeft = 10) {
 }
 
 /**
- * Has `fill(draft, signal)` make a folder's contents, which then appear all at once or not at all.
+ * Has `fill(draft, signal)` make a folder, which then appears under its name all at once or not at all.
  * The signal is for stopping child processes, when `fill` fails or the process is told to end.
  */
-export async function createAtomically(folder, fill) {
+export async function createAtomically(folder, fill, { replace }) {
   const parent = path.dirname(folder);
-  await mkdir(parent, { recursive: true });
-  await removeAbandoned(parent);
+  if (existsSync(parent)) await removeAbandoned(parent);
 
   const draft = path.join(parent, `${PREFIX}${randomUUID()}`);
   const stop = new AbortController();
@@ -45,9 +44,8 @@ export async function createAtomically(folder, fill) {
   }
   const forgetExit = onExit(discard);
   try {
-    // Made only now, and at once, so that no signal comes between the draft and its clearing up.
-    mkdirSync(draft);
     await fill(draft, stop.signal);
+    if (replace) await rm(folder, REMOVE);
     await rename(draft, folder).catch((error) => {
       // Another import of the same file finished first, with the same result.
       if (error.code !== 'ENOTEMPTY') throw error;

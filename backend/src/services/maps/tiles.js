@@ -1,28 +1,27 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import { cross, group, range } from 'd3-array';
 import GeoJSONVT from 'geojson-vt';
+import { boundsOf } from './geometry.js';
+import { landCoverOf } from './osm/landCover.js';
 import { roadClass } from './osm/roads.js';
 import { elementsOf, polygonsOf } from './osm/shapes.js';
 
 const MIN_ZOOM = 8;
 const MAX_ZOOM = 14;
+// Each range of zooms is cut patch by patch, so that only one patch's tiles are in memory. A patch
+// is a tile at `patchZoom`.
+const ZOOM_RANGES = [
+  { patchZoom: 8, from: MIN_ZOOM, to: 11 },
+  { patchZoom: 11, from: 12, to: MAX_ZOOM },
+];
+const CUTTING = { maxZoom: MAX_ZOOM, indexMaxZoom: 0, tolerance: 2, extent: 4096, buffer: 128 };
 const ROADS_FROM = { highway: 8, major: 9, minor: 12, service: 13 };
 const NAMES_FROM = 12;
 const GREEN_FROM = 10;
 // A town's name would be in the way once its streets have theirs.
 const LOCALITY_ZOOMS = { city: [8, 12], town: [9, 13], village: [11, 14], suburb: [12, 14] };
-
-const GREEN = new Set(
-  'park garden golf_course pitch forest wood grass meadow cemetery recreation_ground village_green'.split(
-    ' ',
-  ),
-);
-
-function groundOf({ natural, waterway, landuse, leisure }) {
-  if (natural === 'water' || waterway === 'riverbank' || landuse === 'reservoir') return 'water';
-  return [leisure, landuse, natural].some((value) => GREEN.has(value)) ? 'green' : undefined;
-}
 
 const feature = (layer, [from, to = MAX_ZOOM], type, coordinates, shown = {}) => ({
   type: 'Feature',
@@ -32,8 +31,8 @@ const feature = (layer, [from, to = MAX_ZOOM], type, coordinates, shown = {}) =>
 
 function* featuresOf(extract, roads, places) {
   for (const element of elementsOf(extract)) {
-    const layer = element.type !== 'node' && groundOf(element.tags);
-    const polygons = layer ? polygonsOf(extract, element) : [];
+    const layer = element.type !== 'node' && landCoverOf(element.tags);
+    const polygons = layer ? (element.polygons ?? polygonsOf(extract, element)) : [];
     const from = layer === 'green' ? GREEN_FROM : MIN_ZOOM;
     if (polygons.length > 0) yield feature(layer, [from], 'MultiPolygon', polygons);
   }
@@ -55,29 +54,80 @@ function* featuresOf(extract, roads, places) {
   }
 }
 
+/** Roads that look alike become one feature, which takes a fraction of the bytes. */
+function joinAlike(roads) {
+  const alike = group(roads, ({ tags }) => `${tags.class} ${tags.name}`);
+  return [...alike.values()].map((pieces) => ({
+    ...pieces[0],
+    geometry: pieces.flatMap(({ geometry }) => geometry),
+  }));
+}
+
 function encodeTile(features, zoom) {
   const layers = {};
   for (const { tags, ...shape } of features) {
     if (zoom < tags.from || zoom > tags.to) continue;
     (layers[tags.layer] ??= { features: [] }).features.push({ ...shape, tags: tags.shown });
   }
+  if (layers.roads) layers.roads.features = joinAlike(layers.roads.features);
   return Object.keys(layers).length > 0 ? fromGeojsonVt(layers, { version: 2 }) : undefined;
+}
+
+const NESTING = { Point: 0, LineString: 1, MultiPolygon: 3 };
+const columnOf = (lng) => (lng + 180) / 360;
+const rowOf = (lat) => (1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) / 2;
+
+/** The patches `{ z, x, y, features }` in which anything is drawn at a range of zooms. */
+function patchesOf(features, { patchZoom: z, from, to }) {
+  const patches = new Map();
+  const margin = CUTTING.buffer / CUTTING.extent;
+  const span = (start, end) =>
+    range(
+      Math.max(0, Math.floor(start * 2 ** z - margin)),
+      Math.min(2 ** z, end * 2 ** z + margin),
+    );
+  for (const feature of features) {
+    const { geometry, properties } = feature;
+    if (properties.from > to || properties.to < from) continue;
+    const [west, south, east, north] = boundsOf(
+      [geometry.coordinates].flat(NESTING[geometry.type]),
+    );
+    for (const x of span(columnOf(west), columnOf(east))) {
+      for (const y of span(rowOf(north), rowOf(south))) {
+        const key = x * 2 ** z + y;
+        if (!patches.has(key)) patches.set(key, { z, x, y, from, to, features: [] });
+        patches.get(key).features.push(feature);
+      }
+    }
+  }
+  return [...patches.values()];
 }
 
 const tileFile = (folder, z, x, y) => path.join(folder, 'tiles', `${z}-${x}-${y}.mvt`);
 
-/** Cuts every vector tile once, so that serving one is reading a file. */
-export async function writeTiles(folder, extract, roads, places) {
-  const features = [...featuresOf(extract, roads, places)];
-  // With no limit on points, the index is cut down to the last zoom wherever there is anything.
-  const index = new GeoJSONVT(
-    { type: 'FeatureCollection', features },
-    { maxZoom: MAX_ZOOM, indexMaxZoom: MAX_ZOOM, indexMaxPoints: 0, tolerance: 2, buffer: 128 },
-  );
-  await mkdir(path.join(folder, 'tiles'));
-  for (const { z, x, y } of index.tileCoords) {
-    const bytes = z >= MIN_ZOOM && encodeTile(index.getTile(z, x, y).features, z);
+async function writePatch(folder, { features, from, to, ...corner }) {
+  const index = new GeoJSONVT({ type: 'FeatureCollection', features }, CUTTING);
+  async function writeFrom(z, x, y) {
+    const inTile = index.getTile(z, x, y)?.features ?? [];
+    const bytes = z >= from && encodeTile(inTile, z);
     if (bytes) await writeFile(tileFile(folder, z, x, y), bytes);
+    if (z === to) return;
+    for (const [right, down] of cross([0, 1], [0, 1])) {
+      await writeFrom(z + 1, 2 * x + right, 2 * y + down);
+    }
+  }
+  await writeFrom(corner.z, corner.x, corner.y);
+}
+
+/** Cuts every vector tile once, so that serving one is reading a file. */
+export async function writeTiles(folder, extract, roads, places, onProgress) {
+  onProgress(0);
+  const features = [...featuresOf(extract, roads, places)];
+  const patches = ZOOM_RANGES.flatMap((zooms) => patchesOf(features, zooms));
+  await mkdir(path.join(folder, 'tiles'));
+  for (const [done, patch] of patches.entries()) {
+    await writePatch(folder, patch);
+    onProgress((done + 1) / patches.length);
   }
 }
 

@@ -1,9 +1,5 @@
 import { open } from 'node:fs/promises';
-import { getHeapStatistics } from 'node:v8';
 import { Refusal } from '../../../refusal.js';
-
-// An import holds about 30 times the file's size in the heap. Past that, Node would just crash.
-export const MAX_EXTRACT_MB = Math.floor(getHeapStatistics().heap_size_limit / 1e6 / 38);
 
 const DOWNLOAD = 'Download the extract as .osm.pbf, for example from download.geofabrik.de.';
 const convert = (suffix) =>
@@ -29,7 +25,7 @@ async function readStart(file) {
   try {
     handle = await open(file);
     const { buffer, bytesRead } = await handle.read(Buffer.alloc(256), 0, 256, 0);
-    return { start: buffer.toString('latin1', 0, bytesRead), size: (await handle.stat()).size };
+    return buffer.toString('latin1', 0, bytesRead);
   } catch (error) {
     const causes = { ENOENT: 'does not exist', EISDIR: 'is a folder' };
     const cause = causes[error.code] ?? `cannot be read (${error.code})`;
@@ -39,19 +35,10 @@ async function readStart(file) {
   }
 }
 
-/** Refuses, with the cause and the remedy, a file that is no PBF extract or is too large. */
+/** Refuses, with the cause and the remedy, a file that is no PBF extract. */
 export async function checkFile(file) {
-  const { start, size } = await readStart(file);
+  const start = await readStart(file);
   if (!start.slice(0, 32).includes('OSMHeader')) {
     throw badMap(file, WRONG_FORMATS.find(([pattern]) => pattern.test(start))[1]);
   }
-  if (size > MAX_EXTRACT_MB * 1e6) {
-    throw badMap(
-      file,
-      `is ${Math.ceil(size / 1e6)} MB, and the limit is ${MAX_EXTRACT_MB} MB with the memory ` +
-        'that Node has here. Cut out your region: ' +
-        'osmium extract --bbox WEST,SOUTH,EAST,NORTH map.osm.pbf -o region.osm.pbf',
-    );
-  }
-  return size;
 }

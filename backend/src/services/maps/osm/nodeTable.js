@@ -13,14 +13,14 @@ export class NodeTable {
   #positions = new Int32Array(2048);
   #sorted = true;
 
-  add({ id, lat, lon }) {
+  add(id, lng, lat) {
     if (this.size === this.#ids.length) {
       this.#ids = doubled(this.#ids);
       this.#positions = doubled(this.#positions);
     }
     if (id < this.#ids[this.size - 1]) this.#sorted = false;
     this.#ids[this.size] = id;
-    this.#positions[2 * this.size] = Math.round(lon * SCALE);
+    this.#positions[2 * this.size] = Math.round(lng * SCALE);
     this.#positions[2 * this.size + 1] = Math.round(lat * SCALE);
     this.size++;
   }
@@ -34,8 +34,7 @@ export class NodeTable {
     this.#sorted = true;
   }
 
-  /** `[lng, lat]`, or undefined for a node that was cut off the extract. */
-  positionOf(id) {
+  #indexOf(id) {
     if (!this.#sorted) this.#sort();
     let low = 0;
     let high = this.size - 1;
@@ -44,11 +43,23 @@ export class NodeTable {
       if (this.#ids[middle] < id) low = middle + 1;
       else high = middle;
     }
-    if (this.#ids[low] !== id) return undefined;
-    return [this.#positions[2 * low] / SCALE, this.#positions[2 * low + 1] / SCALE];
+    return this.size > 0 && this.#ids[low] === id ? low : -1;
+  }
+
+  has(id) {
+    return this.#indexOf(id) >= 0;
+  }
+
+  /** `[lng, lat]`, or undefined for a node that was cut off the extract. */
+  positionOf(id) {
+    const at = this.#indexOf(id);
+    if (at < 0) return undefined;
+    return [this.#positions[2 * at] / SCALE, this.#positions[2 * at + 1] / SCALE];
   }
 
   lineOf(refs) {
-    return refs.map((id) => this.positionOf(id)).filter(Boolean);
+    const line = refs.map((id) => this.positionOf(id));
+    // A filtered list is given room to grow, which a million short roads cannot spare.
+    return line.includes(undefined) ? line.filter(Boolean) : line;
   }
 }

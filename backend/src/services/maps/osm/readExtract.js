@@ -1,70 +1,90 @@
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-import { OSMTransform } from 'osm-pbf-parser-node';
-import { badMap } from './checkFile.js';
+import { boundsOf, extendBounds } from '../geometry.js';
+import { landCoverOf } from './landCover.js';
 import { NodeTable } from './nodeTable.js';
-
-/** The parser throws from inside its stream callbacks, where nothing could catch it. */
-class Parser extends OSMTransform {
-  #guarded(work, done) {
-    try {
-      work();
-    } catch (error) {
-      done(Object.assign(error, { unreadable: true }));
-    }
-  }
-
-  _transform(chunk, encoding, done) {
-    this.#guarded(() => super._transform(chunk, encoding, done), done);
-  }
-
-  _flush(done) {
-    this.#guarded(() => super._flush(done), done);
-  }
-}
-
-const CUT_SHORT =
-  'is cut short or damaged, which usually means that its download did not finish. Download it again.';
-const OTHER_COMPRESSION =
-  'is not compressed with zlib. Convert it: osmium cat map.osm.pbf -o converted.osm.pbf';
+import { hasWholeOutline, readOutlines } from './readOutlines.js';
+import { readPbf } from './readPbf.js';
+import { elementsOf, polygonsOf } from './shapes.js';
 
 // Most of a city's ways, and of no use to us.
-const isPlainBuilding = (tags) => tags?.building && !tags.name && !tags['addr:housenumber'];
+const isPlainBuilding = (tags) => tags.building && !tags.name && !tags['addr:housenumber'];
+
+function keepNodes(extract, kmFromArea, budget) {
+  const { nodes, points, bounds } = extract;
+  return (id, lng, lat, readTags) => {
+    extendBounds(bounds, lng, lat);
+    const km = kmFromArea(lng, lat);
+    if (km > budget.affordableKm) return void extract.leftOut++;
+    nodes.add(id, lng, lat);
+    const tags = readTags();
+    const point = tags && { type: 'node', id, lat, lon: lng, tags };
+    if (budget.admits(km, point) && point) points.set(id, point);
+  };
+}
+
+function keepWays({ nodes, ways }, kmFromArea, budget) {
+  return (id, refs, readTags) => {
+    if (!refs.some((ref) => nodes.has(ref))) return;
+    const tags = readTags() ?? {};
+    if (isPlainBuilding(tags)) return;
+    const km = nodes.lineOf(refs).reduce((min, at) => Math.min(min, kmFromArea(...at)), Infinity);
+    // The copy has no room to grow, which halves the memory of a short list.
+    const way = { type: 'way', id, refs: refs.slice(), tags };
+    if (budget.admits(km, way)) ways.set(id, way);
+  };
+}
+
+function keepRelations({ nodes, ways, relations }) {
+  const isKept = ({ type, ref }) => (type === 'way' ? ways.has(ref) : nodes.has(ref));
+  return (id, members, readTags) => {
+    const tags = readTags();
+    // A country's border tells the side of the road, however far away it runs.
+    if (tags && (members.some(isKept) || tags.driving_side)) {
+      relations.set(id, { type: 'relation', id, members, tags });
+    }
+  };
+}
+
+/** A lake at the edge of town is drawn even though its far shore is out of reach. */
+async function completeLakes(extract, scan, onProgress) {
+  const lakes = [];
+  for (const element of elementsOf(extract)) {
+    const isLake = landCoverOf(element.tags) === 'water';
+    if (isLake && !hasWholeOutline(extract, element)) lakes.push(element);
+  }
+  if (lakes.length === 0) return;
+  const outlines = await readOutlines(scan, lakes, onProgress);
+  for (const lake of lakes) lake.polygons = polygonsOf(outlines, lake);
+}
 
 /**
- * Reads an extract in any order: `nodes` holds every position, and the Maps `points` (nodes with
- * tags), `ways` and `relations` hold the elements by id.
+ * Reads what is within reach of the area, and streams past the rest. `nodes` holds every position,
+ * and the Maps `points` (nodes with tags), `ways` and `relations` hold the elements by id.
+ * `bounds` are the whole file's, and `leftOut` counts its nodes that are out of reach.
  */
-export async function readExtract(file, onBytes) {
-  const extract = {
-    nodes: new NodeTable(),
-    points: new Map(),
-    ways: new Map(),
-    relations: new Map(),
-  };
-  const keep = (item) => {
-    if (item.type === 'node') {
-      extract.nodes.add(item);
-      if (item.tags) extract.points.set(item.id, item);
-    } else if (item.type === 'way') {
-      if (!isPlainBuilding(item.tags)) extract.ways.set(item.id, { tags: {}, ...item });
-    } else if (item.type === 'relation' && item.tags) {
-      extract.relations.set(item.id, item);
-    }
-  };
+export const readExtract = (file, { kmFromArea, budget, onProgress }) =>
+  readPbf(file, async (scan) => {
+    const extract = {
+      nodes: new NodeTable(),
+      points: new Map(),
+      ways: new Map(),
+      relations: new Map(),
+      bounds: boundsOf([]),
+      leftOut: 0,
+    };
+    const between = (from, to) => (share) => onProgress(from + (to - from) * share);
+    await scan('node', keepNodes(extract, kmFromArea, budget), { onProgress: between(0, 0.45) });
+    await scan('way', keepWays(extract, kmFromArea, budget), { onProgress: between(0.45, 0.8) });
+    budget.assertEnough(file);
+    await scan('relation', keepRelations(extract), { onProgress: between(0.8, 0.85) });
+    if (extract.leftOut > 0) await completeLakes(extract, scan, between(0.85, 1));
+    return extract;
+  });
 
-  const bytes = createReadStream(file);
-  const keepAll = async (batches) => {
-    for await (const batch of batches) {
-      batch.forEach(keep);
-      onBytes?.(bytes.bytesRead);
-    }
-  };
-  try {
-    await pipeline(bytes, new Parser(), keepAll);
-  } catch (error) {
-    if (!error.unreadable) throw error;
-    throw badMap(file, error.message.startsWith('inflating') ? OTHER_COMPRESSION : CUT_SHORT);
-  }
-  return extract;
-}
+/** Whether any of an extract is out of reach, which in a large one shows within the first blocks. */
+export const goesOutOfReach = (file, kmFromArea) =>
+  readPbf(file, async (scan) => {
+    let found = false;
+    const look = (_, lng, lat) => (found ||= kmFromArea(lng, lat) === Infinity);
+    await scan('node', look, { until: () => found });
+    return found;
+  });

@@ -19,7 +19,7 @@ export const isDrivable = (tags) =>
 export function stretchesOf(way, nodes) {
   const stretches = [[]];
   for (const ref of way.refs) {
-    if (nodes.positionOf(ref)) stretches.at(-1).push(ref);
+    if (nodes.has(ref)) stretches.at(-1).push(ref);
     else stretches.push([]);
   }
   return stretches.filter((refs) => refs.length > 1);

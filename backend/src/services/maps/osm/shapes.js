@@ -1,4 +1,4 @@
-import { areaContains } from '../../coops/area.js';
+import { areaContains } from '../geometry.js';
 
 const isClosed = (refs) => refs.length > 3 && refs[0] === refs.at(-1);
 

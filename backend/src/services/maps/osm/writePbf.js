@@ -1,10 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
+import { ELEMENT_TYPES } from './decodeBlock.js';
 
 // Field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
 const BLOCK_SIZE = 8000;
-const MEMBER_TYPES = ['node', 'way', 'relation'];
 
 const deltas = (values) => values.map((value, i) => value - (values[i - 1] ?? 0));
 const fixedPoint = (degrees) => Math.round(degrees * 1e7);
@@ -59,7 +59,7 @@ function writeWays(group, ways, stringId) {
 function writeRelations(group, relations, stringId) {
   for (const relation of relations) {
     const roles = relation.members.map(({ role }) => stringId(role));
-    const types = relation.members.map(({ type }) => MEMBER_TYPES.indexOf(type));
+    const types = relation.members.map(({ type }) => ELEMENT_TYPES.indexOf(type));
     group.writeMessage(4, (_, pbf) => {
       writeIdAndTags(pbf, relation, stringId);
       pbf.writePackedVarint(8, roles);
@@ -69,14 +69,22 @@ function writeRelations(group, relations, stringId) {
   }
 }
 
+function* batchesOf(items) {
+  let batch = [];
+  for (const item of items) {
+    if (batch.push(item) < BLOCK_SIZE) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}
+
 function* blocks(items, writeGroup) {
-  for (let start = 0; start < items.length; start += BLOCK_SIZE) {
+  for (const batch of batchesOf(items)) {
     // String 0 is the format's separator, so not even an empty string may use it.
     const strings = new Map();
     const stringId = (text) => strings.get(text) ?? strings.set(text, strings.size + 1).size;
-    const group = encode((pbf) =>
-      writeGroup(pbf, items.slice(start, start + BLOCK_SIZE), stringId),
-    );
+    const group = encode((pbf) => writeGroup(pbf, batch, stringId));
     const table = encode((pbf) => {
       for (const text of ['', ...strings.keys()]) pbf.writeStringField(1, text);
     });
@@ -90,17 +98,19 @@ function* blocks(items, writeGroup) {
 
 /**
  * Writes an .osm.pbf file, in the order given, from nodes `{id, lat, lng, tags?}`, ways
- * `{id, refs, tags?}` and relations `{id, members: [{type, ref, role}], tags}`.
+ * `{id, refs, tags?}` and relations `{id, members: [{type, ref, role}], tags}`. Each list may
+ * be a generator.
  */
 export function writePbf(file, { nodes, ways, relations = [] }) {
   const header = encode((pbf) => {
     pbf.writeStringField(4, 'OsmSchema-V0.6');
     pbf.writeStringField(4, 'DenseNodes');
   });
-  return writeFile(file, [
-    frame('OSMHeader', header),
-    ...blocks(nodes, writeNodes),
-    ...blocks(ways, writeWays),
-    ...blocks(relations, writeRelations),
-  ]);
+  function* frames() {
+    yield frame('OSMHeader', header);
+    yield* blocks(nodes, writeNodes);
+    yield* blocks(ways, writeWays);
+    yield* blocks(relations, writeRelations);
+  }
+  return writeFile(file, frames());
 }

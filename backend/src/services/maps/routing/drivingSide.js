@@ -1,4 +1,4 @@
-import { side } from '../../coops/areaRings.js';
+import { side } from '../geometry.js';
 
 /**
  * Valhalla tells the side from a country's border and assumes the left without one, but few
