@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { serverLayers } from './scripts/eslintLayers.js';
 
 const NOT_ON_PHONES = 'Hermes lacks it, so it would pass the tests and crash on a phone.';
 
@@ -15,6 +16,7 @@ export default defineConfig([
   ]),
   js.configs.recommended,
   { ignores: ['frontend/**', 'common/**'], languageOptions: { globals: globals.node } },
+  serverLayers,
   {
     files: ['frontend/**/*.js'],
     extends: [expo],

@@ -4,9 +4,9 @@ import http from 'node:http';
 import https from 'node:https';
 import { createApp } from './app.js';
 import { Refusal } from './src/refusal.js';
-import { createDeadlinePoll } from './src/services/deadlines/worker.js';
-import { ensureSweep } from './src/services/deadlines/sweep.js';
-import { waitForPhones } from './src/services/rides/silence.js';
+import { createDeadlinePoll } from './src/services/flows/deadlines.js';
+import { ensureSweep } from './src/services/flows/sweep.js';
+import { waitForPhones } from './src/services/rides/abandonment.js';
 import { attachSockets } from './src/socket/index.js';
 
 const DEADLINE_POLL_MS = 500;

@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { HOUR, MINUTE, SECOND } from '../../common/rules.js';
-import { createDeadlinePoll } from '../src/services/deadlines/worker.js';
-import { requestRide } from '../src/services/rides/request.js';
+import { createDeadlinePoll } from '../src/services/flows/deadlines.js';
+import { requestRide } from '../src/services/flows/rideActions/request.js';
 import { auditRides } from './support/audit.js';
 import { addNeighbour, ids } from './support/coops.js';
 import { DROP, PICKUP } from './support/people.js';

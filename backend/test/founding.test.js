@@ -3,9 +3,8 @@ import { join } from 'node:path';
 import { describe, expect, test, vi } from 'vitest';
 import { parseOrRefuse } from '../src/refusal.js';
 import { addAdmin, removeAdmin } from '../src/services/coops/admins.js';
-import { coopDetails } from '../src/services/coops/details.js';
-import { foundCoop } from '../src/services/coops/founding.js';
-import { assertCoopsReady } from '../src/services/coops/readiness.js';
+import { foundCoop, foundingDetails } from '../src/services/flows/founding.js';
+import { assertCoopsReady } from '../src/services/flows/readiness.js';
 import { changeArea, changeMap, chooseCoop } from '../src/services/coops/upkeep.js';
 import { addNeighbour } from './support/coops.js';
 import { DROP } from './support/people.js';
@@ -47,7 +46,7 @@ const state = async () => ({
 });
 
 describe('a co-op’s details', () => {
-  const read = (change) => parseOrRefuse(coopDetails, { ...DETAILS, ...change });
+  const read = (change) => parseOrRefuse(foundingDetails, { ...DETAILS, ...change });
 
   test.each([
     ['country', ' li ', 'LI'],

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../common/rules.js';
-import { advanceSearch } from '../src/services/dispatch/search.js';
+import { advanceSearch } from '../src/services/flows/rideActions/offers.js';
 import { checkProcessor } from '../src/services/payments/contract.js';
 import { RATES, useWorld } from './support/world.js';
 

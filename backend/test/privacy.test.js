@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { DAY, MAX_PHOTO_BYTES, MINUTE } from '../../common/rules.js';
-import { sweep } from '../src/services/deadlines/sweep.js';
+import { sweep } from '../src/services/flows/sweep.js';
 import { addNeighbour, apply, decide, photoForm, picture, uploadPhoto } from './support/coops.js';
 import { DROP, PICKUP } from './support/people.js';
 import { RATES, useWorld } from './support/world.js';

@@ -3,7 +3,7 @@ import { SECOND } from '../../common/rules.js';
 import { startServer } from '../index.js';
 import { openDatabase } from '../src/config/database.js';
 import { openContext } from '../src/context.js';
-import { finishDueWork } from '../src/services/deadlines/worker.js';
+import { finishDueWork } from '../src/services/flows/deadlines.js';
 import { createScratchDatabase, onPostgres } from './support/database.js';
 import { PICKUP, peopleOf } from './support/people.js';
 import { useWorld } from './support/world.js';

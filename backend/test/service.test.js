@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { DAY, MINUTE } from '../../common/rules.js';
-import { ensureSweep } from '../src/services/deadlines/sweep.js';
+import { ensureSweep } from '../src/services/flows/sweep.js';
 import { routes } from '../src/routes/index.js';
 import { PICKUP } from './support/people.js';
 import { useWorld } from './support/world.js';

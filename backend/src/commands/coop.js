@@ -5,9 +5,10 @@ import { formatMoney, parseAmount } from '../../../common/money.js';
 import { Refusal, parseOrRefuse } from '../refusal.js';
 import { parseArea } from '../services/coops/area.js';
 import { badArea } from '../services/coops/areaFile.js';
-import { coopDetails, currencyCode } from '../services/coops/details.js';
-import { foundCoop } from '../services/coops/founding.js';
-import { changeArea, changeMap, chooseCoop, describeCoops } from '../services/coops/upkeep.js';
+import { currencyCode } from '../services/coops/details.js';
+import { describeCoops } from '../services/flows/coopList.js';
+import { foundCoop, foundingDetails } from '../services/flows/founding.js';
+import { changeArea, changeMap, chooseCoop } from '../services/coops/upkeep.js';
 import { contactOf, say, withContext, withProgress } from './terminal.js';
 
 const flagOf = (name) => `--${name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`)}`;
@@ -50,7 +51,7 @@ export async function create(options) {
     RATE_NAMES.map((name) => [name, readRate(name, options[name], currency)]),
   );
   // Checked before the database opens, so that a slip of the keyboard costs no wait.
-  const details = parseOrRefuse(coopDetails, { ...options, rates });
+  const details = parseOrRefuse(foundingDetails, { ...options, rates });
   const area = await readArea(options.area);
 
   await withContext(async (ctx) => {

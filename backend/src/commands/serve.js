@@ -1,7 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import { startServer } from '../../index.js';
 import { assertFitToServe, readSettings } from '../config/settings.js';
-import { assertCoopsReady } from '../services/coops/readiness.js';
+import { assertCoopsReady } from '../services/flows/readiness.js';
 import { say, withContext } from './terminal.js';
 
 const STOP_SIGNALS = ['SIGTERM', 'SIGINT'];

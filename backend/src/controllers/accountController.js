@@ -1,12 +1,16 @@
-import * as signIn from '../services/accounts/signIn.js';
-import { renameUser, viewUser } from '../services/accounts/users.js';
+import { renameUser } from '../services/accounts/users.js';
+import { viewUser } from '../services/flows/account.js';
+import * as access from '../services/flows/signIn.js';
 
-export const sendCode = (ctx, { body, address }) => signIn.sendCode(ctx, body.contact, address);
+export const sendCode = (ctx, { body, address }) => access.askForCode(ctx, body, address);
 
-export const verify = (ctx, { body, address }) => signIn.verifyCode(ctx, body, address);
+export const verify = (ctx, { body, address }) => access.signIn(ctx, body, address);
 
-export const signOut = (ctx, { user, sessionId }) => signIn.signOut(ctx, user, sessionId);
+export const signOut = (ctx, { user, sessionId }) => access.signOut(ctx, user, sessionId);
 
 export const show = (ctx, { user }) => viewUser(ctx, user.id);
 
-export const rename = (ctx, { user, body }) => renameUser(ctx, user.id, body.name);
+export async function rename(ctx, { user, body }) {
+  await renameUser(ctx.db, user.id, body.name);
+  return viewUser(ctx, user.id);
+}

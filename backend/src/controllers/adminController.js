@@ -1,10 +1,12 @@
-import { listOpenDeletions, markDeletionDone } from '../services/accounts/deletion.js';
+import { listOpenDeletions, markDeletionDone } from '../services/flows/deletion.js';
 import { changeFares, previewFares } from '../services/fares/tables.js';
-import { memberTotals } from '../services/members/earnings.js';
-import { decideOnMember, listMembers } from '../services/members/membership.js';
+import { memberTotals } from '../services/books/earnings.js';
+import { decideOnMember } from '../services/flows/membership.js';
+import { listMembers } from '../services/members/membership.js';
+import { listCoopRides } from '../services/rides/coopRides.js';
 import { showRide } from '../services/rides/history.js';
-import * as oversight from '../services/rides/oversight.js';
-import { listFlaggedRatings } from '../services/rides/ratings.js';
+import * as oversight from '../services/flows/rideActions/oversight.js';
+import { listFlaggedRatings } from '../services/ratings/ratings.js';
 
 // The co-op is always the admin's own, never one that the request names.
 
@@ -19,7 +21,7 @@ export const preview = (ctx, { user, body }) => previewFares(ctx, user.coopId, b
 
 export const setFares = (ctx, { user, body }) => changeFares(ctx, user, body);
 
-export const rides = (ctx, { user, query }) => oversight.listCoopRides(ctx, user, query);
+export const rides = (ctx, { user, query }) => listCoopRides(ctx, user, query);
 
 const onOwnRide =
   (action) =>

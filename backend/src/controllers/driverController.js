@@ -1,5 +1,4 @@
-import { goOffline, goOnline } from '../services/dispatch/availability.js';
-import { takeOver } from '../services/dispatch/device.js';
+import { goOffline, goOnline, takeOver } from '../services/flows/availability.js';
 import { showOpenOffer } from '../services/dispatch/offers.js';
 import { showActiveRide } from '../services/rides/history.js';
 

@@ -1,5 +1,5 @@
-import { showEarnings } from '../services/members/earnings.js';
-import { applyToDrive } from '../services/members/membership.js';
+import { showEarnings } from '../services/books/earnings.js';
+import { applyToDrive } from '../services/flows/membership.js';
 
 export const apply = (ctx, { user, body }) => applyToDrive(ctx, user, body);
 

@@ -1,8 +1,12 @@
-import { requestDeletion } from '../services/accounts/deletion.js';
+import { requestDeletion } from '../services/flows/deletion.js';
 import { readPhoto, replacePhoto } from '../services/accounts/photos.js';
-import { rateRide } from '../services/rides/ratings.js';
+import { viewUser } from '../services/flows/account.js';
+import { rateRide } from '../services/ratings/ratings.js';
 
-export const setPhoto = (ctx, { user, file }) => replacePhoto(ctx, user.id, file.buffer);
+export async function setPhoto(ctx, { user, file }) {
+  await replacePhoto(ctx, user.id, file.buffer);
+  return viewUser(ctx, user.id);
+}
 
 export async function photo(ctx, { params }, res) {
   const jpeg = await readPhoto(ctx, params.id);

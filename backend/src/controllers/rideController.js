@@ -1,15 +1,15 @@
-import { quoteTrip } from '../services/fares/quotes.js';
-import { payDebt } from '../services/payments/settlement.js';
-import { cancelRide } from '../services/rides/cancel.js';
+import { quoteTrip } from '../services/flows/quote.js';
+import { payDebt } from '../services/flows/rideActions/payNow.js';
+import { cancelRide } from '../services/flows/rideActions/cancel.js';
 import {
   acknowledgeDestination,
   proposeDestination,
   quoteNewDestination,
   withdrawDestination,
-} from '../services/rides/destination.js';
+} from '../services/flows/rideActions/destination.js';
 import { listRides, showActiveRide, showRide } from '../services/rides/history.js';
-import { requestRide } from '../services/rides/request.js';
-import { applyTap } from '../services/rides/taps.js';
+import { requestRide } from '../services/flows/rideActions/request.js';
+import { applyTap } from '../services/flows/rideActions/taps.js';
 import { loadRide, viewRide } from '../services/rides/views.js';
 import { showLive } from '../services/tracking/liveRoute.js';
 

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { foundCoop } from '../services/coops/founding.js';
+import { foundCoop } from '../services/flows/founding.js';
 import { changeMap } from '../services/coops/upkeep.js';
 import { DEMO_AREA, writeDemoMap } from './demoMap.js';
 import { DEMO_ACCOUNTS, SCRIPTED_DRIVERS, SCRIPTED_RIDERS } from './people.js';

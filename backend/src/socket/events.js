@@ -5,7 +5,7 @@ import { SERVER_FAULT } from '../middleware/errors.js';
 import { REQUESTS_PER_USER_MINUTE, tooMany } from '../middleware/guards.js';
 import { Refusal, parseOrRefuse } from '../refusal.js';
 import { ping } from '../routes/schemas.js';
-import { answerOffer } from '../services/dispatch/answers.js';
+import { answerOffer } from '../services/flows/rideActions/offers.js';
 
 /** With `cumulative`, an acknowledgement also answers for those since the last that asked for none. */
 const HANDLERS = {

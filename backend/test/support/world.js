@@ -7,7 +7,7 @@ import { createClock } from '../../src/config/clock.js';
 import { createLogger } from '../../src/config/logger.js';
 import { readSettings } from '../../src/config/settings.js';
 import { openContext } from '../../src/context.js';
-import { finishDueWork } from '../../src/services/deadlines/worker.js';
+import { finishDueWork } from '../../src/services/flows/deadlines.js';
 import { createFakeProcessor } from '../../src/services/payments/fakeProcessor.js';
 import { createScratchDatabase, emptyTables } from './database.js';
 import { peopleOf } from './people.js';

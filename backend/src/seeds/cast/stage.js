@@ -1,5 +1,5 @@
 import { SECOND } from '../../../../common/rules.js';
-import { finishDueWork } from '../../services/deadlines/worker.js';
+import { finishDueWork } from '../../services/flows/deadlines.js';
 import { createHailing, hasPassedPeople } from './hailing.js';
 import { readScene } from './scene.js';
 

@@ -7,10 +7,9 @@ export const leaveAccountNews = (db, userId, now) =>
   schedule(db, DEADLINE.accountNews, userId, now);
 
 /** The account that signs in with a contact as an operator types it, with its driver profile. */
-export async function findAccount(ctx, typed) {
-  const countries = (await ctx.coops.all()).map(({ country }) => country);
+export async function findAccount(db, typed, countries) {
   const { kind, value } = parseContact(typed, countries);
-  const user = await ctx.db.user.findUnique({
+  const user = await db.user.findUnique({
     where: { [kind]: value },
     include: { driver: true },
   });

@@ -3,7 +3,6 @@ import { HOUR } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { withUserLocked } from './locks.js';
 import { throttle } from './throttle.js';
-import { viewUser } from './users.js';
 
 const SIDE_PIXELS = 512;
 const MAX_MEGAPIXELS = 64;
@@ -42,7 +41,6 @@ export async function replacePhoto(ctx, userId, bytes) {
     const { id } = await tx.photo.create({ data: { userId, jpeg }, select: { id: true } });
     await tx.user.update({ where: { id: userId }, data: { photoUrl: `/photos/${id}` } });
   });
-  return viewUser(ctx, userId);
 }
 
 export async function readPhoto(ctx, id) {

@@ -2,14 +2,12 @@ import { randomInt } from 'node:crypto';
 import { ipKeyGenerator } from 'express-rate-limit';
 import { DAY, MINUTE } from '../../../../common/rules.js';
 import { Refusal } from '../../refusal.js';
-import { takeOffline } from '../dispatch/availability.js';
-import { drivesElsewhere } from '../dispatch/device.js';
 import { parseContact } from './contacts.js';
 import { withUserLocked } from './locks.js';
 import { fingerprint } from './secret.js';
-import { endSessions, openSession } from './sessions.js';
+import { openSession } from './sessions.js';
 import { throttle } from './throttle.js';
-import { findOrCreateUser, viewUser } from './users.js';
+import { findOrCreateUser } from './users.js';
 
 const CODE_VALID_MS = 10 * MINUTE;
 const MAX_TRIES = 5;
@@ -25,14 +23,14 @@ const NOT_OFFERED = {
   phone: 'This co-op sends codes by e-mail only. Enter your e-mail address.',
 };
 
-async function readContact(ctx, typed) {
-  const countries = (await ctx.coops.all()).map((coop) => coop.country);
+function readContact(ctx, { contact: typed, countries }) {
   const contact = parseContact(typed, countries);
   return { ...contact, hash: fingerprint(ctx, 'contact', contact.value) };
 }
 
-export async function sendCode(ctx, typed, address) {
-  const contact = await readContact(ctx, typed);
+/** `countries` are those of the co-ops here, which help to read a phone number. */
+export async function sendCode(ctx, { address, ...typed }) {
+  const contact = readContact(ctx, typed);
   const send = ctx.senders[contact.kind];
   if (!send) throw new Refusal(400, 'not_offered', NOT_OFFERED[contact.kind]);
   await throttle(ctx, CODES_PER_ADDRESS, ipKeyGenerator(address));
@@ -79,8 +77,9 @@ async function spendCode(ctx, contact, code) {
   throw new Refusal(400, 'wrong_code', `That code is not right. ${advice}`);
 }
 
-export async function verifyCode(ctx, { contact: typed, code }, address) {
-  const contact = await readContact(ctx, typed);
+/** Returns `{ token, userId }`. */
+export async function verifyCode(ctx, { address, code, ...typed }) {
+  const contact = readContact(ctx, typed);
   await throttle(ctx, TRIES_PER_ADDRESS, ipKeyGenerator(address));
   await spendCode(ctx, contact, code);
   const user = await findOrCreateUser(ctx.db, contact, ctx.clock.date());
@@ -91,12 +90,5 @@ export async function verifyCode(ctx, { contact: typed, code }, address) {
     }
     return openSession(ctx, user.id, tx);
   });
-  return { token, user: await viewUser(ctx, user.id) };
-}
-
-export async function signOut(ctx, user, sessionId) {
-  if (user.driver?.online && !(await drivesElsewhere(ctx, user.driver, sessionId))) {
-    await takeOffline(ctx, user.id);
-  }
-  await endSessions(ctx, { id: sessionId });
+  return { token, userId: user.id };
 }

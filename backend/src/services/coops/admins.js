@@ -2,7 +2,7 @@ import { Refusal } from '../../refusal.js';
 import { parseContact } from '../accounts/contacts.js';
 import { findAccount, leaveAccountNews } from '../accounts/fromCommands.js';
 import { findOrCreateUser } from '../accounts/users.js';
-import { withCoopsLocked } from './ground.js';
+import { withCoopsLocked } from './lock.js';
 
 /** An account belongs to one co-op, whether as admin, as member or as both. */
 export async function assertMayAdminister(db, coopId, { kind, value }) {
@@ -34,7 +34,11 @@ export function addAdmin(ctx, coop, typed) {
 }
 
 export async function removeAdmin(ctx, typed) {
-  const { id, role, coopId, driver } = await findAccount(ctx, typed);
+  const { id, role, coopId, driver } = await findAccount(
+    ctx.db,
+    typed,
+    await ctx.coops.countries(),
+  );
   if (role !== 'admin') throw new Refusal(409, 'not_admin', `${typed} is not an admin.`);
   return withCoopsLocked(ctx, async (tx) => {
     const staying = { id: { not: id }, deletionRequests: { none: { status: 'open' } } };

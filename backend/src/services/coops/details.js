@@ -2,7 +2,6 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 import { text } from '../../../../common/fields.js';
 import { isCurrency } from '../../../../common/money.js';
-import { payableRates } from '../fares/tables.js';
 
 const code = (isKnown, advice) =>
   z
@@ -53,6 +52,4 @@ export const coopDetails = z.object({
   currency: currencyCode,
   timezone,
   contact: text({ what: 'the co-op’s contact', max: 120 }).optional(),
-  admin: text({ what: 'the admin’s phone number or e-mail', max: 254 }),
-  rates: payableRates,
 });

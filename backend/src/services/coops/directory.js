@@ -60,6 +60,7 @@ export function createCoopDirectory({ db, settings, log }) {
     all,
     /** As of the last `all`, so the area and the map may be the previous ones. */
     get,
+    countries: async () => (await all()).map(({ country }) => country),
     mapOf,
     allMaps,
     serving: async (point) =>

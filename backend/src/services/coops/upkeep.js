@@ -1,7 +1,7 @@
 import { Refusal } from '../../refusal.js';
-import { currentFareTable } from '../fares/tables.js';
-import { assertGroundFree, countRoadsIn, withCoopsLocked, withImportedMap } from './ground.js';
-import { assertMapPresent } from './readiness.js';
+import { assertMapPresent, countRoadsIn, withImportedMap } from './coopMaps.js';
+import { withCoopsLocked } from './lock.js';
+import { assertNoOverlap } from './overlap.js';
 
 /** The co-op with this name or id, or the only one when none is named. */
 export async function chooseCoop(ctx, typed) {
@@ -19,23 +19,6 @@ export async function chooseCoop(ctx, typed) {
   throw new Refusal(404, 'not_found', message);
 }
 
-export async function describeCoops({ db, coops }) {
-  const describe = async (coop) => {
-    const where = { coopId: coop.id };
-    const counts = await db.driverProfile.groupBy({ by: 'status', where, _count: true });
-    return {
-      ...coop,
-      admins: await db.user.findMany({
-        where: { ...where, role: 'admin' },
-        orderBy: { id: 'asc' },
-      }),
-      members: Object.fromEntries(counts.map(({ status, _count }) => [status, _count])),
-      fareTable: await currentFareTable(db, coop.id),
-    };
-  };
-  return Promise.all((await coops.all()).map(describe));
-}
-
 const revise = (tx, id, data) =>
   tx.coop.update({ where: { id }, data: { ...data, revision: { increment: 1 } } });
 
@@ -45,7 +28,7 @@ export const changeArea = (ctx, { id }, area) =>
     const coop = await tx.coop.findUniqueOrThrow({ where: { id } });
     assertMapPresent(ctx, coop);
     const roads = await countRoadsIn(ctx, coop.mapId, area);
-    await assertGroundFree(tx, area, id);
+    await assertNoOverlap(tx, area, id);
     await revise(tx, id, { areaPolygon: area });
     return roads;
   });

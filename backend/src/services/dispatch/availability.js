@@ -1,39 +1,57 @@
 import { Refusal } from '../../refusal.js';
-import { lockDriver } from '../accounts/locks.js';
-import { announceAccount } from '../accounts/users.js';
-import { withdrawOffer } from './answers.js';
+import { lockDriver } from '../members/profile.js';
+import { assertNoActiveRide } from '../rides/history.js';
 
-/** Returns the driver profile. */
-export async function goOnline(ctx, userId) {
-  await ctx.db.driverProfile.updateMany({
+const MAX_MISSED_OFFERS = 3;
+
+/** Does nothing unless the driver is approved and offline. */
+export const markOnline = (db, userId, now) =>
+  db.driverProfile.updateMany({
     where: { userId, status: 'approved', online: false },
     data: {
       online: true,
       offlineReason: null,
       missedOffers: 0,
-      idleSince: ctx.clock.date(),
+      idleSince: new Date(now),
       drivingSessionId: null,
     },
   });
-  const { driver } = await announceAccount(ctx, userId);
-  if (driver.status === 'approved') return driver;
-  throw new Refusal(403, 'not_approved', 'Only approved members can go online.');
-}
 
-/** Returns the driver profile, which is still online if a ride is under way. */
-export async function takeOffline(ctx, userId) {
-  await ctx.db.$transaction(async (tx) => {
+/** Does nothing while the driver has a ride under way. */
+export const markOffline = (db, userId) =>
+  db.$transaction(async (tx) => {
     await lockDriver(tx, userId);
     if (await tx.ride.count({ where: { driverId: userId, endedAt: null } })) return;
     await tx.driverProfile.update({ where: { userId }, data: { online: false } });
   });
-  await withdrawOffer(ctx, userId);
-  return (await announceAccount(ctx, userId)).driver;
+
+export const markIdle = ({ tx, ride, now }) =>
+  tx.driverProfile.update({ where: { userId: ride.driverId }, data: { idleSince: new Date(now) } });
+
+/** Refuses a driver who cannot take a ride now. */
+export async function reserveDriver(tx, userId) {
+  // The update also locks the profile, so that going offline and accepting cannot both succeed.
+  const { count } = await tx.driverProfile.updateMany({
+    where: { userId, online: true, status: 'approved' },
+    data: { missedOffers: 0 },
+  });
+  if (count === 0) throw new Refusal(409, 'driver_offline', 'Go online to accept rides.');
+  await assertNoActiveRide(tx, userId);
 }
 
-export async function goOffline(ctx, userId) {
-  const driver = await takeOffline(ctx, userId);
-  if (driver.online)
-    throw new Refusal(409, 'ride_active', 'Finish your ride before going offline.');
-  return driver;
+export const noteAnswer = (tx, userId) =>
+  tx.driverProfile.update({ where: { userId }, data: { missedOffers: 0 } });
+
+/** A driver who misses several in a row is set offline. */
+export async function noteMissedOffer(tx, userId) {
+  const { missedOffers, online } = await tx.driverProfile.update({
+    where: { userId },
+    data: { missedOffers: { increment: 1 } },
+  });
+  if (!online || missedOffers < MAX_MISSED_OFFERS) return { wentOffline: false };
+  await tx.driverProfile.update({
+    where: { userId },
+    data: { online: false, offlineReason: 'missed_offers' },
+  });
+  return { wentOffline: true };
 }

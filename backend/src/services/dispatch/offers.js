@@ -1,9 +1,6 @@
 import { EVENT } from '../../../../common/events.js';
 import { dropOf, pickupOf } from '../../../../common/rides.js';
 import { OFFER_MS } from '../../../../common/rules.js';
-import { announceAccount } from '../accounts/users.js';
-
-const MAX_MISSED_OFFERS = 3;
 
 export const expiryOf = (offer) => +offer.sentAt + OFFER_MS;
 
@@ -33,26 +30,26 @@ export async function showOpenOffer(ctx, driverId) {
   return offer && ctx.clock.now() < expiryOf(offer) ? viewOffer(ctx, offer, offer.ride) : null;
 }
 
-export async function closeOpenOffer({ ctx, tx, ride, afterCommit }, response) {
+export async function closeOpenOffer({ tx, ride, afterCommit }, response) {
   const [offer] = await tx.offer.updateManyAndReturn({
     where: { rideId: ride.id, response: 'pending' },
     data: { response },
   });
   if (offer)
-    afterCommit(() =>
+    afterCommit((ctx) =>
       ctx.realtime.toUser(offer.driverId, EVENT.offerClosed, { offerId: offer.id }),
     );
 }
 
-export async function noteMissedOffer({ ctx, tx, afterCommit }, userId) {
-  const { missedOffers, online } = await tx.driverProfile.update({
-    where: { userId },
-    data: { missedOffers: { increment: 1 } },
+/** Returns the ride's open offer if its time had run out. */
+export async function closeLapsedOffer(change) {
+  const open = await change.tx.offer.findFirst({
+    where: { rideId: change.ride.id, response: 'pending' },
   });
-  if (!online || missedOffers < MAX_MISSED_OFFERS) return;
-  await tx.driverProfile.update({
-    where: { userId },
-    data: { online: false, offlineReason: 'missed_offers' },
-  });
-  afterCommit(() => announceAccount(ctx, userId));
+  if (!open || change.now < expiryOf(open)) return null;
+  await closeOpenOffer(change, 'expired');
+  return open;
 }
+
+export const hasAccepted = async (db, driverId, rideId) =>
+  (await db.offer.count({ where: { rideId, driverId, response: 'accepted' } })) > 0;

@@ -1,17 +1,15 @@
 import { EVENT } from '../../../../common/events.js';
-import { RIDE, pickupOf } from '../../../../common/rides.js';
+import { pickupOf } from '../../../../common/rides.js';
 import { OFFER_MS, SEARCH_MS, SECOND } from '../../../../common/rules.js';
-import { DEADLINE, schedule } from '../deadlines/schedule.js';
-import { changeRide } from '../rides/change.js';
-import { endRide } from '../rides/ending.js';
+import { DEADLINE, schedule, unschedule } from '../deadlines/schedule.js';
 import { nearestFreeDriver } from './candidates.js';
-import { closeOpenOffer, expiryOf, noteMissedOffer, viewOffer } from './offers.js';
+import { expiryOf, viewOffer } from './offers.js';
 
 const MAX_OFFERS = 5;
 const LOOK_AGAIN_MS = SECOND;
 
 async function offerToNearest(change) {
-  const { ctx, tx, ride, now } = change;
+  const { tx, ride, now } = change;
   const wanted = {
     coopId: ride.coopId,
     pickup: pickupOf(ride),
@@ -31,7 +29,7 @@ async function offerToNearest(change) {
       skipDuplicates: true,
     });
     if (offer) {
-      change.afterCommit(() =>
+      change.afterCommit((ctx) =>
         ctx.realtime.toUser(offer.driverId, EVENT.offer, viewOffer(ctx, offer, ride)),
       );
       return offer;
@@ -40,26 +38,31 @@ async function offerToNearest(change) {
   return null;
 }
 
-/** Takes a ride's search one step on, from wherever it stands, and sets the deadline for the next. */
-export async function continueSearch(change) {
+const searchEndOf = (ride) => +ride.searchStartedAt + SEARCH_MS;
+
+export const scheduleSearchEnd = ({ tx, ride }) =>
+  schedule(tx, DEADLINE.search, ride.id, searchEndOf(ride));
+
+export const stopSearch = ({ tx, ride }) => unschedule(tx, [DEADLINE.search], ride.id);
+
+/** Makes an offer if it can. Returns when to look again, or null if the search is over. */
+async function takeStep(change) {
   const { tx, ride, now } = change;
-  if (ride.status !== RIDE.requested) return undefined;
-  const comeBackAt = (time) => schedule(tx, DEADLINE.search, ride.id, time);
   const offers = await tx.offer.findMany({
     where: { rideId: ride.id, isRetry: ride.redispatched },
   });
   const open = offers.find(({ response }) => response === 'pending');
-  if (open && now < expiryOf(open)) return comeBackAt(expiryOf(open));
-  if (open) {
-    await closeOpenOffer(change, 'expired');
-    await noteMissedOffer(change, open.driverId);
-  }
-
-  const endsAt = +ride.searchStartedAt + SEARCH_MS;
-  if (offers.length >= MAX_OFFERS || now >= endsAt) return endRide(change, 'giveUp');
-  if (ride.paymentStatus !== 'authorized' || now + OFFER_MS > endsAt) return comeBackAt(endsAt);
+  if (open) return expiryOf(open);
+  const endsAt = searchEndOf(ride);
+  if (offers.length >= MAX_OFFERS || now >= endsAt) return null;
+  if (ride.paymentStatus !== 'authorized' || now + OFFER_MS > endsAt) return endsAt;
   const offer = await offerToNearest(change);
-  return comeBackAt(offer ? expiryOf(offer) : now + LOOK_AGAIN_MS);
+  return offer ? expiryOf(offer) : now + LOOK_AGAIN_MS;
 }
 
-export const advanceSearch = (ctx, rideId) => changeRide(ctx, rideId, continueSearch);
+/** Takes a ride's search one step on, and sets the deadline for the next. */
+export async function continueSearch(change) {
+  const lookAgainAt = await takeStep(change);
+  if (lookAgainAt) await schedule(change.tx, DEADLINE.search, change.ride.id, lookAgainAt);
+  return { isOver: !lookAgainAt };
+}

@@ -4,9 +4,8 @@ import { metresBetween } from '../../../../common/routeLine.js';
 import { MIN_TRIP_METRES, QUOTE_VALID_MS } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { briefCoop } from '../coops/directory.js';
-import { nearestFreeDriver } from '../dispatch/candidates.js';
 import { pick } from '../pick.js';
-import { nullIfNoRoute, planRoute } from './plannedRoute.js';
+import { planRoute } from './plannedRoute.js';
 import { fareRange, priceTrip } from './pricing.js';
 import { currentFareTable } from './tables.js';
 
@@ -15,17 +14,6 @@ const MAX_FARE = 1_000_000_000;
 
 export function assertFarEnough(from, to, message) {
   if (metresBetween(from, to) < MIN_TRIP_METRES) throw new Refusal(422, 'too_close', message);
-}
-
-async function minutesToNearestDriver(ctx, coop, pickup, riderId) {
-  const driver = await nearestFreeDriver(
-    ctx.db,
-    { coopId: coop.id, pickup, riderId },
-    ctx.clock.now(),
-  );
-  const route =
-    driver && (await planRoute(ctx, coop, driver, pickup, { underWay: true }).catch(nullIfNoRoute));
-  return route && Math.max(1, Math.round(route.minutes));
 }
 
 export async function storeQuote(ctx, { coop, pickup, drop, route, rates, riderId, rideId }) {
@@ -67,21 +55,20 @@ export async function storeQuote(ctx, { coop, pickup, drop, route, rates, riderI
   };
 }
 
-export async function quoteTrip(ctx, riderId, { pickup, drop }) {
+/** The co-op that would serve the trip. Refuses a trip that none would. */
+export async function coopForTrip(ctx, { pickup, drop }) {
   const coop = await ctx.coops.serving(pickup);
   if (!coop) throw new Refusal(422, 'not_served', 'Not yet served here');
   assertFarEnough(pickup, drop, `Choose a destination at least ${MIN_TRIP_METRES} m away.`);
-  const quoting = Promise.all([
+  return coop;
+}
+
+export async function quoteFare(ctx, coop, riderId, { pickup, drop }) {
+  const [route, table] = await Promise.all([
     planRoute(ctx, coop, pickup, drop),
     currentFareTable(ctx.db, coop.id),
-  ]).then(([route, table]) =>
-    storeQuote(ctx, { coop, pickup, drop, route, rates: pick(table, RATE_NAMES), riderId }),
-  );
-  const [quote, nearestDriverMin] = await Promise.all([
-    quoting,
-    minutesToNearestDriver(ctx, coop, pickup, riderId),
   ]);
-  return { ...quote, nearestDriverMin };
+  return storeQuote(ctx, { coop, pickup, drop, route, rates: pick(table, RATE_NAMES), riderId });
 }
 
 /** `where` says whose quote it must be, and for which ride if any. */

@@ -32,7 +32,7 @@ function removeNow(folder, triesLeft = 10) {
  * Has `fill(draft, signal)` make a folder, which then appears under its name all at once or not at all.
  * The signal is for stopping child processes, when `fill` fails or the process is told to end.
  */
-export async function createAtomically(folder, fill, { replace }) {
+export async function createAtomically(folder, fill, { replace } = {}) {
   const parent = path.dirname(folder);
   if (existsSync(parent)) await removeAbandoned(parent);
 

@@ -2,7 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
-import { areaBounds, areaContains } from '../coops/area.js';
+import { areaBounds, areaContains } from './geometry.js';
 import { isDrivable } from './osm/roads.js';
 
 const STEP_KM = 0.02;

@@ -1,12 +1,12 @@
 import { Refusal, notFound } from '../../refusal.js';
 import { findAccount, leaveAccountNews } from '../accounts/fromCommands.js';
-import { lockDriver, withUserLocked } from '../accounts/locks.js';
-import { announceAccount, publicPerson, viewDriver } from '../accounts/users.js';
-import { withdrawOffer } from '../dispatch/answers.js';
+import { publicPerson } from '../accounts/users.js';
 import { newestFirst } from '../paging.js';
 import { pick } from '../pick.js';
+import { lockDriver, viewDriver } from './profile.js';
 
-async function storeApplication(tx, userId, application) {
+/** Returns whether anything changed. */
+export async function storeApplication(tx, userId, application) {
   const { role, coopId } = await tx.user.findUniqueOrThrow({ where: { id: userId } });
   const profile = await lockDriver(tx, userId);
   if (role === 'admin' && coopId !== application.coopId) {
@@ -35,16 +35,6 @@ async function storeApplication(tx, userId, application) {
   return true;
 }
 
-/** A first application, a new try, or a change of vehicle or co-op. Returns the driver profile. */
-export async function applyToDrive(ctx, user, application) {
-  await ctx.coops.get(application.coopId);
-  const changed = await withUserLocked(ctx, user.id, (tx) =>
-    storeApplication(tx, user.id, application),
-  );
-  if (changed) await withdrawOffer(ctx, user.id);
-  return (await announceAccount(ctx, user.id)).driver;
-}
-
 const viewDecision = (decision) => ({
   ...pick(decision, ['status', 'reason', 'licenceChecked', 'createdAt']),
   byName: decision.by?.name ?? null,
@@ -65,11 +55,17 @@ async function loadMembers(db, coopId, query) {
   });
 }
 
+export const showMember = async (db, coopId, userId) =>
+  (await loadMembers(db, coopId, { where: { userId } }))[0];
+
 export const listMembers = (ctx, coopId, { status, ...page }) =>
   loadMembers(ctx.db, coopId, newestFirst({ coopId, status }, page, 'userId'));
 
 /** Repeating the standing decision records nothing. `byUserId` is null for the operator. */
-async function recordDecision(tx, { userId, coopId, status, reason: typed, plate, ...made }) {
+export async function recordDecision(
+  tx,
+  { userId, coopId, status, reason: typed, plate, ...made },
+) {
   const reason = typed || null;
   const profile = await lockDriver(tx, userId);
   if (profile?.coopId !== coopId) throw notFound('member');
@@ -96,24 +92,9 @@ async function recordDecision(tx, { userId, coopId, status, reason: typed, plate
   });
 }
 
-export async function decideOnMember(ctx, admin, userId, { status, reason, plate }) {
-  if (userId === admin.id) {
-    const message = 'Another admin, or the operator, must decide on your own membership.';
-    throw new Refusal(403, 'own_membership', message);
-  }
-  const { coopId } = admin;
-  const made = { byUserId: admin.id, createdAt: ctx.clock.date() };
-  await ctx.db.$transaction((tx) =>
-    recordDecision(tx, { userId, coopId, status, reason, plate, ...made }),
-  );
-  if (status !== 'approved') await withdrawOffer(ctx, userId);
-  await announceAccount(ctx, userId);
-  return (await loadMembers(ctx.db, coopId, { where: { userId } }))[0];
-}
-
 /** Returns the account as it was before. */
 export async function approveAsOperator(ctx, typed) {
-  const user = await findAccount(ctx, typed);
+  const user = await findAccount(ctx.db, typed, await ctx.coops.countries());
   if (!user.driver) {
     const message = `${typed} has not applied. They apply in the app, from Profile, with their vehicle.`;
     throw new Refusal(404, 'not_found', message);

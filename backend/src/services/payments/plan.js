@@ -1,3 +1,5 @@
+import { amountOwed } from '../rides/debt.js';
+
 // Pure rules: given a ride and its ledger, what to ask of the processor next, and where it stands.
 
 const succeeded = (operations, ...kinds) =>
@@ -7,10 +9,6 @@ const total = (operations) => operations.reduce((sum, { amount }) => sum + amoun
 const payments = (operations) => succeeded(operations, 'capture', 'charge');
 
 const sameCard = ({ cardId, brand, last4 }) => ({ cardId, brand, last4 });
-
-/** A refund also forgives what was never paid. */
-export const amountOwed = (ride) =>
-  ride.refundReason ? 0 : (ride.amountDue ?? 0) - ride.amountCollected;
 
 function unrefundedPayment(operations) {
   const refunded = succeeded(operations, 'refund').map(({ targetRef }) => targetRef);

@@ -1,38 +1,21 @@
-import { RIDE, isActive } from '../../../../common/rides.js';
-import { DEADLINE, schedule } from '../deadlines/schedule.js';
-import { changeRide } from './change.js';
-import { completeRide, measureTrip } from './completion.js';
-import { endRide } from './ending.js';
-import { markForReview } from './review.js';
-import { SILENCE_MS } from './silence.js';
+import { HOUR, MINUTE } from '../../../../common/rules.js';
+import { DEADLINE, schedule, unschedule } from '../deadlines/schedule.js';
 
-async function lastPing(ctx, ride) {
-  await ctx.tracker.flush();
-  return ctx.db.driverProfile.findUnique({ where: { userId: ride.driverId } });
-}
+/** A ride with no ping or tap is ended only after this long, as its driver may be out of signal. */
+export const ABANDONED_AFTER_MS = 2 * HOUR;
+const TIME_TO_RECONNECT_MS = 5 * MINUTE;
 
-/** Completes a started ride as of its last ping, and cancels any other for free. */
-export async function endStuckRide(ctx, ride, endReason) {
-  let measured;
-  if (ride.status === RIDE.inProgress) {
-    const { lastSeenAt, lastLat: lat, lastLng: lng } = await lastPing(ctx, ride);
-    const until = Math.max(+ride.startedAt, +lastSeenAt);
-    const end = lat === null ? undefined : { lat, lng };
-    measured = await measureTrip(ctx, ride, until, end);
-  }
-  await changeRide(ctx, ride.id, async (change) => {
-    // A move since then shows that the ride is not stuck after all.
-    if (change.ride.status !== ride.status || !isActive(ride)) return;
-    if (measured) return completeRide(change, measured, { endReason });
-    const review = markForReview(change.ride, { system_ended: endReason === 'abandoned' });
-    return endRide(change, 'cancel', { cancelledBy: 'system', endReason, ...review });
+export const watchForAbandonment = ({ tx, ride, now }) =>
+  schedule(tx, DEADLINE.abandonment, ride.id, now + ABANDONED_AFTER_MS);
+
+export const stopWatchingForAbandonment = ({ tx, ride }) =>
+  unschedule(tx, [DEADLINE.abandonment], ride.id);
+
+/** While the server was down no phone could reach it, so each gets time to send what it kept. */
+export function waitForPhones({ db, clock }) {
+  const dueAt = new Date(clock.now() + TIME_TO_RECONNECT_MS);
+  return db.deadline.updateMany({
+    where: { kind: DEADLINE.abandonment, dueAt: { lt: dueAt } },
+    data: { dueAt },
   });
-}
-
-export async function endIfAbandoned(ctx, rideId) {
-  const ride = await ctx.db.ride.findUnique({ where: { id: rideId } });
-  if (!isActive(ride) || !ride.driverId) return;
-  const dueAt = +(await lastPing(ctx, ride)).lastSeenAt + SILENCE_MS;
-  if (dueAt > ctx.clock.now()) await schedule(ctx.db, DEADLINE.abandonment, rideId, dueAt);
-  else await endStuckRide(ctx, ride, 'abandoned');
 }

@@ -1,4 +1,4 @@
-import { notFound } from '../../refusal.js';
+import { Refusal, notFound } from '../../refusal.js';
 import { newestFirst } from '../paging.js';
 import { administers, loadRide, loadRides, viewRide } from './views.js';
 
@@ -7,10 +7,20 @@ const RECENT_PLACES = 5;
 /** A request whose card was declined never became a trip. */
 export const REAL_RIDES = { OR: [{ endReason: null }, { endReason: { not: 'card_declined' } }] };
 
-export const activeRideOf = (userId) => ({
+const activeRideOf = (userId) => ({
   endedAt: null,
   OR: [{ riderId: userId }, { driverId: userId }],
 });
+
+export async function assertNoActiveRide(
+  db,
+  userId,
+  message = 'You already have a ride under way.',
+) {
+  if (await db.ride.count({ where: activeRideOf(userId) })) {
+    throw new Refusal(409, 'ride_active', message);
+  }
+}
 
 export async function showRide(ctx, user, id) {
   const ride = await loadRide(ctx, id);

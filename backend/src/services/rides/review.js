@@ -7,6 +7,7 @@ import {
   SECOND,
 } from '../../../../common/rules.js';
 import { fareRange } from '../fares/pricing.js';
+import { updateRide } from './moves.js';
 
 // The charges apply as written, but these cases are put before the co-op's admin.
 
@@ -22,6 +23,13 @@ export function markForReview(ride, reasons) {
     ? { reviewReasons: [...ride.reviewReasons, ...added], needsReview: true }
     : {};
 }
+
+/** Puts the ride before the admin, also if they have seen it for this reason before. */
+export const flagForReview = (change, reason) =>
+  updateRide(change, { ...markForReview(change.ride, { [reason]: true }), needsReview: true });
+
+export const closeReview = (change) =>
+  change.ride.needsReview && updateRide(change, { needsReview: false });
 
 export const doubtsAboutFee = (ride, driver, now) => ({
   fee_driver_silent: now - driver.lastSeenAt > LOCATION_STALE_MS,

@@ -4,8 +4,8 @@ import { notFound } from '../../refusal.js';
 import { publicPerson } from '../accounts/users.js';
 import { briefCoop } from '../coops/directory.js';
 import { priceFinishedTrip, priceTrip, rangeOfRide } from '../fares/pricing.js';
-import { amountOwed } from '../payments/plan.js';
 import { pick } from '../pick.js';
+import { amountOwed } from './debt.js';
 
 const SHOWN_FIELDS = `
   id version status riderId driverId coopId currency rates polyline

@@ -1,15 +1,15 @@
 import { DAY, DELETION_DAYS } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
+import { withUserLocked } from '../accounts/locks.js';
+import { deleteSessions } from '../accounts/sessions.js';
 import { DEADLINE, schedule, unschedule } from '../deadlines/schedule.js';
-import { withdrawOffer } from '../dispatch/answers.js';
 import { newestFirst } from '../paging.js';
 import { discardCard } from '../payments/cards.js';
-import { amountOwed } from '../payments/plan.js';
 import { pick } from '../pick.js';
-import { activeRideOf } from '../rides/history.js';
+import { amountOwed } from '../rides/debt.js';
+import { assertNoActiveRide } from '../rides/history.js';
 import { erasePerson } from './erasure.js';
-import { withUserLocked } from './locks.js';
-import { deleteSessions } from './sessions.js';
+import { withdrawOffer } from './rideActions/offers.js';
 
 const WITH_PERSON = {
   user: { include: { ridesTaken: { where: { paymentStatus: 'failed' }, take: 1 } } },
@@ -30,9 +30,7 @@ function viewRequest(ctx, request) {
 async function assertNoRide(tx, userId, message) {
   // Going offline first locks the profile, so that no offer is accepted after the count.
   await tx.driverProfile.updateMany({ where: { userId }, data: { online: false } });
-  if (await tx.ride.count({ where: activeRideOf(userId) })) {
-    throw new Refusal(409, 'ride_active', message);
-  }
+  await assertNoActiveRide(tx, userId, message);
 }
 
 async function openRequest(tx, user, createdAt) {

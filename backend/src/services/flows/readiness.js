@@ -1,7 +1,6 @@
-import { join } from 'node:path';
 import { Refusal } from '../../refusal.js';
+import { assertMapPresent } from '../coops/coopMaps.js';
 import { inTime } from '../payments/processor.js';
-import { hasMap } from './ground.js';
 
 /** Refuses a co-op that the processor does not serve, and a processor that will not say. */
 export async function assertProcessorServes(ctx, { id: coopId, name, country, currency }) {
@@ -18,16 +17,6 @@ export async function assertProcessorServes(ctx, { id: coopId, name, country, cu
     'not_supported',
     `The payment processor does not serve ${currency} in ${country}, which ${name} needs. ` +
       'Set PAYMENT_PROCESSOR to one that does.',
-  );
-}
-
-export function assertMapPresent(ctx, { id, name, mapId }) {
-  if (hasMap(ctx, mapId)) return;
-  throw new Refusal(
-    409,
-    'map_missing',
-    `The map of ${name} is missing from ${join(ctx.settings.mapsDir, mapId)}. Set DATA_DIR to the ` +
-      `folder that has it, or import it again: coop-rideshare coop set-map --coop ${id} --map FILE`,
   );
 }
 

@@ -1,34 +1,23 @@
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { MINUTE } from '../../../../common/rules.js';
 import { Refusal } from '../../refusal.js';
 import { importMap, openMap } from '../maps/index.js';
 import { MANIFEST } from '../maps/openMap.js';
-import { areasOverlap, assertAreaOnMap } from './area.js';
-import { badArea } from './areaFile.js';
+import { assertAreaOnMap } from './area.js';
+import { withCoopsLocked } from './lock.js';
 
-const COOPS_LOCK = 7_201_002;
-/** Counting the roads in a large area with a detailed border is slow. */
-const PATIENCE = { timeout: 10 * MINUTE };
+const hasMap = ({ settings }, mapId) => existsSync(join(settings.mapsDir, mapId, MANIFEST));
 
-/** One change to the co-ops at a time, across processes, so that no two claim the same ground. */
-export const withCoopsLocked = (ctx, work) =>
-  ctx.db.$transaction(async (tx) => {
-    await tx.$executeRaw`SELECT pg_advisory_xact_lock(${COOPS_LOCK}::bigint)`;
-    return work(tx);
-  }, PATIENCE);
-
-export async function assertGroundFree(db, area, ownId) {
-  const others = await db.coop.findMany({ where: { id: { not: ownId } } });
-  const rival = others.find(({ areaPolygon }) => areasOverlap(area, areaPolygon));
-  if (!rival) return;
-  throw badArea(
-    `overlaps that of ${rival.name}. Areas may share a border but no ground: redraw one of them.`,
+export function assertMapPresent(ctx, { id, name, mapId }) {
+  if (hasMap(ctx, mapId)) return;
+  throw new Refusal(
+    409,
+    'map_missing',
+    `The map of ${name} is missing from ${join(ctx.settings.mapsDir, mapId)}. Set DATA_DIR to the ` +
+      `folder that has it, or import it again: coop-rideshare coop set-map --coop ${id} --map FILE`,
   );
 }
-
-export const hasMap = ({ settings }, mapId) => existsSync(join(settings.mapsDir, mapId, MANIFEST));
 
 export const countRoadsIn = async ({ settings }, mapId, area) =>
   assertAreaOnMap(area, await openMap(settings.mapsDir, mapId));

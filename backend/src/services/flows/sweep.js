@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '../../../../common/rules.js';
 import { SESSION_IDLE_MS, endSessions } from '../accounts/sessions.js';
-import { DEADLINE, schedule } from './schedule.js';
+import { DEADLINE, schedule } from '../deadlines/schedule.js';
 
 const SWEEP_EVERY_MS = 10 * MINUTE;
 

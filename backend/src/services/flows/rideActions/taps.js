@@ -1,10 +1,11 @@
-import { DRIVER_TAPS, RIDE } from '../../../../common/rides.js';
-import { DbNull } from '../../config/database.js';
-import { notFound } from '../../refusal.js';
-import { assertCanMove, changeRide, moveRide, refusalForStatus, updateRide } from './change.js';
-import { completeRide, measureTrip } from './completion.js';
-import { markForReview } from './review.js';
-import { watchForAbandonment } from './silence.js';
+import { DRIVER_TAPS, RIDE } from '../../../../../common/rides.js';
+import { notFound } from '../../../refusal.js';
+import { priceCompletedTrip } from '../../rides/completion.js';
+import { assertCanMove, refusalForStatus, updateRide } from '../../rides/moves.js';
+import { markForReview } from '../../rides/review.js';
+import { measureTrip } from '../../tracking/trace.js';
+import { changeRide } from '../changeRide.js';
+import { driverArrived, tripCompleted, tripStarted } from '../ride.js';
 
 const lastMoveAt = (ride) => +(ride.startedAt ?? ride.arrivedAt ?? ride.acceptedAt);
 
@@ -28,14 +29,6 @@ async function answerLateTap(change, tap, tappedAt, wasQueued) {
   return refusalForStatus(ride);
 }
 
-async function moveOn(change, tap, tappedAt) {
-  const { ctx, ride } = change;
-  const nextLeg = tap === 'start' ? { liveRoute: DbNull } : {};
-  await moveRide(change, tap, { [DRIVER_TAPS[tap].stamp]: new Date(tappedAt), ...nextLeg });
-  await watchForAbandonment(change);
-  if (tap === 'start') change.afterCommit(() => ctx.tracker.startLeg(ride.driverId));
-}
-
 /** Arrived, Start trip or Complete. Repeating one changes nothing and succeeds. */
 export async function applyTap(ctx, driverId, rideId, tap, timing) {
   const arrivedAt = ctx.clock.now();
@@ -54,7 +47,9 @@ export async function applyTap(ctx, driverId, rideId, tap, timing) {
       return answerLateTap(change, tap, tappedAt, timing.tappedAt != null);
     }
     if (change.ride[stamp]) return undefined;
-    await (measured ? completeRide(change, measured) : moveOn(change, tap, tappedAt));
+    if (tap === 'arrive') await driverArrived(change, tappedAt);
+    if (tap === 'start') await tripStarted(change, tappedAt);
+    if (tap === 'complete') await tripCompleted(change, priceCompletedTrip(change.ride, measured));
   });
   if (refusal) throw refusal;
 }

@@ -1,13 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { text } from '../../../../common/fields.js';
 import { Refusal, parseOrRefuse } from '../../refusal.js';
 import { parseContact } from '../accounts/contacts.js';
-import { appointAdmin, assertMayAdminister } from './admins.js';
-import { coopDetails } from './details.js';
-import { assertGroundFree, countRoadsIn, withImportedMap } from './ground.js';
+import { appointAdmin, assertMayAdminister } from '../coops/admins.js';
+import { countRoadsIn, withImportedMap } from '../coops/coopMaps.js';
+import { coopDetails } from '../coops/details.js';
+import { assertNoOverlap } from '../coops/overlap.js';
+import { payableRates } from '../fares/tables.js';
 import { assertProcessorServes } from './readiness.js';
 
+export const foundingDetails = coopDetails.extend({
+  admin: text({ what: 'the admin’s phone number or e-mail', max: 254 }),
+  rates: payableRates,
+});
+
 async function assertRoomFor(db, coop, adminContact) {
-  await assertGroundFree(db, coop.areaPolygon);
+  await assertNoOverlap(db, coop.areaPolygon);
   const names = await db.coop.findMany({ select: { name: true } });
   if (names.some(({ name }) => name.toLowerCase() === coop.name.toLowerCase())) {
     throw new Refusal(409, 'name_taken', `There is already a co-op named ${coop.name}.`);
@@ -17,10 +25,10 @@ async function assertRoomFor(db, coop, adminContact) {
 
 /**
  * Makes a co-op, its map, its first fare table and its first admin, or none of them. Takes the
- * fields of `coopDetails`, a parsed `area` and `mapFile`. Returns `{ coop, admin, map }`.
+ * fields of `foundingDetails`, a parsed `area` and `mapFile`. Returns `{ coop, admin, map }`.
  */
 export async function foundCoop(ctx, { area, mapFile, onProgress, ...given }) {
-  const { admin: typedContact, rates, ...details } = parseOrRefuse(coopDetails, given);
+  const { admin: typedContact, rates, ...details } = parseOrRefuse(foundingDetails, given);
   const contact = parseContact(typedContact, [details.country]);
   const planned = { id: randomUUID(), ...details, areaPolygon: area };
   // Once now, so that nobody waits for an import in vain, and again under the lock.

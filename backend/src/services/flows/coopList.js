@@ -1,0 +1,19 @@
+import { currentFareTable } from '../fares/tables.js';
+
+/** Each co-op with its admins, its numbers of members and its fares, for the operator. */
+export async function describeCoops({ db, coops }) {
+  const describe = async (coop) => {
+    const where = { coopId: coop.id };
+    const counts = await db.driverProfile.groupBy({ by: 'status', where, _count: true });
+    return {
+      ...coop,
+      admins: await db.user.findMany({
+        where: { ...where, role: 'admin' },
+        orderBy: { id: 'asc' },
+      }),
+      members: Object.fromEntries(counts.map(({ status, _count }) => [status, _count])),
+      fareTable: await currentFareTable(db, coop.id),
+    };
+  };
+  return Promise.all((await coops.all()).map(describe));
+}

@@ -1,0 +1,190 @@
+import { RIDE, isActive } from '../../../../common/rides.js';
+import { SECOND } from '../../../../common/rules.js';
+import { markIdle, noteAnswer, noteMissedOffer, reserveDriver } from '../dispatch/availability.js';
+import { closeOpenOffer, closeLapsedOffer } from '../dispatch/offers.js';
+import { continueSearch, scheduleSearchEnd, stopSearch } from '../dispatch/search.js';
+import * as ledger from '../payments/ledger.js';
+import { askProcessor } from '../payments/processor.js';
+import { orderDebtPayment, orderRefund } from '../payments/settlement.js';
+import { stopWatchingForAbandonment, watchForAbandonment } from '../rides/abandonment.js';
+import { bindDestination } from '../rides/destination.js';
+import * as moves from '../rides/moves.js';
+import { closeReview, flagForReview } from '../rides/review.js';
+import { dropTrace } from '../tracking/trace.js';
+import { announceAccount } from './account.js';
+import { changeRide } from './changeRide.js';
+
+// The life of a ride: each thing that can happen to it, and what is then done. A function that
+// takes `change` runs inside the ride's transaction. The files in rideActions/ decide whether
+// someone may make it happen, and do any slow work beforehand.
+
+// Requesting and searching
+
+/** The search starts once the hold is in place; see `paymentStateChanged`. */
+export async function rideRequested(change, card) {
+  await ledger.orderHold(change, card);
+  await ledger.scheduleSettlement(change);
+  await scheduleSearchEnd(change);
+}
+
+/** The search takes its next step, from wherever it stands. */
+export async function searchGoesOn(change) {
+  if (change.ride.status !== RIDE.requested) return;
+  const lapsed = await closeLapsedOffer(change);
+  if (lapsed) await offerLapsed(change, lapsed.driverId);
+  const { isOver } = await continueSearch(change);
+  if (isOver) await nobodyFound(change);
+}
+
+async function offerLapsed(change, driverId) {
+  const { wentOffline } = await noteMissedOffer(change.tx, driverId);
+  if (wentOffline) change.afterCommit((ctx) => announceAccount(ctx, driverId));
+}
+
+export async function offerDeclined(change, driverId) {
+  await closeOpenOffer(change, 'declined');
+  await noteAnswer(change.tx, driverId);
+  await searchGoesOn(change);
+}
+
+export async function offerAccepted(change, driverId) {
+  await reserveDriver(change.tx, driverId);
+  await closeOpenOffer(change, 'accepted');
+  await moves.assignDriver(change, driverId);
+  await stopSearch(change);
+  await watchForAbandonment(change);
+  showNewRoute(change);
+}
+
+async function nobodyFound(change) {
+  await moves.endRide(change, 'giveUp');
+  await rideEnded(change);
+}
+
+// Driving
+
+export async function driverArrived(change, tappedAt) {
+  await moves.markArrived(change, tappedAt);
+  await watchForAbandonment(change);
+}
+
+export async function tripStarted(change, tappedAt) {
+  await moves.markStarted(change, tappedAt);
+  await watchForAbandonment(change);
+  showNewRoute(change);
+}
+
+export async function destinationAcknowledged(change) {
+  await bindDestination(change);
+  showNewRoute(change);
+}
+
+function showNewRoute({ ride, afterCommit }) {
+  afterCommit((ctx) => ctx.tracker.startLeg(ride.driverId));
+}
+
+// Ending
+
+/** `priced` is the ride's columns from `priceCompletedTrip`. */
+export async function tripCompleted(change, priced) {
+  await moves.endRide(change, 'complete', priced);
+  await rideEnded(change);
+}
+
+/** `ending` says who cancelled, and may add a fee, a reason and marks for review. */
+export async function rideCancelled(change, ending) {
+  await moves.endRide(change, 'cancel', ending);
+  await rideEnded(change);
+}
+
+/** The first driver to cancel is replaced. The second ends the ride. */
+export async function driverCancelled(change) {
+  if (change.ride.redispatched) return rideCancelled(change, { cancelledBy: 'driver' });
+  await driverReleased(change);
+  await moves.returnToSearch(change);
+  await searchGoesOn(change);
+}
+
+async function rideEnded(change) {
+  await closeOpenOffer(change, 'expired');
+  await stopSearch(change);
+  if (change.ride.driverId) await driverReleased(change);
+  await paymentNeeded(change);
+}
+
+async function driverReleased(change) {
+  await dropTrace(change);
+  await markIdle(change);
+  await stopWatchingForAbandonment(change);
+}
+
+// Paying
+
+/** Pay now. Returns the operation whose outcome the rider waits for. */
+export async function riderPaysDebt(change, paymentMethodId) {
+  await paymentNeeded(change);
+  return orderDebtPayment(change, paymentMethodId);
+}
+
+/** A refund is the admin's answer to a review, so it closes that too. */
+export async function adminRefunded(change, reason) {
+  await orderRefund(change, reason);
+  await closeReview(change);
+  await paymentNeeded(change);
+}
+
+const CALLER_PATIENCE_MS = 5 * SECOND;
+
+/** The ledger is worked through after the commit. The caller waits, unless the processor is slow. */
+async function paymentNeeded(change) {
+  await ledger.scheduleSettlement(change);
+  change.afterCommit((ctx) =>
+    ctx.background.runAndWait('payment', () => settleRide(ctx, change.ride.id), CALLER_PATIENCE_MS),
+  );
+}
+
+/**
+ * Works through a ride's ledger. It throws when an outcome is unknown, and the payment deadline
+ * then runs it again with the same key. The processor is called between the transactions.
+ */
+export async function settleRide(ctx, rideId) {
+  let operation = await changeRide(ctx, rideId, nextPaymentStep);
+  while (operation) {
+    const sent = operation;
+    const outcome = await askProcessor(ctx.processor, sent);
+    operation = await changeRide(ctx, rideId, (change) => processorAnswered(change, sent, outcome));
+  }
+}
+
+async function processorAnswered(change, operation, outcome) {
+  const isNews = await ledger.recordOutcome(change, operation, outcome);
+  if (isNews && !outcome.ok && operation.kind === 'authorize') await holdDeclined(change);
+  if (isNews && !outcome.ok && operation.kind === 'refund') await refundDeclined(change);
+  return nextPaymentStep(change);
+}
+
+async function holdDeclined(change) {
+  // Nothing came of the quote, so the rider may use it with another card.
+  await moves.updateRide(change, { quoteId: null });
+  if (!isActive(change.ride)) return;
+  await rideCancelled(change, { cancelledBy: 'system', endReason: 'card_declined' });
+}
+
+const refundDeclined = (change) => flagForReview(change, 'refund_declined');
+
+/** Returns the operation to send, which is committed first, or nothing when all is settled. */
+async function nextPaymentStep(change) {
+  const before = change.ride;
+  const operation = await ledger.planOperation(change);
+  if (change.ride !== before) await paymentStateChanged(change, before);
+  if (operation) return ledger.beginAttempt(change, operation);
+  // The search may have just given up, which leaves a hold to void.
+  if (change.ride.status !== before.status) return nextPaymentStep(change);
+  await ledger.stopSettlement(change);
+}
+
+async function paymentStateChanged(change, before) {
+  const debtChanged = [before, change.ride].some(({ paymentStatus }) => paymentStatus === 'failed');
+  if (debtChanged) change.afterCommit((ctx) => announceAccount(ctx, before.riderId));
+  await searchGoesOn(change);
+}

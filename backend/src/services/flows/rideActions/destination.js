@@ -1,0 +1,63 @@
+import { pickupOf } from '../../../../../common/rides.js';
+import { MINUTE } from '../../../../../common/rules.js';
+import { notFound } from '../../../refusal.js';
+import { planRoute } from '../../fares/plannedRoute.js';
+import { storeQuote } from '../../fares/quotes.js';
+import {
+  assertOnTrip,
+  assertRealChange,
+  dropProposal,
+  storeProposal,
+} from '../../rides/destination.js';
+import { measureTrip } from '../../tracking/trace.js';
+import { changeRide } from '../changeRide.js';
+import { destinationAcknowledged } from '../ride.js';
+
+/** Quotes the whole trip at the ride's rates: what has been driven, and the way on from the car. */
+export async function quoteNewDestination(ctx, riderId, rideId, drop) {
+  await ctx.tracker.flush();
+  const ride = await ctx.db.ride.findFirst({
+    where: { id: rideId, riderId },
+    include: { driver: { include: { driver: true } } },
+  });
+  if (!ride) throw notFound('ride');
+  assertOnTrip(ride);
+  assertRealChange(ride, drop);
+
+  const coop = await ctx.coops.get(ride.coopId);
+  const pickup = pickupOf(ride);
+  const { lastLat: lat, lastLng: lng, lastHeading, lastSeenAt } = ride.driver.driver;
+  const car = lastSeenAt >= ride.startedAt && lat !== null ? { lat, lng } : pickup;
+  const now = ctx.clock.now();
+  const [driven, onward] = await Promise.all([
+    measureTrip(ctx, ride, now, car),
+    planRoute(ctx, coop, car, drop, { underWay: true, heading: lastHeading ?? undefined }),
+  ]);
+  const drivenKm = driven.km ?? (car === pickup ? 0 : (await planRoute(ctx, coop, pickup, car)).km);
+  const route = {
+    ...onward,
+    km: drivenKm + onward.km,
+    minutes: (now - ride.startedAt) / MINUTE + onward.minutes,
+  };
+  return storeQuote(ctx, { coop, pickup, drop, route, rates: ride.rates, riderId, rideId });
+}
+
+export const proposeDestination = (ctx, riderId, rideId, { quoteId }) =>
+  changeRide(ctx, rideId, async (change) => {
+    if (change.ride.riderId !== riderId) throw notFound('ride');
+    await storeProposal(change, quoteId);
+  });
+
+/** Too late once the driver's app has acknowledged, and then it does nothing. */
+export const withdrawDestination = (ctx, riderId, rideId) =>
+  changeRide(ctx, rideId, async (change) => {
+    if (change.ride.riderId !== riderId) throw notFound('ride');
+    await dropProposal(change);
+  });
+
+/** An acknowledgement of anything but the waiting quote is a repeat or outdated, and does nothing. */
+export const acknowledgeDestination = (ctx, driverId, rideId, { quoteId }) =>
+  changeRide(ctx, rideId, async (change) => {
+    if (change.ride.driverId !== driverId) throw notFound('ride');
+    if (change.ride.pendingQuote?.id === quoteId) await destinationAcknowledged(change);
+  });
