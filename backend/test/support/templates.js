@@ -1,5 +1,5 @@
 // What is slow to make is made once, kept in .cache/, and copied into each test's data folder.
-import { cpSync, existsSync, readdirSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { hashOfSources } from '../../../scripts/build.js';
 import { ROOT } from '../../../scripts/run.js';
@@ -16,7 +16,10 @@ const SERVER_CODE = ['backend/src', 'common'];
 async function copyTemplate({ name, sources, part, make }, dataDir) {
   const [versions, version] = [join(CACHE, name), hashOfSources(sources)];
   if (!existsSync(join(versions, version))) {
-    await createAtomically(join(versions, version), make);
+    await createAtomically(join(versions, version), (draft) => {
+      mkdirSync(draft, { recursive: true });
+      return make(draft);
+    });
     // A name with a dot is a draft that another worker is still filling.
     readdirSync(versions)
       .filter((other) => other !== version && !other.startsWith('.'))
