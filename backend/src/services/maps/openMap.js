@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pinNamer } from './places/nameAt.js';
+import { houseStreetFinder, pinNamer } from './places/nameAt.js';
 import { indexPlaces } from './places/nameIndex.js';
 import { searchPlaces } from './places/search.js';
 import { RoadIndex } from './roadIndex.js';
@@ -32,8 +32,9 @@ export async function openMap(mapsDir, id) {
   };
   const places = lazy(() => readJson(folder, PLACES));
   const roadIndex = lazy(() => RoadIndex.load(folder));
-  const searchIndex = lazy(async () => indexPlaces(await places()));
+  const searchIndex = lazy(async () => indexPlaces(await places(), await roadIndex()));
   const namer = lazy(async () => pinNamer(await places(), await roadIndex()));
+  const houseStreets = lazy(async () => houseStreetFinder(await places()));
 
   return {
     id,
@@ -42,9 +43,10 @@ export async function openMap(mapsDir, id) {
     places,
     search: async (text, options) => searchPlaces(await searchIndex(), text, options),
     nameAt: async (point) => (await namer())(point),
+    streetOfHouseAt: async (point) => (await houseStreets())(point),
     tile: (z, x, y) => readTile(folder, z, x, y),
     roadsIn: async (area) => (await roadIndex()).countIn(area),
-    warm: async () => void (await Promise.all([searchIndex(), namer()])),
+    warm: async () => void (await Promise.all([searchIndex(), namer(), houseStreets()])),
     close: () => loaded.clear(),
   };
 }

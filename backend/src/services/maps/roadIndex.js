@@ -19,6 +19,9 @@ export function walkLine(line, stepKm, visit) {
   }
 }
 
+const isTunnel = ({ tunnel = 'no', location }) =>
+  !['no', 'building_passage'].includes(tunnel) || location === 'underground';
+
 const readBytes = async (file) => new Uint8Array(await readFile(file)).buffer;
 
 /** Answers "which road is here?" from spots every 20 m along every road that a car may use. */
@@ -36,7 +39,8 @@ export class RoadIndex {
     });
     const tree = new KDBush(spots.length / 3, 64, Float32Array);
     for (let i = 0; i < spots.length; i += 3) tree.add(spots[i], spots[i + 1]);
-    const names = drivable.map(({ tags }) => tags.name ?? '');
+    // Whoever stands above a tunnel is not in it, so it lends nothing its name.
+    const names = drivable.map(({ tags }) => (isTunnel(tags) ? '' : (tags.name ?? '')));
     return new RoadIndex(tree.finish(), Float32Array.from(spots), names);
   }
 
@@ -64,6 +68,16 @@ export class RoadIndex {
     const passes = (id) => accepts(this.names[this.spots[3 * id + 2]]);
     const [id] = around(this.tree, lng, lat, 1, metres / 1000, passes);
     return id === undefined ? undefined : this.#spot(id);
+  }
+
+  /** Every road that has a name, as `{name, points}`. */
+  namedRoads() {
+    const roads = this.names.map((name) => ({ name, points: [] }));
+    for (let id = 0; id < this.spots.length / 3; id++) {
+      const { lat, lng, road, name } = this.#spot(id);
+      if (name) roads[road].points.push({ lat, lng });
+    }
+    return roads.filter(({ name }) => name);
   }
 
   countIn(area) {

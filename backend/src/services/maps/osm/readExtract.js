@@ -1,4 +1,5 @@
 import { boundsOf, extendBounds } from '../geometry.js';
+import { holdsEntrances } from '../places/entrances.js';
 import { landCoverOf } from './landCover.js';
 import { NodeTable } from './nodeTable.js';
 import { hasWholeOutline, readOutlines } from './readOutlines.js';
@@ -6,7 +7,12 @@ import { readPbf } from './readPbf.js';
 import { elementsOf, polygonsOf } from './shapes.js';
 
 // Most of a city's ways, and of no use to us.
-const isPlainBuilding = (tags) => tags.building && !tags.name && !tags['addr:housenumber'];
+const isPlainBuilding = (tags) =>
+  tags.building &&
+  !tags.name &&
+  !tags['addr:housenumber'] &&
+  !tags.amenity &&
+  !holdsEntrances(tags);
 
 function keepNodes(extract, kmFromArea, budget) {
   const { nodes, points, bounds } = extract;

@@ -1,33 +1,34 @@
 import { centreOf, elementsOf } from '../osm/shapes.js';
+import { houseRunsOf, streetFinder } from './addressTags.js';
 import { describePlaces } from './describe.js';
+import { moveToEntrances } from './entrances.js';
 import { metresApart } from './nearby.js';
 import { collectStreets, groupBy } from './streets.js';
-import { aliasesOf, categoryOf, putsNumberFirst } from './tags.js';
+import { aliasesOf, categoryOf, isSoughtByKind, putsNumberFirst } from './tags.js';
 import { keyOf, wordsOf } from './words.js';
 
 const SAME_PLACE_METRES = 60;
 const SAME_LARGE_PLACE_METRES = 250;
-const ROAD_METRES = 400;
-const GROUNDS_METRES = 3000;
 
-function readElements(extract) {
+function readElements(extract, streetOf) {
   const places = [];
   const addresses = [];
   for (const element of elementsOf(extract)) {
     const { tags } = element;
-    const sort = tags.name && categoryOf(tags);
+    const sort = (tags.name || isSoughtByKind(tags)) && categoryOf(tags);
     const number = tags['addr:housenumber'];
-    const street = tags['addr:street'] ?? tags['addr:place'];
+    const street = (sort || number) && streetOf(element);
     const centre = (sort || (number && street)) && centreOf(extract, element);
     if (!centre) continue;
 
     const site = { ...centre, street, city: tags['addr:city'], postcode: tags['addr:postcode'] };
     if (sort) {
-      const isArea = element.type !== 'node';
-      places.push({ label: tags.name, aliases: aliasesOf(tags), isArea, ...sort, ...site });
+      const label = tags.name ?? tags.brand ?? sort.category;
+      const unnamed = !tags.name && !tags.brand;
+      places.push({ label, unnamed, aliases: aliasesOf(tags), element, ...sort, ...site });
     }
     if (number && street) {
-      for (const one of number.split(';'))
+      for (const one of number.split(/[;,](?=\s*\d)|;/))
         addresses.push({ kind: 'address', number: one.trim(), ...site });
     }
   }
@@ -40,16 +41,10 @@ function readElements(extract) {
   return { places, addresses };
 }
 
-/** The middle of an airport or a forest is no place to drive to; its terminal or its road is. */
-function moveToEntrances(places, roadIndex) {
-  const terminals = places.filter(({ type }) => type === 'terminal');
-  for (const place of places.filter(({ isArea, type }) => isArea || type === 'aerodrome')) {
-    const inGrounds = (it) => metresApart(place, it) < GROUNDS_METRES;
-    const terminal = place.type === 'aerodrome' && terminals.find(inGrounds);
-    const road = roadIndex.nearest(place, GROUNDS_METRES, () => true);
-    const entrance = terminal || (road && metresApart(place, road) > ROAD_METRES && road);
-    if (entrance) Object.assign(place, { lat: entrance.lat, lng: entrance.lng });
-  }
+/** A square keeps the roads of its name, and a station's building what the station is. */
+function absorb(kept, repeat) {
+  const lists = repeat.isStop ? [] : ['lines', 'runs', 'types'].filter((list) => repeat[list]);
+  for (const list of lists) kept[list] = [...new Set([...(kept[list] ?? []), ...repeat[list]])];
 }
 
 /** A shop is often mapped as a point and as a building, and a stop once for each platform. */
@@ -66,45 +61,38 @@ function withoutRepeats(places) {
   const ranked = places.toSorted((a, b) => precedence(a) - precedence(b));
   return [...groupBy(ranked, ({ label }) => wordsOf(label).join(' ')).values()].flatMap((group) => {
     const kept = [];
-    for (const place of group) if (!kept.some((it) => isRepeat(place, it))) kept.push(place);
+    for (const place of group) {
+      const original = kept.find((it) => isRepeat(place, it));
+      if (original) absorb(original, place);
+      else kept.push(place);
+    }
     return kept;
   });
 }
 
 const rounded = (degrees) => Math.round(degrees * 1e6) / 1e6;
 
-const toStored = ({
-  kind,
-  type,
-  label,
-  detail,
-  keywords,
-  aliases,
-  prominent,
-  lat,
-  lng,
-  ...place
-}) => ({
-  kind,
-  label,
-  detail,
-  keywords,
-  city: place.city,
-  lat: rounded(lat),
-  lng: rounded(lng),
-  ...(prominent && { prominent, type }),
-  ...(aliases?.length > 0 && { aliases }),
-  ...(kind === 'address' && { number: place.number, street: place.street }),
-});
+function toStored(place) {
+  const { kind, label, detail, keywords, city, street, number, types, lines, runs } = place;
+  return {
+    ...{ kind, label, detail, keywords, city, street, number, types, lines, runs },
+    lat: rounded(place.lat),
+    lng: rounded(place.lng),
+    ...(place.prominent && { prominent: true, type: place.type }),
+    ...(place.aliases?.length > 0 && { aliases: place.aliases }),
+    ...(place.unnamed && { unnamed: true }),
+  };
+}
 
 /** Everything that can be searched for. `kind` is locality, place, street or address. */
 export function collectPlaces(extract, roads, roadIndex) {
-  const { places, addresses } = readElements(extract);
-  moveToEntrances(places, roadIndex);
-  const all = [
-    ...withoutRepeats([...places, ...collectStreets(roads, addresses)]),
-    ...withoutRepeats(addresses),
-  ].filter(({ label }) => keyOf(label));
+  const streetOf = streetFinder(extract);
+  const { places, addresses } = readElements(extract, streetOf);
+  moveToEntrances(places, extract, roadIndex);
+  const streets = collectStreets(roads, addresses, [...houseRunsOf(extract, streetOf)]);
+  const all = [...withoutRepeats([...places, ...streets]), ...withoutRepeats(addresses)].filter(
+    ({ label }) => keyOf(label),
+  );
   describePlaces(all, roadIndex);
   return all.map(toStored);
 }

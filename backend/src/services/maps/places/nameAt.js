@@ -5,11 +5,19 @@ const AT_PLACE_METRES = 30;
 const AT_LANDMARK_METRES = 60;
 const ON_STREET_METRES = 60;
 const NEAR_METRES = 500;
+const AT_HOUSE_METRES = 8;
+
+/** Returns the function that gives the street in the address of what is at a point, or null. */
+export function houseStreetFinder(places) {
+  const housesNear = indexByPosition(places.filter(({ street }) => street));
+  return (point) => housesNear(point, AT_HOUSE_METRES, { limit: 1 })[0]?.street ?? null;
+}
 
 /** Returns the function that names a pin: what it is on, else its street, else what is near. */
 export function pinNamer(places, roadIndex) {
   const spots = places.filter(
-    ({ kind, prominent }) => kind !== 'locality' && (kind !== 'street' || prominent),
+    ({ kind, prominent, unnamed }) =>
+      !unnamed && kind !== 'locality' && (kind !== 'street' || prominent),
   );
   const spotsNear = indexByPosition(spots);
   const localityOf = localityFinder(places);

@@ -1,3 +1,5 @@
+import { least } from 'd3-array';
+import { encodePoints } from '../../../../../common/routeLine.js';
 import { meanOf } from '../osm/shapes.js';
 import { walkLine } from '../roadIndex.js';
 import { indexByPosition, metresApart } from './nearby.js';
@@ -43,14 +45,37 @@ function middleOf(spots) {
   return spots.reduce((a, b) => (metresApart(centre, b) < metresApart(centre, a) ? b : a));
 }
 
-function spotsAlong({ tags, line }) {
+function spotsAlong(road) {
   const spots = [];
-  walkLine(line, STEP_KM, (lng, lat) => spots.push({ lat, lng, tags }));
+  walkLine(road.line, STEP_KM, (lng, lat) => spots.push({ lat, lng, road }));
   return spots;
 }
 
+function toStreet(spots) {
+  const { lat, lng, road } = middleOf(spots);
+  const pieces = [...new Set(spots.map((spot) => spot.road))];
+  return {
+    kind: 'street',
+    label: road.tags.name,
+    aliases: [...new Set(pieces.flatMap(({ tags }) => aliasesOf(tags)))],
+    lat,
+    lng,
+    lines: pieces.map(({ line }) => encodePoints(line.map(([lng, lat]) => ({ lat, lng })))),
+    course: spots.filter((_, i) => i % COURSE_EVERY === 0),
+  };
+}
+
+function addRuns(streets, runs) {
+  const byName = groupBy(streets, ({ label }) => keyOf(label));
+  for (const { street: name, lat, lng, ...run } of runs) {
+    const metresTo = ({ course }) => Math.min(...course.map((it) => metresApart(it, { lat, lng })));
+    const street = least(byName.get(keyOf(name)) ?? [], metresTo);
+    if (street) (street.runs ??= []).push(run);
+  }
+}
+
 /** One entry a street, however many ways it is drawn with. Namesakes elsewhere get their own. */
-export function collectStreets(roads, addresses) {
+export function collectStreets(roads, addresses, runs) {
   const named = roads.filter(({ tags }) => tags.name);
   const byName = groupBy(named, ({ tags }) => keyOf(tags.name));
   // Some streets are known only from their addresses.
@@ -58,12 +83,12 @@ export function collectStreets(roads, addresses) {
     .filter(({ street }) => !byName.has(keyOf(street)))
     .map(({ street, lat, lng }) => ({ tags: { name: street }, line: [[lng, lat]] }));
 
-  return [...byName.values(), ...groupBy(unmapped, ({ tags }) => keyOf(tags.name)).values()]
+  const streets = [
+    ...byName.values(),
+    ...groupBy(unmapped, ({ tags }) => keyOf(tags.name)).values(),
+  ]
     .flatMap((pieces) => [...connectedGroups(pieces.flatMap(spotsAlong))])
-    .map((spots) => {
-      const { lat, lng, tags } = middleOf(spots);
-      const aliases = [...new Set([...new Set(spots.map((it) => it.tags))].flatMap(aliasesOf))];
-      const course = spots.filter((_, i) => i % COURSE_EVERY === 0);
-      return { kind: 'street', label: tags.name, aliases, lat, lng, course };
-    });
+    .map(toStreet);
+  addRuns(streets, runs);
+  return streets;
 }

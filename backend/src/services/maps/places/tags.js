@@ -48,13 +48,45 @@ function typeOf(tags) {
   if (tags.highway === 'bus_stop') return 'bus_stop';
   if (tags.highway === 'platform') return 'platform';
   if (tags.highway && tags.area === 'yes') return 'square';
-  if (tags.highway && !tags.tourism) return undefined;
+  if ((tags.highway && !tags.tourism) || tags.man_made === 'tunnel') return undefined;
   const key = PLACE_KEYS.find((it) => tags[it] && tags[it] !== 'no');
   if (!key) return tags['addr:housenumber'] && 'address';
   return tags[key] === 'yes' || key === 'office' ? key : tags[key].split(';')[0];
 }
 
-/** What sort of place a named element is, or undefined if it is nowhere to ride to. */
+// Tags whose values say more closely what a place is, and tags that say so by being there.
+const REFINING_KEYS = [
+  'amenity',
+  'shop',
+  'tourism',
+  'healthcare',
+  'station',
+  'cuisine',
+  'religion',
+];
+const VEHICLES = ['train', 'subway', 'light_rail', 'tram', 'bus', 'ferry'];
+
+/** What a place is, in OpenStreetMap's values: ['station', 'subway'] or ['restaurant', 'pizza']. */
+function typesOf(tags, type) {
+  const isTrain =
+    ['station', 'halt'].includes(tags.railway) && (tags.station ?? 'train') === 'train';
+  const types = [
+    type,
+    ...REFINING_KEYS.flatMap((key) => tags[key]?.split(';') ?? []),
+    ...VEHICLES.filter((vehicle) => tags[vehicle] === 'yes'),
+    ...(isTrain ? ['station', 'train'] : []),
+  ];
+  return [...new Set(types)].filter((it) => it !== 'yes' && it !== 'no');
+}
+
+const SOUGHT_BY_KIND = new Set(
+  'pharmacy hospital atm fuel police post_office bank taxi bus_station ferry_terminal'.split(' '),
+);
+
+/** Whether people look for such a place even if the map gives it no name. */
+export const isSoughtByKind = (tags) => SOUGHT_BY_KIND.has(tags.amenity);
+
+/** What sort of place an element is, or undefined if it is nowhere to ride to. */
 export function categoryOf(tags) {
   const type = typeOf(tags);
   if (!type || (STOPS.has(type) && isBayName(tags.name))) return undefined;
@@ -63,6 +95,7 @@ export function categoryOf(tags) {
   return {
     kind: LOCALITY_REACH.has(type) ? 'locality' : kind,
     type,
+    types: typesOf(tags, type),
     category: WORDING.get(type) ?? words.charAt(0).toUpperCase() + words.slice(1),
     prominent: (PROMINENT.has(type) && !tags.highway) || LOCALITY_REACH.has(tags.place),
     isStop: STOPS.has(type),
