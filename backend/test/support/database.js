@@ -4,8 +4,8 @@ import pg from 'pg';
 /** With TEST_DATABASE_URL set, the tests run on that PostgreSQL server instead of PGlite. */
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
-async function asOwner(serverUrl, sql) {
-  const client = new pg.Client(serverUrl);
+export async function runSql(url, sql) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(sql).finally(() => client.end());
 }
@@ -14,9 +14,9 @@ async function asOwner(serverUrl, sql) {
 export async function createScratchDatabase(serverUrl = process.env.TEST_DATABASE_URL) {
   if (!serverUrl) return { url: undefined, drop: async () => {} };
   const name = `scratch_${randomUUID().replaceAll('-', '')}`;
-  await asOwner(serverUrl, `CREATE DATABASE ${name}`);
+  await runSql(serverUrl, `CREATE DATABASE ${name}`);
   const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
-  return { url, drop: () => asOwner(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`) };
+  return { url, drop: () => runSql(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`) };
 }
 
 /**

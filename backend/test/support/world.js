@@ -21,13 +21,22 @@ const START = Date.parse('2026-06-10T10:00:00Z');
 /**
  * A real server on the tiny town, whose clock stands still until `advance`. Each test starts with
  * one co-op, `world.coop`, and nobody in it. `env` is extra settings, or a function giving them.
+ * With `stored: { now, restore(settings) }`, the tests instead share the data that `restore` puts
+ * in place before the server starts.
  */
-export function useWorld({ env = {}, realSenders = false } = {}) {
+export function useWorld({ env = {}, realSenders = false, stored } = {}) {
   const world = { outbox: [], logs: [], clients: [] };
-  let time = START;
+  let time = stored?.now ?? START;
   let folder, database;
 
   const remember = async (to, text) => void world.outbox.push({ to, text });
+
+  async function layOutTinyTown() {
+    world.mapFile = join(folder, 'town.osm.pbf');
+    await writeTinyTown(world.mapFile);
+    world.mapId = await copyTinyTown(folder);
+    if (!database.url) await copyDatabase(folder);
+  }
 
   async function start() {
     world.ctx = await openContext(world.settings, {
@@ -100,13 +109,10 @@ export function useWorld({ env = {}, realSenders = false } = {}) {
       PAYMENT_PROCESSOR: 'fake',
       ...(typeof env === 'function' ? await env() : env),
     });
-    world.mapFile = join(folder, 'town.osm.pbf');
-    await writeTinyTown(world.mapFile);
-    world.mapId = await copyTinyTown(folder);
-    if (!database.url) await copyDatabase(folder);
+    await (stored ? stored.restore(world.settings) : layOutTinyTown());
     await start();
   });
-  beforeEach(world.reset);
+  if (!stored) beforeEach(world.reset);
   afterAll(async () => {
     await stop();
     await database.drop();
