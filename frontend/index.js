@@ -1,5 +1,5 @@
-// First, because the system may start the app for this task alone.
-import './services/shift/backgroundTask';
+// First, because the system may start the app for the shift’s background task alone.
+import './services/shift';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { createStore } from './store';

@@ -8,16 +8,16 @@ const PAGE_SIZE = 30;
 
 const asRequest = (query) => (typeof query === 'string' ? { url: query } : query);
 
-const isSilenced = ({ code }, silent) => silent === true || silent.includes(code);
+const skipsToast = ({ code }, noToast) => noToast === true || noToast.includes(code);
 
-async function baseQuery(query, { type, getState }, { silent = [] } = {}) {
+async function baseQuery(query, { type, getState }, { noToast = [] } = {}) {
   const isMutation = type === 'mutation';
   try {
     if (isMutation && !selectOnline(getState())) throw OFFLINE;
     return { data: await request(asRequest(query)) };
   } catch (error) {
     if (error === OFFLINE) recheckConnection();
-    if (isMutation && error.status !== 401 && !isSilenced(error, silent)) {
+    if (isMutation && error.status !== 401 && !skipsToast(error, noToast)) {
       toast.error(error.message);
     }
     return { error };

@@ -1,25 +1,26 @@
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, REHYDRATE } from 'redux-persist';
-import { accountMiddleware } from './account/endpoints';
+import { listenToAccount } from './account/listeners';
 import { locationPromptReducer } from './account/locationPrompt';
 import { sessionReducer, signedOut } from './account/slice';
 import { api } from './api';
 import { bookingReducer } from './booking/slice';
-import { realtimeMiddleware } from './connection/listeners';
+import { listenToConnection } from './connection/listeners';
 import { connectionReducer } from './connection/slice';
-import { demoMiddleware, demoReducer } from './demo/slice';
-import { driverAlertMiddleware } from './driver/alertListeners';
+import { listenToDemo } from './demo/listeners';
+import { demoReducer } from './demo/slice';
+import { listenForDriverAlerts } from './driver/alertListeners';
 import { deviceReducer } from './driver/device';
-import { deviceMiddleware } from './driver/deviceListeners';
 import { offerReducer } from './driver/offer';
-import { shiftMiddleware } from './driver/shiftListeners';
-import { tapMiddleware } from './driver/tapListeners';
+import { listenToShift } from './driver/shiftListeners';
 import { tapsReducer } from './driver/taps';
 import { persisted } from './persistence';
-import { lastSeenMiddleware, lastSeenReducer } from './ride/lastSeen';
-import { rideMiddleware } from './ride/listeners';
+import { checkRideNews } from './ride/checkNews';
+import { lastSeenReducer } from './ride/lastSeen';
+import { listenToRide } from './ride/listeners';
 import { rideReducer } from './ride/slice';
 import { trackingReducer } from './ride/tracking';
+import { watcherOf } from './watch';
 
 const reducers = {
   [api.reducerPath]: api.reducer,
@@ -36,20 +37,17 @@ const reducers = {
   demo: demoReducer,
 };
 
-const middleware = [
-  api.middleware,
-  accountMiddleware,
-  rideMiddleware,
-  lastSeenMiddleware,
-  realtimeMiddleware,
-  shiftMiddleware,
-  deviceMiddleware,
-  tapMiddleware,
-  driverAlertMiddleware,
-  demoMiddleware,
+/** For one action, they run in this order. */
+const LISTENERS = [
+  listenToDemo,
+  listenForDriverAlerts,
+  listenToShift,
+  listenToConnection,
+  listenToRide,
+  listenToAccount,
 ];
 
-/** Taps are work not yet sent, which waits for the same person to sign in again. */
+/** Unsent taps are kept, and are sent when the same person signs in again. */
 const KEPT_AT_SIGN_OUT = ['taps', 'connection', api.reducerPath];
 
 const appReducer = combineReducers(reducers);
@@ -59,13 +57,18 @@ function forgettingReducer(state, action) {
   return appReducer(Object.fromEntries(KEPT_AT_SIGN_OUT.map((key) => [key, state[key]])), action);
 }
 
-export const createStore = (preloadedState) =>
-  configureStore({
+export function createStore(preloadedState) {
+  const { middleware, startListening: listen } = createListenerMiddleware();
+  const store = configureStore({
     reducer: persisted(forgettingReducer),
     preloadedState,
     middleware: (defaults) =>
       defaults({
         immutableCheck: false,
         serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE], warnAfter: Infinity },
-      }).concat(middleware),
+      }).concat(api.middleware, checkRideNews, middleware),
   });
+  const { dispatch, getState } = store;
+  LISTENERS.forEach((start) => start({ listen, watch: watcherOf(listen), dispatch, getState }));
+  return store;
+}

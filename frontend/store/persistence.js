@@ -26,6 +26,8 @@ const settings = {
 
 export const persisted = (reducer) => persistReducer(settings, reducer);
 
+export const selectRestored = (state) => Boolean(state._persist?.rehydrated);
+
 /**
  * Brings back what was saved, and from then on saves each change at once. Left alone, redux-persist
  * saves on a timer, and Android stops those in the background.

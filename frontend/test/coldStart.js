@@ -25,7 +25,7 @@ function killApp() {
 export function startHeadless() {
   killApp();
   phone.lock();
-  require('../services/shift/backgroundTask');
+  require('../services/shift');
 }
 
 /** Starts the app as a tap on its icon does, and resolves to its store. */

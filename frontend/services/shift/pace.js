@@ -1,4 +1,4 @@
-/** Fixes never come exactly on time, and one that is a little early beats a late one. */
+/** Fixes never come exactly on time, so one that is this much early counts as due. */
 const EARLY_MS = 500;
 const REMEMBERED = 500;
 

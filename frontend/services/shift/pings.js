@@ -91,7 +91,7 @@ export function pingNow() {
 }
 
 /** Marks where a button was tapped, so that the meter has both ends of the trip. */
-export function keepLatestFix(userId) {
+export function markTap(userId) {
   pace.hurry();
   return backlog.add(userId, pace.dueAmong(freshFixes(), TRIP_PING_MS, sourceNow()));
 }

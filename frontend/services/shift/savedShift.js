@@ -22,10 +22,7 @@ export async function writeShift(shift) {
   }
 }
 
-/** The count only rises, so an answer that was slow on its way cannot stop the right device. */
-export const isTakenOver = (handover, handovers) => handover !== null && handovers > handover;
-
-/** For slow work: a sign-out or a new sign-in in the meantime has the last word. */
+/** Writes `shift` only if the `seen` one has not been replaced meanwhile, as by a sign-out. */
 export async function replaceShift(seen, shift) {
   const reading = readShift();
   if ((await reading) === seen && reading === current) await writeShift(shift);

@@ -17,7 +17,7 @@ let taskChanges = Promise.resolve();
 const suitsTask = ({ permission, switchedOff, replaced }) =>
   permission === 'granted' && !switchedOff && !replaced;
 
-/** In turn, so that a quick online and offline cannot leave the task running. */
+/** Changes run one at a time, so that a quick online and offline cannot leave the task running. */
 export function updateTask() {
   taskChanges = taskChanges
     .then(async () => {

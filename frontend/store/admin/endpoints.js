@@ -47,7 +47,7 @@ export const {
     publishFares: build.mutation({
       query: (body) => ({ url: '/admin/fares', method: 'PUT', body }),
       invalidatesTags: ['Coops'],
-      extraOptions: { silent: ['fares_changed'] },
+      extraOptions: { noToast: ['fares_changed'] },
     }),
 
     coopRides: pagedQuery(build, () => '/admin/rides', {

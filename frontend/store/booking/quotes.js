@@ -5,11 +5,11 @@ const quotesApi = api.injectEndpoints({
   endpoints: (build) => ({
     createQuote: build.mutation({
       query: (body) => ({ url: '/quote', method: 'POST', body }),
-      extraOptions: { silent: true },
+      extraOptions: { noToast: true },
     }),
     requestRide: build.mutation({
       query: (body) => ({ url: '/rides', method: 'POST', body }),
-      extraOptions: { silent: ['no_card', 'card_declined'] },
+      extraOptions: { noToast: ['no_card', 'card_declined'] },
       onQueryStarted: dispatchResult(rideReceived),
       invalidatesTags: (ride) => (ride ? ['Rides', 'RecentPlaces'] : []),
     }),

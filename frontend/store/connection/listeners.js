@@ -13,7 +13,7 @@ import { fetchRide, resync } from '../ride/resync';
 import { rideReceived, routeReceived, selectRide } from '../ride/slice';
 import { driverLocated } from '../ride/tracking';
 import { offerClosed, offerReceived, socketConnected, socketDisconnected } from './events';
-import { appForegrounded, selectOnline } from './slice';
+import { appForegrounded, isBackOnline, selectOnline } from './slice';
 
 const RESYNC_RETRY_MS = 5000;
 /** An event is lost for good if a server dies between storing a change and announcing it. */
@@ -38,55 +38,46 @@ function socketHandlers(dispatch) {
 }
 
 /** Keeps a socket open while someone is signed in, and re-syncs whenever it may have missed news. */
-export function realtimeMiddleware({ dispatch, getState }) {
-  let openFor;
+export function listenToConnection({ listen, watch, dispatch, getState }) {
+  const userId = () => selectUser(getState())?.id;
   let retryTimer;
-  let checkTimer = null;
+  let checkTimer;
 
   async function catchUp() {
-    const userId = openFor;
+    const askedFor = userId();
     const done = await dispatch(resync());
-    if (openFor !== userId) return;
+    if (userId() !== askedFor) return;
     clearTimeout(retryTimer);
-    // Without a socket, its return is the next try.
+    // Without a socket there is no retry, since its reconnecting catches up anyway.
     if (!done && isSocketConnected()) retryTimer = setTimeout(catchUp, RESYNC_RETRY_MS);
   }
 
-  function followSession() {
-    const userId = selectUser(getState())?.id;
-    if (userId === openFor) return;
-    openFor = userId;
-    clearTimeout(retryTimer);
-    if (userId) openSocket(socketHandlers(dispatch));
-    else closeSocket();
-  }
-
-  function watchActiveRide() {
-    const state = getState();
-    if (isActive(selectRide(state)) && selectOnline(state)) {
-      checkTimer ??= setInterval(() => dispatch(fetchRide()), RIDE_CHECK_MS);
-    } else {
+  watch(
+    (state) => selectUser(state)?.id,
+    (id) => {
+      clearTimeout(retryTimer);
+      if (id) openSocket(socketHandlers(dispatch));
+      else closeSocket();
+    },
+  );
+  watch(
+    (state) => isActive(selectRide(state)) && selectOnline(state),
+    (checking) => {
       clearInterval(checkTimer);
-      checkTimer = null;
-    }
-  }
+      if (checking) checkTimer = setInterval(() => dispatch(fetchRide()), RIDE_CHECK_MS);
+    },
+  );
 
-  return (next) => (action) => {
-    const wasOnline = selectOnline(getState());
-    const result = next(action);
-    followSession();
-    watchActiveRide();
-    if (!openFor) return result;
+  const whileSignedIn = (predicate, effect) =>
+    listen({ predicate, effect: () => userId() && effect() });
 
-    if (socketConnected.match(action)) {
-      dispatch(refreshUser());
-      catchUp();
-    } else if (appForegrounded.match(action)) {
-      if (!isSocketConnected()) reconnectSocket();
-      catchUp();
-    } else if (!wasOnline && selectOnline(getState())) {
-      reconnectSocket();
-    }
-    return result;
-  };
+  whileSignedIn(socketConnected.match, () => {
+    dispatch(refreshUser());
+    catchUp();
+  });
+  whileSignedIn(appForegrounded.match, () => {
+    if (!isSocketConnected()) reconnectSocket();
+    catchUp();
+  });
+  whileSignedIn(isBackOnline, reconnectSocket);
 }

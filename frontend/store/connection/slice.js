@@ -17,3 +17,7 @@ export const connectionReducer = slice.reducer;
 export const { connectionChanged } = slice.actions;
 
 export const selectOnline = (state) => state.connection.online;
+
+/** A listener's predicate for the moment at which the server answers again. */
+export const isBackOnline = (_action, state, before) =>
+  selectOnline(state) && !selectOnline(before);

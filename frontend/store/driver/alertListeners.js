@@ -7,12 +7,11 @@ import {
 } from '../../services/alerts/driverAlerts';
 import { Notifier } from '../../services/alerts/Notifier';
 import { selectUser } from '../account/slice';
-import { selectRide } from '../ride/slice';
+import { rideReceived, selectRide } from '../ride/slice';
 import { selectDrivenRide, selectDriverOnline } from './endpoints';
 import { selectOffer, timeLeftOf } from './offer';
 
-function alertToOffer(before, after) {
-  if (before === after) return;
+function alertToOffer(after, before) {
   if (before) Notifier.withdraw(before.id);
   if (after && timeLeftOf(after) > 0) announceOffer(after);
 }
@@ -27,19 +26,18 @@ function alertToRide(before, after) {
 }
 
 /** Tells a driver, who may not be looking, of what they did not do themselves. */
-export const driverAlertMiddleware =
-  ({ getState }) =>
-  (next) =>
-  (action) => {
-    const before = getState();
-    const result = next(action);
-    const after = getState();
-
-    alertToOffer(selectOffer(before), selectOffer(after));
-    alertToRide(selectDrivenRide(before), selectRide(after));
-    const driver = selectUser(after)?.driver;
-    if (selectDriverOnline(before) && !driver?.online && driver?.offlineReason) {
-      announceSetOffline(driver.offlineReason);
-    }
-    return result;
-  };
+export function listenForDriverAlerts({ listen, watch }) {
+  watch(selectOffer, alertToOffer);
+  listen({
+    actionCreator: rideReceived,
+    effect: (_action, { getState, getOriginalState }) =>
+      alertToRide(selectDrivenRide(getOriginalState()), selectRide(getState())),
+  });
+  listen({
+    predicate: (_action, state, before) => selectDriverOnline(before) && !selectDriverOnline(state),
+    effect(_action, { getState }) {
+      const reason = selectUser(getState())?.driver?.offlineReason;
+      if (reason) announceSetOffline(reason);
+    },
+  });
+}

@@ -41,7 +41,7 @@ export const {
         body: { quoteId },
       }),
       onQueryStarted: dispatchResult(rideReceived),
-      extraOptions: { silent: true },
+      extraOptions: { noToast: true },
     }),
   }),
 });

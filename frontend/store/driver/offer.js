@@ -35,7 +35,7 @@ export const timeLeftOf = (offer, now = serverNow()) => Date.parse(offer.expires
 /** Finds an offer that was made, or withdrawn, while the socket was away. */
 export const fetchOffer = () => async (dispatch, getState) => {
   const shown = getState().offer.current;
-  // After a failure, the next reconnect or ping reply tells.
+  // After a failure nothing changes, and the next reconnect or ping reply corrects it.
   const open = await request({ url: '/driver/offer' }).catch(() => shown);
   if (open) dispatch(offerReceived(open));
   else if (shown) dispatch(offerClosed({ offerId: shown.id }));

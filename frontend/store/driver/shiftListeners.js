@@ -1,91 +1,130 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
-import { REHYDRATE } from 'redux-persist';
+import { createSelector, isAnyOf } from '@reduxjs/toolkit';
 import { RIDE } from '../../../common/rides.js';
-import { backlog } from '../../services/shift/backlog';
-import { onPingReply, pingNow } from '../../services/shift/pings';
-import { isTakenOver } from '../../services/shift/savedShift';
-import { shareLocation, updateTask } from '../../services/shift/sharing';
+import { connectShift, isTakenOver } from '../../services/shift';
 import { refreshUser } from '../account/endpoints';
-import { selectUser, signedOut } from '../account/slice';
+import { selectUser, signedIn, signedOut, userUpdated } from '../account/slice';
 import { offerReceived, pingAnswered, resynced, socketConnected } from '../connection/events';
-import { appForegrounded } from '../connection/slice';
+import { appForegrounded, connectionChanged } from '../connection/slice';
+import { selectRestored } from '../persistence';
 import { resync } from '../ride/resync';
 import { rideReceived } from '../ride/slice';
-import { selectDrivingHere, selectHandover, stoppedDrivingHere } from './device';
+import { isRehydration } from '../watch';
+import {
+  handedOver,
+  selectDrivingHere,
+  selectHandover,
+  startedDrivingHere,
+  stoppedDrivingHere,
+} from './device';
 import { selectDrivenRide, selectDriverOnline, selectOnShift } from './endpoints';
 import { fetchOffer } from './offer';
-import { selectMyTaps, selectTappedRide } from './taps';
+import { selectMyTaps, selectTappedRide, tapDelivered, tapQueued, tapRefused } from './taps';
 
-/** A ride's pings always count, even for a driver who was suspended during it. */
+/**
+ * What `services/shift` shares the position for, or null. A ride's pings always count, even for a
+ * driver who was suspended during it.
+ */
 const selectShift = createSelector(
   [
+    (state) => selectOnShift(state) && selectDrivingHere(state),
     (state) => selectUser(state)?.id,
-    selectOnShift,
-    selectDrivingHere,
-    selectTappedRide,
+    (state) => selectTappedRide(state)?.id ?? null,
+    (state) => selectTappedRide(state)?.status === RIDE.completed,
     selectMyTaps,
     selectHandover,
   ],
-  (userId, onShift, drivingHere, ride, taps, handover) =>
-    onShift && drivingHere
-      ? {
-          userId,
-          rideId: ride?.id ?? null,
-          finished: ride?.status === RIDE.completed,
-          taps,
-          handover,
-        }
-      : null,
+  (sharing, userId, rideId, finished, taps, handover) =>
+    sharing ? { userId, rideId, finished, taps, handover } : null,
 );
 
-/** Shares the driver's position exactly while they are online or on a ride, on this device. */
-export function shiftMiddleware({ dispatch, getState }) {
-  let shift;
-  let rehydrated = false;
+const mayLetTapsThrough = isAnyOf(
+  isRehydration,
+  signedIn,
+  tapQueued,
+  socketConnected,
+  pingAnswered,
+  appForegrounded,
+  (action) => connectionChanged.match(action) && action.payload,
+);
 
-  // In a pocket the socket may be asleep, and a ping's reply is the only news.
-  onPingReply(({ offer, ride, online, handovers }) => {
-    if (!shift) return;
+// The user is read again at each start, reconnect and return to the foreground.
+const mayChangeDevice = isAnyOf(startedDrivingHere, userUpdated, pingAnswered);
+
+/** In a pocket the socket may be asleep, and a ping's reply is then the only news. */
+const followPingReply =
+  ({ offer, ride, online, handovers }) =>
+  (dispatch, getState) => {
+    if (!selectShift(getState())) return;
     if (offer) dispatch(offerReceived(offer));
     if (ride) dispatch(rideReceived(ride));
     else if (selectDrivenRide(getState())) dispatch(resync());
-    if (online !== selectDriverOnline(getState()) || isTakenOver(shift?.handover, handovers)) {
-      dispatch(refreshUser());
-    }
+    const takenOver = isTakenOver(selectHandover(getState()), handovers);
+    if (takenOver || online !== selectDriverOnline(getState())) dispatch(refreshUser());
     dispatch(pingAnswered());
+  };
+
+const connectStore = ({ dispatch, getState }) =>
+  connectShift({
+    nextTap: () => selectMyTaps(getState())[0],
+    device: () => ({
+      userId: selectUser(getState())?.id,
+      handover: selectHandover(getState()),
+      handovers: selectUser(getState())?.driver?.handovers,
+    }),
+    onPingReply: (reply) => dispatch(followPingReply(reply)),
+    onTapDelivered(tap, ride) {
+      dispatch(rideReceived(ride));
+      dispatch(tapDelivered(tap));
+    },
+    onTapRefused(tap) {
+      dispatch(tapRefused(tap));
+      dispatch(resync());
+    },
+    onHandedOver: (handover) => selectDrivingHere(getState()) && dispatch(handedOver(handover)),
+    onTakenOver: () => dispatch(stoppedDrivingHere()),
   });
 
-  function followShift() {
-    const before = shift;
-    const after = selectShift(getState());
-    if (shallowEqual(before, after)) return;
-    shift = after;
-    const rideLeft = before?.rideId && before.rideId !== after?.rideId;
-    // When it is the sign-in that ended, the pings wait for the next one.
-    if (rideLeft && selectUser(getState())) backlog.clear(before.userId);
-    shareLocation(after);
-    if (after && after.rideId !== before?.rideId) pingNow();
-  }
+/** Shares the driver's position exactly while they are online or on a ride, on this device. */
+export function listenToShift({ listen, watch, dispatch, getState }) {
+  const shift = connectStore({ dispatch, getState });
+  const whileSharing = (matches, effect) =>
+    listen({
+      predicate: (action, state) => matches(action) && Boolean(selectShift(state)),
+      effect,
+    });
 
-  return (next) => (action) => {
-    const user = selectUser(getState());
-    const leavesNothingToSend = selectMyTaps(getState()).length === 0;
-    const result = next(action);
-    rehydrated ||= action.type === REHYDRATE;
+  listen({ matcher: mayLetTapsThrough, effect: shift.sendTaps });
+  listen({
+    predicate: (action, state) => mayChangeDevice(action) && selectDrivingHere(state),
+    effect: shift.claimDevice,
+  });
+
+  watch(
     // Until the saved state is back, a driver in mid-trip looks signed out.
-    if (!user && !selectUser(getState()) && !rehydrated) return result;
+    (state) => (selectUser(state) || selectRestored(state) ? selectShift(state) : undefined),
+    (after, before) => {
+      const rideLeft = before?.rideId && before.rideId !== after?.rideId;
+      // When it is the sign-in that ended, the pings wait for the next one.
+      if (rideLeft && selectUser(getState())) shift.forgetPings(before.userId);
+      shift.share(after);
+      if (after && after.rideId !== before?.rideId) shift.pingNow();
+    },
+  );
+  listen({
+    predicate: (_action, state) => selectDrivingHere(state) && !selectOnShift(state),
+    effect: () => dispatch(stoppedDrivingHere()),
+  });
+  listen({
+    actionCreator: signedOut,
+    effect({ payload: { explicit } }, { getOriginalState }) {
+      const user = selectUser(getOriginalState());
+      const nothingToSend = selectMyTaps(getOriginalState()).length === 0;
+      if (user && explicit && nothingToSend) shift.forgetPings(user.id);
+    },
+  });
 
-    followShift();
-    if (selectDrivingHere(getState()) && !selectOnShift(getState())) dispatch(stoppedDrivingHere());
-    const choseToLeave = user && signedOut.match(action) && action.payload.explicit;
-    if (choseToLeave && leavesNothingToSend) backlog.clear(user.id);
-    if (!shift) return result;
-
-    if (socketConnected.match(action)) pingNow();
-    // Android drops the task's notice with the process, and restores it only from the screen.
-    if (appForegrounded.match(action)) updateTask();
-    if (resynced.match(action) && !shift.rideId) dispatch(fetchOffer());
-    return result;
-  };
+  whileSharing(socketConnected.match, shift.pingNow);
+  // Android drops the task's notice with the process, and restores it only from the screen.
+  whileSharing(appForegrounded.match, shift.restartTask);
+  whileSharing(resynced.match, () => !selectDrivenRide(getState()) && dispatch(fetchOffer()));
 }

@@ -1,6 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { DRIVER_TAPS } from '../../../common/rides.js';
-import { keepLatestFix } from '../../services/shift/pings';
+import { markTap } from '../../services/shift';
 import { selectUser } from '../account/slice';
 import { startedDrivingHere } from './device';
 import { selectDrivenRide } from './endpoints';
@@ -45,7 +45,7 @@ export const selectTappedRide = createSelector([selectDrivenRide, selectMyTaps],
 export const tap = (name) => (dispatch, getState) => {
   const ride = selectTappedRide(getState());
   if (ride?.status !== DRIVER_TAPS[name].from) return;
-  keepLatestFix(ride.driverId);
+  markTap(ride.driverId);
   dispatch(startedDrivingHere());
   dispatch(tapQueued({ userId: ride.driverId, rideId: ride.id, name, tappedAt: Date.now() }));
 };

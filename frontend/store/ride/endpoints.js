@@ -26,11 +26,11 @@ export const {
     cancelAsRider: build.mutation({
       query: post('cancel'),
       onQueryStarted: keepRide,
-      extraOptions: { silent: ['fee_changed'] },
+      extraOptions: { noToast: ['fee_changed'] },
     }),
     quoteDestination: build.mutation({
       query: post('destination/quote'),
-      extraOptions: { silent: true },
+      extraOptions: { noToast: true },
     }),
     changeDestination: build.mutation({ query: post('destination'), onQueryStarted: keepRide }),
     keepDestination: build.mutation({
@@ -45,7 +45,7 @@ export const {
     rateRide: build.mutation({
       query: post('rating'),
       invalidatesTags: theRide,
-      extraOptions: { silent: ['already_rated'] },
+      extraOptions: { noToast: ['already_rated'] },
     }),
   }),
 });

@@ -1,8 +1,5 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { REHYDRATE } from 'redux-persist';
-import { socketDisconnected } from '../connection/events';
-import { appLeft } from '../connection/slice';
-import { driverLocated, selectDriverLocation, trackingCleared } from './tracking';
+import { createSlice } from '@reduxjs/toolkit';
+import { trackingCleared } from './tracking';
 
 /** The car's position when its pings stopped reaching us, saved for a reopening without signal. */
 const slice = createSlice({
@@ -20,18 +17,6 @@ const slice = createSlice({
 });
 
 export const lastSeenReducer = slice.reducer;
+export const { carLastSeen } = slice.actions;
 
-const mayEndPings = isAnyOf(appLeft, socketDisconnected);
-
-export const lastSeenMiddleware =
-  ({ dispatch, getState }) =>
-  (next) =>
-  (action) => {
-    const result = next(action);
-    if (mayEndPings(action)) {
-      dispatch(slice.actions.carLastSeen(selectDriverLocation(getState())));
-    } else if (action.type === REHYDRATE && getState().lastSeen.location) {
-      dispatch(driverLocated(getState().lastSeen.location));
-    }
-    return result;
-  };
+export const selectLastSeen = (state) => state.lastSeen.location;

@@ -1,52 +1,56 @@
-import { isActive, isTracked } from '../../../common/rides.js';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { isActive } from '../../../common/rides.js';
 import { Notifier } from '../../services/alerts/Notifier';
 import { selectUser } from '../account/slice';
 import { api } from '../api';
+import { socketDisconnected } from '../connection/events';
+import { appLeft } from '../connection/slice';
+import { isRehydration } from '../watch';
+import { carLastSeen, selectLastSeen } from './lastSeen';
 import { assignmentOf, fetchLive } from './resync';
 import { riderNotice } from './riderNotice';
 import { partIn, rideReceived, selectRide } from './slice';
-import { driverLocated, selectRoute, trackingCleared } from './tracking';
+import { driverLocated, selectDriverLocation, selectRoute, trackingCleared } from './tracking';
 
 /** What follows from a change to the ride: tracking, notices, and lists that have gone stale. */
-export function rideMiddleware({ dispatch, getState }) {
-  let askedForRoute;
+function followRide({ payload: ride }, { dispatch, getState, getOriginalState }) {
+  const before = selectRide(getOriginalState());
+  const after = selectRide(getState());
 
-  function receiveRide(next, action) {
-    const userId = selectUser(getState())?.id;
-    const before = selectRide(getState());
-    const result = next({ ...action, meta: { userId } });
-    const after = selectRide(getState());
-
-    if (assignmentOf(after) !== assignmentOf(before)) {
-      dispatch(trackingCleared());
-      dispatch(fetchLive());
-    }
-    if (after && before?.id === after.id && partIn(after, userId) === 'rider') {
-      const notice = riderNotice(before, after);
-      if (notice) Notifier.notify(notice);
-    }
-    if (!isActive(action.payload)) {
-      const ride = { type: 'Ride', id: action.payload.id };
-      dispatch(api.util.invalidateTags([ride, 'Rides', 'RecentPlaces', 'Earnings']));
-    }
-    return result;
+  if (assignmentOf(after) !== assignmentOf(before)) {
+    dispatch(trackingCleared());
+    dispatch(fetchLive());
   }
+  if (after && before?.id === after.id && partIn(after, selectUser(getState())?.id) === 'rider') {
+    const notice = riderNotice(before, after);
+    if (notice) Notifier.notify(notice);
+  }
+  if (!isActive(ride)) {
+    const thisRide = { type: 'Ride', id: ride.id };
+    dispatch(api.util.invalidateTags([thisRide, 'Rides', 'RecentPlaces', 'Earnings']));
+  }
+}
 
-  function receiveLocation(next, action) {
-    const { rideId, routeId } = action.payload;
-    const ride = selectRide(getState());
-    if (!isTracked(ride) || ride.id !== rideId) return action;
+export function listenToRide({ listen, dispatch, getState }) {
+  listen({ actionCreator: rideReceived, effect: followRide });
 
-    if (routeId && routeId !== selectRoute(getState())?.id && routeId !== askedForRoute) {
+  // A ping names its route. If that route never reached us, it is fetched, once.
+  let askedForRoute;
+  listen({
+    actionCreator: driverLocated,
+    effect({ payload: { routeId } }) {
+      if (!routeId || routeId === selectRoute(getState())?.id || routeId === askedForRoute) return;
       askedForRoute = routeId;
       dispatch(fetchLive());
-    }
-    return next(action);
-  }
+    },
+  });
 
-  return (next) => (action) => {
-    if (rideReceived.match(action)) return receiveRide(next, action);
-    if (driverLocated.match(action)) return receiveLocation(next, action);
-    return next(action);
-  };
+  listen({
+    matcher: isAnyOf(appLeft, socketDisconnected),
+    effect: () => dispatch(carLastSeen(selectDriverLocation(getState()))),
+  });
+  listen({
+    matcher: isRehydration,
+    effect: () => selectLastSeen(getState()) && dispatch(driverLocated(selectLastSeen(getState()))),
+  });
 }

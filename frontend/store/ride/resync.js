@@ -4,7 +4,7 @@ import { resynced } from '../connection/events';
 import { rideDismissed, rideReceived, routeReceived, selectRide } from './slice';
 import { driverLocated } from './tracking';
 
-/** Names one driver's turn at one ride. Positions and routes belong to that and to nothing else. */
+/** Names one driver's turn at one ride. When it changes, the position and the route are dropped. */
 export const assignmentOf = (ride) => (isTracked(ride) ? `${ride.id} ${ride.driverId}` : null);
 
 /** Reads the route and the driver's last position. Resolves to false if it should be repeated. */

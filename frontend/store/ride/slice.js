@@ -8,7 +8,7 @@ export function partIn(ride, userId) {
   return ride.driverId === userId ? 'driver' : null;
 }
 
-/** Someone who cancelled for free has nothing more to be told. */
+/** A ride leaves the screen of someone who is no longer in it, or who cancelled it for free. */
 const isOverFor = (ride, part) => !part || (ride.cancelledBy === part && !ride.amountDue);
 
 function isOutdated({ current, closed }, ride) {
@@ -33,7 +33,7 @@ const slice = createSlice({
   // `closed` keeps a late reply from bringing back the ride that was last on screen.
   initialState: { current: null, route: null, closed: null },
   reducers: {
-    /** Takes any ride from the server. `rideMiddleware` adds `meta.userId`. */
+    /** Takes any ride from the server. `checkRideNews` adds `meta.userId`. */
     rideReceived(state, { payload: ride, meta }) {
       if (isOutdated(state, ride)) return;
       const isCurrent = state.current?.id === ride.id;
