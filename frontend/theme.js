@@ -26,13 +26,13 @@ export const colors = {
   mapGreen: '#DFEBDD',
 };
 
-/** Text, ground and edge for anything tinted: pills, notices, toasts. */
+/** Text, background and edge for anything tinted: pills, notices, toasts. */
 export const tones = {
-  neutral: { text: '#374151', ground: '#F3F4F6', edge: '#E5E7EB' },
-  good: { text: '#065F46', ground: '#F0FDF4', edge: '#BBF7D0' },
-  info: { text: '#1E40AF', ground: '#EFF6FF', edge: '#BFDBFE' },
-  warning: { text: '#92400E', ground: '#FFFBEB', edge: '#FDE68A' },
-  danger: { text: '#B91C1C', ground: '#FEF2F2', edge: '#FECACA' },
+  neutral: { text: '#374151', background: '#F3F4F6', edge: '#E5E7EB' },
+  good: { text: '#065F46', background: '#F0FDF4', edge: '#BBF7D0' },
+  info: { text: '#1E40AF', background: '#EFF6FF', edge: '#BFDBFE' },
+  warning: { text: '#92400E', background: '#FFFBEB', edge: '#FDE68A' },
+  danger: { text: '#B91C1C', background: '#FEF2F2', edge: '#FECACA' },
 };
 
 export const type = {

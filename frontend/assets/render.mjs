@@ -11,19 +11,19 @@ const white = coloured.replace(/#22C55E|#3B82F6/g, '#FFFFFF');
 
 /** `share` is the mark's part of the width. Android crops an adaptive icon to its middle 61%. */
 const IMAGES = [
-  { name: 'icon', side: 1024, share: 0.62, ground: INK },
+  { name: 'icon', side: 1024, share: 0.62, backdrop: INK },
   { name: 'adaptive-icon', side: 1024, share: 0.44 },
   { name: 'monochrome-icon', side: 1024, share: 0.44, mark: white },
   { name: 'notification-icon', side: 96, share: 0.875, mark: white },
-  { name: 'favicon', side: 64, share: 0.75, ground: INK },
+  { name: 'favicon', side: 64, share: 0.75, backdrop: INK },
   { name: 'splash-icon', side: 512, share: 0.875 },
 ];
 
-for (const { name, side, share, ground, mark = coloured } of IMAGES) {
+for (const { name, side, share, backdrop, mark = coloured } of IMAGES) {
   const input = await sharp(Buffer.from(mark), { density: 720 })
     .resize(Math.round(side * share))
     .toBuffer();
-  const background = ground ?? 'transparent';
+  const background = backdrop ?? 'transparent';
   await sharp({ create: { width: side, height: side, channels: 4, background } })
     .composite([{ input }])
     .png({ palette: true })

@@ -1,2 +1,2 @@
-/** On a phone, the device is the frame. */
+/** A phone needs no frame around the app. */
 export const DeviceFrame = ({ children }) => children;

@@ -12,11 +12,11 @@ const CARRY_SECONDS = 5.5;
 const CAUTION = 0.05;
 const CATCH_UP = { minSeconds: 1.5, maxSeconds: 3, speed: 30 };
 const TURN_SECONDS = 0.8;
-/** A marker that ran ahead waits for the car. Past this, it was simply wrong and is moved. */
+/** A marker that ran ahead waits for the car. If it is this far ahead, it is moved back. */
 const MAX_LEAD_METRES = 120;
-/** Farther than this, as after a long silence, a glide would only keep the car off the screen. */
+/** Farther than this, as after a long gap in the pings, the marker jumps instead of gliding. */
 const MAX_GLIDE_METRES = 500;
-/** After a longer silence, such as a phone in a pocket, there is no movement to carry on. */
+/** After a longer gap in the pings, the car's last speed says nothing of its present one. */
 const MAX_GLIDE_GAP_MS = 60_000;
 const PARKED_SLACK_METRES = 15;
 const HALF_CAR_METRES = 5;

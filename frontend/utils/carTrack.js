@@ -7,7 +7,7 @@ import { headingBetween, locate, metresBetween } from '../../common/routeLine.js
 const TOP_SPEED = 70;
 const TOP_ACCELERATION = 4;
 const FIX_SLACK_METRES = 40;
-/** This many fixes that agree with each other outvote any track before them. */
+/** This many fixes that agree with each other replace any track before them. */
 const FIXES_TO_RELOCATE = 5;
 const ON_ROUTE_METRES = 25;
 const STANDING_SPEED = 0.7;
@@ -118,7 +118,7 @@ function extendTrack(track, fix, line) {
 
 /**
  * The track after one more fix. A fix that the car cannot have reached starts a rival track, which
- * takes over only once it has more support: a leap is ignored, and a bad first fix is outlived.
+ * takes over only once it has more support: one jump is ignored, and a bad first fix is dropped.
  */
 export function followFix(track, fix, line) {
   if (!fix || !isUsable(fix)) return track;

@@ -25,7 +25,7 @@ function AreaMap({ coop }) {
   );
 }
 
-/** Counts on the first page alone, where what waits comes first. */
+/** Counts only a list's first page, since what waits for an admin is listed first. */
 function countOf({ data, hasNextPage }, counts = () => true) {
   const page = data?.pages[0] ?? [];
   const count = page.filter(counts).length;

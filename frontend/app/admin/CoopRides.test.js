@@ -9,7 +9,7 @@ import { FlaggedRatings } from './FlaggedRatings';
 
 const MARKED = { needsReview: true, reviewReasons: ['complete_far'] };
 
-/** Each action lays its outcome over the ride. */
+/** Serves one ride. `outcomes` says how each of the admin's actions changes it. */
 function serveRide(ride, outcomes = {}) {
   server.on('GET /admin/rides', () => [ride]);
   server.on('GET /rides/:id', () => ride);

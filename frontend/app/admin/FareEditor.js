@@ -91,6 +91,6 @@ export function FareEditor() {
 }
 
 const styles = StyleSheet.create({
-  // Two across, or one where an amount would no longer fit.
+  // Two fields share a row, unless an amount would no longer fit.
   cell: { flexGrow: 1, flexBasis: '40%', minWidth: 140 },
 });

@@ -94,7 +94,7 @@ function Outlook({ driver: { online, offlineReason }, switching }) {
 
   if (online && !drivingHere) return switching ? null : <NotSharing />;
   // Before the first shift, the switch itself asks for location.
-  if (trouble && (online || !['unknown', 'silent'].includes(trouble))) return <LocationTrouble />;
+  if (trouble && (online || !['unknown', 'noSignal'].includes(trouble))) return <LocationTrouble />;
   if (online && !connected) {
     return (
       <Notice tone="warning" icon="cloud-offline-outline" title="Offers cannot reach you">

@@ -16,7 +16,7 @@ function Offer({ offer }) {
 
   useEffect(() => Keyboard.dismiss(), []);
 
-  // The sheet closes on time even if the server's word is lost.
+  // The sheet closes on time even if the server's closing event is lost.
   useEffect(() => {
     const timer = setInterval(() => {
       if (!accepting && timeLeftOf(offer) <= 0) dispatch(offerClosed({ offerId: offer.id }));

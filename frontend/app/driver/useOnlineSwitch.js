@@ -18,7 +18,7 @@ const WHY_LOCATION = {
   cancelLabel: 'Stay offline',
 };
 
-/** `wanted` is the position that the switch is on its way to, or null at rest. */
+/** `wanted` is the value that the server has been asked for, or null between requests. */
 export function useOnlineSwitch() {
   const confirm = useConfirm();
   const [setOnline] = useSetOnlineMutation();
@@ -30,7 +30,7 @@ export function useOnlineSwitch() {
     // Android may ask again after a refusal. Elsewhere this returns the refusal at once.
     if (permission !== 'granted') await requestPermission();
 
-    const trouble = troubleOf({ ...getLocationState(), silent: false });
+    const trouble = troubleOf({ ...getLocationState(), noSignal: false });
     if (trouble) toast.error(LOCATION_TROUBLES[trouble].body, 'You cannot go online');
     return !trouble;
   }

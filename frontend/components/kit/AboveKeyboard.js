@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-/** It knows its place only within its parent, so it must fill the room under the app's banners. */
+/** It measures itself within its parent, so it must fill the room under the app's banners. */
 export function AboveKeyboard(props) {
   const { y: bannersHeight } = useSafeAreaFrame();
   return (

@@ -16,15 +16,15 @@ export function Touchable({ label, role = 'button', style, ...props }) {
 }
 
 const VARIANTS = {
-  primary: { text: colors.onInk, ground: colors.ink, edge: colors.ink },
-  secondary: { text: colors.ink, ground: colors.surface, edge: colors.outline },
+  primary: { text: colors.onInk, background: colors.ink, edge: colors.ink },
+  secondary: { text: colors.ink, background: colors.surface, edge: colors.outline },
   danger: tones.danger,
-  text: { text: colors.ink, ground: 'transparent', edge: 'transparent' },
+  text: { text: colors.ink, background: 'transparent', edge: 'transparent' },
 };
 
 export function Button(props) {
   const { title, onPress, variant = 'primary', icon, loading, disabled, compact } = props;
-  const { text, ground, edge } = VARIANTS[variant];
+  const { text, background, edge } = VARIANTS[variant];
   return (
     <Touchable
       label={props.accessibilityLabel ?? title}
@@ -33,7 +33,7 @@ export function Button(props) {
       aria-busy={loading}
       style={[
         styles.button,
-        { backgroundColor: ground, borderColor: edge },
+        { backgroundColor: background, borderColor: edge },
         compact && styles.compact,
         variant === 'text' && styles.bare,
         disabled && styles.disabled,

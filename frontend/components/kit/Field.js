@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     fontSize: 16,
     color: colors.ink,
-    // The box shows the focus instead.
+    // The field's border shows the focus, so the browser's own outline is hidden.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -15,7 +15,7 @@ export function MapScreen({ map, top, footer, children }) {
   const [topHeight, measureTop] = useHeight();
   const [sheetHeight, measureSheet] = useHeight();
   return (
-    <View style={styles.ground}>
+    <View style={styles.backdrop}>
       {map({ top: topHeight, bottom: sheetHeight })}
       <AboveKeyboard style={styles.overlay}>
         <Stack
@@ -35,7 +35,7 @@ export function MapScreen({ map, top, footer, children }) {
 }
 
 const styles = StyleSheet.create({
-  ground: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   top: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
   openMap: { flexGrow: 1, minHeight: LEAST_MAP, pointerEvents: 'none' },

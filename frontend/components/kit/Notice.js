@@ -5,7 +5,10 @@ import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
-const tinted = (tone) => ({ backgroundColor: tones[tone].ground, borderColor: tones[tone].edge });
+const tinted = (tone) => ({
+  backgroundColor: tones[tone].background,
+  borderColor: tones[tone].edge,
+});
 
 export function Pill({ label, tone = 'neutral', icon, style }) {
   return (

@@ -39,10 +39,10 @@ function Header({ title, subtitle, back, action }) {
 export function Screen({ scroll = true, footer, plain, style, children, ...header }) {
   const edges = useEdges();
   const [overflows, scrollProps] = useOverflow();
-  const ground = { backgroundColor: plain ? colors.surface : colors.page, paddingTop: edges.top };
+  const backdrop = { backgroundColor: plain ? colors.surface : colors.page, paddingTop: edges.top };
   const clearOfHomeBar = { paddingBottom: edges.bottom + space.lg };
   return (
-    <AboveKeyboard style={[styles.fill, ground]}>
+    <AboveKeyboard style={[styles.fill, backdrop]}>
       {Boolean(header.title || header.back) && <Header {...header} />}
       {scroll ? (
         <ScrollView

@@ -118,7 +118,7 @@ export function MapMarker({ point, rotation = 0, layer, children }) {
 
   useEffect(() => {
     marker.addTo(map);
-    // MapLibre announces every marker as a button named "Map marker"; the children say it better.
+    // MapLibre announces every marker as a button named "Map marker"; ours have their own labels.
     ['role', 'aria-label'].forEach((name) => marker.getElement().removeAttribute(name));
     return () => marker.remove();
   }, [map, marker]);
@@ -140,7 +140,7 @@ function useLayer(geometry, layer, under) {
     map.addSource(id, { type: 'geojson', data: NOTHING });
     map.addLayer({ ...definition, id, source: id }, under);
     return () => {
-      // When the whole map goes, it goes first and takes its layers along.
+      // When the whole map is removed, its layers have already gone with it.
       if (map.getLayer(id)) map.removeLayer(id).removeSource(id);
     };
   }, [map, id, definition, under]);

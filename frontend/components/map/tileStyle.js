@@ -14,7 +14,7 @@ export const FIRST_ROAD_LAYER = 'roads-service';
 
 const from = (layer) => ({ source: SOURCE, 'source-layer': layer });
 
-const ground = (layer, color) => ({
+const filledArea = (layer, color) => ({
   id: layer,
   type: 'fill',
   ...from(layer),
@@ -39,8 +39,8 @@ export const tileStyle = (tileUrl) => ({
   sources: { [SOURCE]: { type: 'vector', tiles: [tileUrl], minzoom: 8, maxzoom: 14 } },
   layers: [
     { id: 'land', type: 'background', paint: { 'background-color': colors.mapLand } },
-    ground('green', colors.mapGreen),
-    ground('water', colors.mapWater),
+    filledArea('green', colors.mapGreen),
+    filledArea('water', colors.mapWater),
     roads('service', colors.mapRoad, [0.1, 6]),
     roads('minor', colors.mapRoad, [0.5, 16]),
     roads('major', colors.mapRoad, [1.5, 26]),

@@ -1,2 +1,2 @@
-/** Only on Android does a map suffer from being covered. */
+/** Only Android needs a map to be unmounted while its screen is covered. */
 export const unlessCovered = (Component) => Component;

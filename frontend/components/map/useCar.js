@@ -14,7 +14,7 @@ export function useCarMotion(fix, line) {
   return motion;
 }
 
-/** The last fix that was believed. A leap moves neither the marker nor the camera. */
+/** The last plausible fix. An impossible jump moves neither the marker nor the camera. */
 export const believedFix = (motion) => motion?.latest.fix;
 
 /** Where to draw the car in this frame. No frames are drawn while it stands still. */

@@ -2,12 +2,12 @@ import * as device from './deviceAlerts';
 
 const handlers = new Set();
 
-// A phone that cannot buzz or show a notification must not stop the ride.
+// A failure to vibrate or to show a notification must not stop the ride.
 const carryOn = (error) => console.warn('Could not alert the user:', error.message);
 
 /** Tells the user what happened: in the app when it is in front, else by a local notification. */
 export const Notifier = {
-  /** Asks for leave to show notifications, and resolves to whether they are allowed. */
+  /** Asks for permission to show notifications, and resolves to whether they are allowed. */
   register: () => device.askToAlert().catch(carryOn),
 
   /** The same answer, without asking. */

@@ -21,7 +21,7 @@ export const LOCATION_TROUBLES = {
     title: 'Location is only approximate',
     body: 'Fares are metered from it. Switch on precise location in the settings.',
   },
-  silent: {
+  noSignal: {
     title: 'No GPS signal',
     body: 'Your position is not updating. It resumes by itself under open sky.',
   },

@@ -38,8 +38,8 @@ export async function watchAccess(onMaybeChanged) {
 export const openLocationSettings = null;
 
 /**
- * A browser reports changes only, so silence after a slow fix means parked, and is repeated. A
- * hidden page may be told nothing, so its silence means nothing, and it asks afresh on its return.
+ * A browser reports only changes, so the last fix of a slow car is repeated while it is parked.
+ * A hidden page may get no reports at all, so it repeats nothing and asks again when it is shown.
  */
 export function watch(onFixes) {
   let latest = null;

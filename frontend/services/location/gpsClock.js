@@ -8,7 +8,7 @@ const DELIVERY_MS = 3 * SECOND;
 let skew = 0;
 let previous = null;
 
-/** Old fixes that come late fall further behind, or catch up. Another clock keeps its distance. */
+/** Fixes on another clock keep a steady lead. The lead of fixes that are merely late changes. */
 const keepsPace = ({ lead, at }) =>
   previous !== null &&
   Math.abs(lead - previous.lead) < Math.min(DELIVERY_MS, (at - previous.at) / 2);

@@ -20,7 +20,7 @@ let state = {
   checked: false,
   approximate: false,
   switchedOff: false,
-  silent: false,
+  noSignal: false,
   replaced: false,
   frontOnly: false,
   fix: null,
@@ -28,7 +28,7 @@ let state = {
 };
 let source = gps;
 let stopSource = null;
-let silence;
+let noFixTimer;
 let watchingAccess = false;
 const listeners = new Set();
 const watchers = new Set();
@@ -36,12 +36,12 @@ const watchers = new Set();
 export const getLocationState = () => state;
 
 /** Why a driver's position cannot be trusted right now, or null. */
-export function troubleOf({ checked, permission, switchedOff, approximate, silent }) {
+export function troubleOf({ checked, permission, switchedOff, approximate, noSignal }) {
   if (!checked) return null;
   if (switchedOff) return 'switchedOff';
   if (permission !== 'granted') return permission;
   if (approximate) return 'approximate';
-  return silent ? 'silent' : null;
+  return noSignal ? 'noSignal' : null;
 }
 
 /** Why a rider's position cannot be the pickup, or null. Only a fix shows that a browser's is rough. */
@@ -52,10 +52,11 @@ export const pickupTroubleOf = (location) =>
 /** The clock that fixes are stamped with. */
 export const sourceNow = () => (source.clock === 'server' ? serverNow() : Date.now());
 
-/** A ping's `sentAt`. Server time needs no correcting, and a jump in it would mislead the server. */
+/** A ping's `sentAt`. It is left out for fixes in server time, which need no correcting. */
 export const sendingTime = () => (source.clock === 'server' ? undefined : Date.now());
 
-const isOutdated = ({ fix, silent }) => !fix || silent || sourceNow() - fix.ts > LOCATION_STALE_MS;
+const isOutdated = ({ fix, noSignal }) =>
+  !fix || noSignal || sourceNow() - fix.ts > LOCATION_STALE_MS;
 
 function update(changes) {
   state = { ...state, ...changes };
@@ -64,10 +65,10 @@ function update(changes) {
 }
 
 function expectFix() {
-  clearTimeout(silence);
+  clearTimeout(noFixTimer);
   if (!stopSource) return;
-  silence = setTimeout(() => {
-    update({ silent: true });
+  noFixTimer = setTimeout(() => {
+    update({ noSignal: true });
     refreshAccess();
   }, LOCATION_STALE_MS);
 }
@@ -77,7 +78,7 @@ export function noteFixes(fixes) {
   const fix = newestOf(fixes);
   const moved = !state.position || metresBetween(state.position, fix) >= NOTICEABLE_METRES;
   expectFix();
-  update({ fix, position: moved ? fix : state.position, silent: false, switchedOff: false });
+  update({ fix, position: moved ? fix : state.position, noSignal: false, switchedOff: false });
 }
 
 /** True where no fixes come once the app is hidden: in a browser, and in Expo Go. */
@@ -86,13 +87,13 @@ export const noteFrontOnly = (frontOnly) => update({ frontOnly });
 function stopWatching() {
   stopSource?.();
   stopSource = null;
-  clearTimeout(silence);
+  clearTimeout(noFixTimer);
 }
 
 function watchIfWanted() {
   if (watchers.size === 0 || state.permission !== 'granted') return stopWatching();
   if (stopSource) return;
-  update({ silent: false });
+  update({ noSignal: false });
   stopSource = source.watch((fixes) => {
     noteFixes(fixes);
     watchers.forEach(({ onFixes }) => onFixes?.(fixes));

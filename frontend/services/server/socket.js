@@ -38,7 +38,7 @@ export function openSocket(handlers) {
     auth: (send) =>
       readToken().then(
         (token) => send({ token }),
-        // The keychain may be locked. No token is not the same as a refused one.
+        // The keychain may be locked. Connecting without a token would sign the user out.
         () => socket?.io.engine.close(),
       ),
     reconnectionDelay: FIRST_RETRY_MS,

@@ -8,7 +8,7 @@ import { tap } from '../../../store/driver/taps';
 import { formatDistance } from '../../../utils/format';
 import { STEPS } from './steps';
 
-/** Give it the ride's status as its key. */
+/** Use the ride's status as its `key`, so that each step ignores a double tap. */
 export function StepButton({ ride }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();

@@ -14,7 +14,7 @@ const PICKUP_TROUBLES = {
     reason: 'Location is only approximate',
     remedy: 'Switch on precise location, or type your pickup.',
   },
-  silent: { reason: 'No GPS signal', remedy: 'Try under open sky, or type your pickup.' },
+  noSignal: { reason: 'No GPS signal', remedy: 'Try under open sky, or type your pickup.' },
 };
 const troubleIn = (location) => PICKUP_TROUBLES[pickupTroubleOf(location)];
 

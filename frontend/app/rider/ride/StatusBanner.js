@@ -15,7 +15,7 @@ const WORDING = {
 };
 
 const INTERRUPTIONS = {
-  silent: { icon: 'sync', title: 'Driver location updating…' },
+  driverUnheard: { icon: 'sync', title: 'Driver location updating…' },
   offline: {
     icon: 'cloud-offline-outline',
     title: 'You are offline',

@@ -15,11 +15,11 @@ function signalOf(state) {
   if (!isTracked(ride)) return 'live';
   const lastHeard = selectDriverLocation(state)?.ts ?? Date.parse(ride.acceptedAt);
   if (serverNow() - lastHeard <= LOCATION_STALE_MS) return 'live';
-  // Without a socket of our own, the silence is not the driver's.
-  return selectSocketConnected(state) ? 'silent' : 'offline';
+  // If our own socket is down, the missing pings say nothing about the driver's phone.
+  return selectSocketConnected(state) ? 'driverUnheard' : 'offline';
 }
 
-/** 'live', 'silent' (the driver) or 'offline' (the rider). Renders only when that changes. */
+/** 'live', 'driverUnheard' (the driver) or 'offline' (the rider). Renders only when that changes. */
 export function useSignal() {
   const store = useStore();
   const subscribe = useCallback(

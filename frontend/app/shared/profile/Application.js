@@ -65,7 +65,7 @@ function ApplicationForm({ user, coops, header, alternative, onSent }) {
   const isMember = user.driver?.status === 'approved';
 
   useDiscardGuard(Boolean(header.back) && isDirty && !isSuccess);
-  // Leaves only after the render in which the guard has let go.
+  // Leaves only after the render that switches off the question about unsaved input.
   useEffect(() => {
     if (isSuccess) onSent?.();
   }, [isSuccess, onSent]);

@@ -47,14 +47,14 @@ function fareNotes(ride) {
 /** The fare as rider, driver and admin all see it, with enough beside it to check it by hand. */
 export function FareCard({ ride }) {
   const { tone, label, amount } = paymentOutcome(ride);
-  const { ground, edge } = tones[tone];
+  const { background, edge } = tones[tone];
   return (
     <Card title="Fare">
       {ride.lines.length > 0 && <FareLines lines={ride.lines} currency={ride.currency} />}
       <Row
         between
         accessible
-        style={[styles.total, { backgroundColor: ground, borderColor: edge }]}
+        style={[styles.total, { backgroundColor: background, borderColor: edge }]}
       >
         <Text variant="strong" tone={tone}>
           {label}
