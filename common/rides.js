@@ -38,6 +38,14 @@ export const pickupOf = (trip) => ({
 
 export const dropOf = (trip) => ({ lat: trip.dropLat, lng: trip.dropLng, label: trip.dropLabel });
 
+const kerbAt = ({ lat, lng }) => (lat == null ? null : { lat, lng, walkM: 0 });
+
+/** Where the car stops for the pickup, `{ lat, lng, walkM }`. Null once the rider's data is deleted. */
+export const meetingPointOf = (trip) => trip.meetingPoint ?? kerbAt(pickupOf(trip));
+
+/** The same for the drop-off. */
+export const dropPointOf = (trip) => trip.dropPoint ?? kerbAt(dropOf(trip));
+
 /** The reverse of `pickupOf` and `dropOf`. */
 export const placeColumns = (pickup, drop) => ({
   pickupLat: pickup.lat,

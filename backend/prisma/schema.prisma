@@ -152,6 +152,8 @@ model Coop {
   timezone    String
   contact     String?
   mapId       String
+  /// Whether its cars may use the lanes that are open to taxis.
+  taxiLanes   Boolean  @default(false)
   /// Raised by every change, so that running servers know to read the row again.
   revision    Int      @default(1)
   createdAt   DateTime @db.Timestamptz(3)
@@ -239,7 +241,11 @@ model Quote {
   dropLat      Float
   dropLng      Float
   dropLabel    String
+  /// Where the car stops for the pickup and the drop-off, as { lat, lng, walkM }.
+  meetingPoint Json?
+  dropPoint    Json?
   polyline     String
+  hasToll      Boolean  @default(false)
   km           Float
   minutes      Float
   /// The router's time on empty roads.
@@ -263,15 +269,18 @@ model Ride {
   coopId   String  @db.Uuid
 
   // Places and route are null once the rider's data is deleted.
-  pickupLat   Float?
-  pickupLng   Float?
-  pickupLabel String?
-  dropLat     Float?
-  dropLng     Float?
-  dropLabel   String?
-  polyline    String?
+  pickupLat    Float?
+  pickupLng    Float?
+  pickupLabel  String?
+  dropLat      Float?
+  dropLng      Float?
+  dropLabel    String?
+  /// Read with meetingPointOf and dropPointOf, since rides from release 0.1 have neither.
+  meetingPoint Json?
+  dropPoint    Json?
+  polyline     String?
   /// The driver's route to the next stop, while there is one.
-  liveRoute   Json?
+  liveRoute    Json?
 
   currency           String
   rates              Json
@@ -279,6 +288,7 @@ model Ride {
   quotedMin          Float
   quotedFare         Int
   routeSeconds       Float
+  hasToll            Boolean @default(false)
   destinationChanged Boolean @default(false)
   /// A quote that the rider confirmed and the driver's app has yet to acknowledge.
   pendingQuote       Json?

@@ -168,6 +168,8 @@ describe('deleting my data', () => {
         lines,
         polyline: null,
         pickupLat: null,
+        meetingPoint: null,
+        dropPoint: null,
         rider: { name: 'Deleted user' },
       });
     }

@@ -20,6 +20,7 @@ export const viewOffer = (ctx, offer, ride) => ({
   currency: ride.currency,
   pickup: pickupOf(ride),
   drop: dropOf(ride),
+  hasToll: ride.hasToll,
 });
 
 export const findOpenOffer = (db, driverId) =>

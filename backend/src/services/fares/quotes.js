@@ -1,6 +1,12 @@
 import { RATE_NAMES } from '../../../../common/fields.js';
-import { dropOf, pickupOf, placeColumns } from '../../../../common/rides.js';
-import { metresBetween } from '../../../../common/routeLine.js';
+import {
+  dropOf,
+  dropPointOf,
+  meetingPointOf,
+  pickupOf,
+  placeColumns,
+} from '../../../../common/rides.js';
+import { decodePoints, metresBetween } from '../../../../common/routeLine.js';
 import { MIN_TRIP_METRES, QUOTE_VALID_MS } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { briefCoop } from '../coops/directory.js';
@@ -16,7 +22,12 @@ export function assertFarEnough(from, to, message) {
   if (metresBetween(from, to) < MIN_TRIP_METRES) throw new Refusal(422, 'too_close', message);
 }
 
-export async function storeQuote(ctx, { coop, pickup, drop, route, rates, riderId, rideId }) {
+const kerbFor = (place, kerb) => ({ ...kerb, walkM: Math.round(metresBetween(place, kerb)) });
+
+/** With `ride`, the quote is for a new destination, and its route starts where the car is. */
+export async function storeQuote(ctx, { coop, pickup, drop, route, rates, riderId, ride }) {
+  const rideId = ride?.id;
+  const points = decodePoints(route.polyline);
   const { km, minutes, fare, lines } = priceTrip(rates, route);
   if (fare > MAX_FARE) throw new Refusal(422, 'too_far', 'That trip is too long to price.');
   const data = {
@@ -25,7 +36,10 @@ export async function storeQuote(ctx, { coop, pickup, drop, route, rates, riderI
     coopId: coop.id,
     currency: coop.currency,
     ...placeColumns(pickup, drop),
+    meetingPoint: ride ? meetingPointOf(ride) : kerbFor(pickup, points[0]),
+    dropPoint: kerbFor(drop, points.at(-1)),
     polyline: route.polyline,
+    hasToll: route.hasToll,
     routeSeconds: route.seconds,
     km,
     minutes,
@@ -39,7 +53,10 @@ export async function storeQuote(ctx, { coop, pickup, drop, route, rates, riderI
     ...pick(data, [
       'coopId',
       'currency',
+      'meetingPoint',
+      'dropPoint',
       'polyline',
+      'hasToll',
       'km',
       'minutes',
       'fare',
@@ -84,6 +101,8 @@ export async function liveQuote(db, where, now) {
 /** The part of a ride that a quote decides. */
 export const quotedTerms = (quote) => ({
   ...pick(quote, ['dropLat', 'dropLng', 'dropLabel', 'polyline', 'routeSeconds']),
+  dropPoint: dropPointOf(quote),
+  hasToll: Boolean(quote.hasToll),
   quotedKm: quote.km,
   quotedMin: quote.minutes,
   quotedFare: quote.fare,

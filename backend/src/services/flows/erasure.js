@@ -1,8 +1,14 @@
+import { DbNull } from '../../config/database.js';
+
 const DELETED_NAME = 'Deleted user';
 const DELETED_REASON = 'The reason was deleted with a person’s data.';
 
 const PLACE_COLUMNS = 'pickupLat pickupLng pickupLabel dropLat dropLng dropLabel polyline';
-const NO_PLACES = Object.fromEntries(PLACE_COLUMNS.split(' ').map((name) => [name, null]));
+const NO_PLACES = {
+  ...Object.fromEntries(PLACE_COLUMNS.split(' ').map((name) => [name, null])),
+  meetingPoint: DbNull,
+  dropPoint: DbNull,
+};
 
 /**
  * Removes all that says who someone was or where they went, but for their cards. Amounts, dates

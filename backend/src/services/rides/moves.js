@@ -1,4 +1,4 @@
-import { DRIVER_TAPS, RIDE } from '../../../../common/rides.js';
+import { DRIVER_TAPS, RIDE, meetingPointOf } from '../../../../common/rides.js';
 import { DbNull } from '../../config/database.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { quotedTerms } from '../fares/quotes.js';
@@ -45,6 +45,7 @@ export const createRide = (tx, quote, now) =>
   tx.ride.create({
     data: {
       ...pick(quote, FROM_QUOTE),
+      meetingPoint: meetingPointOf(quote),
       ...quotedTerms(quote),
       quoteId: quote.id,
       reviewReasons: [],

@@ -1,4 +1,4 @@
-import { RIDE, isTracked } from '../../../../common/rides.js';
+import { RIDE, dropPointOf, isTracked, meetingPointOf } from '../../../../common/rides.js';
 import { FREE_CANCEL_MS, RATING_WINDOW_MS } from '../../../../common/rules.js';
 import { notFound } from '../../refusal.js';
 import { publicPerson } from '../accounts/users.js';
@@ -8,7 +8,7 @@ import { pick } from '../pick.js';
 import { amountOwed } from './debt.js';
 
 const SHOWN_FIELDS = `
-  id version status riderId driverId coopId currency rates polyline
+  id version status riderId driverId coopId currency rates polyline hasToll
   pickupLat pickupLng pickupLabel dropLat dropLng dropLabel
   quotedKm quotedMin quotedFare actualKm actualMin finalFare distanceSource
   cancelledBy endReason redispatched destinationChanged
@@ -110,6 +110,8 @@ export function viewRide(ctx, ride, viewer) {
   const myRating = ride.ratings.find(({ fromUserId }) => fromUserId === viewer.id);
   return {
     ...pick(ride, SHOWN_FIELDS),
+    meetingPoint: meetingPointOf(ride),
+    dropPoint: dropPointOf(ride),
     ...cancelTerms(ride),
     ...(isRider || isAdmin ? paymentDetails(ride) : NO_PAYMENT_DETAILS),
     ...(isAdmin && pick(ride, ['reviewReasons', 'needsReview', 'refundReason'])),

@@ -1,5 +1,5 @@
 const RIDE_COLUMNS = Object.fromEntries(
-  'id version status riderId driverId coopId pickupLat pickupLng dropLat dropLng pickupDueAt liveRoute'
+  'id version status riderId driverId coopId pickupLat pickupLng dropLat dropLng meetingPoint dropPoint pickupDueAt liveRoute'
     .split(' ')
     .map((name) => [name, true]),
 );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EVENT } from '../../../../common/events.js';
-import { dropOf, isTracked, legOf, pickupOf } from '../../../../common/rides.js';
+import { dropPointOf, isTracked, legOf, meetingPointOf } from '../../../../common/rides.js';
 import { MINUTE } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { nullIfNoRoute, planRoute } from '../fares/plannedRoute.js';
@@ -13,7 +13,7 @@ const MOVING_SPEED = 2;
 /** Routes from the fix to the next stop, stores that and tells both sides. Null if it cannot. */
 export async function planLeg(ctx, ride, fix) {
   const leg = legOf(ride);
-  const stop = leg === 'drop' ? dropOf(ride) : pickupOf(ride);
+  const stop = leg === 'drop' ? dropPointOf(ride) : meetingPointOf(ride);
   const heading =
     fix.speed === null || fix.speed >= MOVING_SPEED ? (fix.heading ?? undefined) : undefined;
   const coop = await ctx.coops.get(ride.coopId);

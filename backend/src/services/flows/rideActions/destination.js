@@ -39,7 +39,7 @@ export async function quoteNewDestination(ctx, riderId, rideId, drop) {
     km: drivenKm + onward.km,
     minutes: (now - ride.startedAt) / MINUTE + onward.minutes,
   };
-  return storeQuote(ctx, { coop, pickup, drop, route, rates: ride.rates, riderId, rideId });
+  return storeQuote(ctx, { coop, pickup, drop, route, rates: ride.rates, riderId, ride });
 }
 
 export const proposeDestination = (ctx, riderId, rideId, { quoteId }) =>

@@ -76,6 +76,7 @@ export function createRouter(folder) {
       polyline: leg.shape,
       km: trip.summary.length,
       seconds: trip.summary.time,
+      hasToll: trip.summary.has_toll,
       ...(turns && { turns: turnsOf(leg) }),
     };
   }
