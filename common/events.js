@@ -6,6 +6,7 @@ export const EVENT = Object.freeze({
   ride: 'ride',
   route: 'route',
   driverLocation: 'driver:location',
+  message: 'message',
   account: 'account',
   signedOut: 'signed-out',
 });

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 export const MAX_COMMENT_LENGTH = 300;
 export const MAX_LABEL_LENGTH = 200;
+export const MAX_MESSAGE_LENGTH = 200;
+export const MAX_PROBLEM_LENGTH = 500;
 export const MAX_SEARCH_LENGTH = 120;
 /** Far above any real rate, and well inside a 32-bit column. */
 const MAX_RATE = 10_000_000;
@@ -21,6 +23,9 @@ export function text({ what, min = 1, max }) {
 
 export const personName = text({ what: 'your name', max: 60 });
 export const reason = text({ what: 'a reason', max: MAX_COMMENT_LENGTH });
+export const pickupNote = text({ what: 'the note', min: 0, max: MAX_MESSAGE_LENGTH });
+export const messageText = text({ what: 'a message', max: MAX_MESSAGE_LENGTH });
+export const problemText = text({ what: 'what went wrong', max: MAX_PROBLEM_LENGTH });
 
 export const plate = z
   .string('Enter the plate.')
@@ -42,6 +47,9 @@ export const driverApplication = z.object({
   coopId: z.uuid('Choose a co-op.'),
   vehicleMake: text({ what: 'the make', max: 40 }),
   vehicleModel: text({ what: 'the model', max: 40 }),
+  vehicleColour: text({ what: 'the colour', min: 0, max: 30 })
+    .transform((colour) => colour || null)
+    .nullish(),
   plate,
   seats: z.coerce
     .number(SEATS_MESSAGE)

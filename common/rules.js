@@ -8,8 +8,19 @@ export const FARE_FLOOR_PERCENT = 80;
 export const FARE_CAP_PERCENT = 120;
 export const FREE_CANCEL_MS = 2 * MINUTE;
 export const MIN_TRIP_METRES = 200;
-/** A Start or Complete farther than this from its place is questioned. */
+/** An Arrived, Start or Complete farther than this from its place is questioned. */
 export const FAR_FROM_PLACE_METRES = 300;
+/** A car this near has reached the drop-off. */
+export const AT_DROP_METRES = 150;
+export const NO_SHOW_AFTER_MS = 5 * MINUTE;
+/** A rider may end a trip whose driver has sent nothing for this long. */
+export const RIDER_MAY_END_AFTER_MS = 5 * MINUTE;
+
+/** The price of a new destination holds only briefly, because the car is moving. */
+export const DESTINATION_QUOTE_MS = MINUTE;
+export const DESTINATION_LAPSES_MS = 2 * MINUTE;
+/** A charge that no admin has confirmed by then is waived. */
+export const UNDECIDED_DAYS = 14;
 
 export const OFFER_MS = 20 * SECOND;
 export const SEARCH_MS = 3 * MINUTE;

@@ -189,6 +189,7 @@ model DriverProfile {
   statusReason  String?
   vehicleMake   String
   vehicleModel  String
+  vehicleColour String?
   plate         String
   seats         Int
   online        Boolean      @default(false)
@@ -281,44 +282,63 @@ model Ride {
   polyline     String?
   /// The driver's route to the next stop, while there is one.
   liveRoute    Json?
+  /// The rider's note for the pickup, until the ride ends.
+  note         String?
 
-  currency           String
-  rates              Json
-  quotedKm           Float
-  quotedMin          Float
-  quotedFare         Int
-  routeSeconds       Float
-  hasToll            Boolean @default(false)
-  destinationChanged Boolean @default(false)
+  currency            String
+  rates               Json
+  quotedKm            Float
+  quotedMin           Float
+  quotedFare          Int
+  routeSeconds        Float
+  hasToll             Boolean   @default(false)
+  destinationChanged  Boolean   @default(false)
   /// A quote that the rider confirmed and the driver's app has yet to acknowledge.
-  pendingQuote       Json?
+  pendingQuote        Json?
   /// Earlier quotes and when each was replaced, in case a Complete from before then is on its way.
-  replacedTerms      Json?
+  replacedTerms       Json?
+  /// When the rider's last change of destination lapsed without binding.
+  destinationLapsedAt DateTime? @db.Timestamptz(3)
 
   actualKm       Float?
   actualMin      Float?
   finalFare      Int?
   distanceSource String?
+  /// Complete was forgotten, so the trip was priced where the car halted at the drop-off.
+  pricedAtStop   Boolean   @default(false)
+  /// The ride ended without its driver, whose phone may still send its taps and pings until then.
+  lateTapsUntil  DateTime? @db.Timestamptz(3)
+  /// The km, minutes and fare of a trip that was driven without signal while the ride ended.
+  offlineTrip    Json?
 
-  status       RideStatus @default(requested)
-  cancelledBy  Party?
-  endReason    String?
-  redispatched Boolean    @default(false)
+  status        RideStatus @default(requested)
+  cancelledBy   Party?
+  endReason     String?
+  redispatched  Boolean    @default(false)
+  /// After a no-show, no offer is made until the rider says that they still want the ride.
+  awaitingRider Boolean    @default(false)
 
-  requestedAt     DateTime  @db.Timestamptz(3)
-  searchStartedAt DateTime  @db.Timestamptz(3)
-  acceptedAt      DateTime? @db.Timestamptz(3)
+  requestedAt      DateTime  @db.Timestamptz(3)
+  searchStartedAt  DateTime  @db.Timestamptz(3)
+  /// The time of the request that this one retries, whose place among those waiting it keeps.
+  firstRequestedAt DateTime? @db.Timestamptz(3)
+  acceptedAt       DateTime? @db.Timestamptz(3)
   /// When the driver was first expected at the pickup.
-  pickupDueAt     DateTime? @db.Timestamptz(3)
-  arrivedAt       DateTime? @db.Timestamptz(3)
-  startedAt       DateTime? @db.Timestamptz(3)
-  completedAt     DateTime? @db.Timestamptz(3)
-  endedAt         DateTime? @db.Timestamptz(3)
+  pickupDueAt      DateTime? @db.Timestamptz(3)
+  arrivedAt        DateTime? @db.Timestamptz(3)
+  /// When the car was at the meeting point. It is null while a driver who tapped Arrived is far off.
+  waitingSince     DateTime? @db.Timestamptz(3)
+  startedAt        DateTime? @db.Timestamptz(3)
+  completedAt      DateTime? @db.Timestamptz(3)
+  endedAt          DateTime? @db.Timestamptz(3)
 
   paymentStatus   PaymentStatus @default(pending)
   paymentRef      String?
   /// The fare or fee, once the ride has ended.
   amountDue       Int?
+  /// What is charged on top only if an admin confirms it, and is waived at `decideBy`.
+  amountUndecided Int           @default(0)
+  decideBy        DateTime?     @db.Timestamptz(3)
   amountCollected Int           @default(0)
   amountRefunded  Int           @default(0)
   /// Set once an admin has ordered a refund.
@@ -326,6 +346,9 @@ model Ride {
 
   reviewReasons String[]
   needsReview   Boolean  @default(false)
+  reviewOutcome String?
+  /// The admin's answer to those who reported a problem.
+  reviewReply   String?
 
   rider      User               @relation("rider", fields: [riderId], references: [id])
   driver     User?              @relation("driver", fields: [driverId], references: [id])
@@ -333,6 +356,8 @@ model Ride {
   offers     Offer[]
   operations PaymentOperation[]
   ratings    Rating[]
+  messages   Message[]
+  problems   Problem[]
 
   @@unique([riderId], map: "Ride_one_active_per_rider", where: raw("\"endedAt\" IS NULL"))
   @@unique([driverId], map: "Ride_one_active_per_driver", where: raw("\"endedAt\" IS NULL"))
@@ -344,6 +369,35 @@ model Ride {
   @@index([coopId, endedAt, driverId, status, amountDue, amountCollected, amountRefunded, refundReason], map: "Ride_takings")
   // Not partial: Prisma passes an enum as a cast, which the planner cannot match to a predicate.
   @@index([riderId, paymentStatus])
+}
+
+/// Between a ride's rider and driver, kept only while that driver is on the ride.
+model Message {
+  id        String   @id @default(uuid(7)) @db.Uuid
+  rideId    String   @db.Uuid
+  /// Chosen by the sender's app, so that a message sent twice is stored once.
+  draftId   String?  @db.Uuid
+  from      Party
+  text      String
+  createdAt DateTime @db.Timestamptz(3)
+
+  ride Ride @relation(fields: [rideId], references: [id])
+
+  @@unique([rideId, draftId])
+}
+
+/// What a rider or driver reported to the co-op about a ride.
+model Problem {
+  id        String   @id @default(uuid(7)) @db.Uuid
+  rideId    String   @db.Uuid
+  userId    String   @db.Uuid
+  text      String
+  createdAt DateTime @db.Timestamptz(3)
+
+  ride Ride @relation(fields: [rideId], references: [id])
+
+  @@index([rideId])
+  @@index([userId])
 }
 
 /// A ride's pings, kept only until it is priced.
@@ -362,14 +416,16 @@ model TracePoint {
 }
 
 model Offer {
-  id       String        @id @default(uuid(7)) @db.Uuid
-  rideId   String        @db.Uuid
-  driverId String        @db.Uuid
+  id        String        @id @default(uuid(7)) @db.Uuid
+  rideId    String        @db.Uuid
+  driverId  String        @db.Uuid
   /// Whether it belongs to the ride's second search, which counts its offers afresh.
-  isRetry  Boolean
-  pickupKm Float
-  sentAt   DateTime      @db.Timestamptz(3)
-  response OfferResponse @default(pending)
+  isRetry   Boolean
+  /// By road, or in a straight line while `pickupMin` is null.
+  pickupKm  Float
+  pickupMin Float?
+  sentAt    DateTime      @db.Timestamptz(3)
+  response  OfferResponse @default(pending)
 
   ride   Ride @relation(fields: [rideId], references: [id])
   driver User @relation(fields: [driverId], references: [id])
