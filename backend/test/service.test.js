@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { DAY, MINUTE } from '../../common/rules.js';
 import { ensureSweep } from '../src/services/flows/sweep.js';
 import { routes } from '../src/routes/index.js';
+import { checkAnswer } from './support/answers.js';
 import { PICKUP } from './support/people.js';
 import { useWorld } from './support/world.js';
 
@@ -22,6 +23,27 @@ test('/openapi.json describes every route from its schemas', async () => {
   expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(routes.length);
   const { schema } = paths['/quote'].post.requestBody.content['application/json'];
   expect(schema.properties.pickup.properties.lat).toMatchObject({ minimum: -90, maximum: 90 });
+});
+
+test('/openapi.json describes the answers', async () => {
+  const { paths, components } = await world.client().get('/openapi.json');
+  expect(paths['/rides/{id}'].get.responses[200].content['application/json'].schema).toEqual({
+    $ref: '#/components/schemas/Ride',
+  });
+  expect(components.schemas.Ride.required).toContain('quotedFare');
+  expect(paths['/photos/{id}'].get.responses[200].content).toHaveProperty('image/jpeg');
+  expect(Object.keys(paths['/auth/sign-out'].post.responses)).toEqual(['204', '4XX', '5XX']);
+});
+
+test('an answer that strays from its description fails the test that got it', async () => {
+  const rider = await world.rider();
+  const answer = await rider.call('get', '/me');
+  const checking = (changes) => () =>
+    checkAnswer('get', '/me', { ...answer, body: { ...answer.body, ...changes } });
+  expect(checking({})).not.toThrow();
+  expect(checking({ secret: 1 })).toThrow(/does not declare/);
+  expect(checking({ name: undefined })).toThrow(/name/);
+  expect(() => checkAnswer('post', '/auth/sign-out', answer)).toThrow(/declares no answer/);
 });
 
 test('unreadable, oversized and misaddressed requests get the one refusal shape', async () => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { personName, signInCode, text } from '../../../common/fields.js';
 import * as account from '../controllers/accountController.js';
+import { codeSent, signedIn, user } from './answers/accounts.js';
 
 const contact = text({ what: 'your phone number or e-mail', max: 254 });
 
@@ -11,6 +12,7 @@ export const accountRoutes = [
     access: 'public',
     summary: 'Send a one-time code to a phone number or e-mail',
     body: z.object({ contact }),
+    answer: codeSent,
     handle: account.sendCode,
   },
   {
@@ -19,6 +21,7 @@ export const accountRoutes = [
     access: 'public',
     summary: 'Exchange the code for a token and the user',
     body: z.object({ contact, code: signInCode }),
+    answer: signedIn,
     handle: account.verify,
   },
   {
@@ -28,13 +31,21 @@ export const accountRoutes = [
     summary: 'End this sign-in',
     handle: account.signOut,
   },
-  { method: 'get', path: '/me', access: 'user', summary: 'Your account', handle: account.show },
+  {
+    method: 'get',
+    path: '/me',
+    access: 'user',
+    summary: 'Your account',
+    answer: user,
+    handle: account.show,
+  },
   {
     method: 'patch',
     path: '/me',
     access: 'user',
     summary: 'Change your name',
     body: z.object({ name: personName }),
+    answer: user,
     handle: account.rename,
   },
 ];

@@ -2,6 +2,12 @@ import { z } from 'zod';
 import { MAX_COMMENT_LENGTH, plate, reason, text } from '../../../common/fields.js';
 import * as admin from '../controllers/adminController.js';
 import { payableRates } from '../services/fares/tables.js';
+import { deletionRequest } from './answers/accounts.js';
+import { memberTotals } from './answers/earnings.js';
+import { farePreview, fareTable } from './answers/fares.js';
+import { member } from './answers/members.js';
+import { flaggedRating } from './answers/ratings.js';
+import { wholeRide } from './answers/rides.js';
 import { idParam, page } from './schemas.js';
 
 const DECISIONS = ['approved', 'rejected', 'suspended'];
@@ -25,6 +31,7 @@ const onRide = (action, route) => ({
   method: 'post',
   path: `/rides/:id/${action}`,
   params: idParam,
+  answer: wholeRide,
   ...route,
 });
 
@@ -34,6 +41,7 @@ export const adminRoutes = [
     path: '/drivers',
     summary: 'Your co-op’s members and applicants, with the decisions on each',
     query: page.extend({ status: z.enum(['pending', ...DECISIONS]).optional() }),
+    answer: member.array(),
     handle: admin.members,
   },
   {
@@ -42,6 +50,7 @@ export const adminRoutes = [
     summary: 'Approve, reject, suspend or reinstate; approving says that you checked the licence',
     params: z.object({ userId: z.uuid().toLowerCase() }),
     body: decision,
+    answer: member,
     handle: admin.decide,
   },
   {
@@ -49,6 +58,7 @@ export const adminRoutes = [
     path: '/member-totals',
     summary: 'What each member took in a week, this one unless you name a day of another',
     query: z.object({ week: dayInWeek.optional() }),
+    answer: memberTotals,
     handle: admin.totals,
   },
   {
@@ -56,6 +66,7 @@ export const adminRoutes = [
     path: '/fares/preview',
     summary: 'Price sample trips at the present rates and at these',
     body: payableRates,
+    answer: farePreview,
     handle: admin.preview,
   },
   {
@@ -63,6 +74,7 @@ export const adminRoutes = [
     path: '/fares',
     summary: 'Change the fare table; a stale version is refused',
     body: payableRates.safeExtend({ version: z.int().nullish() }),
+    answer: fareTable,
     handle: admin.setFares,
   },
   {
@@ -70,6 +82,7 @@ export const adminRoutes = [
     path: '/rides',
     summary: 'Your co-op’s rides, those marked for review first',
     query: page.extend({ beforeMarked: z.stringbool().optional() }),
+    answer: wholeRide.array(),
     handle: admin.rides,
   },
   onRide('refund', {
@@ -84,6 +97,7 @@ export const adminRoutes = [
     path: '/flagged-ratings',
     summary: 'Ratings of two stars or less',
     query: page,
+    answer: flaggedRating.array(),
     handle: admin.flagged,
   },
   {
@@ -91,6 +105,7 @@ export const adminRoutes = [
     path: '/deletions',
     summary: 'Open deletion requests',
     query: page,
+    answer: deletionRequest.array(),
     handle: admin.deletions,
   },
   {
@@ -98,6 +113,7 @@ export const adminRoutes = [
     path: '/deletions/:id/done',
     summary: 'Delete the person’s data now',
     params: idParam,
+    answer: deletionRequest,
     handle: admin.deletionDone,
   },
 ].map((route) => ({ ...route, path: `/admin${route.path}`, access: 'admin' }));

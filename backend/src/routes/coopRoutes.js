@@ -1,6 +1,9 @@
 import { driverApplication } from '../../../common/fields.js';
 import * as coop from '../controllers/coopController.js';
 import * as member from '../controllers/memberController.js';
+import { briefCoop, wholeCoop } from './answers/coops.js';
+import { earnings } from './answers/earnings.js';
+import { driverProfile } from './answers/members.js';
 import { idParam, page } from './schemas.js';
 
 export const coopRoutes = [
@@ -10,6 +13,7 @@ export const coopRoutes = [
     access: 'user',
     summary: 'Every co-op on this server, oldest first',
     query: page.extend({ limit: page.shape.limit.unwrap().optional() }),
+    answer: briefCoop.array(),
     handle: coop.list,
   },
   {
@@ -18,6 +22,7 @@ export const coopRoutes = [
     access: 'user',
     summary: 'A co-op with its area, its fare table, every earlier table and a worked example',
     params: idParam,
+    answer: wholeCoop,
     handle: coop.show,
   },
   {
@@ -26,6 +31,7 @@ export const coopRoutes = [
     access: 'user',
     summary: 'Apply to drive for a co-op, or change your vehicle, which needs approval again',
     body: driverApplication,
+    answer: driverProfile,
     handle: member.apply,
   },
   {
@@ -34,6 +40,7 @@ export const coopRoutes = [
     access: 'driver',
     summary: 'Your totals for today and this week, and a page of your trips',
     query: page,
+    answer: earnings,
     handle: member.earnings,
   },
 ];

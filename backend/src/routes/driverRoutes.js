@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { MAX_PINGS_PER_BATCH } from '../../../common/rules.js';
 import * as driver from '../controllers/driverController.js';
+import { offer, pingsStored } from './answers/dispatch.js';
+import { driverProfile } from './answers/members.js';
 import { phoneTime, ping } from './schemas.js';
 
 export const driverRoutes = [
@@ -10,6 +12,7 @@ export const driverRoutes = [
     access: 'driver',
     summary: 'Go online or offline',
     body: z.object({ online: z.boolean() }),
+    answer: driverProfile,
     handle: driver.setOnline,
   },
   {
@@ -17,6 +20,7 @@ export const driverRoutes = [
     path: '/driver/device',
     access: 'driver',
     summary: 'Make this sign-in the one in the car',
+    answer: driverProfile,
     handle: driver.driveHere,
   },
   {
@@ -30,6 +34,7 @@ export const driverRoutes = [
         .max(MAX_PINGS_PER_BATCH, `Send at most ${MAX_PINGS_PER_BATCH} pings at a time.`),
       sentAt: phoneTime.nullish(),
     }),
+    answer: pingsStored,
     handle: driver.pings,
   },
   {
@@ -37,6 +42,7 @@ export const driverRoutes = [
     path: '/driver/offer',
     access: 'driver',
     summary: 'Your open offer, or null',
+    answer: offer.nullable(),
     handle: driver.offer,
   },
 ];

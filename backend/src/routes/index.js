@@ -1,5 +1,6 @@
 import { accountRoutes } from './accountRoutes.js';
 import { adminRoutes } from './adminRoutes.js';
+import { apiDescription } from './answers/service.js';
 import { coopRoutes } from './coopRoutes.js';
 import { driverRoutes } from './driverRoutes.js';
 import { describeRoutes } from './openapi.js';
@@ -17,6 +18,7 @@ export const routes = [
     path: '/openapi.json',
     access: 'public',
     summary: 'This description of the API',
+    answer: apiDescription,
     handle: async () => (description ??= describeRoutes(routes)),
   },
   ...serviceRoutes,

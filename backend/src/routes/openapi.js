@@ -1,11 +1,10 @@
 import { createRequire } from 'node:module';
 import { OpenAPIRegistry, OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
-import { z } from 'zod';
+import { refusal } from './answers/refusal.js';
 
 const manifest = createRequire(import.meta.url)('../../../package.json');
 
 const json = (schema) => ({ 'application/json': { schema } });
-const refusal = z.looseObject({ code: z.string(), message: z.string() }).meta({ id: 'Refusal' });
 
 const WHO = {
   public: 'Open to anyone.',
@@ -14,11 +13,19 @@ const WHO = {
   admin: 'For admins, within their own co-op.',
 };
 
-/** Describes the routes from the very schemas that validate their requests. */
+function successOf({ answer, download }) {
+  if (answer) return { 200: { description: 'The resource', content: json(answer) } };
+  const nothing = { 204: { description: 'There is nothing to send back' } };
+  if (!download) return nothing;
+  return { 200: { description: 'The file', content: { [download]: {} } }, ...nothing };
+}
+
+/** Describes the routes from the schemas that validate their requests and, in tests, their answers. */
 export function describeRoutes(routes) {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
-  for (const { method, path, access, summary, params, query, body, upload } of routes) {
+  for (const route of routes) {
+    const { method, path, access, summary, params, query, body, upload } = route;
     const content = upload ? { 'multipart/form-data': { schema: upload } } : body && json(body);
     registry.registerPath({
       method,
@@ -28,8 +35,9 @@ export function describeRoutes(routes) {
       security: access === 'public' ? [] : [{ bearer: [] }],
       request: { params, query, body: content && { content } },
       responses: {
-        '2XX': { description: 'The resource itself, or 204 where there is none' },
+        ...successOf(route),
         '4XX': { description: 'A refusal', content: json(refusal) },
+        '5XX': { description: 'A fault on the server’s side', content: json(refusal) },
       },
     });
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { text } from '../../../common/fields.js';
 import * as payment from '../controllers/paymentController.js';
+import { card } from './answers/payments.js';
 import { idParam, page } from './schemas.js';
 
 const providerToken = text({ what: 'the processor’s token', max: 500 }).refine(
@@ -15,6 +16,7 @@ export const paymentRoutes = [
     access: 'user',
     summary: 'Your saved cards',
     query: page,
+    answer: card.array(),
     handle: payment.list,
   },
   {
@@ -23,6 +25,7 @@ export const paymentRoutes = [
     access: 'user',
     summary: 'Save a card',
     body: z.object({ providerToken, coopId: z.uuid().optional() }),
+    answer: card,
     handle: payment.add,
   },
   {
@@ -31,6 +34,7 @@ export const paymentRoutes = [
     access: 'user',
     summary: 'Make a card the default',
     params: idParam,
+    answer: card,
     handle: payment.makeDefault,
   },
   {

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { MAX_SEARCH_LENGTH, text } from '../../../common/fields.js';
 import * as place from '../controllers/placeController.js';
+import { coverage } from './answers/coops.js';
+import { foundPlace, namedPoint, recentPlace } from './answers/places.js';
 import { optionalPositionQuery, positionQuery } from './schemas.js';
 
 const tileNumber = (max) => z.coerce.number().int().min(0).max(max);
@@ -14,6 +16,7 @@ export const placeRoutes = [
     query: optionalPositionQuery.extend({
       q: text({ what: 'the search', min: 0, max: MAX_SEARCH_LENGTH }),
     }),
+    answer: foundPlace.array(),
     handle: place.search,
   },
   {
@@ -22,6 +25,7 @@ export const placeRoutes = [
     access: 'user',
     summary: 'Name what is at a position',
     query: positionQuery,
+    answer: namedPoint,
     handle: place.nameAt,
   },
   {
@@ -29,6 +33,7 @@ export const placeRoutes = [
     path: '/places/recent',
     access: 'user',
     summary: 'Your recent destinations',
+    answer: recentPlace.array(),
     handle: place.recent,
   },
   {
@@ -37,6 +42,7 @@ export const placeRoutes = [
     access: 'user',
     summary: 'The co-op that serves a pickup, if any',
     query: positionQuery,
+    answer: coverage,
     handle: place.coverage,
   },
   {
@@ -45,6 +51,7 @@ export const placeRoutes = [
     access: 'public',
     summary: 'A vector tile for the browser map, © OpenStreetMap contributors',
     params: z.object({ z: tileNumber(22), x: tileNumber(2 ** 22), y: tileNumber(2 ** 22) }),
+    download: 'application/vnd.mapbox-vector-tile',
     handle: place.tile,
   },
 ];

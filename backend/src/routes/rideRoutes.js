@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { place } from '../../../common/fields.js';
 import { DRIVER_TAPS } from '../../../common/rides.js';
 import * as ride from '../controllers/rideController.js';
+import { quote, tripQuote } from './answers/quotes.js';
+import { rideOrLeftRide, wholeRide } from './answers/rides.js';
+import { live } from './answers/tracking.js';
 import { idParam, page, phoneTime } from './schemas.js';
 
 const withCard = z.object({ paymentMethodId: z.uuid().nullish() });
@@ -12,6 +15,7 @@ const onRide = (path, route) => ({
   path: `/rides/:id${path}`,
   access: 'user',
   params: idParam,
+  answer: wholeRide,
   ...route,
 });
 
@@ -22,6 +26,7 @@ export const rideRoutes = [
     access: 'user',
     summary: 'Price a trip; the price holds for five minutes',
     body: z.object({ pickup: place, drop: place }),
+    answer: tripQuote,
     handle: ride.quote,
   },
   {
@@ -30,6 +35,7 @@ export const rideRoutes = [
     access: 'user',
     summary: 'Request the quoted ride; a repeat returns the same ride',
     body: withQuote.extend(withCard.shape),
+    answer: wholeRide,
     handle: ride.request,
   },
   {
@@ -38,6 +44,7 @@ export const rideRoutes = [
     access: 'user',
     summary: 'Rides you took or drove',
     query: page,
+    answer: wholeRide.array(),
     handle: ride.list,
   },
   {
@@ -45,10 +52,16 @@ export const rideRoutes = [
     path: '/rides/active',
     access: 'user',
     summary: 'Your ride under way, or null',
+    answer: wholeRide.nullable(),
     handle: ride.active,
   },
   onRide('', { method: 'get', summary: 'One ride', handle: ride.show }),
-  onRide('/live', { method: 'get', summary: 'The driver’s position and route', handle: ride.live }),
+  onRide('/live', {
+    method: 'get',
+    summary: 'The driver’s position and route',
+    answer: live,
+    handle: ride.live,
+  }),
   ...Object.entries(DRIVER_TAPS).map(([name, { from, to }]) =>
     onRide(`/${name}`, {
       access: 'driver',
@@ -60,6 +73,7 @@ export const rideRoutes = [
   onRide('/cancel', {
     summary: 'Cancel, as the rider or the driver',
     body: z.object({ acceptedFee: z.int().min(0).nullish() }),
+    answer: rideOrLeftRide,
     handle: ride.cancel,
   }),
   onRide('/pay', {
@@ -70,6 +84,7 @@ export const rideRoutes = [
   onRide('/destination/quote', {
     summary: 'Price the whole trip to a new destination',
     body: z.object({ drop: place }),
+    answer: quote,
     handle: ride.quoteDestination,
   }),
   onRide('/destination', {

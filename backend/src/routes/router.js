@@ -20,8 +20,10 @@ function readInput(route, req) {
 }
 
 /**
- * Mounts a table of routes: `{ method, path, access, summary, params, query, body, before, handle }`.
- * `access` names a guard, the three inputs are zod schemas, and `before` is extra middleware.
+ * Mounts a table of routes: `{ method, path, access, summary, params, query, body, before, answer,
+ * handle }`. `access` names a guard, the three inputs are zod schemas, and `before` is extra
+ * middleware. `answer` is the schema of the JSON answer; a route that sends a file names its media
+ * type in `download` instead. Both are for the OpenAPI document and the tests.
  * `handle(ctx, input, res)` returns the JSON answer, or nothing for a 204, or answers by itself.
  */
 export function createRouter(ctx, routes) {

@@ -1,4 +1,5 @@
 import * as service from '../controllers/serviceController.js';
+import { config, health } from './answers/service.js';
 
 export const serviceRoutes = [
   {
@@ -6,6 +7,7 @@ export const serviceRoutes = [
     path: '/health',
     access: 'public',
     summary: 'Whether the service and its database are ready',
+    answer: health,
     handle: service.health,
   },
   {
@@ -13,6 +15,7 @@ export const serviceRoutes = [
     path: '/config',
     access: 'public',
     summary: 'What the app needs to know before sign-in',
+    answer: config,
     handle: service.config,
   },
 ];

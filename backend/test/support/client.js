@@ -2,6 +2,7 @@ import { Agent } from 'node:https';
 import axios from 'axios';
 import { io } from 'socket.io-client';
 import { vi } from 'vitest';
+import { checkAnswer, checkEvent } from './answers.js';
 
 /** Calls the server as an app would. `call` returns `{ status, body }`; the rest expect success. */
 export function createClient(urlOf, token, { ca, headers } = {}) {
@@ -23,7 +24,9 @@ export function createClient(urlOf, token, { ca, headers } = {}) {
         ...options.headers,
       },
     });
-    return { status: response.status, body: response.data, headers: response.headers };
+    const answer = { status: response.status, body: response.data, headers: response.headers };
+    checkAnswer(method, url, answer);
+    return answer;
   }
 
   const expecting = (method) => async (url, data) => {
@@ -54,7 +57,9 @@ export function createClient(urlOf, token, { ca, headers } = {}) {
         ca,
         extraHeaders: headers,
       });
-      client.socket = socket.onAny((name, payload) => events.push({ name, payload }));
+      client.socket = socket
+        .onAny(checkEvent)
+        .onAny((name, payload) => events.push({ name, payload }));
       return new Promise((resolve, reject) =>
         socket.on('connect', resolve).on('connect_error', reject),
       );

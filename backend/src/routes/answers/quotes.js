@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { amount, currency, id, place, polyline, time } from './basics.js';
+import { briefCoop } from './coops.js';
+import { pricedTrip, rates } from './fares.js';
+
+export const quote = z
+  .object({
+    id,
+    coopId: id,
+    coop: briefCoop,
+    pickup: place,
+    drop: place,
+    polyline,
+    currency,
+    rates,
+    ...pricedTrip.shape,
+    cancelFee: amount,
+    expiresAt: time,
+  })
+  .meta({ id: 'Quote' });
+
+export const tripQuote = quote.extend({ nearestDriverMin: z.int().nullable() });

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { amount } from './basics.js';
+import { fareTable } from './fares.js';
+
+export const refusal = z
+  .object({
+    code: z.string(),
+    message: z.string().describe('Fit to show to the user'),
+    field: z.string().optional().describe('With `invalid`: the input that is wrong'),
+    fee: amount.optional().describe('With `fee_changed`: what cancelling costs now'),
+    current: fareTable.optional().describe('With `fares_changed`: the table as it is now'),
+  })
+  .meta({ id: 'Refusal' });
