@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { signInToDemo, tap } from './support/demo.js';
 import { acceptOffer, goOnline, startTrip } from './support/driving.js';
 import { liveCar } from './support/marker.js';
-import { offstageDriver, offstageRider } from './support/offstage.js';
+import { apiDriver, apiRider } from './support/apiPeople.js';
 import { addCard, request } from './support/riding.js';
 import { button, expectHeading, expectText, kronor, openTab } from './support/screen.js';
 import { DROP, expect, test } from './support/town.js';
@@ -35,7 +35,7 @@ test('a rider’s screens have no serious fault of access', async ({ town }) => 
   await rider.getByLabel('Search for a destination').fill(DROP.label);
   await scan(rider, /^Theatre/);
 
-  const driver = await offstageDriver(town);
+  const driver = await apiDriver(town);
   await town.time.held(async () => {
     await rider.getByRole('button', { name: DROP.label }).first().click();
     await scan(rider, 'Price held for');
@@ -62,7 +62,7 @@ test('a driver’s screens have no serious fault of access', async ({ town }) =>
   await goOnline(town, driver);
   await scan(driver, 'Waiting for a ride');
 
-  const rider = await offstageRider(town);
+  const rider = await apiRider(town);
   await acceptOffer(town, driver, async () => {
     await rider.request();
     await scan(driver, 'Ride offer');
@@ -79,12 +79,12 @@ test('a driver’s screens have no serious fault of access', async ({ town }) =>
 });
 
 test('an admin’s screens have no serious fault of access', async ({ town }) => {
-  const rider = await offstageRider(town);
-  await (await offstageDriver(town)).serve(rider.request);
+  const rider = await apiRider(town);
+  await (await apiDriver(town)).serve(rider.request);
   const { id, coopId, finalFare } = await town.expectRide({ paymentStatus: 'captured' });
   const vehicle = { vehicleMake: 'Kia', vehicleModel: 'Niro', plate: 'KIA123', seats: 4 };
-  await rider.http.post(`/rides/${id}/rating`, { stars: 2, comment: 'A long way round' });
-  await rider.http.post('/driver/application', { coopId, ...vehicle });
+  await rider.post(`/rides/${id}/rating`, { stars: 2, comment: 'A long way round' });
+  await rider.post('/driver/application', { coopId, ...vehicle });
 
   const admin = await town.signIn('admin');
   await scanTab(admin, 'Admin', 'Weekly totals');

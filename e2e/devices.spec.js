@@ -1,5 +1,5 @@
 import { acceptOffer, moveCar } from './support/driving.js';
-import { offstageRider } from './support/offstage.js';
+import { apiRider } from './support/apiPeople.js';
 import { button, expectText } from './support/screen.js';
 import { onlineDriver } from './support/together.js';
 import { DROP, expect, PICKUP, test } from './support/town.js';
@@ -11,7 +11,7 @@ test('a second device keeps its place to itself until it takes the ride over', a
   const second = await town.signIn('driver', DROP);
   await expectText(second, NOT_SHARING);
 
-  await acceptOffer(town, first, (await offstageRider(town)).request);
+  await acceptOffer(town, first, (await apiRider(town)).request);
   await expect(button(second, 'Arrived')).toBeVisible();
   await expectText(second, NOT_SHARING);
   await town.ctx.tracker.flush();

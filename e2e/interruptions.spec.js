@@ -2,7 +2,7 @@ import { MINUTE } from '../common/rules.js';
 import { tap } from './support/demo.js';
 import { acceptOffer, drive, startTrip } from './support/driving.js';
 import { liveCar } from './support/marker.js';
-import { offstageRider } from './support/offstage.js';
+import { apiRider } from './support/apiPeople.js';
 import { request } from './support/riding.js';
 import {
   button,
@@ -33,7 +33,7 @@ test('a trip driven without signal, with the app closed halfway, is charged in f
   town,
 }) => {
   let driver = await onlineDriver(town);
-  await acceptOffer(town, driver, (await offstageRider(town)).request);
+  await acceptOffer(town, driver, (await apiRider(town)).request);
   const { polyline } = await town.latestRide();
   const { clock } = town.ctx;
   let minutes;

@@ -39,11 +39,13 @@ test('an answer that strays from its description fails the test that got it', as
   const rider = await world.rider();
   const answer = await rider.call('get', '/me');
   const checking = (changes) => () =>
-    checkAnswer('get', '/me', { ...answer, body: { ...answer.body, ...changes } });
+    checkAnswer({ ...answer, method: 'get', url: '/me', body: { ...answer.body, ...changes } });
   expect(checking({})).not.toThrow();
   expect(checking({ secret: 1 })).toThrow(/does not declare/);
   expect(checking({ name: undefined })).toThrow(/name/);
-  expect(() => checkAnswer('post', '/auth/sign-out', answer)).toThrow(/declares no answer/);
+  expect(() => checkAnswer({ ...answer, method: 'post', url: '/auth/sign-out' })).toThrow(
+    /declares no answer/,
+  );
 });
 
 test('unreadable, oversized and misaddressed requests get the one refusal shape', async () => {

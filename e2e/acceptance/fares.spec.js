@@ -1,5 +1,5 @@
 import { tap } from '../support/demo.js';
-import { offstage, offstageDriver } from '../support/offstage.js';
+import { apiUser, apiDriver } from '../support/apiPeople.js';
 import { chooseDestination, rate, request } from '../support/riding.js';
 import {
   button,
@@ -42,13 +42,13 @@ test('acceptance check 2: Request without a card opens Payment methods', async (
 });
 
 test('acceptance check 7: a trip quoted at 1000 that runs to 1500 costs 1200', async ({ town }) => {
-  const admin = await offstage(town, 'admin');
+  const admin = await apiUser(town, 'admin');
   const byTheMinute = { ...RATES, baseFare: 0, perKm: 0, perMin: 100, minFare: 1000 };
-  await admin.http.put('/admin/fares', byTheMinute);
+  await admin.put('/admin/fares', byTheMinute);
   const rider = await riderAtQuote(town);
   await expectAmount(rider, 'Total', 1000);
 
-  await (await offstageDriver(town)).serve(() => request(rider), 15);
+  await (await apiDriver(town)).serve(() => request(rider), 15);
 
   await expectAmount(rider, '15 min × 1.00', 1500);
   await expectAmount(rider, 'Capped at 120% of the quote', -300);

@@ -34,7 +34,7 @@ export function shareTime({ ctx: { clock }, advance }) {
       return set(context);
     },
 
-    /** Browsers first: one that saw the server ahead of it would count the jump twice. */
+    /** Moves the browsers first, since one that saw the server ahead would count the jump twice. */
     async pass(milliseconds) {
       await setAll(clock.now() + milliseconds);
       await advance(milliseconds);
@@ -47,7 +47,8 @@ export function shareTime({ ctx: { clock }, advance }) {
     async held(work) {
       if (clock.isHeld()) return work();
       try {
-        // Browsers run on until they hear of the first hold. The second lies after all they saw.
+        // The browsers' clocks run on until they hear of the first hold. The second hold is later
+        // than any time that they showed, so no clock goes backwards.
         await hold();
         await hold();
         return await work();

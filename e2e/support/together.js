@@ -1,5 +1,5 @@
 import { acceptOffer, goOnline } from './driving.js';
-import { offstageDriver } from './offstage.js';
+import { apiDriver } from './apiPeople.js';
 import { prepareRequest, request } from './riding.js';
 import { expectHeading } from './screen.js';
 import { DROP } from './town.js';
@@ -24,10 +24,10 @@ export async function matchedPair(town, driverAt) {
   return { rider, driver };
 }
 
-/** A rider in a browser, whose offstage driver has done `deed`: 'accept' or 'serve'. */
-export async function riderWhoseDriverDid(town, deed, last4) {
-  const [rider, driver] = await Promise.all([riderAtQuote(town, last4), offstageDriver(town)]);
-  await driver[deed](() => request(rider));
-  await expectHeading(rider, deed === 'serve' ? 'You have arrived' : 'Your driver is arriving');
+/** A rider in a browser, whose driver uses the API to do `action`: 'accept' or 'serve'. */
+export async function riderWhoseDriverDid(town, action, last4) {
+  const [rider, driver] = await Promise.all([riderAtQuote(town, last4), apiDriver(town)]);
+  await driver[action](() => request(rider));
+  await expectHeading(rider, action === 'serve' ? 'You have arrived' : 'Your driver is arriving');
   return { rider, driver };
 }

@@ -23,7 +23,7 @@ function checkAgainst(schema, value, what) {
 const explain = ({ issues }) =>
   z.prettifyError({ issues: issues.flatMap((issue) => issue.errors?.[0] ?? issue) });
 
-export function checkAnswer(method, url, { status, body, headers }) {
+export function checkAnswer({ method, url, status, body, headers }) {
   const { route } = patterns.find(({ pattern }) => pattern.test(`${method} ${url}`)) ?? {};
   if (!route || status === 304) return;
   const what = `The answer of ${method} ${route.path}`;

@@ -1,68 +1,25 @@
-import { Agent } from 'node:https';
-import axios from 'axios';
-import { io } from 'socket.io-client';
 import { vi } from 'vitest';
+import { createApiClient, untilConnected } from '../../src/apiClient.js';
 import { checkAnswer, checkEvent } from './answers.js';
 
-/** Calls the server as an app would. `call` returns `{ status, body }`; the rest expect success. */
-export function createClient(urlOf, token, { ca, headers } = {}) {
+/** The API client, which here also checks all that it gets and remembers its socket's events. */
+export function createClient(urlOf, token, connection) {
+  const api = createApiClient(urlOf, token, { ...connection, onAnswer: checkAnswer });
   const events = [];
 
-  async function call(method, url, data, options = {}) {
-    const response = await axios.request({
-      baseURL: urlOf(),
-      method,
-      url,
-      data,
-      proxy: false,
-      validateStatus: null,
-      httpsAgent: new Agent({ ca }),
-      ...options,
-      headers: {
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...headers,
-        ...options.headers,
-      },
-    });
-    const answer = { status: response.status, body: response.data, headers: response.headers };
-    checkAnswer(method, url, answer);
-    return answer;
-  }
-
-  const expecting = (method) => async (url, data) => {
-    const { status, body } = await call(method, url, data);
-    if (status >= 300) throw new Error(`${method} ${url}: ${status} ${JSON.stringify(body)}`);
-    return body;
-  };
-
   const client = {
-    token,
-    call,
-    ...Object.fromEntries(
-      ['get', 'post', 'put', 'patch', 'delete'].map((name) => [name, expecting(name)]),
-    ),
+    ...api,
     /** Expects a refusal, and returns it with its status. */
     async refused(method, url, data) {
-      const { status, body } = await call(method, url, data);
+      const { status, body } = await api.call(method, url, data);
       if (status < 400 || status >= 500) throw new Error(`${method} ${url} answered ${status}`);
       return { status, ...body };
     },
-    connect() {
+    async connect() {
       client.socket?.close();
-      const socket = io(urlOf(), {
-        transports: ['websocket'],
-        auth: { token },
-        reconnection: false,
-        forceNew: true,
-        ca,
-        extraHeaders: headers,
-      });
-      client.socket = socket
-        .onAny(checkEvent)
-        .onAny((name, payload) => events.push({ name, payload }));
-      return new Promise((resolve, reject) =>
-        socket.on('connect', resolve).on('connect_error', reject),
-      );
+      client.socket = api.openSocket({ reconnection: false });
+      client.socket.onAny(checkEvent).onAny((name, payload) => events.push({ name, payload }));
+      await untilConnected(client.socket);
     },
     emit: (event, payload) => client.socket.timeout(60_000).emitWithAck(event, payload),
     received: (name) => events.filter((event) => event.name === name).map(({ payload }) => payload),

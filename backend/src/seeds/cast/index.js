@@ -1,8 +1,8 @@
 import { SECOND } from '../../../../common/rules.js';
+import { createApiClient, untilConnected } from '../../apiClient.js';
 import { endSessions, openSession } from '../../services/accounts/sessions.js';
 import { lastFixOf } from '../../services/tracking/fixes.js';
 import { SCRIPTED_DRIVERS, SCRIPTED_RIDERS } from '../people.js';
-import { connectClient } from './client.js';
 import { createDriverSeats } from './driverSeat.js';
 import { startScriptedDriver } from './scriptedDriver.js';
 import { startScriptedRider } from './scriptedRider.js';
@@ -32,10 +32,11 @@ export function createCast(ctx, moveClock) {
       include: { driver: true },
     });
     await endSessions(ctx, { userId: id });
-    const client = await connectClient(url, await openSession(ctx, id));
-    sockets.push(client.socket);
+    const api = createApiClient(() => url, await openSession(ctx, id));
+    const socket = await untilConnected(api.openSocket());
+    sockets.push(socket);
     const lastPosition = driver && lastFixOf(driver);
-    return [id, await start(client, ctx.clock, { ...person, lastPosition })];
+    return [id, await start({ api, socket }, ctx.clock, { ...person, lastPosition })];
   }
 
   function playInRealTime() {

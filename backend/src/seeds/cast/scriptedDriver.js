@@ -2,8 +2,8 @@ import { EVENT } from '../../../../common/events.js';
 import { RIDE, isTracked, legOf } from '../../../../common/rides.js';
 import { IDLE_PING_MS, MINUTE, SECOND, TRIP_PING_MS } from '../../../../common/rules.js';
 import { fixesSince } from '../../../../common/simulatedDrive.js';
+import { isRefused } from '../../apiClient.js';
 import { createCar } from './car.js';
-import { isRefused } from './client.js';
 
 const ACCEPT_AFTER_MS = 4 * SECOND;
 const BOARDING_MS = 20 * SECOND;
@@ -14,9 +14,9 @@ const PING_EARLY_MS = SECOND / 4;
 const ANSWER_WITHIN_MS = 30 * SECOND;
 
 /** A member driver who does what is due each time `act` is called. */
-export async function startScriptedDriver({ http, socket }, clock, { stand, lastPosition }) {
+export async function startScriptedDriver({ api, socket }, clock, { stand, lastPosition }) {
   const car = createCar(lastPosition ?? stand);
-  let profile = (await http.get('/me')).driver;
+  let profile = (await api.get('/me')).driver;
   let ride = null;
   let offer = null;
   let pingedAt = clock.now();
@@ -35,8 +35,8 @@ export async function startScriptedDriver({ http, socket }, clock, { stand, last
   socket.on(EVENT.route, (route) => car.follow(route, clock.now()));
 
   async function resync() {
-    ride = await http.get('/rides/active');
-    const { route } = ride ? await http.get(`/rides/${ride.id}/live`) : {};
+    ride = await api.get('/rides/active');
+    const { route } = ride ? await api.get(`/rides/${ride.id}/live`) : {};
     const quoted = ride?.status === RIDE.inProgress && {
       id: ride.polyline,
       leg: 'drop',
@@ -53,11 +53,11 @@ export async function startScriptedDriver({ http, socket }, clock, { stand, last
     if (!stored && now - pingedAt < interval - PING_EARLY_MS) return;
     const pings = fixesSince(car.drive, ride ? pingedAt : now, now);
     pingedAt = now;
-    if (stored || pings.length > 1) ({ offer } = await http.post('/driver/pings', { pings }));
+    if (stored || pings.length > 1) ({ offer } = await api.post('/driver/pings', { pings }));
     else socket.emit(EVENT.ping, pings[0]);
   }
 
-  const post = (action, body = {}) => http.post(`/rides/${ride.id}/${action}`, body);
+  const post = (action, body = {}) => api.post(`/rides/${ride.id}/${action}`, body);
 
   async function accept() {
     const answer = { offerId: offer.id, accept: true };
@@ -67,7 +67,7 @@ export async function startScriptedDriver({ http, socket }, clock, { stand, last
 
   async function complete() {
     const { id } = await post('complete', { tappedAt: car.drive.arriveAt });
-    await http.post(`/rides/${id}/rating`, { stars: 5 });
+    await api.post(`/rides/${id}/rating`, { stars: 5 });
   }
 
   function returnToStand() {
@@ -93,7 +93,7 @@ export async function startScriptedDriver({ http, socket }, clock, { stand, last
 
   async function setOnline(online) {
     if (ride || offer || profile.status !== 'approved' || profile.online === online) return;
-    profile = await http.put('/driver/online', { online });
+    profile = await api.put('/driver/online', { online });
     await ping({ stored: true });
   }
 

@@ -2,8 +2,8 @@ import { sort } from 'd3-array';
 import { EVENT } from '../../../../common/events.js';
 import { RIDE } from '../../../../common/rides.js';
 import { metresBetween } from '../../../../common/routeLine.js';
+import { isRefused } from '../../apiClient.js';
 import { LANDMARKS } from '../landmarks.js';
-import { isRefused } from './client.js';
 
 const PICKUP_BEYOND_METRES = 400;
 const DROP_BEYOND_METRES = 1200;
@@ -24,9 +24,9 @@ export function tripNear(car, turn) {
 const unlessRefused = (error) => (isRefused(error) ? null : Promise.reject(error));
 
 /** A rider for whoever takes the driver's seat. */
-export async function startScriptedRider({ http, socket }) {
-  const cards = await http.get('/payment-methods');
-  if (cards.length === 0) await http.post('/payment-methods', { providerToken: 'fake_ok' });
+export async function startScriptedRider({ api, socket }) {
+  const cards = await api.get('/payment-methods');
+  if (cards.length === 0) await api.post('/payment-methods', { providerToken: 'fake_ok' });
 
   const toRate = new Set();
   socket.on(EVENT.ride, ({ id, status, myRating }) => {
@@ -35,14 +35,14 @@ export async function startScriptedRider({ http, socket }) {
 
   return {
     async request(trip) {
-      const quote = await http.post('/quote', trip);
-      await http.post('/rides', { quoteId: quote.id });
+      const quote = await api.post('/quote', trip);
+      await api.post('/rides', { quoteId: quote.id });
     },
-    cancel: (rideId) => http.post(`/rides/${rideId}/cancel`, {}).catch(unlessRefused),
+    cancel: (rideId) => api.post(`/rides/${rideId}/cancel`, {}).catch(unlessRefused),
     async act() {
       for (const id of toRate) {
         toRate.delete(id);
-        await http.post(`/rides/${id}/rating`, { stars: 5 }).catch(unlessRefused);
+        await api.post(`/rides/${id}/rating`, { stars: 5 }).catch(unlessRefused);
       }
     },
   };

@@ -1,4 +1,4 @@
-import { connectClient } from '../../backend/src/seeds/cast/client.js';
+import { createApiClient, untilConnected } from '../../backend/src/apiClient.js';
 import { DEMO_ACCOUNTS } from '../../backend/src/seeds/people.js';
 import { openSession } from '../../backend/src/services/accounts/sessions.js';
 import { EVENT } from '../../common/events.js';
@@ -8,40 +8,44 @@ import { DROP, expect, PICKUP } from './town.js';
 
 // Those whose screen a test does not look at use the API, which spares the machine a browser.
 
-export async function offstage(town, role) {
+export async function apiUser(town, role) {
   const { contact: email } = DEMO_ACCOUNTS.find((account) => account.role === role);
   const { id } = await town.db.user.findUniqueOrThrow({ where: { email } });
-  const client = await connectClient(town.url, await openSession(town.ctx, id));
-  town.atEnd(() => client.socket.close());
-  return client;
+  const api = createApiClient(() => town.url, await openSession(town.ctx, id));
+  const socket = await untilConnected(api.openSocket());
+  town.atEnd(() => socket.close());
+  return { ...api, socket };
 }
 
-export async function offstageRider(town, providerToken = 'fake_ok') {
-  const { http } = await offstage(town, 'rider');
-  await http.post('/payment-methods', { providerToken });
+export async function apiRider(town, providerToken = 'fake_ok') {
+  const rider = await apiUser(town, 'rider');
+  await rider.post('/payment-methods', { providerToken });
   return {
-    http,
+    ...rider,
     async request() {
-      const quote = await http.post('/quote', { pickup: PICKUP, drop: DROP });
-      return http.post('/rides', { quoteId: quote.id });
+      const quote = await rider.post('/quote', { pickup: PICKUP, drop: DROP });
+      return rider.post('/rides', { quoteId: quote.id });
     },
   };
 }
 
-export async function offstageDriver(town) {
-  const { http, socket } = await offstage(town, 'driver');
+export async function apiDriver(town) {
+  const driver = await apiUser(town, 'driver');
   const { clock } = town.ctx;
-  const report = (pings) => http.post('/driver/pings', { pings });
-  const tap = async (name) => http.post(`/rides/${(await town.latestRide()).id}/${name}`);
+  const report = (pings) => driver.post('/driver/pings', { pings });
+  const tap = async (name) => driver.post(`/rides/${(await town.latestRide()).id}/${name}`);
 
   const accept = (hail) =>
     town.time.held(async () => {
-      await http.put('/driver/online', { online: true });
+      await driver.put('/driver/online', { online: true });
       await report([{ lat: PICKUP.lat, lng: PICKUP.lng, ts: clock.now() }]);
       await hail();
-      await expect.poll(() => http.get('/driver/offer')).not.toBeNull();
-      const { id: offerId } = await http.get('/driver/offer');
-      const answer = await socket.emitWithAck(EVENT.offerResponse, { offerId, accept: true });
+      await expect.poll(() => driver.get('/driver/offer')).not.toBeNull();
+      const { id: offerId } = await driver.get('/driver/offer');
+      const answer = await driver.socket.emitWithAck(EVENT.offerResponse, {
+        offerId,
+        accept: true,
+      });
       expect(answer).toMatchObject({ ok: true });
     });
 
