@@ -7,9 +7,9 @@ const scripted = (name) => ({
   contact: `${name.toLowerCase().replace(' ', '.')}@scripted.example.org`,
 });
 
-/** Where a browser that is elsewhere is put, and where the driver's seat starts. */
+/** Where a browser that is elsewhere is put, and where the car of a user who drives starts. */
 export const PLACE_IN_TOWN = at('Järntorget');
-export const SEAT_START = at('Götaplatsen');
+export const DRIVER_START = at('Götaplatsen');
 
 export const DEMO_ACCOUNTS = [
   { role: 'rider', name: 'Maja Lind', contact: 'rider@example.org' },

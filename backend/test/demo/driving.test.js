@@ -1,7 +1,7 @@
 import { afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { MINUTE, SECOND } from '../../../common/rules.js';
 import { fixesSince, planDrive } from '../../../common/simulatedDrive.js';
-import { tripNear } from '../../src/seeds/cast/scriptedRider.js';
+import { tripNear } from '../../src/seeds/scripted/scriptedRider.js';
 import { LANDMARKS } from '../../src/seeds/landmarks.js';
 import { eventually, place, skipTo, useDemo } from './support.js';
 

@@ -31,8 +31,8 @@ const STORE_POSITIONS = `
   WHERE (r.id, r.version) IS DISTINCT FROM (m."rideId", m.version) OR (r.id IS NULL AND NOT m.online)`;
 
 /**
- * Gathers positions and trip traces, and writes each lot in two statements. They bypass Prisma,
- * which would copy each lot several times.
+ * Gathers positions and trip traces, and writes each batch in two statements. They bypass Prisma,
+ * which would copy each batch several times.
  */
 export function createPingStore(bareDb, onOutdated) {
   let batch = newBatch();

@@ -8,8 +8,8 @@ export const rideOf = (rides, userId) =>
 /** Who is driving the ride, or deciding whether to. */
 export const driverAsked = (ride) => ride.driverId ?? ride.offers[0]?.driverId;
 
-/** What is going on in town: the rides under way, and the people who wait in a driver's seat. */
-export async function readScene({ db, clock }, scriptedIds) {
+/** What is going on in town: the rides under way, and the users who wait for one to drive. */
+export async function readTownState({ db, clock }, scriptedIds) {
   const rides = await db.ride.findMany({
     where: { endedAt: null },
     select: {
@@ -32,7 +32,7 @@ export async function readScene({ db, clock }, scriptedIds) {
   return {
     rides,
     searches: rides.filter(({ status }) => status === RIDE.requested),
-    seats: online
+    waitingDrivers: online
       .filter(({ userId }) => !rideOf(rides, userId))
       .map((profile) => ({ userId: profile.userId, position: lastFixOf(profile) })),
   };

@@ -8,7 +8,7 @@ import { createCar } from './car.js';
 const ACCEPT_AFTER_MS = 4 * SECOND;
 const BOARDING_MS = 20 * SECOND;
 const GIVE_UP_WITHOUT_ROUTE_MS = 30 * SECOND;
-/** Nobody sees an idle car, so it is simply back at its stand after this, and the town stays covered. */
+/** An idle car jumps back to its taxi stand after this, unseen, so that the town stays covered. */
 const BACK_AT_STAND_MS = 2 * MINUTE;
 const PING_EARLY_MS = SECOND / 4;
 const ANSWER_WITHIN_MS = 30 * SECOND;
@@ -113,6 +113,7 @@ export async function startScriptedDriver({ api, socket }, clock, { stand, lastP
   return {
     dueAt: () => nextStep()[0],
     // A refusal means that the rider or an admin got there first.
-    act: (cue) => act(cue).catch((error) => (isRefused(error) ? resync() : Promise.reject(error))),
+    act: (options) =>
+      act(options).catch((error) => (isRefused(error) ? resync() : Promise.reject(error))),
   };
 }

@@ -3,22 +3,22 @@ import { createApiClient, untilConnected } from '../../apiClient.js';
 import { endSessions, openSession } from '../../services/accounts/sessions.js';
 import { lastFixOf } from '../../services/tracking/fixes.js';
 import { SCRIPTED_DRIVERS, SCRIPTED_RIDERS } from '../people.js';
-import { createDriverSeats } from './driverSeat.js';
+import { createUserCars } from './userCars.js';
 import { startScriptedDriver } from './scriptedDriver.js';
 import { startScriptedRider } from './scriptedRider.js';
 import { skipAhead } from './skip.js';
-import { createStage } from './stage.js';
+import { createSimulation } from './simulation.js';
 
-const CUE_EVERY_MS = SECOND / 2;
+const TICK_MS = SECOND / 2;
 
-/** The scripted people. They come on once `enter` is given the running server's address. */
-export function createCast(ctx, moveClock) {
-  const carOf = createDriverSeats(ctx);
+/** The scripted people. They begin once `start` is given the running server's address. */
+export function createScriptedPeople(ctx, moveClock) {
+  const carOf = createUserCars(ctx);
   const sockets = [];
-  let stage, timer, playing;
+  let simulation, timer, ticking;
   let lastTurn = Promise.resolve();
 
-  /** Real time and skips take turns. Not as background work, which a skip waits for. */
+  /** Runs ticks and skips one at a time. A skip waits for `ctx.background`, so they stay out of it. */
   function inTurn(work) {
     const turn = lastTurn.then(work);
     lastTurn = turn.catch(() => {});
@@ -26,7 +26,7 @@ export function createCast(ctx, moveClock) {
   }
 
   /** Signed in directly, since the limit on codes would stop a demo that is restarted often. */
-  async function bringOn(url, person, start) {
+  async function signInAndStart(url, person, startPerson) {
     const { id, driver } = await ctx.db.user.findUniqueOrThrow({
       where: { email: person.contact },
       include: { driver: true },
@@ -36,35 +36,37 @@ export function createCast(ctx, moveClock) {
     const socket = await untilConnected(api.openSocket());
     sockets.push(socket);
     const lastPosition = driver && lastFixOf(driver);
-    return [id, await start({ api, socket }, ctx.clock, { ...person, lastPosition })];
+    return [id, await startPerson({ api, socket }, ctx.clock, { ...person, lastPosition })];
   }
 
-  function playInRealTime() {
-    playing ??= inTurn(stage.play)
+  function tickInRealTime() {
+    ticking ??= inTurn(simulation.tick)
       .catch((err) => ctx.log.error({ err }, 'a scripted person failed'))
-      .finally(() => (playing = null));
+      .finally(() => (ticking = null));
   }
 
   return {
     carOf,
-    enter: (url) =>
+    start: (url) =>
       inTurn(async () => {
-        const all = async (people, start) =>
-          new Map(await Promise.all(people.map((person) => bringOn(url, person, start))));
+        const all = async (people, startPerson) =>
+          new Map(
+            await Promise.all(people.map((person) => signInAndStart(url, person, startPerson))),
+          );
         const drivers = await all(SCRIPTED_DRIVERS, startScriptedDriver);
         const riders = await all(SCRIPTED_RIDERS, startScriptedRider);
-        stage = createStage(ctx, { drivers, riders, carOf, moveClock });
-        await stage.cue();
-        timer = setInterval(playInRealTime, CUE_EVERY_MS);
+        simulation = createSimulation(ctx, { drivers, riders, carOf, moveClock });
+        await simulation.letEveryoneAct();
+        timer = setInterval(tickInRealTime, TICK_MS);
       }),
-    skipAhead: (userId) => inTurn(() => skipAhead(stage, userId)),
+    skipAhead: (userId) => inTurn(() => skipAhead(simulation, userId)),
     advance: (milliseconds) =>
       inTurn(async () => {
         const goal = ctx.clock.now() + milliseconds;
-        await stage.playUntil(() => goal);
-        await stage.play();
+        await simulation.runUntil(() => goal);
+        await simulation.tick();
       }),
-    leave() {
+    stop() {
       clearInterval(timer);
       return inTurn(() => sockets.forEach((socket) => socket.close()));
     },

@@ -23,7 +23,7 @@ export function tripNear(car, turn) {
 
 const unlessRefused = (error) => (isRefused(error) ? null : Promise.reject(error));
 
-/** A rider for whoever takes the driver's seat. */
+/** A rider for a user who tries the demo as a driver. */
 export async function startScriptedRider({ api, socket }) {
   const cards = await api.get('/payment-methods');
   if (cards.length === 0) await api.post('/payment-methods', { providerToken: 'fake_ok' });
