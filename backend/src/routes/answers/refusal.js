@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amount } from './basics.js';
+import { amount, id } from './basics.js';
 import { fareTable } from './fares.js';
 
 export const refusal = z
@@ -8,6 +8,7 @@ export const refusal = z
     message: z.string().describe('Fit to show to the user'),
     field: z.string().optional().describe('With `invalid`: the input that is wrong'),
     fee: amount.optional().describe('With `fee_changed`: what cancelling costs now'),
+    rideId: id.optional().describe('With `payment_due`: the ride to pay'),
     current: fareTable.optional().describe('With `fares_changed`: the table as it is now'),
   })
   .meta({ id: 'Refusal' });
