@@ -12,3 +12,4 @@ export const count = z.int().min(0);
 export const polyline = z.string().describe('An encoded polyline of precision 6');
 export const point = z.object({ lat: z.number(), lng: z.number() });
 export const place = point.extend({ label: z.string() });
+export const kerb = point.extend({ walkM: count }).describe('Where the car stops for a place');

@@ -18,6 +18,7 @@ export const offer = z
     currency,
     pickup: place,
     drop: place,
+    hasToll: z.boolean(),
   })
   .meta({ id: 'Offer' });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amount, currency, id, place, polyline, time } from './basics.js';
+import { amount, currency, id, kerb, place, polyline, time } from './basics.js';
 import { briefCoop } from './coops.js';
 import { pricedTrip, rates } from './fares.js';
 
@@ -10,7 +10,10 @@ export const quote = z
     coop: briefCoop,
     pickup: place,
     drop: place,
+    meetingPoint: kerb,
+    dropPoint: kerb,
     polyline,
+    hasToll: z.boolean(),
     currency,
     rates,
     ...pricedTrip.shape,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { RIDE } from '../../../../common/rides.js';
-import { amount, clockReading, currency, id, place, polyline, time } from './basics.js';
+import { amount, clockReading, currency, id, kerb, place, polyline, time } from './basics.js';
 import { briefCoop } from './coops.js';
 import { fareLine, fareRange, rates } from './fares.js';
 import { ridePayment } from './payments.js';
@@ -26,7 +26,10 @@ const places = z.object({
   dropLat: z.number().nullable(),
   dropLng: z.number().nullable(),
   dropLabel: z.string().nullable(),
+  meetingPoint: kerb.nullable(),
+  dropPoint: kerb.nullable(),
   polyline: polyline.nullish().describe('Precision 6; left out of lists'),
+  hasToll: z.boolean(),
   destinationChanged: z.boolean(),
   pendingDestination: place
     .extend({ quoteId: id, fare: amount, km: z.number(), minutes: z.number() })
