@@ -14,6 +14,8 @@ import { deviceReducer } from './driver/device';
 import { offerReducer } from './driver/offer';
 import { listenToShift } from './driver/shiftListeners';
 import { tapsReducer } from './driver/taps';
+import { listenToMessages } from './messages/listeners';
+import { messagesReducer } from './messages/slice';
 import { persisted } from './persistence';
 import { checkRideNews } from './ride/checkNews';
 import { lastSeenReducer } from './ride/lastSeen';
@@ -28,6 +30,7 @@ const reducers = {
   connection: connectionReducer,
   booking: bookingReducer,
   ride: rideReducer,
+  messages: messagesReducer,
   tracking: trackingReducer,
   lastSeen: lastSeenReducer,
   locationPrompt: locationPromptReducer,
@@ -44,6 +47,7 @@ const LISTENERS = [
   listenToShift,
   listenToConnection,
   listenToRide,
+  listenToMessages,
   listenToAccount,
 ];
 

@@ -1,16 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { dropOf, legOf, pickupOf, RIDE } from '../../../common/rides.js';
-import {
-  Avatar,
-  Button,
-  Divider,
-  MapScreen,
-  RatingBadge,
-  Row,
-  Stack,
-  Text,
-} from '../../components/kit';
+import { Avatar, Button, MapScreen, RatingBadge, Row, Stack, Text } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { useLocationState } from '../../hooks/useMyPosition';
 import { sourceNow, troubleOf } from '../../services/location';
@@ -18,6 +9,7 @@ import { serverNow } from '../../services/server/clock';
 import { selectDrivingHere } from '../../store/driver/device';
 import { selectTappedRide } from '../../store/driver/taps';
 import { selectRoute } from '../../store/ride/tracking';
+import { Messages } from '../shared/messages/Messages';
 import { CoopContact } from '../shared/receipt/CoopContact';
 import { LocationTrouble } from './LocationTrouble';
 import { NotSharing } from './NotSharing';
@@ -97,7 +89,7 @@ export function DriverTrip() {
         {drivingHere ? <LocationTrouble /> : <NotSharing />}
         <WaitingTaps taps={ride.waiting} />
         <Rider ride={ride} />
-        <Divider />
+        <Messages ride={ride} part="driver" />
         <NextStop ride={ride} />
         <CoopContact coop={ride.coop} />
       </MapScreen>

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { formatMoney } from '../../../common/money.js';
 import { cancelFeeAt, dropOf, legOf, pickupOf, RIDE } from '../../../common/rides.js';
-import { Button, Divider, MapScreen, Stack, Text } from '../../components/kit';
+import { Button, MapScreen, Stack, Text } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { useNow } from '../../hooks/useNow';
 import { selectDriverLocation, selectLegRoute } from '../../store/ride/tracking';
 import { formatCountdown } from '../../utils/format';
+import { Messages } from '../shared/messages/Messages';
 import { CoopContact } from '../shared/receipt/CoopContact';
 import { DriverCard } from './ride/DriverCard';
 import { PendingDestination } from './ride/PendingDestination';
@@ -86,7 +87,7 @@ export function LiveTrip({ ride }) {
     >
       {ride.pendingDestination && <PendingDestination ride={ride} />}
       <DriverCard driver={ride.driver} />
-      <Divider />
+      <Messages ride={ride} part="rider" />
       <Stack gap={6}>
         <TripSummary ride={ride} />
         {underWay ? <FareOutlook ride={ride} /> : <CancelTerms ride={ride} />}

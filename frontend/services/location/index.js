@@ -1,5 +1,5 @@
 import { metresBetween } from '../../../common/routeLine.js';
-import { LOCATION_STALE_MS } from '../../../common/rules.js';
+import { LOCATION_STALE_MS, SECOND } from '../../../common/rules.js';
 import { newestOf } from '../../utils/fix';
 import { serverNow } from '../server/clock';
 import * as gps from './gps';
@@ -9,6 +9,10 @@ export { openLocationSettings } from './gps';
 const NOTICEABLE_METRES = 10;
 /** A fix that is less sure of itself than this could be in another street. */
 const ROUGHEST_PICKUP_METRES = 200;
+/** In metres a second: faster than a walk. */
+const MOVING_SPEED = 2;
+/** Where a fix has no speed, the phone counts as moving for this long after its position changed. */
+const STILL_AFTER_MS = 5 * SECOND;
 const FULL_ACCESS = { permission: 'granted', approximate: false, switchedOff: false };
 
 /**
@@ -25,10 +29,12 @@ let state = {
   frontOnly: false,
   fix: null,
   position: null,
+  moving: false,
 };
 let source = gps;
 let stopSource = null;
 let noFixTimer;
+let movedAt = -Infinity;
 let watchingAccess = false;
 const listeners = new Set();
 const watchers = new Set();
@@ -48,6 +54,9 @@ export function troubleOf({ checked, permission, switchedOff, approximate, noSig
 export const pickupTroubleOf = (location) =>
   troubleOf(location) ??
   (location.position && location.fix.accuracy > ROUGHEST_PICKUP_METRES ? 'approximate' : null);
+
+/** Whether the car is being driven, as far as the GPS can tell. */
+export const isMoving = ({ moving, position }) => moving && position !== null;
 
 /** The clock that fixes are stamped with. */
 export const sourceNow = () => (source.clock === 'server' ? serverNow() : Date.now());
@@ -77,8 +86,16 @@ function expectFix() {
 export function noteFixes(fixes) {
   const fix = newestOf(fixes);
   const moved = !state.position || metresBetween(state.position, fix) >= NOTICEABLE_METRES;
+  if (moved) movedAt = state.position ? fix.ts : -Infinity;
+  const moving = fix.speed ? fix.speed > MOVING_SPEED : Math.abs(fix.ts - movedAt) < STILL_AFTER_MS;
   expectFix();
-  update({ fix, position: moved ? fix : state.position, noSignal: false, switchedOff: false });
+  update({
+    fix,
+    position: moved ? fix : state.position,
+    moving,
+    noSignal: false,
+    switchedOff: false,
+  });
 }
 
 /** True where no fixes come once the app is hidden: in a browser, and in Expo Go. */

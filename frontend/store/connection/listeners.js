@@ -9,6 +9,7 @@ import {
 } from '../../services/server/socket';
 import { refreshUser } from '../account/endpoints';
 import { selectUser, signedOut, userUpdated } from '../account/slice';
+import { receiveMessages } from '../messages/exchange';
 import { fetchRide, resync } from '../ride/resync';
 import { rideReceived, routeReceived, selectRide } from '../ride/slice';
 import { driverLocated } from '../ride/tracking';
@@ -30,6 +31,7 @@ function socketHandlers(dispatch) {
     [EVENT.ride]: relay(rideReceived),
     [EVENT.route]: relay(routeReceived),
     [EVENT.driverLocation]: relay(driverLocated),
+    [EVENT.message]: (message) => dispatch(receiveMessages([message])),
     [EVENT.offer]: relay(offerReceived),
     [EVENT.offerClosed]: relay(offerClosed),
     [EVENT.account]: relay(userUpdated),
