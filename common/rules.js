@@ -8,6 +8,9 @@ export const FARE_FLOOR_PERCENT = 80;
 export const FARE_CAP_PERCENT = 120;
 export const FREE_CANCEL_MS = 2 * MINUTE;
 export const MIN_TRIP_METRES = 200;
+/** A longer walk to or from the car is shown to the rider, who may choose a stop up to the limit. */
+export const SHOWN_WALK_METRES = 30;
+export const MAX_WALK_METRES = 500;
 /** An Arrived, Start or Complete farther than this from its place is questioned. */
 export const FAR_FROM_PLACE_METRES = 300;
 /** A car this near has reached the drop-off. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { place } from '../../../common/fields.js';
+import { place, position } from '../../../common/fields.js';
 import { DRIVER_TAPS } from '../../../common/rides.js';
 import * as ride from '../controllers/rideController.js';
 import { quote, tripQuote } from './answers/quotes.js';
@@ -25,7 +25,12 @@ export const rideRoutes = [
     path: '/quote',
     access: 'user',
     summary: 'Price a trip; the price holds for five minutes',
-    body: z.object({ pickup: place, drop: place }),
+    body: z.object({
+      pickup: place,
+      drop: place,
+      meetingPoint: position.nullish(),
+      dropPoint: position.nullish(),
+    }),
     answer: tripQuote,
     handle: ride.quote,
   },

@@ -7,11 +7,11 @@ import {
   placeColumns,
 } from '../../../../common/rides.js';
 import { decodePoints, metresBetween } from '../../../../common/routeLine.js';
-import { MIN_TRIP_METRES, QUOTE_VALID_MS } from '../../../../common/rules.js';
+import { MAX_WALK_METRES, MIN_TRIP_METRES, QUOTE_VALID_MS } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { briefCoop } from '../coops/directory.js';
 import { pick } from '../pick.js';
-import { planRoute } from './plannedRoute.js';
+import { planTrip } from './plannedRoute.js';
 import { fareRange, priceTrip } from './pricing.js';
 import { currentFareTable } from './tables.js';
 
@@ -20,6 +20,12 @@ const MAX_FARE = 1_000_000_000;
 
 export function assertFarEnough(from, to, message) {
   if (metresBetween(from, to) < MIN_TRIP_METRES) throw new Refusal(422, 'too_close', message);
+}
+
+function assertWalkable(place, stop, what) {
+  if (!stop || metresBetween(place, stop) <= MAX_WALK_METRES) return;
+  const message = `That is over ${MAX_WALK_METRES} m from your ${what}. Change the ${what} instead.`;
+  throw new Refusal(422, 'walk_too_long', message);
 }
 
 const kerbFor = (place, kerb) => ({ ...kerb, walkM: Math.round(metresBetween(place, kerb)) });
@@ -80,12 +86,14 @@ export async function coopForTrip(ctx, { pickup, drop }) {
   return coop;
 }
 
-export async function quoteFare(ctx, coop, riderId, { pickup, drop }) {
-  const [route, table] = await Promise.all([
-    planRoute(ctx, coop, pickup, drop),
-    currentFareTable(ctx.db, coop.id),
-  ]);
-  return storeQuote(ctx, { coop, pickup, drop, route, rates: pick(table, RATE_NAMES), riderId });
+/** `trip` may have a `meetingPoint` and a `dropPoint`, where the rider wants the car to stop. */
+export async function quoteFare(ctx, coop, riderId, trip) {
+  const { pickup, drop } = trip;
+  assertWalkable(pickup, trip.meetingPoint, 'pickup');
+  assertWalkable(drop, trip.dropPoint, 'destination');
+  const rates = pick(await currentFareTable(ctx.db, coop.id), RATE_NAMES);
+  const route = await planTrip(ctx, coop, rates, trip);
+  return storeQuote(ctx, { coop, pickup, drop, route, rates, riderId });
 }
 
 /** `where` says whose quote it must be, and for which ride if any. */

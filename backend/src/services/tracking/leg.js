@@ -5,7 +5,7 @@ import { SECOND } from '../../../../common/rules.js';
 
 // A leg is the driver's route to their next stop, and how far along it they are.
 
-const OFF_ROUTE_METRES = 25;
+export const OFF_ROUTE_METRES = 25;
 const BACKWARDS_METRES = 40;
 const LOOK_AHEAD_METRES = 100;
 const FAST_METRES_PER_SECOND = 45;

@@ -1,30 +1,54 @@
 import { randomUUID } from 'node:crypto';
 import { EVENT } from '../../../../common/events.js';
 import { dropPointOf, isTracked, legOf, meetingPointOf } from '../../../../common/rides.js';
+import { decodeLine, locate, metresBetween, pointAt } from '../../../../common/routeLine.js';
 import { MINUTE } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
-import { nullIfNoRoute, planRoute } from '../fares/plannedRoute.js';
+import { nullIfNoRoute, planRoute, quotedRoute } from '../fares/plannedRoute.js';
 import { lastFixOf } from './fixes.js';
-import { followLeg, openLeg, viewLocation } from './leg.js';
+import { OFF_ROUTE_METRES, followLeg, openLeg, viewLocation } from './leg.js';
 
 /** Below this speed, in metres a second, a phone's heading is noise. */
 const MOVING_SPEED = 2;
+/** A car this near the quoted route's start can still take it, whichever way it faces. */
+const AT_START_METRES = 50;
+
+/** The metres along the quoted route of a car that is on it, or null. */
+function alongQuotedRoute(polyline, fix, heading) {
+  const line = decodeLine(polyline);
+  if (metresBetween(fix, line.points[0]) <= AT_START_METRES) return 0;
+  const { along, offset } = locate(line, fix);
+  const turned = heading === undefined ? 0 : heading - pointAt(line, along).heading;
+  return offset <= OFF_ROUTE_METRES && Math.cos((turned * Math.PI) / 180) > 0 ? along : null;
+}
+
+/** The route that was quoted, or for a car that has left it, the cheapest way on. */
+async function routeToDrop(ctx, coop, ride, fix, options) {
+  const terms = await ctx.db.ride.findUnique({
+    where: { id: ride.id },
+    select: { polyline: true, routeSeconds: true, rates: true },
+  });
+  const along = alongQuotedRoute(terms.polyline, fix, options.heading);
+  const quoted = along !== null && (await quotedRoute(ctx, coop, terms));
+  if (quoted) return { ...quoted, along };
+  return planRoute(ctx, coop, fix, dropPointOf(ride), { ...options, rates: terms.rates });
+}
 
 /** Routes from the fix to the next stop, stores that and tells both sides. Null if it cannot. */
 export async function planLeg(ctx, ride, fix) {
   const leg = legOf(ride);
-  const stop = leg === 'drop' ? dropPointOf(ride) : meetingPointOf(ride);
   const heading =
     fix.speed === null || fix.speed >= MOVING_SPEED ? (fix.heading ?? undefined) : undefined;
   const coop = await ctx.coops.get(ride.coopId);
-  const planned = await planRoute(ctx, coop, fix, stop, {
-    heading,
-    turns: true,
-    underWay: true,
-  }).catch(nullIfNoRoute);
+  const options = { heading, turns: true, underWay: true };
+  const planning =
+    leg === 'drop'
+      ? routeToDrop(ctx, coop, ride, fix, options)
+      : planRoute(ctx, coop, fix, meetingPointOf(ride), options);
+  const planned = await planning.catch(nullIfNoRoute);
   if (!planned) return null;
 
-  const { polyline, km, minutes, turns } = planned;
+  const { polyline, km, minutes, turns, along = 0 } = planned;
   const route = { id: randomUUID(), rideId: ride.id, leg, polyline, km, minutes, turns };
   const promise =
     leg === 'pickup' && !ride.pickupDueAt
@@ -37,7 +61,7 @@ export async function planLeg(ctx, ride, fix) {
   if (count === 0) return null;
   Object.assign(ride, promise);
   for (const id of [ride.riderId, ride.driverId]) ctx.realtime.toUser(id, EVENT.route, route);
-  return { ...openLeg(route), along: 0, ts: fix.ts, origin: fix };
+  return { ...openLeg(route), along, ts: fix.ts, origin: fix };
 }
 
 /** Where the driver is and which way they are going, for an app that is catching up. */

@@ -1,7 +1,7 @@
-import { pickupOf } from '../../../../../common/rides.js';
+import { meetingPointOf, pickupOf } from '../../../../../common/rides.js';
 import { MINUTE } from '../../../../../common/rules.js';
 import { notFound } from '../../../refusal.js';
-import { planRoute } from '../../fares/plannedRoute.js';
+import { planRoute, planTrip } from '../../fares/plannedRoute.js';
 import { storeQuote } from '../../fares/quotes.js';
 import {
   assertOnTrip,
@@ -25,21 +25,23 @@ export async function quoteNewDestination(ctx, riderId, rideId, drop) {
   assertRealChange(ride, drop);
 
   const coop = await ctx.coops.get(ride.coopId);
-  const pickup = pickupOf(ride);
+  const { rates } = ride;
+  const start = meetingPointOf(ride);
   const { lastLat: lat, lastLng: lng, lastHeading, lastSeenAt } = ride.driver.driver;
-  const car = lastSeenAt >= ride.startedAt && lat !== null ? { lat, lng } : pickup;
+  const car = lastSeenAt >= ride.startedAt && lat !== null ? { lat, lng } : start;
   const now = ctx.clock.now();
   const [driven, onward] = await Promise.all([
     measureTrip(ctx, ride, now, car),
-    planRoute(ctx, coop, car, drop, { underWay: true, heading: lastHeading ?? undefined }),
+    planTrip(ctx, coop, rates, { drop }, { car, heading: lastHeading ?? undefined }),
   ]);
-  const drivenKm = driven.km ?? (car === pickup ? 0 : (await planRoute(ctx, coop, pickup, car)).km);
+  const drivenKm =
+    driven.km ?? (car === start ? 0 : (await planRoute(ctx, coop, start, car, { rates })).km);
   const route = {
     ...onward,
     km: drivenKm + onward.km,
     minutes: (now - ride.startedAt) / MINUTE + onward.minutes,
   };
-  return storeQuote(ctx, { coop, pickup, drop, route, rates: ride.rates, riderId, ride });
+  return storeQuote(ctx, { coop, pickup: pickupOf(ride), drop, route, rates, riderId, ride });
 }
 
 export const proposeDestination = (ctx, riderId, rideId, { quoteId }) =>

@@ -39,7 +39,9 @@ function siteFinder(extract) {
 
   /** Those of `itemsNear` that are inside a site or on its outline. A point has none. */
   function within(site, itemsNear) {
-    const coordinates = site.element.type === 'node' ? [] : polygonsOf(extract, site.element);
+    const polygons = site.element.type === 'node' ? [] : polygonsOf(extract, site.element);
+    // The extract's edge may have cut off the point at which a ring starts and ends.
+    const coordinates = polygons.map((rings) => rings.map((ring) => [...ring, ring[0]]));
     const corners = coordinates.flatMap(([outline]) => outline);
     const reach = corners.reduce(
       (m, [lng, lat]) => Math.max(m, metresApart(site, { lat, lng })),

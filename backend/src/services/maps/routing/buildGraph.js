@@ -5,8 +5,10 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { Refusal } from '../../../refusal.js';
 import { writePbf } from '../osm/writePbf.js';
+import { writeBarriers } from './barriers.js';
 import { valhallaConfig } from './config.js';
 import { drivingSideOf } from './drivingSide.js';
+import { writeForecourts } from './forecourts.js';
 import { roadNetwork } from './roadNetwork.js';
 
 const packageFolder = path.dirname(
@@ -28,6 +30,8 @@ export function runBuilder(file, folder, signal) {
 export async function prepareGraph(extract, folder, signal) {
   const file = path.join(folder, 'roads.osm.pbf');
   await writePbf(file, roadNetwork(extract, drivingSideOf(extract)));
+  await writeBarriers(folder, extract);
+  await writeForecourts(folder, extract);
 
   return async () => {
     await runBuilder(file, folder, signal).catch((error) => {

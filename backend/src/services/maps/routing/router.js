@@ -1,85 +1,98 @@
-import { Actor } from '@valhallajs/valhallajs';
-import { decodeLine } from '../../../../../common/routeLine.js';
-import { Refusal } from '../../../refusal.js';
-import { valhallaConfig } from './config.js';
+import { costingOf, engineFor, explain, locationOf } from './engine.js';
+import { NO_STOPPING, kerbFinder } from './kerbs.js';
+import { turnsOf } from './turns.js';
 
-// The binding runs calls on Node's thread pool, with an engine per thread that it finds by the
-// Actor's memory address. A collected Actor's address can be reused, and the new map would then be
-// routed on the old one's roads. So an Actor is kept for the life of the process.
-const actors = new Map();
+/** Valhalla's kind of time that holds for a whole trip, which keeps its fastest search. */
+const INVARIANT_TIME = 3;
+/** Valhalla weighs distance against time as if a second were this many metres. */
+const METRES_PER_SECOND = 16;
+/** Some weight stays on time, since what keeps a route out of yards and car parks is counted in it. */
+const MAX_DISTANCE_WEIGHT = 0.9;
 
-function actorFor(folder) {
-  if (!actors.has(folder)) actors.set(folder, new Actor(valhallaConfig(folder)));
-  return actors.get(folder);
+function distanceWeight(secondsPerKm) {
+  const ratio = (secondsPerKm * METRES_PER_SECOND) / 1000;
+  return Math.min(MAX_DISTANCE_WEIGHT, 1 - 1 / (1 + ratio));
 }
 
-// Valhalla's maneuver types. The others are straight on.
-const TURN_KINDS = Object.entries({
-  arrive: [4, 5, 6],
-  right: [9, 10, 11, 18, 20, 23],
-  uturn: [12, 13],
-  left: [14, 15, 16, 19, 21, 24],
-  roundabout: [26, 27],
+/**
+ * `localTime` is a wall-clock time, as 2026-06-10T23:30, at which the roads must be open.
+ * `secondsPerKm` is how much longer a route may take for each km that it saves.
+ */
+function preferences({ taxiLanes, localTime, secondsPerKm = 0, avoidTolls = false }) {
+  const costing = costingOf({ taxiLanes });
+  const options = { use_distance: distanceWeight(secondsPerKm), exclude_tolls: avoidTolls };
+  return {
+    costing,
+    costing_options: { [costing]: options },
+    ...(localTime && { date_time: { type: INVARIANT_TIME, value: localTime } }),
+  };
+}
+
+/** A point with a `walkM` is a kerb already, and may well be on a bridge. */
+const atKerb = (point) => ({
+  ...locationOf(point),
+  ...(point.walkM === undefined && { search_filter: NO_STOPPING }),
 });
-const kindOf = (type) => TURN_KINDS.find(([, types]) => types.includes(type))?.[0] ?? 'straight';
 
-function turnsOf({ shape, maneuvers }) {
-  const { along } = decodeLine(shape);
-  return maneuvers.map(({ begin_shape_index: index, instruction, type }) => ({
-    along: Math.round(along[index]),
-    instruction,
-    kind: kindOf(type),
-  }));
-}
-
-const NO_ROAD = 'There is no road within 500 m of that place. Choose a spot nearer to a road.';
-const NOT_CONNECTED = 'No road connects these two places. Rides do not take ferries.';
-
-function explain(error) {
-  if (/No suitable edges/.test(error.message)) return new Refusal(422, 'no_route', NO_ROAD);
-  if (/No path|unconnected regions|exceeds the max distance/.test(error.message)) {
-    return new Refusal(422, 'no_route', NOT_CONNECTED);
-  }
-  return error;
-}
-
-// The nearest road may be the tunnel below a place or the motorway behind it, where no car stops.
-const NO_STOPPING = { exclude_tunnel: true, exclude_bridge: true, max_road_class: 'trunk' };
-const atKerb = (location) => ({ ...location, search_filter: NO_STOPPING });
+const routeOf = ({ summary, legs: [leg] }) => ({
+  polyline: leg.shape,
+  km: summary.length,
+  seconds: summary.time,
+  hasToll: summary.has_toll,
+  ...(leg.maneuvers && { turns: turnsOf(leg) }),
+});
 
 export function createRouter(folder) {
-  /** `action` is one of Valhalla's, as `trace_route` or `traceRoute`. */
-  function valhalla(action, request) {
-    const method = action.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
-    return actorFor(folder)[method](request);
-  }
+  const valhalla = engineFor(folder);
 
-  const findTrip = (locations, turns) =>
-    valhalla('route', {
-      locations,
-      costing: 'auto',
-      directions_type: turns ? 'instructions' : 'none',
-    });
-
-  /** With a `heading`, `from` is a moving car, which may be on any road. */
-  async function route(from, to, { heading, turns = false } = {}) {
-    const [start, end] = [from, to].map(({ lat, lng }) => ({ lat, lon: lng }));
-    const car =
-      heading == null ? atKerb(start) : { ...start, heading: Math.round(heading + 360) % 360 };
-    const { trip } = await findTrip([car, atKerb(end)], turns)
-      .catch(() => findTrip([start, end], turns))
-      .catch((error) => {
-        throw explain(error);
+  /** The best route, then up to `alternates` more. With a `heading`, `from` is a moving car. */
+  async function routes(from, to, { heading, turns = false, alternates = 0, ...wishes } = {}) {
+    const find = (locations) =>
+      valhalla('route', {
+        locations,
+        alternates,
+        directions_type: turns ? 'instructions' : 'none',
+        ...preferences(wishes),
       });
-    const [leg] = trip.legs;
-    return {
-      polyline: leg.shape,
-      km: trip.summary.length,
-      seconds: trip.summary.time,
-      hasToll: trip.summary.has_toll,
-      ...(turns && { turns: turnsOf(leg) }),
-    };
+    const car =
+      heading == null
+        ? atKerb(from)
+        : { ...locationOf(from), heading: Math.round(heading + 360) % 360 };
+    const stops = [car, atKerb(to)];
+    const isNarrowed = heading != null || stops.some((stop) => stop.search_filter);
+    const answer = await find(stops)
+      .catch((error) => (isNarrowed ? find([from, to].map(locationOf)) : Promise.reject(error)))
+      .catch(explain);
+    return [answer, ...(answer.alternates ?? [])].map(({ trip }) => routeOf(trip));
   }
 
-  return { route, valhalla };
+  /** `{ km, seconds }`, or null, from each source to each target. One of the lists has one point. */
+  async function distances(sources, targets, wishes) {
+    const { sources_to_targets: rows } = await valhalla('matrix', {
+      sources: sources.map(locationOf),
+      targets: targets.map(locationOf),
+      ...preferences(wishes),
+    }).catch(explain);
+    return rows
+      .flat()
+      .map(({ distance: km, time: seconds }) => (km === null ? null : { km, seconds }));
+  }
+
+  /** The turns of a route that was found earlier, or null if the map no longer has its roads. */
+  async function turnsAlong(polyline, wishes) {
+    const request = { encoded_polyline: polyline, shape_match: 'walk_or_snap' };
+    const answer = await valhalla('trace_route', { ...request, costing: costingOf(wishes) }).catch(
+      (error) => (error.httpCode === 400 ? null : Promise.reject(error)),
+    );
+    return answer && !answer.alternates ? turnsOf(answer.trip.legs[0]) : null;
+  }
+
+  return {
+    routes,
+    route: async (from, to, options) => (await routes(from, to, options))[0],
+    distances,
+    turnsAlong,
+    kerbsOf: kerbFinder(folder, valhalla),
+    valhalla,
+  };
 }
