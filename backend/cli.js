@@ -10,8 +10,12 @@ const run =
     (await import(`./src/commands/${file}.js`))[name](...args);
 
 const COOP = ['--coop <name>', 'the co-op’s name or id; not needed when there is only one'];
-const AREA = ['--area <file>', 'where it picks riders up, as a GeoJSON polygon'];
+const AREA = [
+  '--area <file-or-name>',
+  'where it picks riders up: a GeoJSON or KML file, or the name of a boundary on the map',
+];
 const MAP = ['--map <file>', 'an OpenStreetMap extract (.osm.pbf) that includes the area'];
+const REACH = ['--reach <km>', 'how far past the area the map is kept; at first 80'];
 const CONTACT = ['<contact>', 'the e-mail or phone number that they sign in with'];
 
 const program = new Command('coop-rideshare')
@@ -36,6 +40,7 @@ coop
   .requiredOption('--name <name>', 'what riders see')
   .requiredOption(...AREA)
   .requiredOption(...MAP)
+  .option(...REACH)
   .requiredOption('--country <code>', 'such as LI')
   .requiredOption('--currency <code>', 'such as CHF')
   .requiredOption('--timezone <zone>', 'such as Europe/Vaduz')
@@ -50,15 +55,18 @@ coop
 coop.command('list').description('show each co-op and its admins').action(run('coop', 'list'));
 coop
   .command('set-area')
-  .description('replace a co-op’s area')
+  .description('replace a co-op’s area; with --map, also import the map around it')
   .option(...COOP)
   .requiredOption(...AREA)
+  .option(...MAP)
+  .option(...REACH)
   .action(run('coop', 'setArea'));
 coop
   .command('set-map')
-  .description('replace a co-op’s map')
+  .description('replace a co-op’s map, or mend a damaged one')
   .option(...COOP)
   .requiredOption(...MAP)
+  .option(...REACH)
   .action(run('coop', 'setMap'));
 
 const admin = program.command('admin').description('appoint and remove admins');

@@ -43,7 +43,7 @@ describe('before anything is opened', () => {
     [creation({ 'per-km': '1.205' }), /^--per-km 1.205: .*Type 1205 or 1.2\d\.\n$/],
     [creation({ 'min-fare': '999999999' }), /^--min-fare 999999999: That amount is too large.\n$/],
     [creation({ area: 'nowhere.geojson' }), /^The area nowhere.geojson does not exist\. .*\n$/],
-    [['coop', 'create', '--name', 'Half'], /required option '--area <file>'/],
+    [['coop', 'create', '--name', 'Half'], /required option '--area <file-or-name>'/],
     [['serve'], /^Set TLS_CERT.*\nSet SMTP_URL.*\nSet PAYMENT_PROCESSOR.*\n$/],
   ])('mistake %# ends with its cause alone', async (args, message) => {
     expect(await run(...args)).toEqual({

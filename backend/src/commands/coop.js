@@ -1,14 +1,14 @@
-import { readFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { RATE_NAMES, minorUnits } from '../../../common/fields.js';
 import { formatMoney, parseAmount } from '../../../common/money.js';
 import { Refusal, parseOrRefuse } from '../refusal.js';
-import { parseArea } from '../services/coops/area.js';
-import { badArea } from '../services/coops/areaFile.js';
 import { currencyCode } from '../services/coops/details.js';
+import { describeDamage } from '../services/coops/openMaps.js';
 import { describeCoops } from '../services/flows/coopList.js';
 import { foundCoop, foundingDetails } from '../services/flows/founding.js';
 import { changeArea, changeMap, chooseCoop } from '../services/coops/upkeep.js';
+import { readArea, readReach } from './mapOptions.js';
 import { contactOf, say, withContext, withProgress } from './terminal.js';
 
 const flagOf = (name) => `--${name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`)}`;
@@ -20,22 +20,18 @@ function readRate(name, typed, currency) {
   return minor;
 }
 
-async function readArea(file) {
-  const text = await readFile(file, 'utf8').catch(({ code }) => {
-    const cause = { ENOENT: 'does not exist', EISDIR: 'is a folder' }[code];
-    throw badArea(
-      `${file} ${cause ?? `cannot be read (${code})`}. Give the path of a GeoJSON file.`,
-    );
-  });
-  return parseArea(text);
-}
-
 const count = (number) => number.toLocaleString('en');
 
-function describeImport({ summary, reused, roadsInArea }) {
+function describeImport({ summary, reused, mended, roadsInArea, isWhole, reachKm }) {
   const contents = Object.entries(summary).map(([kind, number]) => `${count(number)} ${kind}`);
   const verb = reused ? 'Reused the map imported before' : 'Imported';
-  return `${verb}: ${contents.join(', ')}. ${count(roadsInArea)} of the roads are in the area.`;
+  return [
+    mended && `The earlier import was replaced, because ${mended}.`,
+    `${verb}: ${contents.join(', ')}. ${count(roadsInArea)} of the roads are in the area.`,
+    isWhole
+      ? `Kept the whole extract, which lies within ${reachKm} km of the area.`
+      : `Kept the area and ${reachKm} km around it, and left out the rest of the extract (see --reach).`,
+  ];
 }
 
 function describeRates(rates, currency) {
@@ -52,15 +48,17 @@ export async function create(options) {
   );
   // Checked before the database opens, so that a slip of the keyboard costs no wait.
   const details = parseOrRefuse(foundingDetails, { ...options, rates });
-  const area = await readArea(options.area);
+  const reachKm = readReach(options.reach);
+  const { area, description } = await readArea(options);
 
   await withContext(async (ctx) => {
     const { coop, admin, map } = await withProgress((onProgress) =>
-      foundCoop(ctx, { ...details, area, mapFile: options.map, onProgress }),
+      foundCoop(ctx, { ...details, area, reachKm, mapFile: options.map, onProgress }),
     );
     say(
       `Founded ${coop.name} (${coop.country}, ${coop.currency}, ${coop.timezone}), id ${coop.id}.`,
-      describeImport(map),
+      description && `Area: ${description}.`,
+      ...describeImport(map),
       `Fares: ${describeRates(rates, currency)}.`,
       !ctx.processor &&
         `PAYMENT_PROCESSOR is not set, so the check that it serves ${coop.currency} in ${coop.country} is deferred until the service starts.`,
@@ -78,7 +76,7 @@ export const list = () =>
     const coops = await describeCoops(ctx);
     if (coops.length === 0)
       say('There is no co-op yet. Found one with: coop-rideshare coop create');
-    for (const { admins, members, fareTable, ...coop } of coops) {
+    for (const { admins, members, fareTable, mapDamage, ...coop } of coops) {
       say(
         `${coop.name} (${coop.country}, ${coop.currency}, ${coop.timezone})`,
         `  id       ${coop.id}`,
@@ -86,30 +84,44 @@ export const list = () =>
         `  members  ${members.approved ?? 0} approved, ${members.pending ?? 0} waiting`,
         `  fares    ${describeRates(fareTable, coop.currency)}`,
         `  map      ${join(ctx.settings.mapsDir, coop.mapId)}`,
+        mapDamage && `  STOPPED  ${describeDamage(ctx.settings, coop, mapDamage)}`,
       );
     }
   });
 
-export async function setArea(options) {
-  const area = await readArea(options.area);
+async function importAgain(options, { area, description } = {}) {
+  const reachKm = readReach(options.reach);
   await withContext(async (ctx) => {
     const coop = await chooseCoop(ctx, options.coop);
-    const roads = await changeArea(ctx, coop, area);
-    say(`${coop.name} now serves the new area, which has ${count(roads)} roads.`);
+    const map = await withProgress((onProgress) =>
+      changeMap(ctx, coop, { mapFile: options.map, area, reachKm, onProgress }),
+    );
+    const oldIsUsed = (await ctx.coops.all()).some(({ mapId }) => mapId === coop.mapId);
+    const oldFolder = join(ctx.settings.mapsDir, coop.mapId);
+    say(
+      `${coop.name} now ${area ? 'serves the new area and ' : ''}uses ${options.map}.`,
+      description && `Area: ${description}.`,
+      ...describeImport(map),
+      !oldIsUsed &&
+        existsSync(oldFolder) &&
+        `No co-op uses ${oldFolder} any more. You can delete it once the rides under way have ended.`,
+    );
   });
 }
 
-export const setMap = (options) =>
-  withContext(async (ctx) => {
+export const setMap = (options) => importAgain(options);
+
+export async function setArea(options) {
+  if (options.map) return importAgain(options, await readArea(options));
+  if (options.reach) throw new Refusal(400, 'invalid', '--reach needs --map, to import it again.');
+  const { area } = await readArea(options);
+  await withContext(async (ctx) => {
     const coop = await chooseCoop(ctx, options.coop);
-    const map = await withProgress((onProgress) =>
-      changeMap(ctx, coop, { mapFile: options.map, onProgress }),
-    );
-    const oldIsUsed = (await ctx.coops.all()).some(({ mapId }) => mapId === coop.mapId);
+    const { roadsInArea, shortReachKm } = await changeArea(ctx, coop, area);
     say(
-      `${coop.name} now uses ${options.map}.`,
-      describeImport(map),
-      !oldIsUsed &&
-        `No co-op uses ${join(ctx.settings.mapsDir, coop.mapId)} any more. You can delete it once the rides under way have ended.`,
+      `${coop.name} now serves the new area, which has ${count(roadsInArea)} roads.`,
+      shortReachKm !== undefined &&
+        `In places its map ends ${shortReachKm} km past the new area. For the full reach, import the map again: coop-rideshare coop set-map --map FILE`,
     );
   });
+}

@@ -1,6 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import { startServer } from '../../index.js';
 import { assertFitToServe, readSettings } from '../config/settings.js';
+import { describeDamage } from '../services/coops/openMaps.js';
 import { assertCoopsReady } from '../services/flows/readiness.js';
 import { say, withContext } from './terminal.js';
 
@@ -16,6 +17,19 @@ export const untilStopped = () =>
     STOP_SIGNALS.forEach((signal) => process.on(signal, stop));
   });
 
+async function describeService(ctx, coops) {
+  if (coops.length === 0)
+    return ['There is no co-op yet. Found one with: coop-rideshare coop create'];
+  const [served, problems] = [[], []];
+  for (const coop of coops) {
+    const damage = await ctx.coops.mapDamageOf(coop);
+    const problem = damage && describeDamage(ctx.settings, coop, damage);
+    if (problem) problems.push(`Not serving ${coop.name}. ${problem}`);
+    else served.push(coop.name);
+  }
+  return [served.length > 0 && `Serving ${served.join(', ')}.`, ...problems];
+}
+
 export async function serve() {
   const settings = readSettings(process.env);
   assertFitToServe(settings);
@@ -24,12 +38,11 @@ export async function serve() {
   await withContext(async (ctx) => {
     const coops = await assertCoopsReady(ctx);
     const server = await startServer(ctx);
+    const statuses = await describeService(ctx, coops);
     const stopped = untilStopped();
     say(
       `Co Op Rideshare is listening on ${server.url}`,
-      coops.length > 0
-        ? `Serving ${coops.map(({ name }) => name).join(', ')}.`
-        : 'There is no co-op yet. Found one with: coop-rideshare coop create',
+      ...statuses,
       settings.paymentProcessor === 'fake' && 'The processor is the fake one: no money moves.',
     );
     await stopped;

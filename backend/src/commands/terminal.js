@@ -18,7 +18,10 @@ export async function withContext(work, settings = readSettings(process.env)) {
 
 /** Shows a bar from the first report on, so that an early refusal stands alone. */
 export async function withProgress(work) {
-  const bar = new SingleBar({ format: '[{bar}] {percentage}% {step}', noTTYOutput: true });
+  const bar = new SingleBar({
+    format: '[{bar}] {percentage}% {step} ({duration_formatted})',
+    noTTYOutput: true,
+  });
   try {
     return await work(({ step, fraction }) => {
       if (!bar.isActive) bar.start(100, 0, { step });

@@ -15,8 +15,11 @@ export async function coverage(ctx, { query }) {
   return { coop: coop && briefCoop(coop) };
 }
 
+/** A browser keeps a tile and draws it at once. It asks now and then whether the map has changed. */
 export async function tile(ctx, { params }, res) {
-  const bytes = await drawTile(ctx, params);
-  res.set('Cache-Control', 'public, max-age=600');
-  if (bytes) res.type('application/vnd.mapbox-vector-tile').send(bytes);
+  const found = await drawTile(ctx, params);
+  res.set('Cache-Control', 'public, max-age=600, stale-while-revalidate=2592000');
+  if (!found) return;
+  res.set('ETag', `W/"${found.mapId}"`);
+  res.type('application/vnd.mapbox-vector-tile').send(found.bytes);
 }

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { z } from 'zod';
 import { MAX_SEARCH_LENGTH, text } from '../../../common/fields.js';
 import * as place from '../controllers/placeController.js';
@@ -52,6 +53,8 @@ export const placeRoutes = [
     summary: 'A vector tile for the browser map, © OpenStreetMap contributors',
     params: z.object({ z: tileNumber(22), x: tileNumber(2 ** 22), y: tileNumber(2 ** 22) }),
     download: 'application/vnd.mapbox-vector-tile',
+    // The app's own compression does not know that this type is worth it.
+    before: [compression({ filter: () => true, threshold: 256 })],
     handle: place.tile,
   },
 ];

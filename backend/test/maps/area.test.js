@@ -77,7 +77,7 @@ const circle = Array.from({ length: 100_001 }, (_, i) => [Math.cos(i / 16e3), Ma
 
 test.each([
   ['an empty file', ' ', /is empty/],
-  ['KML', '<?xml version="1.0"?><kml/>', /XML, such as KML/],
+  ['KML with nothing drawn', '<?xml version="1.0"?><kml/>', /no Polygon/],
   ['a cut-off file', JSON.stringify(square).slice(0, -3), /not valid JSON/],
   ['UTF-16', Buffer.from(JSON.stringify(square), 'utf16le').toString(), /not UTF-8/],
   ['TopoJSON', { type: 'Topology' }, /TopoJSON/],

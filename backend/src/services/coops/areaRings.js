@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { union } from 'polyclip-ts';
 import { side } from '../maps/geometry.js';
-import { badArea } from './areaFile.js';
+import { badArea } from './badArea.js';
 
 const same = (a, b) => a[0] === b[0] && a[1] === b[1];
 const near = ([lng, lat]) => `near latitude ${lat.toFixed(5)}, longitude ${lng.toFixed(5)}`;

@@ -1,5 +1,5 @@
 import { areasOverlap } from './area.js';
-import { badArea } from './areaFile.js';
+import { badArea } from './badArea.js';
 
 export async function assertNoOverlap(db, area, ownId) {
   const others = await db.coop.findMany({ where: { id: { not: ownId } } });

@@ -36,17 +36,22 @@ export async function namePoint(ctx, point) {
   return { label: null, detail: null, ...names.find(Boolean), ...point };
 }
 
+const namelessWithoutMap = (error) =>
+  error.code === 'map_unavailable' ? {} : Promise.reject(error);
+
 /** Adds the second line that search would have shown, where the map has the place by that name. */
 export const describePlaces = (ctx, places) =>
   Promise.all(
     places.map(async (place) => {
-      const { label, detail } = await namePoint(ctx, { lat: place.lat, lng: place.lng });
+      const point = { lat: place.lat, lng: place.lng };
+      const { label, detail } = await namePoint(ctx, point).catch(namelessWithoutMap);
       return { ...place, detail: label === place.label ? detail : null };
     }),
   );
 
-/** Where extracts overlap, the one with the most to show. */
+/** `{ bytes, mapId }`, if any map has the tile. Where maps overlap, the one with the most to show. */
 export async function drawTile(ctx, { z, x, y }) {
-  const tiles = await Promise.all((await ctx.coops.allMaps()).map((map) => map.tile(z, x, y)));
-  return tiles.filter(Boolean).sort((a, b) => b.length - a.length)[0];
+  const tileOf = async (map) => ({ bytes: await map.tile(z, x, y), mapId: map.id });
+  const tiles = await Promise.all((await ctx.coops.allMaps()).map(tileOf));
+  return tiles.filter(({ bytes }) => bytes).sort((a, b) => b.bytes.length - a.bytes.length)[0];
 }

@@ -1,6 +1,9 @@
+import { join } from 'node:path';
 import { Refusal } from '../../refusal.js';
-import { assertMapPresent, countRoadsIn, withImportedMap } from './coopMaps.js';
+import { findDamage, readManifest } from '../maps/folder.js';
+import { fitAreaToMap, withImportedMap } from './coopMaps.js';
 import { withCoopsLocked } from './lock.js';
+import { describeDamage } from './openMaps.js';
 import { assertNoOverlap } from './overlap.js';
 
 /** The co-op with this name or id, or the only one when none is named. */
@@ -22,19 +25,31 @@ export async function chooseCoop(ctx, typed) {
 const revise = (tx, id, data) =>
   tx.coop.update({ where: { id }, data: { ...data, revision: { increment: 1 } } });
 
-/** Returns how many roads the new area has. */
+const folderOf = ({ settings }, { mapId }) => join(settings.mapsDir, mapId);
+
+/** Keeps the co-op's map. Returns what `fitAreaToMap` does. */
 export const changeArea = (ctx, { id }, area) =>
   withCoopsLocked(ctx, async (tx) => {
     const coop = await tx.coop.findUniqueOrThrow({ where: { id } });
-    assertMapPresent(ctx, coop);
-    const roads = await countRoadsIn(ctx, coop.mapId, area);
+    const damage = await findDamage(folderOf(ctx, coop));
+    if (damage) throw new Refusal(409, 'map_missing', describeDamage(ctx.settings, coop, damage));
+    const fit = await fitAreaToMap(ctx, coop.mapId, area);
     await assertNoOverlap(tx, area, id);
     await revise(tx, id, { areaPolygon: area });
-    return roads;
+    return fit;
   });
 
-export const changeMap = (ctx, { id }, source) =>
-  withImportedMap(ctx, source, async (tx, mapId) => {
-    const { areaPolygon } = await revise(tx, id, { mapId });
-    return { roadsInArea: await countRoadsIn(ctx, mapId, areaPolygon) };
+/** Imports `mapFile`. The area and the reach stay as they are, unless new ones are given. */
+export async function changeMap(ctx, { id }, { area, reachKm, ...source }) {
+  const coop = await ctx.db.coop.findUniqueOrThrow({ where: { id } });
+  // Once now, so that nobody waits for an import in vain, and again under the lock.
+  if (area) await assertNoOverlap(ctx.db, area, id);
+  const previous = await readManifest(folderOf(ctx, coop)).catch(() => undefined);
+  const part = { area: area ?? coop.areaPolygon, reachKm: reachKm ?? previous?.keptPart?.reachKm };
+
+  return withImportedMap(ctx, { ...source, ...part }, async (tx, mapId) => {
+    if (area) await assertNoOverlap(tx, area, id);
+    const { areaPolygon } = await revise(tx, id, { mapId, areaPolygon: area });
+    return fitAreaToMap(ctx, mapId, areaPolygon);
   });
+}

@@ -3,7 +3,7 @@ import { text } from '../../../../common/fields.js';
 import { Refusal, parseOrRefuse } from '../../refusal.js';
 import { parseContact } from '../accounts/contacts.js';
 import { appointAdmin, assertMayAdminister } from '../coops/admins.js';
-import { countRoadsIn, withImportedMap } from '../coops/coopMaps.js';
+import { fitAreaToMap, withImportedMap } from '../coops/coopMaps.js';
 import { coopDetails } from '../coops/details.js';
 import { assertNoOverlap } from '../coops/overlap.js';
 import { payableRates } from '../fares/tables.js';
@@ -25,9 +25,9 @@ async function assertRoomFor(db, coop, adminContact) {
 
 /**
  * Makes a co-op, its map, its first fare table and its first admin, or none of them. Takes the
- * fields of `foundingDetails`, a parsed `area` and `mapFile`. Returns `{ coop, admin, map }`.
+ * fields of `foundingDetails`, a parsed `area`, `mapFile` and perhaps `reachKm`. Returns `{ coop, admin, map }`.
  */
-export async function foundCoop(ctx, { area, mapFile, onProgress, ...given }) {
+export async function foundCoop(ctx, { area, mapFile, reachKm, onProgress, ...given }) {
   const { admin: typedContact, rates, ...details } = parseOrRefuse(foundingDetails, given);
   const contact = parseContact(typedContact, [details.country]);
   const planned = { id: randomUUID(), ...details, areaPolygon: area };
@@ -36,7 +36,7 @@ export async function foundCoop(ctx, { area, mapFile, onProgress, ...given }) {
   if (ctx.processor) await assertProcessorServes(ctx, planned);
 
   async function adopt(tx, mapId) {
-    const roadsInArea = await countRoadsIn(ctx, mapId, area);
+    const { roadsInArea } = await fitAreaToMap(ctx, mapId, area);
     await assertRoomFor(tx, planned, contact);
     const createdAt = ctx.clock.date();
     const fareTables = { create: { ...rates, version: 1, updatedAt: createdAt } };
@@ -44,6 +44,7 @@ export async function foundCoop(ctx, { area, mapFile, onProgress, ...given }) {
     return { coop, admin: await appointAdmin(tx, coop.id, contact, createdAt), roadsInArea };
   }
 
-  const { coop, admin, ...map } = await withImportedMap(ctx, { mapFile, onProgress }, adopt);
+  const source = { mapFile, area, reachKm, onProgress };
+  const { coop, admin, ...map } = await withImportedMap(ctx, source, adopt);
   return { coop, admin, map };
 }

@@ -1,3 +1,4 @@
+import { assertWithinReach } from '../coops/coopMaps.js';
 import { nearestFreeDriver } from '../dispatch/candidates.js';
 import { nullIfNoRoute, planRoute } from '../fares/plannedRoute.js';
 import { coopForTrip, quoteFare } from '../fares/quotes.js';
@@ -16,6 +17,7 @@ async function minutesToNearestDriver(ctx, coop, pickup, riderId) {
 /** A quote, with how far away the nearest driver is. */
 export async function quoteTrip(ctx, riderId, trip) {
   const coop = await coopForTrip(ctx, trip);
+  await assertWithinReach(ctx, coop, trip.drop);
   const [quote, nearestDriverMin] = await Promise.all([
     quoteFare(ctx, coop, riderId, trip),
     minutesToNearestDriver(ctx, coop, trip.pickup, riderId),

@@ -1,5 +1,4 @@
 import { Refusal } from '../../refusal.js';
-import { assertMapPresent } from '../coops/coopMaps.js';
 import { inTime } from '../payments/processor.js';
 
 /** Refuses a co-op that the processor does not serve, and a processor that will not say. */
@@ -23,7 +22,6 @@ export async function assertProcessorServes(ctx, { id: coopId, name, country, cu
 /** Checked at each start. Returns the co-ops. */
 export async function assertCoopsReady(ctx) {
   const coops = await ctx.coops.all();
-  coops.forEach((coop) => assertMapPresent(ctx, coop));
   const checks = coops.map((coop) =>
     assertProcessorServes(ctx, coop).catch((error) => {
       // Rides under way need the server back, whether or not the processor is up.

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { RoadIndex } from './roadIndex.js';
 
 export const MANIFEST = 'map.json';
 export const PLACES = 'places.json';
@@ -60,11 +61,11 @@ async function findChangedFile(folder) {
 /** A folder from release 0.1 has no checksums, so it shows only gross damage. */
 async function findUnreadablePart(folder) {
   if ((await filesIn(path.join(folder, 'graph'))).length === 0) return 'graph is empty';
-  for (const name of [MANIFEST, PLACES, 'road-names.json']) {
+  for (const name of [MANIFEST, PLACES]) {
     const damage = await readJson(folder, name).then(() => undefined, describeFailure(name));
     if (damage) return damage;
   }
-  return undefined;
+  return RoadIndex.load(folder).then(() => undefined, describeFailure('the road index'));
 }
 
 /** What is wrong with a map's folder, such as "graph is missing", or undefined if it is whole. */

@@ -1,24 +1,17 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { PLACES, readJson, readManifest } from './folder.js';
 import { houseStreetFinder, pinNamer } from './places/nameAt.js';
 import { indexPlaces } from './places/nameIndex.js';
 import { searchPlaces } from './places/search.js';
+import { edgeOf } from './reach.js';
 import { RoadIndex } from './roadIndex.js';
 import { createRouter } from './routing/router.js';
 import { readTile } from './tiles.js';
 
-export const MANIFEST = 'map.json';
-export const PLACES = 'places.json';
-
-const readJson = async (folder, name) =>
-  JSON.parse(await readFile(path.join(folder, name), 'utf8'));
-
-export const readManifest = (folder) => readJson(folder, MANIFEST);
-
 /** Opening is cheap: each index loads at its first use, or at `warm()`. */
 export async function openMap(mapsDir, id) {
   const folder = path.resolve(mapsDir, id);
-  const { bounds } = await readManifest(folder);
+  const { bounds, keptPart } = await readManifest(folder);
 
   const loaded = new Map();
   const lazy = (load) => () => {
@@ -39,6 +32,7 @@ export async function openMap(mapsDir, id) {
   return {
     id,
     bounds,
+    ...edgeOf(keptPart),
     ...createRouter(folder),
     places,
     search: async (text, options) => searchPlaces(await searchIndex(), text, options),

@@ -1,4 +1,5 @@
 // An import keeps a co-op's area and what lies within its reach: so many km past it, in a straight line.
+import { max } from 'd3-array';
 import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
 import { areaBounds, areaContains, partsOf, walkLine } from './geometry.js';
@@ -9,10 +10,11 @@ const BORDER_STEP_KM = 0.1;
 const CELLS_PER_DEGREE = 100;
 // From a cell's centre to its corner, and a step along the border.
 const CELL_SLACK_KM = 0.9;
+const MOST_SPOTS_MEASURED = 2000;
 const KM_PER_DEGREE = 110;
 
 /** Spots all along an area's outlines and holes, as `[lng, lat]`. */
-export function borderOf(area) {
+function borderOf(area) {
   const spots = [];
   for (const ring of partsOf(area).flat()) {
     walkLine(ring, BORDER_STEP_KM, (lng, lat) => spots.push([lng, lat]));
@@ -21,7 +23,7 @@ export function borderOf(area) {
 }
 
 /** Returns `kmFromArea(lng, lat)`, which is 0 inside the area and Infinity past `maxKm`. */
-export function measureFrom(area, maxKm) {
+function measureFrom(area, maxKm) {
   const [west, south, east, north] = areaBounds(area);
   const border = borderOf(area);
   const tree = new KDBush(border.length);
@@ -58,5 +60,23 @@ export function measureRoughlyFrom(area, maxKm) {
       kmByCell.set(cell, km);
     }
     return km;
+  };
+}
+
+/** Where a map ends that was cut to `keptPart`, `{ area, reachKm }`. A whole extract has none. */
+export function edgeOf(keptPart) {
+  if (!keptPart) return { wasLeftOut: () => false, reachPast: () => Infinity };
+  const { area, reachKm } = keptPart;
+  const kmFromArea = measureFrom(area, reachKm + BORDER_STEP_KM);
+  return {
+    reachKm,
+    wasLeftOut: ({ lat, lng }) => kmFromArea(lng, lat) === Infinity,
+    /** How many whole km the map still has all around another area; below 0 if it lacks some of it. */
+    reachPast(other) {
+      const border = borderOf(other);
+      const every = Math.ceil(border.length / MOST_SPOTS_MEASURED);
+      const farthest = max(border, (spot, i) => (i % every === 0 ? kmFromArea(...spot) : 0));
+      return reachKm - Math.round(farthest);
+    },
   };
 }

@@ -1,23 +1,11 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { around, distance } from 'geokdbush';
+import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { areaBounds, areaContains } from './geometry.js';
+import { areaBounds, areaContains, walkLine } from './geometry.js';
 import { isDrivable } from './osm/roads.js';
 
 const STEP_KM = 0.02;
-
-/** Calls back with the line's corners and enough spots between them. */
-export function walkLine(line, stepKm, visit) {
-  visit(...line[0]);
-  for (let i = 1; i < line.length; i++) {
-    const [[x0, y0], [x1, y1]] = [line[i - 1], line[i]];
-    const steps = Math.ceil(distance(x0, y0, x1, y1) / stepKm);
-    for (let step = 1; step <= steps; step++) {
-      visit(x0 + ((x1 - x0) * step) / steps, y0 + ((y1 - y0) * step) / steps);
-    }
-  }
-}
 
 const isTunnel = ({ tunnel = 'no', location }) =>
   !['no', 'building_passage'].includes(tunnel) || location === 'underground';

@@ -1,6 +1,7 @@
 import { meetingPointOf, pickupOf } from '../../../../../common/rides.js';
 import { MINUTE } from '../../../../../common/rules.js';
 import { notFound } from '../../../refusal.js';
+import { assertWithinReach } from '../../coops/coopMaps.js';
 import { planRoute, planTrip } from '../../fares/plannedRoute.js';
 import { storeQuote } from '../../fares/quotes.js';
 import {
@@ -25,6 +26,7 @@ export async function quoteNewDestination(ctx, riderId, rideId, drop) {
   assertRealChange(ride, drop);
 
   const coop = await ctx.coops.get(ride.coopId);
+  await assertWithinReach(ctx, coop, drop);
   const { rates } = ride;
   const start = meetingPointOf(ride);
   const { lastLat: lat, lastLng: lng, lastHeading, lastSeenAt } = ride.driver.driver;

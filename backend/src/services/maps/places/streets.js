@@ -1,7 +1,7 @@
 import { least } from 'd3-array';
 import { encodePoints } from '../../../../../common/routeLine.js';
+import { walkLine } from '../geometry.js';
 import { meanOf } from '../osm/shapes.js';
-import { walkLine } from '../roadIndex.js';
 import { indexByPosition, metresApart } from './nearby.js';
 import { aliasesOf } from './tags.js';
 import { keyOf } from './words.js';

@@ -1,26 +1,6 @@
-import { Refusal } from '../../refusal.js';
+import { DRAW_IT, badArea } from './badArea.js';
 
 const MAX_POINTS = 100_000;
-const DRAW_IT = 'Draw or export it as a GeoJSON polygon, for example at geojson.io.';
-
-export const badArea = (problem) => new Refusal(400, 'bad_area', `The area ${problem}`);
-
-function parseJson(text) {
-  // trim() also removes a byte-order mark.
-  const content = text.trim();
-  if (!content) throw badArea(`file is empty. ${DRAW_IT}`);
-  if (content.startsWith('<')) throw badArea(`file is XML, such as KML or GPX. ${DRAW_IT}`);
-  if (content.startsWith('PK')) throw badArea(`file is a zip archive. ${DRAW_IT}`);
-  if (content.slice(0, 32).includes('OSMHeader')) {
-    throw badArea('file is an OpenStreetMap extract. That is the map; the area is GeoJSON.');
-  }
-  if (content.includes('\0')) throw badArea('file is not UTF-8 text. Save it as UTF-8 GeoJSON.');
-  try {
-    return JSON.parse(content);
-  } catch (error) {
-    throw badArea(`file is not valid JSON (${error.message}). ${DRAW_IT}`);
-  }
-}
 
 function geometriesIn(item) {
   if (Array.isArray(item)) return item.flatMap(geometriesIn);
@@ -63,17 +43,17 @@ function checkDegrees(positions) {
   if (offTheGlobe) {
     throw badArea(
       `has latitude and longitude swapped: ${offTheGlobe[1]} is no latitude. ` +
-        'GeoJSON puts longitude first: [longitude, latitude].',
+        'Put longitude first, as GeoJSON and KML do.',
     );
   }
 }
 
 /**
- * The polygons of a GeoJSON text. Points and lines beside them are ignored, because boundary
+ * The polygons in some GeoJSON. Points and lines beside them are ignored, because boundary
  * exports often include a label or the town hall.
  */
-export function readAreaFile(text) {
-  const geometries = geometriesIn(parseJson(text));
+export function polygonsIn(geoJson) {
+  const geometries = geometriesIn(geoJson);
   const polygons = geometries.flatMap(({ type, coordinates }) => {
     if (type === 'Polygon') return [coordinates];
     if (type === 'MultiPolygon') return coordinates;
