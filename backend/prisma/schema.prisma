@@ -70,6 +70,20 @@ enum OperationStatus {
   declined
 }
 
+enum AdjustmentKind {
+  refund
+  write_off
+}
+
+enum EntryKind {
+  fare
+  fee
+  payment
+  refund
+  write_off
+  chargeback
+}
+
 enum DeletionStatus {
   open
   done
@@ -102,6 +116,8 @@ model User {
   fareTables       FareTable[]
   decisionsMade    MemberDecision[]
   deletionRequests DeletionRequest[]
+  memberNumbers    MemberNumber[]
+  adjustments      Adjustment[]
 
   @@index([coopId])
 }
@@ -151,6 +167,10 @@ model Coop {
   currency    String
   timezone    String
   contact     String?
+  /// For receipts: the registered name, address and tax number.
+  legalLine   String?
+  /// The tax that fares include, if receipts are to show it.
+  taxPercent  Float?
   mapId       String
   /// Whether its cars may use the lanes that are open to taxis.
   taxiLanes   Boolean  @default(false)
@@ -162,6 +182,8 @@ model Coop {
   members          DriverProfile[]
   fareTables       FareTable[]
   rides            Ride[]
+  books            Books?
+  memberNumbers    MemberNumber[]
   deletionRequests DeletionRequest[]
 }
 
@@ -211,6 +233,19 @@ model DriverProfile {
   decisions MemberDecision[]
 
   @@index([coopId, userId])
+}
+
+/// Given at the first approval. It outlasts the membership and a deletion, so none is used twice.
+model MemberNumber {
+  coopId String @db.Uuid
+  userId String @db.Uuid
+  number Int
+
+  coop Coop @relation(fields: [coopId], references: [id])
+  user User @relation(fields: [userId], references: [id])
+
+  @@id([coopId, userId])
+  @@unique([coopId, number])
 }
 
 model MemberDecision {
@@ -341,8 +376,21 @@ model Ride {
   decideBy        DateTime?     @db.Timestamptz(3)
   amountCollected Int           @default(0)
   amountRefunded  Int           @default(0)
-  /// Set once an admin has ordered a refund.
+  /// The reason for the latest refund that an admin ordered.
   refundReason    String?
+
+  /// What `amountRefunded` will be once the processor has made every refund that is ordered.
+  refundOrdered     Int @default(0)
+  amountWrittenOff  Int @default(0)
+  /// What the rider's bank took back.
+  amountChargedBack Int @default(0)
+
+  /// Consecutive within the co-op, and given when the ride first has something due.
+  receiptNumber Int?
+  /// The co-op's name, legal line and tax as they were then.
+  receiptIssuer Json?
+  /// As it was at acceptance. Null once the driver's data is deleted.
+  vehicle       Json?
 
   reviewReasons String[]
   needsReview   Boolean  @default(false)
@@ -359,14 +407,17 @@ model Ride {
   messages   Message[]
   problems   Problem[]
 
+  adjustments Adjustment[]
+  entries     BookEntry[]
+
+  @@unique([coopId, receiptNumber])
   @@unique([riderId], map: "Ride_one_active_per_rider", where: raw("\"endedAt\" IS NULL"))
   @@unique([driverId], map: "Ride_one_active_per_driver", where: raw("\"endedAt\" IS NULL"))
   @@index([riderId, id])
   @@index([driverId, id])
   @@index([driverId, endedAt])
   @@index([coopId, needsReview, id])
-  // Has all that a week's takings need, so that summing them reads no rides.
-  @@index([coopId, endedAt, driverId, status, amountDue, amountCollected, amountRefunded, refundReason], map: "Ride_takings")
+  @@index([coopId, endedAt])
   // Not partial: Prisma passes an enum as a cast, which the planner cannot match to a predicate.
   @@index([riderId, paymentStatus])
 }
@@ -479,6 +530,68 @@ model PaymentOperation {
 
   @@unique([rideId, step])
   @@index([cardId])
+}
+
+/// A decision to refund or to write off, with its reason.
+model Adjustment {
+  id         String         @id @default(uuid(7)) @db.Uuid
+  rideId     String         @db.Uuid
+  kind       AdjustmentKind
+  amount     Int
+  reason     String
+  /// The client's own name for the request, by which a repeat is known.
+  key        String?
+  /// A refund is made once the ride's `amountRefunded` reaches this.
+  refundGoal Int?
+  isDeclined Boolean        @default(false)
+  /// Null when the system decided.
+  byUserId   String?        @db.Uuid
+  createdAt  DateTime       @db.Timestamptz(3)
+
+  ride Ride  @relation(fields: [rideId], references: [id])
+  by   User? @relation(fields: [byUserId], references: [id])
+
+  @@index([rideId])
+}
+
+/// A co-op's counters. Whoever adds entries locks this row, so numbers have no gaps.
+model Books {
+  coopId       String    @id @db.Uuid
+  lastEntry    Int       @default(0)
+  lastReceipt  Int       @default(0)
+  /// No entry is dated before this.
+  closedUntil  DateTime? @db.Timestamptz(3)
+  /// The entries up to this number were made in a trial, and count in no total.
+  trialEntries Int       @default(0)
+
+  coop    Coop        @relation(fields: [coopId], references: [id])
+  entries BookEntry[]
+}
+
+/// What a member took. A trigger refuses to change or delete a row.
+model BookEntry {
+  coopId       String    @db.Uuid
+  number       Int
+  bookedAt     DateTime  @db.Timestamptz(3)
+  driverId     String    @db.Uuid
+  rideId       String    @db.Uuid
+  kind         EntryKind
+  /// Negative only when it undoes an earlier entry of its kind.
+  amount       Int
+  /// What it adds to its week's unpaid. Settling an earlier week's debt adds nothing.
+  unpaidChange Int
+  /// True of a trip's first fare.
+  isTrip       Boolean
+  /// True of all but a ride's first fare or fee, and a payment in the week of what it pays.
+  isCorrection Boolean
+
+  books Books @relation(fields: [coopId], references: [coopId])
+  ride  Ride  @relation(fields: [rideId], references: [id])
+
+  @@id([coopId, number])
+  @@index([coopId, bookedAt, number])
+  @@index([driverId, bookedAt])
+  @@index([rideId])
 }
 
 /// The fake processor's own books. Nothing else reads them.

@@ -98,6 +98,14 @@ const ROWS = {
   'put /admin/fares': [ADMINS, { body: RATES }],
   'get /admin/rides': [ADMINS],
   'post /admin/rides/:id/refund': [ITS_ADMIN, { body: { reason: 'Goodwill' } }, 'completed'],
+  'post /admin/rides/:id/write-off': [
+    ITS_ADMIN,
+    async (cast) => {
+      const { driver } = cast;
+      cast.unpaid ??= await world.rideAt('completed', { driver, card: 'fake_capture_fails' });
+      return { id: cast.unpaid.ride.id, body: { reason: 'Hardship' } };
+    },
+  ],
   'post /admin/rides/:id/end': [ITS_ADMIN, {}, 'accepted'],
   'post /admin/rides/:id/reviewed': [ITS_ADMIN, {}, 'completed'],
   'get /admin/flagged-ratings': [ADMINS],

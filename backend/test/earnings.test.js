@@ -49,13 +49,24 @@ test('earnings are gross, with fees and unpaid fares, and agree with what the ad
     members: [
       {
         userId: driver.id,
+        memberNumber: 1,
         name: 'Amir',
+        writtenOff: 0,
         trips: 3,
         collected,
         unpaid: owed,
         refunded: refunded.ride.finalFare,
       },
-      { userId: idle.id, name: 'Bo', trips: 0, collected: 0, unpaid: 0, refunded: 0 },
+      {
+        userId: idle.id,
+        memberNumber: 2,
+        name: 'Bo',
+        writtenOff: 0,
+        trips: 0,
+        collected: 0,
+        unpaid: 0,
+        refunded: 0,
+      },
     ],
   });
   const page = await driver.get(`/driver/earnings?limit=1&before=${refunded.ride.id}`);

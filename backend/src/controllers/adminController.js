@@ -1,6 +1,5 @@
 import { listOpenDeletions, markDeletionDone } from '../services/flows/deletion.js';
 import { changeFares, previewFares } from '../services/fares/tables.js';
-import { memberTotals } from '../services/books/earnings.js';
 import { decideOnMember } from '../services/flows/membership.js';
 import { listMembers } from '../services/members/membership.js';
 import { listCoopRides } from '../services/rides/coopRides.js';
@@ -15,8 +14,6 @@ export const members = (ctx, { user, query }) => listMembers(ctx, user.coopId, q
 export const decide = (ctx, { user, params, body }) =>
   decideOnMember(ctx, user, params.userId, body);
 
-export const totals = (ctx, { user, query }) => memberTotals(ctx, user.coopId, query.week);
-
 export const preview = (ctx, { user, body }) => previewFares(ctx, user.coopId, body);
 
 export const setFares = (ctx, { user, body }) => changeFares(ctx, user, body);
@@ -29,8 +26,6 @@ const onOwnRide =
     await action(ctx, user.coopId, params.id, body);
     return showRide(ctx, user, params.id);
   };
-
-export const refund = onOwnRide(oversight.refundAsAdmin);
 
 export const end = onOwnRide(oversight.endAsAdmin);
 

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { MAX_COMMENT_LENGTH, plate, reason, text } from '../../../common/fields.js';
+import { MAX_COMMENT_LENGTH, plate, text } from '../../../common/fields.js';
 import * as admin from '../controllers/adminController.js';
 import { payableRates } from '../services/fares/tables.js';
 import { deletionRequest } from './answers/accounts.js';
-import { memberTotals } from './answers/earnings.js';
 import { farePreview, fareTable } from './answers/fares.js';
 import { member } from './answers/members.js';
 import { flaggedRating } from './answers/ratings.js';
@@ -23,9 +22,6 @@ const decision = z
     path: ['licenceChecked'],
     error: 'Check their licence and experience before approving.',
   });
-
-const WEEK_MESSAGE = 'Give a day of the week as YYYY-MM-DD.';
-const dayInWeek = z.iso.date(WEEK_MESSAGE).regex(/^2/, WEEK_MESSAGE);
 
 const onRide = (action, route) => ({
   method: 'post',
@@ -54,14 +50,6 @@ export const adminRoutes = [
     handle: admin.decide,
   },
   {
-    method: 'get',
-    path: '/member-totals',
-    summary: 'What each member took in a week, this one unless you name a day of another',
-    query: z.object({ week: dayInWeek.optional() }),
-    answer: memberTotals,
-    handle: admin.totals,
-  },
-  {
     method: 'post',
     path: '/fares/preview',
     summary: 'Price sample trips at the present rates and at these',
@@ -85,11 +73,6 @@ export const adminRoutes = [
     answer: wholeRide.array(),
     handle: admin.rides,
   },
-  onRide('refund', {
-    summary: 'Refund a ride in full, and forgive what is unpaid',
-    body: z.object({ reason }),
-    handle: admin.refund,
-  }),
   onRide('end', { summary: 'End a ride that is stuck', handle: admin.end }),
   onRide('reviewed', { summary: 'Let a marked ride’s charges stand', handle: admin.reviewed }),
   {

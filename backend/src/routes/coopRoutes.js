@@ -2,7 +2,6 @@ import { driverApplication } from '../../../common/fields.js';
 import * as coop from '../controllers/coopController.js';
 import * as member from '../controllers/memberController.js';
 import { briefCoop, wholeCoop } from './answers/coops.js';
-import { earnings } from './answers/earnings.js';
 import { driverProfile } from './answers/members.js';
 import { idParam, page } from './schemas.js';
 
@@ -33,14 +32,5 @@ export const coopRoutes = [
     body: driverApplication,
     answer: driverProfile,
     handle: member.apply,
-  },
-  {
-    method: 'get',
-    path: '/driver/earnings',
-    access: 'driver',
-    summary: 'Your totals for today and this week, and a page of your trips',
-    query: page,
-    answer: earnings,
-    handle: member.earnings,
   },
 ];

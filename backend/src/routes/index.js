@@ -1,6 +1,7 @@
 import { accountRoutes } from './accountRoutes.js';
 import { adminRoutes } from './adminRoutes.js';
 import { apiDescription } from './answers/service.js';
+import { booksRoutes } from './booksRoutes.js';
 import { coopRoutes } from './coopRoutes.js';
 import { driverRoutes } from './driverRoutes.js';
 import { describeRoutes } from './openapi.js';
@@ -30,4 +31,5 @@ export const routes = [
   ...profileRoutes,
   ...coopRoutes,
   ...adminRoutes,
+  ...booksRoutes,
 ];

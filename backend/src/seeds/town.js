@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { foundCoop } from '../services/flows/founding.js';
 import { changeMap } from '../services/coops/upkeep.js';
+import { numberMember } from '../services/members/numbers.js';
 import { DEMO_AREA, writeDemoMap } from './demoMap.js';
 import { DEMO_ACCOUNTS, SCRIPTED_DRIVERS, SCRIPTED_RIDERS } from './people.js';
 
@@ -41,11 +42,12 @@ async function ensureAccount({ db, clock }, coopId, { role, name, contact: email
     coopId: role === 'rider' ? null : coopId,
     driver: vehicle && { create: { coopId, status: 'approved', ...vehicle } },
   };
-  await db.user.upsert({
+  const { id } = await db.user.upsert({
     where: { email },
     create: { email, createdAt: clock.date(), ...account },
     update: account,
   });
+  if (vehicle) await numberMember(db, coopId, id);
 }
 
 /** Adds whatever the demo town lacks. Nobody in it has a trip or a card to begin with. */

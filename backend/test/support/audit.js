@@ -1,11 +1,23 @@
 const sum = (entries) => entries.reduce((total, { amount }) => total + amount, 0);
 const describe = ({ kind, amount }, ok) => `${kind} ${amount} ${ok ? 'ok' : 'declined'}`;
 
+/** The ride's entries against what it cost and what the processor did. */
+function differsFromBooks(ride, collected, refunded) {
+  const entered = (...kinds) => sum(ride.entries.filter(({ kind }) => kinds.includes(kind)));
+  return (
+    entered('fare', 'fee') !== (ride.amountDue ?? 0) ||
+    entered('payment') !== collected ||
+    entered('refund') !== refunded ||
+    entered('write_off') !== ride.amountWrittenOff ||
+    entered('chargeback') !== ride.amountChargedBack
+  );
+}
+
 function faultsOfRide(ride, entries) {
   const done = (...kinds) =>
     entries.filter(({ kind, declineCode }) => kinds.includes(kind) && !declineCode);
   const collected = sum(done('capture', 'charge'));
-  const isOwed = collected < ride.amountDue && !ride.refundReason;
+  const isOwed = collected + ride.amountWrittenOff < ride.amountDue;
   const inLedger = ride.operations.map((operation) =>
     describe(operation, operation.status === 'succeeded'),
   );
@@ -19,6 +31,7 @@ function faultsOfRide(ride, entries) {
     'refund not as shown':
       sum(done('refund')) !== ride.amountRefunded || ride.amountRefunded > collected,
     'ledger differs': inLedger.sort().join() !== atProcessor.sort().join(),
+    'books differ': differsFromBooks(ride, collected, sum(done('refund'))),
     'two drivers':
       ride.offers.filter(({ response }) => response === 'accepted').length >
       (ride.redispatched ? 2 : 1),
@@ -28,7 +41,9 @@ function faultsOfRide(ride, entries) {
 
 /** All that is wrong with the rides and their money once everything should have settled. */
 export async function auditRides(db, processorDb = db) {
-  const rides = await db.ride.findMany({ include: { operations: true, offers: true } });
+  const rides = await db.ride.findMany({
+    include: { operations: true, offers: true, entries: true },
+  });
   const entries = await processorDb.fakeProcessorEntry.findMany({
     where: { kind: { not: 'card' } },
   });

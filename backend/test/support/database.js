@@ -20,13 +20,16 @@ export async function createScratchDatabase(serverUrl = process.env.TEST_DATABAS
 }
 
 /**
- * Deletes all rows, which is ten times quicker than TRUNCATE on tables this small. As one
- * statement, it needs no order: foreign keys are checked at its end.
+ * Deletes all rows, which is ten times quicker than TRUNCATE on tables this small. Triggers are
+ * off meanwhile, so it needs no order and the books let their entries go.
  */
 export async function emptyTables(db) {
   const tables = await db.$queryRaw`
     SELECT tablename::text AS name FROM pg_tables
     WHERE schemaname = 'public' AND tablename NOT IN ('schemaversion', 'Secret')`;
   const deletes = tables.map(({ name }) => `"no ${name}" AS (DELETE FROM "${name}")`);
-  await db.$executeRawUnsafe(`WITH ${deletes.join(', ')} SELECT 1`);
+  await db.$transaction([
+    db.$executeRaw`SET LOCAL session_replication_role = replica`,
+    db.$executeRawUnsafe(`WITH ${deletes.join(', ')} SELECT 1`),
+  ]);
 }

@@ -1,4 +1,5 @@
 import { TRIP_PING_MS } from '../../../common/rules.js';
+import { numberMember } from '../../src/services/members/numbers.js';
 import { createClient } from './client.js';
 import { TOWN } from './tinyTown.js';
 
@@ -65,6 +66,7 @@ export function peopleOf(world) {
         driver: { create: { coopId: coop.id, status, ...vehicle } },
       },
     });
+    if (status === 'approved') await numberMember(world.db, coop.id, made.id);
     made.fix = ({ lat, lng }, ts = world.clock.now()) => ({ lat, lng, heading: 90, ts });
     made.pingFrom = (point) => made.post('/driver/pings', { pings: [made.fix(point)] });
     made.answer = async (accept) =>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { amount, count, currency, id, time } from './basics.js';
 import { briefCoop } from './coops.js';
+import { recentTakings } from './earnings.js';
 import { driverProfile } from './members.js';
 import { person } from './people.js';
 
@@ -35,6 +36,7 @@ export const deletionRequest = z
     status: z.enum(['open', 'done']),
     daysLeft: count,
     debt: z.object({ amount, currency }).nullable(),
+    takings: recentTakings.optional().describe('For the admin, if the person was a member'),
     createdAt: time,
   })
   .meta({ id: 'DeletionRequest' });

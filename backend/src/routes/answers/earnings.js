@@ -1,33 +1,60 @@
 import { z } from 'zod';
 import { amount, count, currency, day, id, time } from './basics.js';
-import { paymentStatus } from './payments.js';
+import { memberNumber } from './members.js';
+import { ridePayment } from './payments.js';
+import { receiptNumber } from './receipts.js';
 import { rideStatus } from './rides.js';
 
-const trip = z.object({
-  id,
-  endedAt: time,
-  status: rideStatus,
-  pickupLabel: z.string().nullable(),
-  dropLabel: z.string().nullable(),
-  paymentStatus,
+const totals = z.object({
+  trips: count,
+  collected: amount.describe('The money that moved: payments less refunds'),
+  unpaid: amount.describe('What the week’s rides still owed at its end'),
+  refunded: amount,
+  writtenOff: amount,
+});
+
+const week = totals.extend({ start: day });
+
+const trip = ridePayment
+  .pick({
+    paymentStatus: true,
+    amountCollected: true,
+    amountRefunded: true,
+    amountWrittenOff: true,
+  })
+  .extend({
+    id,
+    receiptNumber,
+    endedAt: time,
+    status: rideStatus,
+    pickupLabel: z.string().nullable(),
+    dropLabel: z.string().nullable(),
+    amount,
+  });
+
+const correction = z.object({
+  number: count,
+  bookedAt: time,
+  kind: z.enum(['fare', 'fee', 'payment', 'refund', 'write_off', 'chargeback']),
   amount,
+  rideId: id,
+  receiptNumber,
+  rideEndedAt: time,
 });
 
 export const earnings = z.object({
   currency,
   timezone: z.string(),
-  today: z.object({ total: amount, trips: count }),
-  week: z.object({ start: day, total: amount, trips: count, unpaid: amount }),
+  today: z.object({ date: day, endsAt: time, total: amount, trips: count }),
+  week: week.extend({ total: amount.describe('Collected plus unpaid') }),
   trips: z.array(trip),
+  corrections: z.array(correction),
 });
 
-const memberTotal = z.object({
-  userId: id,
-  name: z.string(),
-  trips: count,
-  collected: amount,
-  unpaid: amount,
-  refunded: amount,
+export const memberTotals = z.object({
+  weekStart: day,
+  currency,
+  members: z.array(totals.extend({ userId: id, memberNumber, name: z.string() })),
 });
 
-export const memberTotals = z.object({ weekStart: day, currency, members: z.array(memberTotal) });
+export const recentTakings = z.object({ memberNumber, currency, thisWeek: week, lastWeek: week });

@@ -4,6 +4,8 @@ import { person, vehicle } from './people.js';
 
 const status = z.enum(['pending', 'approved', 'rejected', 'suspended']);
 
+export const memberNumber = z.int().nullable().describe('Given at the first approval');
+
 export const driverProfile = z
   .object({
     userId: id,
@@ -28,5 +30,5 @@ const decision = z.object({
 });
 
 export const member = driverProfile
-  .extend({ ...person.omit({ id: true }).shape, decisions: z.array(decision) })
+  .extend({ ...person.omit({ id: true }).shape, memberNumber, decisions: z.array(decision) })
   .meta({ id: 'Member' });

@@ -30,6 +30,7 @@ export const ridePayment = z.object({
   amountDue: amount.nullable(),
   amountCollected: amount,
   amountRefunded: amount,
+  amountWrittenOff: amount,
   amountOwed: amount,
   card: chargedCard.nullable(),
   charges: z.array(charge),

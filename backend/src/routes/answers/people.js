@@ -13,5 +13,6 @@ export const person = z.object({
 export const vehicle = z.object({
   vehicleMake: z.string(),
   vehicleModel: z.string(),
+  vehicleColour: z.string().nullish(),
   plate: z.string(),
 });

@@ -6,6 +6,7 @@ import { fareLine, fareRange, rates } from './fares.js';
 import { ridePayment } from './payments.js';
 import { person, vehicle } from './people.js';
 import { rideRating } from './ratings.js';
+import { rideAdjustments, rideReceipt } from './receipts.js';
 
 export const rideStatus = z.enum(Object.values(RIDE));
 
@@ -15,7 +16,7 @@ const parties = z.object({
   riderId: id,
   rider: person,
   driverId: id.nullable(),
-  driver: person.extend(vehicle.partial().shape).nullable().describe('With a vehicle under way'),
+  driver: person.extend(vehicle.partial().shape).nullable().describe('With that ride’s vehicle'),
 });
 
 /** The places are null once the rider's data is deleted. */
@@ -82,6 +83,8 @@ export const wholeRide = z
     ...price.shape,
     ...progress.shape,
     ...ridePayment.shape,
+    ...rideReceipt.shape,
+    ...rideAdjustments.partial().shape,
     ...rideRating.shape,
     ...forAdmins.partial().shape,
   })

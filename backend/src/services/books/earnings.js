@@ -1,67 +1,58 @@
 import { dayOf, localDate, weekOf } from '../coops/calendar.js';
 import { newestFirst } from '../paging.js';
 import { pick } from '../pick.js';
+import { entriesIn, openBooks, totalsOfMember } from './totals.js';
 
-const NOTHING = { trips: 0, collected: 0, unpaid: 0, refunded: 0 };
+const TRIP_FIELDS = `id endedAt status pickupLabel dropLabel receiptNumber
+  paymentStatus amountCollected amountRefunded amountWrittenOff`.split(/\s+/);
 
-/** Each driver's sums for a span. `collected` is net of refunds, and a refund forgives a debt. */
-const takings = (db, coopId, { from, until }, driverId = null) => db.$queryRaw`
-  SELECT "driverId" AS "userId",
-    (count(*) FILTER (WHERE status = 'completed'))::int AS trips,
-    sum("amountCollected" - "amountRefunded")::float8 AS collected,
-    sum(CASE WHEN "refundReason" IS NULL THEN "amountDue" - "amountCollected" ELSE 0 END)::float8 AS unpaid,
-    sum("amountRefunded")::float8 AS refunded
-  FROM "Ride"
-  WHERE "coopId" = ${coopId}::uuid AND "endedAt" >= ${from} AND "endedAt" < ${until}
-    AND "amountDue" > 0 AND (${driverId}::uuid IS NULL OR "driverId" = ${driverId}::uuid)
-  GROUP BY "driverId"`;
+/** A member's total is what the admin sees as collected, plus what is unpaid. */
+const withTotal = (totals) => ({ ...totals, total: totals.collected + totals.unpaid });
 
-const TRIP_FIELDS = ['id', 'endedAt', 'status', 'pickupLabel', 'dropLabel', 'paymentStatus'];
+/** With a week, the rides that were first entered in it. Without, all of them. */
+async function tripsOf(books, driverId, week, page) {
+  const { db, coopId, trialEntries } = books;
+  const entered = week
+    ? { ...entriesIn(books, week, driverId), kind: { in: ['fare', 'fee'] }, isCorrection: false }
+    : { number: { gt: trialEntries } };
+  const rides = await db.ride.findMany({
+    ...newestFirst({ driverId, coopId, entries: { some: entered } }, page),
+    omit: { polyline: true },
+  });
+  return rides.map((ride) => ({ ...pick(ride, TRIP_FIELDS), amount: ride.amountDue }));
+}
 
-/** Gross: fares and cancellation fees, paid or not, in the member's present co-op. */
-export async function showEarnings(ctx, { userId: driverId, coopId }, page) {
-  const { currency, timezone } = await ctx.coops.get(coopId);
-  const date = localDate(ctx.clock.now(), timezone);
-  const thisWeek = weekOf(date, timezone);
+async function correctionsOf(books, driverId, week) {
+  const entries = await books.db.bookEntry.findMany({
+    where: { ...entriesIn(books, week, driverId), isCorrection: true },
+    orderBy: { number: 'desc' },
+    include: { ride: { select: { receiptNumber: true, endedAt: true } } },
+  });
+  return entries.map((entry) => ({
+    ...pick(entry, ['number', 'bookedAt', 'kind', 'amount', 'rideId']),
+    receiptNumber: entry.ride.receiptNumber,
+    rideEndedAt: entry.ride.endedAt,
+  }));
+}
 
-  async function earnedIn(span) {
-    const [{ trips, collected, unpaid } = NOTHING] = await takings(ctx.db, coopId, span, driverId);
-    return { total: collected + unpaid, trips, unpaid };
-  }
-
-  const [today, week, rides] = await Promise.all([
-    earnedIn(dayOf(date, timezone)),
-    earnedIn(thisWeek),
-    ctx.db.ride.findMany({
-      ...newestFirst({ driverId, coopId, amountDue: { gt: 0 } }, page),
-      omit: { polyline: true },
-    }),
+/** In the member's present co-op: today, and the week that has the date `week` in it. */
+export async function showEarnings(ctx, { userId, coopId }, { week: date, ...page }) {
+  const books = await openBooks(ctx, coopId);
+  const { currency, timezone } = books;
+  const day = dayOf(localDate(ctx.clock.now(), timezone), timezone);
+  const week = date ? weekOf(date, timezone) : books.thisWeek;
+  const [inDay, inWeek, trips, corrections] = await Promise.all([
+    totalsOfMember(books, day, userId),
+    totalsOfMember(books, week, userId),
+    tripsOf(books, userId, date && week, page),
+    correctionsOf(books, userId, week),
   ]);
   return {
     currency,
     timezone,
-    today: pick(today, ['total', 'trips']),
-    week: { start: thisWeek.start, ...week },
-    trips: rides.map((ride) => ({ ...pick(ride, TRIP_FIELDS), amount: ride.amountDue })),
+    today: { date: day.start, endsAt: day.until, ...pick(withTotal(inDay), ['total', 'trips']) },
+    week: { start: week.start, ...withTotal(inWeek) },
+    trips,
+    corrections,
   };
-}
-
-const namesOf = (db, where) => db.user.findMany({ where, select: { id: true, name: true } });
-
-/** The week that has `date` in it: every approved member, and anyone else who drove then. */
-export async function memberTotals(ctx, coopId, date) {
-  const { currency, timezone } = await ctx.coops.get(coopId);
-  const week = weekOf(date ?? localDate(ctx.clock.now(), timezone), timezone);
-  const [rows, people] = await Promise.all([
-    takings(ctx.db, coopId, week),
-    namesOf(ctx.db, { coopId, driver: { status: 'approved' } }),
-  ]);
-  const sums = new Map(rows.map((row) => [row.userId, row]));
-  const approved = new Set(people.map(({ id }) => id));
-  const others = [...sums.keys()].filter((id) => !approved.has(id));
-  if (others.length > 0) people.push(...(await namesOf(ctx.db, { id: { in: others } })));
-  const members = people
-    .map(({ id, name }) => ({ userId: id, name, ...NOTHING, ...sums.get(id) }))
-    .sort((a, b) => b.collected - a.collected || a.name.localeCompare(b.name));
-  return { weekStart: week.start, currency, members };
 }

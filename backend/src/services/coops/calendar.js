@@ -20,3 +20,5 @@ export function weekOf(date, zone) {
   const day = Temporal.PlainDate.from(date);
   return span(day.subtract({ days: day.dayOfWeek - 1 }), 7, zone);
 }
+
+export const weekAround = (time, zone) => weekOf(localDate(time, zone), zone);

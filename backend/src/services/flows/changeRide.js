@@ -1,4 +1,5 @@
 import { EVENT } from '../../../../common/events.js';
+import { recordTakings } from '../books/record.js';
 import { lockRide } from '../rides/moves.js';
 import { loadRide, viewRide } from '../rides/views.js';
 
@@ -13,7 +14,8 @@ async function announce(ctx, before, after) {
 
 /**
  * The only way to change a ride. `work(change)` runs in a transaction with the ride locked, where
- * `change` is `{ tx, ride, now, afterCommit }`, and the apps are told after the commit.
+ * `change` is `{ tx, ride, now, afterCommit }`, and the apps are told after the commit. Whatever
+ * it does to the ride's amounts is entered in the books, in the same transaction.
  *
  * `change` has no `ctx`, so the work cannot reach the outer database client, the sockets or the
  * processor. What needs those goes in `afterCommit((ctx) => …)`.
@@ -24,7 +26,9 @@ export async function changeRide(ctx, rideId, work) {
   let before;
   const result = await ctx.db.$transaction(async (tx) => {
     before = await lockRide(tx, rideId);
-    return work(Object.assign(change, { tx, ride: before, now: ctx.clock.now() }));
+    const outcome = await work(Object.assign(change, { tx, ride: before, now: ctx.clock.now() }));
+    await recordTakings(change, before);
+    return outcome;
   });
   if (change.ride !== before) effects.unshift(() => announce(ctx, before, change.ride));
   // The change is made, so a failure from here on must not be reported as if it were not.

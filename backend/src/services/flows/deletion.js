@@ -2,6 +2,7 @@ import { DAY, DELETION_DAYS } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { withUserLocked } from '../accounts/locks.js';
 import { deleteSessions } from '../accounts/sessions.js';
+import { recentTakings } from '../books/memberTotals.js';
 import { DEADLINE, schedule, unschedule } from '../deadlines/schedule.js';
 import { newestFirst } from '../paging.js';
 import { discardCard } from '../payments/cards.js';
@@ -26,6 +27,12 @@ function viewRequest(ctx, request) {
     debt: unpaid ? { amount: amountOwed(unpaid), currency: unpaid.currency } : null,
   };
 }
+
+/** The admin also sees what a member took lately, while there is still a name to pay it to. */
+const viewForAdmin = async (ctx, coopId, request) => ({
+  ...viewRequest(ctx, request),
+  takings: await recentTakings(ctx, coopId, request.userId),
+});
 
 async function assertNoRide(tx, userId, message) {
   // Going offline first locks the profile, so that no offer is accepted after the count.
@@ -86,7 +93,7 @@ export async function listOpenDeletions(ctx, coopId, page) {
     ...newestFirst({ status: 'open', ...handledBy(coopId) }, page),
     include: WITH_PERSON,
   });
-  return requests.map((request) => viewRequest(ctx, request));
+  return Promise.all(requests.map((request) => viewForAdmin(ctx, coopId, request)));
 }
 
 export async function markDeletionDone(ctx, coopId, id) {
@@ -99,5 +106,5 @@ export async function markDeletionDone(ctx, coopId, id) {
     const message = 'All but their cards is deleted. Those go once the card service answers again.';
     throw new Refusal(error.status, error.code, message);
   });
-  return viewRequest(ctx, await find());
+  return viewForAdmin(ctx, coopId, await find());
 }

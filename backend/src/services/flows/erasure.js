@@ -34,12 +34,17 @@ export async function erasePerson(tx, userId, deletedAt) {
 
   const nextVersion = { version: { increment: 1 } };
   await tx.ride.updateMany({ where: { riderId: userId }, data: { ...NO_PLACES, ...nextVersion } });
+  await tx.ride.updateMany({
+    where: { driverId: userId },
+    data: { vehicle: DbNull, ...nextVersion },
+  });
   await tx.paymentOperation.updateMany({
     where: { ride: { riderId: userId } },
     data: { brand: 'Card', last4: '····' },
   });
   for (const theirs of [{ riderId: userId }, { driverId: userId }]) {
     await tx.rating.updateMany({ where: { ride: theirs }, data: { comment: null } });
+    await tx.adjustment.updateMany({ where: { ride: theirs }, data: { reason: DELETED_REASON } });
     await tx.ride.updateMany({
       where: { ...theirs, refundReason: { not: null } },
       data: { refundReason: DELETED_REASON, ...nextVersion },

@@ -3,9 +3,10 @@ import { SECOND } from '../../../../common/rules.js';
 import { markIdle, noteAnswer, noteMissedOffer, reserveDriver } from '../dispatch/availability.js';
 import { closeOpenOffer, closeLapsedOffer } from '../dispatch/offers.js';
 import { continueSearch, scheduleSearchEnd, stopSearch } from '../dispatch/search.js';
+import { orderRefund, withdrawRefunds, writeOffDebt } from '../payments/adjustments.js';
 import * as ledger from '../payments/ledger.js';
 import { askProcessor } from '../payments/processor.js';
-import { orderDebtPayment, orderRefund } from '../payments/settlement.js';
+import { orderDebtPayment } from '../payments/settlement.js';
 import { stopWatchingForAbandonment, watchForAbandonment } from '../rides/abandonment.js';
 import { bindDestination } from '../rides/destination.js';
 import * as moves from '../rides/moves.js';
@@ -127,8 +128,14 @@ export async function riderPaysDebt(change, paymentMethodId) {
 }
 
 /** A refund is the admin's answer to a review, so it closes that too. */
-export async function adminRefunded(change, reason) {
-  await orderRefund(change, reason);
+export async function adminRefunded(change, order) {
+  await orderRefund(change, order);
+  await closeReview(change);
+  await paymentNeeded(change);
+}
+
+export async function adminWroteOff(change, order) {
+  await writeOffDebt(change, order);
   await closeReview(change);
   await paymentNeeded(change);
 }
@@ -170,7 +177,10 @@ async function holdDeclined(change) {
   await rideCancelled(change, { cancelledBy: 'system', endReason: 'card_declined' });
 }
 
-const refundDeclined = (change) => flagForReview(change, 'refund_declined');
+async function refundDeclined(change) {
+  await withdrawRefunds(change);
+  await flagForReview(change, 'refund_declined');
+}
 
 /** Returns the operation to send, which is committed first, or nothing when all is settled. */
 async function nextPaymentStep(change) {

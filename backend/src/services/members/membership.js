@@ -3,6 +3,7 @@ import { findAccount, leaveAccountNews } from '../accounts/fromCommands.js';
 import { publicPerson } from '../accounts/users.js';
 import { newestFirst } from '../paging.js';
 import { pick } from '../pick.js';
+import { nameInBooks, numberMember } from './numbers.js';
 import { lockDriver, viewDriver } from './profile.js';
 
 /** Returns whether anything changed. */
@@ -44,14 +45,19 @@ async function loadMembers(db, coopId, query) {
   const profiles = await db.driverProfile.findMany({
     ...query,
     include: {
-      user: true,
+      user: { include: { memberNumbers: { where: { coopId } } } },
       // What another co-op once decided about them is not this one's to read.
       decisions: { where: { coopId }, orderBy: { id: 'desc' }, include: { by: true } },
     },
   });
   return profiles.map((profile) => {
     const { id, ...person } = publicPerson(profile.user);
-    return { ...viewDriver(profile), ...person, decisions: profile.decisions.map(viewDecision) };
+    return {
+      ...viewDriver(profile),
+      ...person,
+      ...nameInBooks(profile.user),
+      decisions: profile.decisions.map(viewDecision),
+    };
   });
 }
 
@@ -87,6 +93,7 @@ export async function recordDecision(
       offlineReason: status === 'suspended' ? 'suspended' : null,
     },
   });
+  if (approved) await numberMember(tx, coopId, userId);
   await tx.memberDecision.create({
     data: { userId, coopId, status, reason, licenceChecked: approved, ...made },
   });

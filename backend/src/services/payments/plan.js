@@ -10,21 +10,28 @@ const payments = (operations) => succeeded(operations, 'capture', 'charge');
 
 const sameCard = ({ cardId, brand, last4 }) => ({ cardId, brand, last4 });
 
-function unrefundedPayment(operations) {
-  const refunded = succeeded(operations, 'refund').map(({ targetRef }) => targetRef);
-  return payments(operations).find(({ ref }) => !refunded.includes(ref));
+/** A refund acts on one payment, so a larger one takes several operations. */
+function nextRefund(ride, operations) {
+  const refunds = succeeded(operations, 'refund');
+  const ordered = ride.refundOrdered - total(refunds);
+  const leftOf = ({ amount, ref }) =>
+    amount - total(refunds.filter(({ targetRef }) => targetRef === ref));
+  const payment = ordered > 0 && payments(operations).find((paid) => leftOf(paid) > 0);
+  if (!payment) return undefined;
+  const amount = Math.min(ordered, leftOf(payment));
+  return { kind: 'refund', amount, targetRef: payment.ref, ...sameCard(payment) };
 }
 
-export function nextRefund(operations) {
-  const payment = unrefundedPayment(operations);
-  return (
-    payment && {
-      kind: 'refund',
-      amount: payment.amount,
-      targetRef: payment.ref,
-      ...sameCard(payment),
-    }
-  );
+/** A payment that was under way when its debt was forgiven undoes the write-off, and goes back. */
+function amountsOf(ride, operations) {
+  const amountCollected = total(payments(operations));
+  const overpaid = Math.max(0, -amountOwed({ ...ride, amountCollected }));
+  return {
+    amountCollected,
+    amountRefunded: total(succeeded(operations, 'refund')),
+    amountWrittenOff: ride.amountWrittenOff - overpaid,
+    refundOrdered: ride.refundOrdered + overpaid,
+  };
 }
 
 /** Call it only when no operation is pending. Returns nothing when the ride needs nothing. */
@@ -33,7 +40,8 @@ export function nextOperation(ride, operations) {
   if (!ride.endedAt || !hold) return undefined;
   const tried = (kind) => operations.some((operation) => operation.kind === kind);
   const captured = succeeded(operations, 'capture').length > 0;
-  const owed = amountOwed({ ...ride, amountCollected: total(payments(operations)) });
+  const current = { ...ride, ...amountsOf(ride, operations) };
+  const owed = amountOwed(current);
   const onHold = { targetRef: hold.ref, ...sameCard(hold) };
 
   if (!tried('capture') && !tried('void') && owed > 0) {
@@ -43,10 +51,7 @@ export function nextOperation(ride, operations) {
   // Processors capture no more than the hold, so any rest is a payment of its own.
   if (captured && !tried('charge') && owed > 0)
     return { kind: 'charge', amount: owed, ...sameCard(hold) };
-  // A declined refund waits for the admin to order it again.
-  const last = operations.at(-1);
-  const refundDeclined = last.kind === 'refund' && last.status === 'declined';
-  return ride.refundReason && !refundDeclined ? nextRefund(operations) : undefined;
+  return nextRefund(current, operations);
 }
 
 function statusOf(ride, operations) {
@@ -60,15 +65,12 @@ function statusOf(ride, operations) {
   }
   if (ride.amountCollected > ride.amountRefunded) return 'captured';
   if (working) return 'authorized';
-  return ride.refundReason ? 'refunded' : 'voided';
+  return ride.amountRefunded > 0 ? 'refunded' : 'voided';
 }
 
 /** The ride's payment columns, as its ledger has them. */
 export function paymentState(ride, operations) {
-  const amounts = {
-    amountCollected: total(payments(operations)),
-    amountRefunded: total(succeeded(operations, 'refund')),
-  };
+  const amounts = amountsOf(ride, operations);
   return {
     ...amounts,
     paymentStatus: statusOf({ ...ride, ...amounts }, operations),

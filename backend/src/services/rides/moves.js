@@ -3,6 +3,7 @@ import { DbNull } from '../../config/database.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { quotedTerms } from '../fares/quotes.js';
 import { pick } from '../pick.js';
+import { vehicleOfDriver } from './receipt.js';
 
 /** Every way that a ride's status can change. */
 const MOVES = {
@@ -74,8 +75,10 @@ function moveRide(change, move, data) {
   return updateRide(change, { ...data, status: MOVES[move].to });
 }
 
-export const assignDriver = (change, driverId) =>
-  moveRide(change, 'accept', { driverId, acceptedAt: new Date(change.now) });
+export async function assignDriver(change, driverId) {
+  const vehicle = await vehicleOfDriver(change.tx, driverId);
+  await moveRide(change, 'accept', { driverId, vehicle, acceptedAt: new Date(change.now) });
+}
 
 export const markArrived = (change, tappedAt) =>
   moveRide(change, 'arrive', { arrivedAt: new Date(tappedAt) });
@@ -87,6 +90,7 @@ export const returnToSearch = (change) =>
   moveRide(change, 'redispatch', {
     redispatched: true,
     driverId: null,
+    vehicle: DbNull,
     searchStartedAt: new Date(change.now),
     acceptedAt: null,
     arrivedAt: null,

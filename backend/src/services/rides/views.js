@@ -1,4 +1,4 @@
-import { RIDE, dropPointOf, isTracked, meetingPointOf } from '../../../../common/rides.js';
+import { RIDE, dropPointOf, meetingPointOf } from '../../../../common/rides.js';
 import { FREE_CANCEL_MS, RATING_WINDOW_MS } from '../../../../common/rules.js';
 import { notFound } from '../../refusal.js';
 import { publicPerson } from '../accounts/users.js';
@@ -6,6 +6,7 @@ import { briefCoop } from '../coops/directory.js';
 import { priceFinishedTrip, priceTrip, rangeOfRide } from '../fares/pricing.js';
 import { pick } from '../pick.js';
 import { amountOwed } from './debt.js';
+import { viewAdjustments, viewReceipt } from './receipt.js';
 
 const SHOWN_FIELDS = `
   id version status riderId driverId coopId currency rates polyline hasToll
@@ -13,7 +14,7 @@ const SHOWN_FIELDS = `
   quotedKm quotedMin quotedFare actualKm actualMin finalFare distanceSource
   cancelledBy endReason redispatched destinationChanged
   requestedAt searchStartedAt acceptedAt arrivedAt startedAt completedAt endedAt
-  paymentStatus amountDue amountCollected amountRefunded`
+  paymentStatus amountDue amountCollected amountRefunded amountWrittenOff`
   .trim()
   .split(/\s+/);
 
@@ -24,9 +25,10 @@ export async function loadRides(ctx, query) {
     omit: { liveRoute: true, ...query.omit },
     include: {
       rider: true,
-      driver: { include: { driver: true } },
+      driver: true,
       operations: { orderBy: { step: 'asc' } },
       ratings: true,
+      adjustments: { orderBy: [{ createdAt: 'asc' }, { id: 'asc' }], include: { by: true } },
     },
   });
   return Promise.all(
@@ -55,15 +57,6 @@ function linesOf(ride) {
   if (ride.status !== RIDE.completed)
     return ride.amountDue ? [{ kind: 'cancel_fee', amount: ride.amountDue }] : [];
   return priceFinishedTrip(ride, { km: ride.actualKm, minutes: ride.actualMin }).lines;
-}
-
-function driverOf(ride) {
-  // A member may change vehicles later, so only a ride under way can vouch for one.
-  const vehicle = isTracked(ride) ? ride.driver.driver : {};
-  return {
-    ...publicPerson(ride.driver),
-    ...pick(vehicle, ['vehicleMake', 'vehicleModel', 'plate']),
-  };
 }
 
 const pendingDestination = ({ id, dropLabel, dropLat, dropLng, fare, km, minutes }) => ({
@@ -115,6 +108,8 @@ export function viewRide(ctx, ride, viewer) {
     ...cancelTerms(ride),
     ...(isRider || isAdmin ? paymentDetails(ride) : NO_PAYMENT_DETAILS),
     ...(isAdmin && pick(ride, ['reviewReasons', 'needsReview', 'refundReason'])),
+    ...(isAdmin && viewAdjustments(ride)),
+    ...viewReceipt(ride),
     serverTime,
     coop: briefCoop(ride.coop),
     fareRange: rangeOfRide(ride),
@@ -122,7 +117,7 @@ export function viewRide(ctx, ride, viewer) {
     amountOwed: amountOwed(ride),
     pendingDestination: ride.pendingQuote && pendingDestination(ride.pendingQuote),
     rider: publicPerson(ride.rider),
-    driver: ride.driver && driverOf(ride),
+    driver: ride.driver && { ...publicPerson(ride.driver), ...ride.vehicle },
     myRating: myRating ? pick(myRating, ['stars', 'comment']) : null,
     rateUntil: ride.completedAt && new Date(+ride.completedAt + RATING_WINDOW_MS),
   };

@@ -1,11 +1,9 @@
 import { isActive } from '../../../../../common/rides.js';
 import { Refusal } from '../../../refusal.js';
-import { operationsOf } from '../../payments/ledger.js';
 import { rideOfCoop } from '../../rides/coopRides.js';
 import { refusalForStatus } from '../../rides/moves.js';
 import { closeReview } from '../../rides/review.js';
 import { changeRide } from '../changeRide.js';
-import { adminRefunded } from '../ride.js';
 import { endStuckRide } from './stuckRides.js';
 
 // What a co-op's admin does with its rides.
@@ -13,15 +11,6 @@ import { endStuckRide } from './stuckRides.js';
 export async function markReviewed(ctx, coopId, id) {
   await rideOfCoop(ctx, coopId, id);
   await changeRide(ctx, id, closeReview);
-}
-
-export async function refundAsAdmin(ctx, coopId, id, { reason }) {
-  await rideOfCoop(ctx, coopId, id);
-  await changeRide(ctx, id, (change) => adminRefunded(change, reason));
-  const last = (await operationsOf(ctx.db, id)).at(-1);
-  if (last.kind === 'refund' && last.status === 'declined') {
-    throw new Refusal(402, 'refund_declined', 'The card service declined the refund.');
-  }
 }
 
 export async function endAsAdmin(ctx, coopId, id) {

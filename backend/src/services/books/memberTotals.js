@@ -1,0 +1,48 @@
+import { weekAround, weekOf } from '../coops/calendar.js';
+import { memberOf, nameInBooks } from '../members/numbers.js';
+import { NOTHING, openBooks, sumEntries, totalsOfMember } from './totals.js';
+
+/** All who have, or once had, a number in the co-op, or are approved to drive for it. */
+export async function membersOf({ db, coopId }) {
+  const find = (where) => db.user.findMany({ where, select: memberOf(coopId) });
+  const [numbered, approved] = await Promise.all([
+    db.memberNumber.findMany({ where: { coopId }, select: { user: { select: memberOf(coopId) } } }),
+    find({ coopId, driver: { status: 'approved' } }),
+  ]);
+  const entry = (user, isApproved) => [user.id, { ...nameInBooks(user), isApproved }];
+  return new Map([
+    ...numbered.map(({ user }) => entry(user, false)),
+    ...approved.map((user) => entry(user, true)),
+  ]);
+}
+
+/** The week that has `date` in it: every approved member, and anyone else with an entry in it. */
+export async function memberTotals(ctx, coopId, date) {
+  const books = await openBooks(ctx, coopId);
+  const week = date ? weekOf(date, books.timezone) : books.thisWeek;
+  const [totals, people] = await Promise.all([sumEntries(books, week), membersOf(books)]);
+  const members = [...people.values()]
+    .filter(({ userId, isApproved }) => isApproved || totals.has(userId))
+    .map(({ isApproved, ...member }) => ({ ...member, ...(totals.get(member.userId) ?? NOTHING) }))
+    .sort((a, b) => b.collected - a.collected || a.name.localeCompare(b.name));
+  return { weekStart: week.start, currency: books.currency, members };
+}
+
+/** What may still be due to someone who is leaving, or nothing if they never were a member. */
+export async function recentTakings(ctx, coopId, userId) {
+  const member = await ctx.db.memberNumber.findUnique({
+    where: { coopId_userId: { coopId, userId } },
+  });
+  if (!member) return undefined;
+  const books = await openBooks(ctx, coopId);
+  const inWeek = async (week) => ({
+    start: week.start,
+    ...(await totalsOfMember(books, week, userId)),
+  });
+  return {
+    memberNumber: member.number,
+    currency: books.currency,
+    thisWeek: await inWeek(books.thisWeek),
+    lastWeek: await inWeek(weekAround(books.thisWeek.from - 1, books.timezone)),
+  };
+}

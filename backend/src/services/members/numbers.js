@@ -1,0 +1,24 @@
+/** Gives a member the co-op's next number, unless they have one. */
+export async function numberMember(tx, coopId, userId) {
+  const findNumber = () =>
+    tx.memberNumber.findUnique({ where: { coopId_userId: { coopId, userId } } });
+  if (await findNumber()) return;
+  await tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtext(${`member numbers ${coopId}`}))`;
+  if (await findNumber()) return;
+  const { _max } = await tx.memberNumber.aggregate({ where: { coopId }, _max: { number: true } });
+  await tx.memberNumber.create({ data: { coopId, userId, number: (_max.number ?? 0) + 1 } });
+}
+
+/** The `select` that reads a person as a co-op's books name them, for `nameInBooks`. */
+export const memberOf = (coopId) => ({
+  id: true,
+  name: true,
+  memberNumbers: { where: { coopId } },
+});
+
+/** The number is null for someone whom the co-op has never approved. */
+export const nameInBooks = ({ id, name, memberNumbers }) => ({
+  userId: id,
+  memberNumber: memberNumbers[0]?.number ?? null,
+  name,
+});

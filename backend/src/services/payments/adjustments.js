@@ -1,0 +1,88 @@
+import { formatMoney } from '../../../../common/money.js';
+import { MINUTE } from '../../../../common/rules.js';
+import { Refusal } from '../../refusal.js';
+import { amountOwed, amountRefundable } from '../rides/debt.js';
+import { updateRide } from '../rides/moves.js';
+
+// Refunds and write-offs. An order is `{ reason, byUserId, amount?, key? }`.
+
+/** Without a key, the same refund ordered again this soon is taken for a double tap. */
+const DOUBLE_TAP_MS = MINUTE;
+
+function assertCharged(ride, doing) {
+  if (!ride.endedAt) throw new Refusal(409, 'ride_active', `End the ride before ${doing}.`);
+  if (!ride.amountDue) throw new Refusal(409, 'nothing_charged', 'This ride cost nothing.');
+}
+
+const noteAdjustment = ({ tx, ride, now }, adjustment) =>
+  tx.adjustment.create({ data: { ...adjustment, rideId: ride.id, createdAt: new Date(now) } });
+
+/** Forgives all that the rider still owes, if anything. */
+export async function writeOffDebt(change, { reason, byUserId }) {
+  const { ride } = change;
+  assertCharged(ride, 'writing it off');
+  const amount = amountOwed(ride);
+  if (amount === 0) return;
+  await noteAdjustment(change, { kind: 'write_off', amount, reason, byUserId });
+  await updateRide(change, { amountWrittenOff: ride.amountWrittenOff + amount });
+}
+
+async function isRepeat({ tx, ride, now }, { amount, reason, key }) {
+  const earlier = await tx.adjustment.findFirst({
+    where: {
+      rideId: ride.id,
+      kind: 'refund',
+      isDeclined: false,
+      ...(key ? { key } : { amount, reason }),
+    },
+    orderBy: { refundGoal: 'desc' },
+  });
+  if (!earlier) return false;
+  if (earlier.amount !== amount) {
+    const made = formatMoney(earlier.amount, ride.currency);
+    throw new Refusal(409, 'already_refunded', `This refund was already made, for ${made}.`);
+  }
+  const isOnItsWay = earlier.refundGoal > ride.amountRefunded;
+  return Boolean(key) || isOnItsWay || now - earlier.createdAt < DOUBLE_TAP_MS;
+}
+
+async function addRefund(change, order) {
+  const refundOrdered = change.ride.refundOrdered + order.amount;
+  await noteAdjustment(change, { ...order, kind: 'refund', refundGoal: refundOrdered });
+  await updateRide(change, { refundOrdered, refundReason: order.reason });
+}
+
+async function refundPart(change, order) {
+  if (await isRepeat(change, order)) return;
+  const refundable = amountRefundable(change.ride);
+  if (order.amount > refundable) {
+    const message = refundable
+      ? `At most ${formatMoney(refundable, change.ride.currency)} can be refunded.`
+      : 'Nothing that was paid is left to refund.';
+    throw new Refusal(409, 'over_payment', message, { field: 'amount', refundable });
+  }
+  await addRefund(change, order);
+}
+
+async function refundAll(change, order) {
+  await writeOffDebt(change, order);
+  const amount = amountRefundable(change.ride);
+  if (amount > 0) await addRefund(change, { ...order, amount });
+  if (!change.ride.refundReason) await updateRide(change, { refundReason: order.reason });
+}
+
+/** Without an amount, it gives back all that was paid and forgives what was not. */
+export function orderRefund(change, order) {
+  assertCharged(change.ride, 'refunding it');
+  return order.amount === undefined ? refundAll(change, order) : refundPart(change, order);
+}
+
+/** After a decline, all that has not gone back waits for the admin to order it again. */
+export async function withdrawRefunds(change) {
+  const { id: rideId, amountRefunded } = change.ride;
+  await change.tx.adjustment.updateMany({
+    where: { rideId, refundGoal: { gt: amountRefunded } },
+    data: { isDeclined: true },
+  });
+  await updateRide(change, { refundOrdered: amountRefunded });
+}
