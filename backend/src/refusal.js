@@ -18,6 +18,11 @@ export const notFound = (what) => new Refusal(404, 'not_found', `That ${what} wa
 export function parseOrRefuse(schema, input) {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
+  const unknown = result.error.issues.find(({ code }) => code === 'unrecognized_keys');
+  if (unknown) {
+    const field = [...unknown.path, unknown.keys[0]].join('.');
+    throw new Refusal(400, 'invalid', `This request has no field “${field}”.`, { field });
+  }
   const [{ path, message }] = result.error.issues;
   const field = path.join('.');
   // Our own messages are whole sentences; zod's need the field's name to make sense.

@@ -59,7 +59,7 @@ async function refundPart(change, order) {
     const message = refundable
       ? `At most ${formatMoney(refundable, change.ride.currency)} can be refunded.`
       : 'Nothing that was paid is left to refund.';
-    throw new Refusal(409, 'over_payment', message, { field: 'amount', refundable });
+    throw new Refusal(409, 'over_payment', message, { field: 'amount' });
   }
   await addRefund(change, order);
 }

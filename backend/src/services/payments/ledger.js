@@ -24,14 +24,18 @@ export const scheduleSettlement = ({ tx, ride, now }) =>
 
 export const stopSettlement = ({ tx, ride }) => unschedule(tx, [DEADLINE.payment], ride.id);
 
+/** A ride shows its ledger as card activity, so its version rises and the apps are told. */
+export const ledgerChanged = (change) => updateRide(change, {});
+
 /** Returns false if another process recorded the outcome first. */
-export async function recordOutcome({ tx }, operation, outcome) {
-  const { count } = await tx.paymentOperation.updateMany({
+export async function recordOutcome(change, operation, outcome) {
+  const { count } = await change.tx.paymentOperation.updateMany({
     where: { id: operation.id, status: 'pending' },
     data: outcome.ok
       ? { status: 'succeeded', ref: outcome.ref }
       : { status: 'declined', declineCode: outcome.code ?? 'declined' },
   });
+  if (count > 0) await ledgerChanged(change);
   return count > 0;
 }
 
@@ -45,7 +49,7 @@ export async function planOperation(change) {
   const planned = !operations.some(isPending) && nextOperation(ride, operations);
   if (planned) operations.push(await appendOperation(change, operations, planned));
   const state = paymentState(ride, operations);
-  if (Object.keys(state).some((name) => state[name] !== ride[name]))
+  if (planned || Object.keys(state).some((name) => state[name] !== ride[name]))
     await updateRide(change, state);
   return operations.find(isPending);
 }
