@@ -6,12 +6,15 @@ import { createApp } from './app.js';
 import { Refusal } from './src/refusal.js';
 import { createDeadlinePoll } from './src/services/flows/deadlines.js';
 import { ensureSweep } from './src/services/flows/sweep.js';
+import { offerWaitingRides } from './src/services/flows/waitingRides.js';
 import { waitForPhones } from './src/services/rides/abandonment.js';
 import { attachSockets } from './src/socket/index.js';
 
 const DEADLINE_POLL_MS = 500;
 /** A batch is acknowledged all at once, and a larger one would hold up the pings behind it. */
 const PING_FLUSH_MS = 500;
+/** A net for an offer that a process died before making. */
+const WAITING_SWEEP_MS = 5000;
 const DRAIN_MS = 10_000;
 
 function createHttpServer({ tlsCert, tlsKey }, app) {
@@ -53,6 +56,7 @@ export async function startServer(ctx, { pollDeadlines = true, ...appOptions } =
   const timers = [background.every('store pings', PING_FLUSH_MS, ctx.tracker.flush)];
   if (pollDeadlines) {
     timers.push(background.every('deadlines', DEADLINE_POLL_MS, createDeadlinePoll(ctx)));
+    timers.push(background.every('waiting rides', WAITING_SWEEP_MS, () => offerWaitingRides(ctx)));
   }
 
   async function stop() {

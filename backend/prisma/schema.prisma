@@ -395,8 +395,6 @@ model Ride {
   reviewReasons String[]
   needsReview   Boolean  @default(false)
   reviewOutcome String?
-  /// The admin's answer to those who reported a problem.
-  reviewReply   String?
 
   rider      User               @relation("rider", fields: [riderId], references: [id])
   driver     User?              @relation("driver", fields: [driverId], references: [id])
@@ -444,6 +442,9 @@ model Problem {
   userId    String   @db.Uuid
   text      String
   createdAt DateTime @db.Timestamptz(3)
+  isOpen    Boolean  @default(true)
+  /// What the admin wrote to this person on closing the review.
+  reply     String?
 
   ride Ride @relation(fields: [rideId], references: [id])
 

@@ -15,6 +15,8 @@ class ApiError extends Error {
 
 export const isRefused = (error) => error instanceof ApiError && error.status < 500;
 
+export const unlessRefused = (error) => (isRefused(error) ? null : Promise.reject(error));
+
 /** Resolves with the socket once the server has let it in. */
 export const untilConnected = (socket) =>
   new Promise((resolve, reject) =>

@@ -6,6 +6,7 @@ import { createCodeSenders } from './services/accounts/codeSenders.js';
 import { loadSecret } from './services/accounts/secret.js';
 import { createCoopDirectory } from './services/coops/directory.js';
 import { createEstimators } from './services/fares/estimators.js';
+import { offerWaitingRides } from './services/flows/waitingRides.js';
 import { loadProcessor } from './services/payments/processor.js';
 import { createTracker } from './services/tracking/tracker.js';
 import { createRealtime } from './socket/realtime.js';
@@ -35,7 +36,9 @@ export async function openContext(settings, parts = {}) {
   };
   ctx.coops = createCoopDirectory(ctx);
   ctx.estimators = createEstimators(ctx);
-  ctx.tracker = createTracker(ctx);
+  ctx.tracker = createTracker(ctx, {
+    onIdleMoved: () => ctx.background.run('waiting rides', () => offerWaitingRides(ctx)),
+  });
   try {
     ctx.secret = await loadSecret(ctx);
     ctx.processor = parts.processor ?? (await loadProcessor(ctx));

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { MINUTE } from '../../common/rules.js';
 import { routes } from '../src/routes/index.js';
 import { VEHICLE, addNeighbour, photoForm, picture, uploadPhoto } from './support/coops.js';
 import { DROP, PICKUP } from './support/people.js';
@@ -26,6 +27,18 @@ const card = ({ rider }) => ({ id: rider.card.id });
 async function newDestination({ rider, path }) {
   return { body: { quoteId: (await rider.post(`${path}/destination/quote`, { drop })).id } };
 }
+
+function afterFiveMinutes() {
+  world.tick(5 * MINUTE);
+  return {};
+}
+
+const undecided =
+  (body) =>
+  async ({ ride }) => {
+    await world.db.ride.update({ where: { id: ride.id }, data: { amountUndecided: 100 } });
+    return { body };
+  };
 
 async function code() {
   const contact = `new${world.outbox.length}@example.org`;
@@ -70,6 +83,13 @@ const ROWS = {
   'get /rides/:id': [[401, OK, OK, OK, 404, 404, 404], {}, 'accepted'],
   'get /rides/:id/live': [ITS_PEOPLE, {}, 'accepted'],
   'post /rides/:id/arrive': [ITS_DRIVER, {}, 'accepted'],
+  'delete /rides/:id/arrive': [ITS_DRIVER, {}, 'arrived'],
+  'post /rides/:id/messages': [ITS_PEOPLE, { body: { text: 'Hello' } }, 'accepted'],
+  'get /rides/:id/messages': [ITS_PEOPLE, {}, 'accepted'],
+  'post /rides/:id/no-show': [ITS_DRIVER, afterFiveMinutes, 'arrived'],
+  'post /rides/:id/search-again': [ITS_RIDER, {}, 'accepted'],
+  'post /rides/:id/end': [ITS_RIDER, afterFiveMinutes, 'in_progress'],
+  'post /rides/:id/problem': [ITS_PEOPLE, { body: { text: 'Too fast' } }, 'completed'],
   'post /rides/:id/start': [ITS_DRIVER, {}, 'arrived'],
   'post /rides/:id/complete': [ITS_DRIVER, {}, 'in_progress'],
   'post /rides/:id/cancel': [ITS_PEOPLE, {}, 'accepted'],
@@ -108,6 +128,8 @@ const ROWS = {
   ],
   'post /admin/rides/:id/end': [ITS_ADMIN, {}, 'accepted'],
   'post /admin/rides/:id/reviewed': [ITS_ADMIN, {}, 'completed'],
+  'post /admin/rides/:id/charge': [ITS_ADMIN, undecided({ amount: 100 }), 'completed'],
+  'post /admin/rides/:id/waive': [ITS_ADMIN, undecided({}), 'completed'],
   'get /admin/flagged-ratings': [ADMINS],
   'get /admin/deletions': [ADMINS],
   'post /admin/deletions/:id/done': [

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../common/rules.js';
-import { advanceSearch } from '../src/services/flows/rideActions/offers.js';
+import { changeRide } from '../src/services/flows/changeRide.js';
+import { searchGoesOn } from '../src/services/flows/ride.js';
 import { checkProcessor } from '../src/services/payments/contract.js';
 import { RATES, useWorld } from './support/world.js';
 
@@ -86,7 +87,7 @@ test.each(['timeout', 'lost_reply'])(
 test('a search that runs while the hold is unanswered asks no driver', async () => {
   const [rider, driver] = [await world.rider(), await world.driver()];
   world.fault = () => 'timeout';
-  await advanceSearch(world.ctx, (await rider.request()).id);
+  await changeRide(world.ctx, (await rider.request()).id, searchGoesOn);
   expect(await driver.get('/driver/offer')).toBeNull();
 });
 

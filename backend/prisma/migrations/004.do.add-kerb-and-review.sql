@@ -12,7 +12,6 @@ ADD COLUMN     "note" TEXT,
 ADD COLUMN     "offlineTrip" JSONB,
 ADD COLUMN     "pricedAtStop" BOOLEAN NOT NULL DEFAULT false,
 ADD COLUMN     "reviewOutcome" TEXT,
-ADD COLUMN     "reviewReply" TEXT,
 ADD COLUMN     "waitingSince" TIMESTAMPTZ(3);
 
 -- AlterTable
@@ -37,6 +36,8 @@ CREATE TABLE "Problem" (
     "userId" UUID NOT NULL,
     "text" TEXT NOT NULL,
     "createdAt" TIMESTAMPTZ(3) NOT NULL,
+    "isOpen" BOOLEAN NOT NULL DEFAULT true,
+    "reply" TEXT,
 
     CONSTRAINT "Problem_pkey" PRIMARY KEY ("id")
 );

@@ -9,7 +9,7 @@ import { Refusal } from '../refusal.js';
 import { lockFolder } from './folderLock.js';
 import { migrate } from './migrate.js';
 
-export const { DbNull } = generated.Prisma;
+export const { DbNull, sql } = generated.Prisma;
 
 /** A database that fails over may never close the old connections, so idle ones are probed. */
 export const connectionTo = (connectionString) => ({

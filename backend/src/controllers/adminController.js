@@ -4,7 +4,8 @@ import { decideOnMember } from '../services/flows/membership.js';
 import { listMembers } from '../services/members/membership.js';
 import { listCoopRides } from '../services/rides/coopRides.js';
 import { showRide } from '../services/rides/history.js';
-import * as oversight from '../services/flows/rideActions/oversight.js';
+import * as review from '../services/flows/rideActions/review.js';
+import { endAsAdmin } from '../services/flows/rideActions/stuckRides.js';
 import { listFlaggedRatings } from '../services/ratings/ratings.js';
 
 // The co-op is always the admin's own, never one that the request names.
@@ -23,13 +24,17 @@ export const rides = (ctx, { user, query }) => listCoopRides(ctx, user, query);
 const onOwnRide =
   (action) =>
   async (ctx, { user, params, body }) => {
-    await action(ctx, user.coopId, params.id, body);
+    await action(ctx, user, params.id, body);
     return showRide(ctx, user, params.id);
   };
 
-export const end = onOwnRide(oversight.endAsAdmin);
+export const end = onOwnRide(endAsAdmin);
 
-export const reviewed = onOwnRide(oversight.markReviewed);
+export const reviewed = onOwnRide(review.letChargesStand);
+
+export const charge = onOwnRide(review.confirmCharge);
+
+export const waive = onOwnRide(review.waiveCharge);
 
 export const flagged = (ctx, { user, query }) => listFlaggedRatings(ctx, user.coopId, query);
 

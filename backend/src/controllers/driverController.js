@@ -1,6 +1,7 @@
 import { goOffline, goOnline, takeOver } from '../services/flows/availability.js';
 import { showOpenOffer } from '../services/dispatch/offers.js';
 import { showActiveRide } from '../services/rides/history.js';
+import { keepLatePings } from '../services/tracking/trace.js';
 
 export const setOnline = (ctx, { user, body }) =>
   (body.online ? goOnline : goOffline)(ctx, user.id);
@@ -15,6 +16,7 @@ export async function pings(ctx, { user, body }) {
     showOpenOffer(ctx, user.id),
     showActiveRide(ctx, user),
   ]);
+  if (!ride) await keepLatePings(ctx, user.id, body.pings, body.sentAt);
   const { online, handovers } = user.driver;
   return { offer: openOffer, ride, online, handovers };
 }

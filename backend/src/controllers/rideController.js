@@ -1,15 +1,18 @@
 import { quoteTrip } from '../services/flows/quote.js';
-import { payDebt } from '../services/flows/rideActions/payNow.js';
-import { cancelRide } from '../services/flows/rideActions/cancel.js';
+import { cancelRide, reportNoShow, searchAgain } from '../services/flows/rideActions/cancel.js';
 import {
   acknowledgeDestination,
   proposeDestination,
   quoteNewDestination,
   withdrawDestination,
 } from '../services/flows/rideActions/destination.js';
-import { listRides, showActiveRide, showRide } from '../services/rides/history.js';
+import { payDebt } from '../services/flows/rideActions/payNow.js';
 import { requestRide } from '../services/flows/rideActions/request.js';
-import { applyTap } from '../services/flows/rideActions/taps.js';
+import { endAsRider } from '../services/flows/rideActions/stuckRides.js';
+import { applyTap, takeBackArrival } from '../services/flows/rideActions/taps.js';
+import { reportProblem, sendMessage } from '../services/flows/rideActions/words.js';
+import { listMessages } from '../services/messages/messages.js';
+import { listRides, showActiveRide, showRide } from '../services/rides/history.js';
 import { loadRide, viewRide } from '../services/rides/views.js';
 import { showLive } from '../services/tracking/liveRoute.js';
 
@@ -37,7 +40,22 @@ export const live = (ctx, { user, params }) => showLive(ctx, user.id, params.id)
 export const tap = (name) =>
   thenRide((ctx, userId, id, timing) => applyTap(ctx, userId, id, name, timing));
 
+export const takeBack = thenRide(takeBackArrival);
+
+export const send = (ctx, { user, params, body }) => sendMessage(ctx, user.id, params.id, body);
+
+export const messages = (ctx, { user, params, query }) =>
+  listMessages(ctx.db, user.id, params.id, query);
+
 export const cancel = thenRide(cancelRide);
+
+export const noShow = thenRide(reportNoShow);
+
+export const stillWant = thenRide(searchAgain);
+
+export const end = thenRide(endAsRider);
+
+export const problem = thenRide(reportProblem);
 
 export const pay = thenRide(payDebt);
 

@@ -23,6 +23,12 @@ const decision = z
     error: 'Check their licence and experience before approving.',
   });
 
+const withReply = z.strictObject({
+  reply: text({ what: 'the reply', min: 0, max: MAX_COMMENT_LENGTH })
+    .nullish()
+    .describe('Shown to whoever reported a problem'),
+});
+
 const onRide = (action, route) => ({
   method: 'post',
   path: `/rides/:id/${action}`,
@@ -74,7 +80,21 @@ export const adminRoutes = [
     handle: admin.rides,
   },
   onRide('end', { summary: 'End a ride that is stuck', handle: admin.end }),
-  onRide('reviewed', { summary: 'Let a marked ride’s charges stand', handle: admin.reviewed }),
+  onRide('reviewed', {
+    summary: 'Close a review, and let the ride’s `finalFare` or fee stand as it is shown',
+    body: withReply,
+    handle: admin.reviewed,
+  }),
+  onRide('charge', {
+    summary: 'Charge the ride’s `amountUndecided`, which you send back as `amount`',
+    body: withReply.extend({ amount: z.int().positive() }),
+    handle: admin.charge,
+  }),
+  onRide('waive', {
+    summary: 'Waive the ride’s `amountUndecided`',
+    body: withReply,
+    handle: admin.waive,
+  }),
   {
     method: 'get',
     path: '/flagged-ratings',

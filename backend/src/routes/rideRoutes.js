@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { place, position } from '../../../common/fields.js';
+import { messageText, pickupNote, place, position, problemText } from '../../../common/fields.js';
 import { DRIVER_TAPS } from '../../../common/rides.js';
 import * as ride from '../controllers/rideController.js';
+import { message } from './answers/kerb.js';
 import { quote, tripQuote } from './answers/quotes.js';
 import { rideOrLeftRide, wholeRide } from './answers/rides.js';
 import { live } from './answers/tracking.js';
@@ -39,7 +40,7 @@ export const rideRoutes = [
     path: '/rides',
     access: 'user',
     summary: 'Request the quoted ride; a repeat returns the same ride',
-    body: withQuote.extend(withCard.shape),
+    body: withQuote.extend({ ...withCard.shape, note: pickupNote.nullish() }),
     answer: wholeRide,
     handle: ride.request,
   },
@@ -75,6 +76,44 @@ export const rideRoutes = [
       handle: ride.tap(name),
     }),
   ),
+  onRide('/arrive', {
+    method: 'delete',
+    access: 'driver',
+    summary: 'Take back a mistaken Arrived',
+    handle: ride.takeBack,
+  }),
+  onRide('/messages', {
+    summary: 'Send a message to the other person of a ride under way; an `id` makes a repeat safe',
+    body: z.object({ text: messageText, id: z.uuid().optional() }),
+    answer: message,
+    handle: ride.send,
+  }),
+  onRide('/messages', {
+    method: 'get',
+    summary: 'The messages of a ride under way',
+    query: page,
+    answer: message.array(),
+    handle: ride.messages,
+  }),
+  onRide('/no-show', {
+    access: 'driver',
+    summary: 'Cancel because the rider has not come in five minutes',
+    answer: rideOrLeftRide,
+    handle: ride.noShow,
+  }),
+  onRide('/search-again', {
+    summary: 'After a no-show, say that you still want the ride',
+    handle: ride.stillWant,
+  }),
+  onRide('/end', {
+    summary: 'As the rider, end a trip whose driver has been silent for five minutes',
+    handle: ride.end,
+  }),
+  onRide('/problem', {
+    summary: 'Report a problem with a ride to its co-op',
+    body: z.object({ text: problemText }),
+    handle: ride.problem,
+  }),
   onRide('/cancel', {
     summary: 'Cancel, as the rider or the driver',
     body: z.object({ acceptedFee: z.int().min(0).nullish() }),

@@ -1,7 +1,13 @@
 import { LANDMARKS } from './landmarks.js';
 
 const at = (label) => LANDMARKS.find((landmark) => landmark.label === label);
-const car = (vehicleMake, vehicleModel, plate) => ({ vehicleMake, vehicleModel, plate, seats: 4 });
+const car = (vehicleColour, vehicleMake, vehicleModel, plate) => ({
+  vehicleColour,
+  vehicleMake,
+  vehicleModel,
+  plate,
+  seats: 4,
+});
 const scripted = (name) => ({
   name,
   contact: `${name.toLowerCase().replace(' ', '.')}@scripted.example.org`,
@@ -17,18 +23,18 @@ export const DEMO_ACCOUNTS = [
     role: 'driver',
     name: 'Amir Lund',
     contact: 'driver@example.org',
-    vehicle: car('Volvo', 'V60', 'MLB482'),
+    vehicle: car('Black', 'Volvo', 'V60', 'MLB482'),
   },
   { role: 'admin', name: 'Karin Berg', contact: 'admin@example.org' },
 ];
 
 export const SCRIPTED_DRIVERS = [
-  ['Sara Nilsson', car('Volvo', 'EX40', 'GBG214'), at('Ullevi')],
-  ['Yusuf Demir', car('Toyota', 'Corolla', 'HSN907'), at('Masthugg Church')],
-  ['Elin Holm', car('Kia', 'Niro', 'ELH533'), at('Chalmers University')],
-  ['Daniel Tesfay', car('Polestar', '2', 'DTF061'), at('Backaplan')],
-  ['Ingrid Sand', car('Skoda', 'Octavia', 'ISD778'), at('Mariaplan')],
-  ['Marko Ilic', car('Volkswagen', 'ID.7', 'MKI340'), at('Eriksberg Crane')],
+  ['Sara Nilsson', car('White', 'Volvo', 'EX40', 'GBG214'), at('Ullevi')],
+  ['Yusuf Demir', car('Silver', 'Toyota', 'Corolla', 'HSN907'), at('Masthugg Church')],
+  ['Elin Holm', car('Blue', 'Kia', 'Niro', 'ELH533'), at('Chalmers University')],
+  ['Daniel Tesfay', car('Grey', 'Polestar', '2', 'DTF061'), at('Backaplan')],
+  ['Ingrid Sand', car('Green', 'Skoda', 'Octavia', 'ISD778'), at('Mariaplan')],
+  ['Marko Ilic', car('Red', 'Volkswagen', 'ID.7', 'MKI340'), at('Eriksberg Crane')],
 ].map(([name, vehicle, stand]) => ({ ...scripted(name), role: 'driver', vehicle, stand }));
 
 export const SCRIPTED_RIDERS = ['Noah Ek', 'Leila Haddad', 'Olof Strand', 'Mei Larsson'].map(

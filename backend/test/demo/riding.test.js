@@ -101,3 +101,17 @@ test('a suspended driver stays away, and is back once approved again', async () 
   await admin.put(`/admin/drivers/${userId}`, { status: 'approved' });
   await eventually(async () => expect(await freshDrivers()).toBe(SCRIPTED_DRIVERS.length));
 });
+
+test('a scripted driver answers a message', async () => {
+  const rider = await town.request(place('Gothenburg Opera'), place('Liseberg'));
+  await rider.skip();
+  const path = `/rides/${(await rider.ride()).id}`;
+  await rider.post(`${path}/messages`, { text: 'Where are you?' });
+  await eventually(async () =>
+    expect(await rider.get(`${path}/messages`)).toMatchObject([
+      { from: 'driver', text: 'On my way' },
+      { from: 'rider' },
+    ]),
+  );
+  await rider.post(`${path}/cancel`);
+});

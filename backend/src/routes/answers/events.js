@@ -3,6 +3,7 @@ import { EVENT } from '../../../../common/events.js';
 import { user } from './accounts.js';
 import { id } from './basics.js';
 import { offer } from './dispatch.js';
+import { message } from './kerb.js';
 import { rideOrLeftRide } from './rides.js';
 import { driverLocation, route } from './tracking.js';
 
@@ -13,6 +14,7 @@ export const EVENT_PAYLOADS = {
   [EVENT.ride]: rideOrLeftRide,
   [EVENT.route]: route,
   [EVENT.driverLocation]: driverLocation,
+  [EVENT.message]: message,
   [EVENT.account]: user,
   [EVENT.signedOut]: z.undefined(),
 };

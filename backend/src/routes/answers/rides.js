@@ -3,10 +3,12 @@ import { RIDE } from '../../../../common/rides.js';
 import { amount, clockReading, currency, id, kerb, place, polyline, time } from './basics.js';
 import { briefCoop } from './coops.js';
 import { fareLine, fareRange, rates } from './fares.js';
+import { rideAtKerb } from './kerb.js';
 import { ridePayment } from './payments.js';
 import { person, vehicle } from './people.js';
 import { rideRating } from './ratings.js';
 import { rideAdjustments, rideReceipt } from './receipts.js';
+import { rideReview } from './reviews.js';
 
 export const rideStatus = z.enum(Object.values(RIDE));
 
@@ -32,6 +34,7 @@ const places = z.object({
   polyline: polyline.nullish().describe('Precision 6; left out of lists'),
   hasToll: z.boolean(),
   destinationChanged: z.boolean(),
+  destinationLapsedAt: time.nullable().describe('When the last change lapsed without binding'),
   pendingDestination: place
     .extend({ quoteId: id, fare: amount, km: z.number(), minutes: z.number() })
     .nullable(),
@@ -47,6 +50,7 @@ const price = z.object({
   actualKm: z.number().nullable(),
   actualMin: z.number().nullable(),
   distanceSource: z.string().nullable(),
+  pricedAtStop: z.boolean().describe('Complete was forgotten, so the trip ended at the halt'),
   finalFare: amount.nullable(),
   lines: z.array(fareLine),
   cancelFee: amount,
@@ -82,6 +86,8 @@ export const wholeRide = z
     ...places.shape,
     ...price.shape,
     ...progress.shape,
+    ...rideAtKerb.shape,
+    ...rideReview.shape,
     ...ridePayment.shape,
     ...rideReceipt.shape,
     ...rideAdjustments.partial().shape,

@@ -4,6 +4,7 @@ import { IDLE_PING_MS, MINUTE, SECOND, TRIP_PING_MS } from '../../../../common/r
 import { fixesSince } from '../../../../common/simulatedDrive.js';
 import { isRefused } from '../../apiClient.js';
 import { createCar } from './car.js';
+import { answerMessages } from './replies.js';
 
 const ACCEPT_AFTER_MS = 4 * SECOND;
 const BOARDING_MS = 20 * SECOND;
@@ -16,6 +17,7 @@ const ANSWER_WITHIN_MS = 30 * SECOND;
 /** A member driver who does what is due each time `act` is called. */
 export async function startScriptedDriver({ api, socket }, clock, { stand, lastPosition }) {
   const car = createCar(lastPosition ?? stand);
+  const reply = answerMessages({ api, socket }, 'driver');
   let profile = (await api.get('/me')).driver;
   let ride = null;
   let offer = null;
@@ -100,6 +102,7 @@ export async function startScriptedDriver({ api, socket }, clock, { stand, lastP
   /** With `stored`, the server has this driver's position by the time it resolves. */
   async function act({ onDuty, stored }) {
     if (!ride) car.follow(null, clock.now());
+    await reply();
     await setOnline(onDuty);
     const isDue = () => nextStep()[0] <= clock.now();
     const wasDue = isDue();

@@ -2,8 +2,9 @@ import { sort } from 'd3-array';
 import { EVENT } from '../../../../common/events.js';
 import { RIDE } from '../../../../common/rides.js';
 import { metresBetween } from '../../../../common/routeLine.js';
-import { isRefused } from '../../apiClient.js';
+import { unlessRefused } from '../../apiClient.js';
 import { LANDMARKS } from '../landmarks.js';
+import { answerMessages } from './replies.js';
 
 const PICKUP_BEYOND_METRES = 400;
 const DROP_BEYOND_METRES = 1200;
@@ -21,13 +22,12 @@ export function tripNear(car, turn) {
   return { pickup, drop };
 }
 
-const unlessRefused = (error) => (isRefused(error) ? null : Promise.reject(error));
-
 /** A rider for a user who tries the demo as a driver. */
 export async function startScriptedRider({ api, socket }) {
   const cards = await api.get('/payment-methods');
   if (cards.length === 0) await api.post('/payment-methods', { providerToken: 'fake_ok' });
 
+  const reply = answerMessages({ api, socket }, 'rider');
   const toRate = new Set();
   socket.on(EVENT.ride, ({ id, status, myRating }) => {
     if (status === RIDE.completed && !myRating) toRate.add(id);
@@ -40,6 +40,7 @@ export async function startScriptedRider({ api, socket }) {
     },
     cancel: (rideId) => api.post(`/rides/${rideId}/cancel`, {}).catch(unlessRefused),
     async act() {
+      await reply();
       for (const id of toRate) {
         toRate.delete(id);
         await api.post(`/rides/${id}/rating`, { stars: 5 }).catch(unlessRefused);

@@ -2,6 +2,8 @@ export const DEADLINE = Object.freeze({
   search: 'search',
   payment: 'payment',
   abandonment: 'abandonment',
+  carWatch: 'car-watch',
+  undecided: 'undecided',
   accountNews: 'account-news',
   deletion: 'deletion',
   sweep: 'sweep',

@@ -42,7 +42,7 @@ export async function reserveDriver(tx, userId) {
 export const noteAnswer = (tx, userId) =>
   tx.driverProfile.update({ where: { userId }, data: { missedOffers: 0 } });
 
-/** A driver who misses several in a row is set offline. */
+/** A driver who misses the offers of several rides in a row is set offline. */
 export async function noteMissedOffer(tx, userId) {
   const { missedOffers, online } = await tx.driverProfile.update({
     where: { userId },

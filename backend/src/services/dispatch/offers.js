@@ -1,11 +1,12 @@
 import { EVENT } from '../../../../common/events.js';
-import { dropOf, pickupOf } from '../../../../common/rides.js';
+import { dropOf, meetingPointOf, pickupOf } from '../../../../common/rides.js';
 import { OFFER_MS } from '../../../../common/rules.js';
+import { planRoute } from '../fares/plannedRoute.js';
 
 export const expiryOf = (offer) => +offer.sentAt + OFFER_MS;
 
 /** An offer does not identify the rider. */
-export const viewOffer = (ctx, offer, ride) => ({
+const viewOffer = (ctx, offer, ride) => ({
   id: offer.id,
   rideId: ride.id,
   driverId: offer.driverId,
@@ -14,6 +15,7 @@ export const viewOffer = (ctx, offer, ride) => ({
   expiresAt: new Date(expiryOf(offer)),
   serverTime: ctx.clock.now(),
   pickupKm: offer.pickupKm,
+  pickupMin: offer.pickupMin,
   km: ride.quotedKm,
   minutes: ride.quotedMin,
   fare: ride.quotedFare,
@@ -23,12 +25,40 @@ export const viewOffer = (ctx, offer, ride) => ({
   hasToll: ride.hasToll,
 });
 
+/** Routing is too slow for the ride's transaction, so an offer is stored with the straight line. */
+async function withWayToPickup(ctx, offer, ride) {
+  if (offer.pickupMin !== null) return offer;
+  try {
+    const { lastLat: lat, lastLng: lng } = await ctx.db.driverProfile.findUnique({
+      where: { userId: offer.driverId },
+    });
+    const coop = await ctx.coops.get(ride.coopId);
+    const way = await planRoute(ctx, coop, { lat, lng }, meetingPointOf(ride), { underWay: true });
+    const data = {
+      pickupKm: Math.round(way.km * 100) / 100,
+      pickupMin: Math.max(1, Math.round(way.minutes)),
+    };
+    return await ctx.db.offer.update({ where: { id: offer.id }, data });
+  } catch (err) {
+    if (err.code !== 'no_route') ctx.log.error({ err, rideId: ride.id }, 'offer not routed');
+    return offer;
+  }
+}
+
+export async function sendOffer(ctx, stored, ride) {
+  const offer = await withWayToPickup(ctx, stored, ride);
+  // The rider may have cancelled while the way was being worked out.
+  if (offer.response !== 'pending') return;
+  ctx.realtime.toUser(offer.driverId, EVENT.offer, viewOffer(ctx, offer, ride));
+}
+
 export const findOpenOffer = (db, driverId) =>
   db.offer.findFirst({ where: { driverId, response: 'pending' }, include: { ride: true } });
 
 export async function showOpenOffer(ctx, driverId) {
   const offer = await findOpenOffer(ctx.db, driverId);
-  return offer && ctx.clock.now() < expiryOf(offer) ? viewOffer(ctx, offer, offer.ride) : null;
+  if (!offer || ctx.clock.now() >= expiryOf(offer)) return null;
+  return viewOffer(ctx, await withWayToPickup(ctx, offer, offer.ride), offer.ride);
 }
 
 export async function closeOpenOffer({ tx, ride, afterCommit }, response) {
@@ -54,3 +84,6 @@ export async function closeLapsedOffer(change) {
 
 export const hasAccepted = async (db, driverId, rideId) =>
   (await db.offer.count({ where: { rideId, driverId, response: 'accepted' } })) > 0;
+
+export const timesAsked = ({ tx, ride }, driverId) =>
+  tx.offer.count({ where: { rideId: ride.id, driverId } });

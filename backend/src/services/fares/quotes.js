@@ -7,7 +7,12 @@ import {
   placeColumns,
 } from '../../../../common/rides.js';
 import { decodePoints, metresBetween } from '../../../../common/routeLine.js';
-import { MAX_WALK_METRES, MIN_TRIP_METRES, QUOTE_VALID_MS } from '../../../../common/rules.js';
+import {
+  DESTINATION_QUOTE_MS,
+  MAX_WALK_METRES,
+  MIN_TRIP_METRES,
+  QUOTE_VALID_MS,
+} from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { briefCoop } from '../coops/directory.js';
 import { pick } from '../pick.js';
@@ -51,7 +56,7 @@ export async function storeQuote(ctx, { coop, pickup, drop, route, rates, riderI
     minutes,
     fare,
     rates,
-    expiresAt: new Date(ctx.clock.now() + QUOTE_VALID_MS),
+    expiresAt: new Date(ctx.clock.now() + (ride ? DESTINATION_QUOTE_MS : QUOTE_VALID_MS)),
   };
   const { id } = await ctx.db.quote.create({ data, select: { id: true } });
   return {

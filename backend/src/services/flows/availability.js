@@ -4,14 +4,18 @@ import { recordHandover } from '../dispatch/device.js';
 import { viewDriver } from '../members/profile.js';
 import { announceAccount } from './account.js';
 import { withdrawOffer } from './rideActions/offers.js';
+import { offerWaitingRides } from './waitingRides.js';
 
 // A driver goes online or offline, or moves to another device. Each returns the driver profile.
 
 export async function goOnline(ctx, userId) {
   await markOnline(ctx.db, userId, ctx.clock.now());
   const { driver } = await announceAccount(ctx, userId);
-  if (driver.status === 'approved') return driver;
-  throw new Refusal(403, 'not_approved', 'Only approved members can go online.');
+  if (driver.status !== 'approved') {
+    throw new Refusal(403, 'not_approved', 'Only approved members can go online.');
+  }
+  await offerWaitingRides(ctx);
+  return driver;
 }
 
 /** The driver stays online if a ride is under way. */

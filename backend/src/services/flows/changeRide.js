@@ -21,8 +21,8 @@ async function announce(ctx, before, after) {
  * processor. What needs those goes in `afterCommit((ctx) => …)`.
  */
 export async function changeRide(ctx, rideId, work) {
-  const effects = [];
-  const change = { afterCommit: (effect) => effects.push(effect) };
+  const effects = new Set();
+  const change = { afterCommit: (effect) => effects.add(effect) };
   let before;
   const result = await ctx.db.$transaction(async (tx) => {
     before = await lockRide(tx, rideId);
@@ -30,8 +30,10 @@ export async function changeRide(ctx, rideId, work) {
     await recordTakings(change, before);
     return outcome;
   });
-  if (change.ride !== before) effects.unshift(() => announce(ctx, before, change.ride));
+  const news = change.ride === before ? [] : [() => announce(ctx, before, change.ride)];
   // The change is made, so a failure from here on must not be reported as if it were not.
-  for (const effect of effects) await ctx.background.run('after a ride change', () => effect(ctx));
+  for (const effect of [...news, ...effects]) {
+    await ctx.background.run('after a ride change', () => effect(ctx));
+  }
   return result;
 }

@@ -2,15 +2,19 @@ import { DEADLINE } from '../deadlines/schedule.js';
 import { startDueWork } from '../deadlines/worker.js';
 import { waitForPhones } from '../rides/abandonment.js';
 import { announceAccount } from './account.js';
+import { changeRide } from './changeRide.js';
 import { carryOutDeletion } from './deletion.js';
-import { settleRide } from './ride.js';
-import { advanceSearch } from './rideActions/offers.js';
+import { carWatched, decisionOverdue, searchGoesOn, settleRide } from './ride.js';
 import { endIfAbandoned } from './rideActions/stuckRides.js';
 import { sweep } from './sweep.js';
 
+const onRide = (step) => (ctx, rideId) => changeRide(ctx, rideId, step);
+
 /** Each may run twice, since a slow process cannot be told from a dead one. */
 const HANDLERS = {
-  [DEADLINE.search]: advanceSearch,
+  [DEADLINE.search]: onRide(searchGoesOn),
+  [DEADLINE.carWatch]: onRide(carWatched),
+  [DEADLINE.undecided]: onRide(decisionOverdue),
   [DEADLINE.payment]: settleRide,
   [DEADLINE.abandonment]: endIfAbandoned,
   [DEADLINE.accountNews]: announceAccount,

@@ -2,6 +2,7 @@ import { DbNull } from '../../config/database.js';
 
 const DELETED_NAME = 'Deleted user';
 const DELETED_REASON = 'The reason was deleted with a person’s data.';
+const DELETED_WORDS = 'These words were deleted with a person’s data.';
 
 const PLACE_COLUMNS = 'pickupLat pickupLng pickupLabel dropLat dropLng dropLabel polyline';
 const NO_PLACES = {
@@ -9,6 +10,16 @@ const NO_PLACES = {
   meetingPoint: DbNull,
   dropPoint: DbNull,
 };
+
+/** A ride that ended without its driver may still have a trace, and may be sent more of it. */
+async function dropUnpricedTraces(tx, theirs) {
+  const rides = await tx.ride.updateManyAndReturn({
+    where: { ...theirs, lateTapsUntil: { not: null } },
+    data: { lateTapsUntil: null },
+    select: { id: true },
+  });
+  await tx.tracePoint.deleteMany({ where: { rideId: { in: rides.map(({ id }) => id) } } });
+}
 
 /**
  * Removes all that says who someone was or where they went, but for their cards. Amounts, dates
@@ -43,6 +54,11 @@ export async function erasePerson(tx, userId, deletedAt) {
     data: { brand: 'Card', last4: '····' },
   });
   for (const theirs of [{ riderId: userId }, { driverId: userId }]) {
+    await dropUnpricedTraces(tx, theirs);
+    await tx.problem.updateMany({
+      where: { ride: theirs },
+      data: { text: DELETED_WORDS, reply: null },
+    });
     await tx.rating.updateMany({ where: { ride: theirs }, data: { comment: null } });
     await tx.adjustment.updateMany({ where: { ride: theirs }, data: { reason: DELETED_REASON } });
     await tx.ride.updateMany({

@@ -1,19 +1,26 @@
 import { RIDE, isActive } from '../../../../common/rides.js';
 import { SECOND } from '../../../../common/rules.js';
 import { markIdle, noteAnswer, noteMissedOffer, reserveDriver } from '../dispatch/availability.js';
-import { closeOpenOffer, closeLapsedOffer } from '../dispatch/offers.js';
-import { continueSearch, scheduleSearchEnd, stopSearch } from '../dispatch/search.js';
+import { closeLapsedOffer, closeOpenOffer, timesAsked } from '../dispatch/offers.js';
+import { continueSearch, stopSearch } from '../dispatch/search.js';
+import { eraseMessages } from '../messages/messages.js';
 import { orderRefund, withdrawRefunds, writeOffDebt } from '../payments/adjustments.js';
+import { orderConfirmedCharge } from '../payments/laterCharge.js';
 import * as ledger from '../payments/ledger.js';
 import { askProcessor } from '../payments/processor.js';
 import { orderDebtPayment } from '../payments/settlement.js';
 import { stopWatchingForAbandonment, watchForAbandonment } from '../rides/abandonment.js';
-import { bindDestination } from '../rides/destination.js';
+import { hasArrivedFarOff, isAtMeetingPoint, wasFarOff } from '../rides/arrival.js';
+import * as destination from '../rides/destination.js';
+import { allowLateTaps, recordLateStart, recordOfflineTrip } from '../rides/lateTaps.js';
 import * as moves from '../rides/moves.js';
-import { closeReview, flagForReview } from '../rides/review.js';
+import { closeReview, flagForReview, isReportedProblem } from '../rides/review.js';
+import { awaitDecision, confirmUndecided, waiveUndecided } from '../rides/undecided.js';
+import { fixesSince, lastFixOfCar, watchCar } from '../tracking/car.js';
 import { dropTrace } from '../tracking/trace.js';
 import { announceAccount } from './account.js';
 import { changeRide } from './changeRide.js';
+import { offerWaitingRides } from './waitingRides.js';
 
 // The life of a ride: each thing that can happen to it, and what is then done. A function that
 // takes `change` runs inside the ride's transaction. The files in rideActions/ decide whether
@@ -25,19 +32,21 @@ import { changeRide } from './changeRide.js';
 export async function rideRequested(change, card) {
   await ledger.orderHold(change, card);
   await ledger.scheduleSettlement(change);
-  await scheduleSearchEnd(change);
+  await continueSearch(change);
 }
 
-/** The search takes its next step, from wherever it stands. */
+/** The search takes its next step, from wherever it stands. Offers are made in order of request. */
 export async function searchGoesOn(change) {
   if (change.ride.status !== RIDE.requested) return;
   const lapsed = await closeLapsedOffer(change);
   if (lapsed) await offerLapsed(change, lapsed.driverId);
   const { isOver } = await continueSearch(change);
-  if (isOver) await nobodyFound(change);
+  if (isOver) await searchRanOut(change);
+  else change.afterCommit(offerWaitingRides);
 }
 
 async function offerLapsed(change, driverId) {
+  if ((await timesAsked(change, driverId)) > 1) return;
   const { wentOffline } = await noteMissedOffer(change.tx, driverId);
   if (wentOffline) change.afterCommit((ctx) => announceAccount(ctx, driverId));
 }
@@ -57,16 +66,30 @@ export async function offerAccepted(change, driverId) {
   showNewRoute(change);
 }
 
-async function nobodyFound(change) {
-  await moves.endRide(change, 'giveUp');
+/** After a no-show, the rider says that they are there after all. */
+export async function riderStillWantsRide(change) {
+  await moves.resumeSearch(change);
+  await searchGoesOn(change);
+}
+
+async function searchRanOut(change) {
+  if (change.ride.awaitingRider) await moves.endRide(change, 'cancel', NO_SHOW);
+  else await moves.endRide(change, 'giveUp');
   await rideEnded(change);
 }
 
 // Driving
 
 export async function driverArrived(change, tappedAt) {
-  await moves.markArrived(change, tappedAt);
+  const isFar = wasFarOff(change.ride, await lastFixOfCar(change.tx, change.ride), tappedAt);
+  await moves.markArrived(change, tappedAt, { isFar });
   await watchForAbandonment(change);
+  if (isFar) await watchCar(change);
+}
+
+export async function arrivalTakenBack(change) {
+  await moves.unmarkArrived(change);
+  showNewRoute(change);
 }
 
 export async function tripStarted(change, tappedAt) {
@@ -75,9 +98,31 @@ export async function tripStarted(change, tappedAt) {
   showNewRoute(change);
 }
 
+export async function destinationProposed(change, quoteId) {
+  await destination.storeProposal(change, quoteId, await lastFixOfCar(change.tx, change.ride));
+  await watchCar(change);
+}
+
 export async function destinationAcknowledged(change) {
-  await bindDestination(change);
+  await lapseOverdueProposal(change);
+  if (!change.ride.pendingQuote) return;
+  await destination.bindDestination(change);
   showNewRoute(change);
+}
+
+async function lapseOverdueProposal(change) {
+  const fixes = await fixesSince(change.tx, change.ride, change.ride.pendingQuote.proposedAt);
+  if (destination.hasProposalLapsed(change, fixes)) await destination.lapseProposal(change);
+}
+
+/** Runs every few seconds while the ride depends on where the car gets to. */
+export async function carWatched(change) {
+  const { tx, ride, now } = change;
+  if (ride.pendingQuote) await lapseOverdueProposal(change);
+  if (hasArrivedFarOff(ride) && isAtMeetingPoint(ride, await lastFixOfCar(tx, ride))) {
+    await moves.updateRide(change, { waitingSince: new Date(now) });
+  }
+  if (change.ride.pendingQuote || hasArrivedFarOff(change.ride)) await watchCar(change);
 }
 
 function showNewRoute({ ride, afterCommit }) {
@@ -86,23 +131,30 @@ function showNewRoute({ ride, afterCommit }) {
 
 // Ending
 
+const NO_SHOW = { cancelledBy: 'driver', endReason: 'no_show' };
+
 /** `priced` is the ride's columns from `priceCompletedTrip`. */
 export async function tripCompleted(change, priced) {
   await moves.endRide(change, 'complete', priced);
+  if (priced.endReason) await allowLateTaps(change);
+  if (priced.amountUndecided > 0) await awaitDecision(change);
   await rideEnded(change);
 }
 
 /** `ending` says who cancelled, and may add a fee, a reason and marks for review. */
 export async function rideCancelled(change, ending) {
   await moves.endRide(change, 'cancel', ending);
+  if (change.ride.driverId && ending.cancelledBy !== 'driver') await allowLateTaps(change);
   await rideEnded(change);
 }
 
 /** The first driver to cancel is replaced. The second ends the ride. */
-export async function driverCancelled(change) {
-  if (change.ride.redispatched) return rideCancelled(change, { cancelledBy: 'driver' });
+export async function driverCancelled(change, { isNoShow = false } = {}) {
+  if (change.ride.redispatched) {
+    return rideCancelled(change, isNoShow ? NO_SHOW : { cancelledBy: 'driver' });
+  }
   await driverReleased(change);
-  await moves.returnToSearch(change);
+  await moves.returnToSearch(change, { awaitingRider: isNoShow });
   await searchGoesOn(change);
 }
 
@@ -110,13 +162,51 @@ async function rideEnded(change) {
   await closeOpenOffer(change, 'expired');
   await stopSearch(change);
   if (change.ride.driverId) await driverReleased(change);
+  change.afterCommit(offerWaitingRides);
   await paymentNeeded(change);
 }
 
 async function driverReleased(change) {
-  await dropTrace(change);
+  const mayBePricedAgain = change.ride.startedAt && change.ride.lateTapsUntil;
+  if (!mayBePricedAgain) await dropTrace(change);
+  await eraseMessages(change);
   await markIdle(change);
   await stopWatchingForAbandonment(change);
+}
+
+// After the end
+
+/** The driver had started the trip, out of signal. If no Complete follows, the system prices it. */
+export async function lateStartHeard(change, tappedAt) {
+  await recordLateStart(change, tappedAt);
+  await watchForAbandonment(change);
+}
+
+export async function offlineTripMeasured(change, measured) {
+  await waiveUndecided(change);
+  await recordOfflineTrip(change, measured);
+  await dropTrace(change);
+  await stopWatchingForAbandonment(change);
+  if (change.ride.amountUndecided > 0) await awaitDecision(change);
+}
+
+export async function chargeConfirmed(change, reply) {
+  await confirmUndecided(change);
+  await closeReview(change, 'charged', reply);
+  await orderConfirmedCharge(change);
+  await paymentNeeded(change);
+}
+
+export async function chargeWaived(change, reply) {
+  await waiveUndecided(change);
+  await closeReview(change, 'waived', reply);
+}
+
+/** No admin decided in time. A problem that someone reported still waits for its answer. */
+export async function decisionOverdue(change) {
+  const isReported = change.ride.reviewReasons.some(isReportedProblem);
+  if (change.ride.amountUndecided === 0) return;
+  await (isReported ? waiveUndecided(change) : chargeWaived(change));
 }
 
 // Paying
@@ -129,14 +219,16 @@ export async function riderPaysDebt(change, paymentMethodId) {
 
 /** A refund is the admin's answer to a review, so it closes that too. */
 export async function adminRefunded(change, order) {
+  const isInFull = order.amount === undefined;
+  if (isInFull) await waiveUndecided(change);
   await orderRefund(change, order);
-  await closeReview(change);
+  await closeReview(change, 'refunded');
   await paymentNeeded(change);
 }
 
 export async function adminWroteOff(change, order) {
   await writeOffDebt(change, order);
-  await closeReview(change);
+  await closeReview(change, 'written_off');
   await paymentNeeded(change);
 }
 

@@ -30,6 +30,8 @@ export async function sweep(ctx) {
     data: { lastLat: null, lastLng: null, lastHeading: null },
   });
   await db.$executeRaw`
-    DELETE FROM "TracePoint" t USING "Ride" r WHERE r.id = t."rideId" AND r."endedAt" IS NOT NULL`;
+    DELETE FROM "TracePoint" t USING "Ride" r
+    WHERE r.id = t."rideId" AND r."endedAt" IS NOT NULL
+      AND (r."lateTapsUntil" IS NULL OR r."lateTapsUntil" <= ${now})`;
   await schedule(db, DEADLINE.sweep, 'all', ctx.clock.now() + SWEEP_EVERY_MS);
 }

@@ -8,6 +8,7 @@ export const viewDriver = (profile) =>
     'statusReason',
     'vehicleMake',
     'vehicleModel',
+    'vehicleColour',
     'plate',
     'seats',
     'online',

@@ -11,6 +11,7 @@ const MOVES = {
   ...Object.fromEntries(
     Object.entries(DRIVER_TAPS).map(([tap, { from, to }]) => [tap, { from: [from], to }]),
   ),
+  takeBackArrival: { from: [RIDE.arrived], to: RIDE.accepted },
   cancel: { from: [RIDE.requested, RIDE.accepted, RIDE.arrived], to: RIDE.cancelled },
   redispatch: { from: [RIDE.accepted, RIDE.arrived], to: RIDE.requested },
   giveUp: { from: [RIDE.requested], to: RIDE.noDriver },
@@ -42,12 +43,13 @@ const FROM_QUOTE = [
   'pickupLabel',
 ];
 
-export const createRide = (tx, quote, now) =>
+export const createRide = (tx, quote, now, details) =>
   tx.ride.create({
     data: {
       ...pick(quote, FROM_QUOTE),
       meetingPoint: meetingPointOf(quote),
       ...quotedTerms(quote),
+      ...details,
       quoteId: quote.id,
       reviewReasons: [],
       requestedAt: new Date(now),
@@ -80,31 +82,47 @@ export async function assignDriver(change, driverId) {
   await moveRide(change, 'accept', { driverId, vehicle, acceptedAt: new Date(change.now) });
 }
 
-export const markArrived = (change, tappedAt) =>
-  moveRide(change, 'arrive', { arrivedAt: new Date(tappedAt) });
+/** The wait begins only once the car is at the meeting point. */
+export const markArrived = (change, tappedAt, { isFar }) =>
+  moveRide(change, 'arrive', {
+    arrivedAt: new Date(tappedAt),
+    waitingSince: isFar ? null : new Date(tappedAt),
+  });
+
+export const unmarkArrived = (change) =>
+  moveRide(change, 'takeBackArrival', { arrivedAt: null, waitingSince: null });
 
 export const markStarted = (change, tappedAt) =>
   moveRide(change, 'start', { startedAt: new Date(tappedAt), liveRoute: DbNull });
 
-export const returnToSearch = (change) =>
+export const returnToSearch = (change, { awaitingRider }) =>
   moveRide(change, 'redispatch', {
     redispatched: true,
+    awaitingRider,
     driverId: null,
     vehicle: DbNull,
     searchStartedAt: new Date(change.now),
     acceptedAt: null,
     arrivedAt: null,
+    waitingSince: null,
     pickupDueAt: null,
     liveRoute: DbNull,
   });
+
+/** The search gets its whole time, however long the rider took to answer. */
+export const resumeSearch = (change) =>
+  updateRide(change, { awaitingRider: false, searchStartedAt: new Date(change.now) });
 
 /** Makes a ride's last move, whichever it is. Nothing is due unless `data` says so. */
 export const endRide = (change, move, data) =>
   moveRide(change, move, {
     amountDue: 0,
     endedAt: new Date(change.now),
+    note: null,
+    awaitingRider: false,
     liveRoute: DbNull,
     pendingQuote: DbNull,
     replacedTerms: DbNull,
+    ...(change.ride.pendingQuote && { destinationLapsedAt: new Date(change.now) }),
     ...data,
   });

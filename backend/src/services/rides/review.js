@@ -1,18 +1,12 @@
-import { dropOf, pickupOf } from '../../../../common/rides.js';
+import { dropPointOf, meetingPointOf } from '../../../../common/rides.js';
 import { metresBetween } from '../../../../common/routeLine.js';
-import {
-  FAR_FROM_PLACE_METRES,
-  LOCATION_STALE_MS,
-  MINUTE,
-  SECOND,
-} from '../../../../common/rules.js';
-import { fareRange } from '../fares/pricing.js';
+import { FAR_FROM_PLACE_METRES, LOCATION_STALE_MS, MINUTE } from '../../../../common/rules.js';
+import { farthestDrivenIn, hasArrivedFarOff, wasFarOff } from './arrival.js';
 import { updateRide } from './moves.js';
 
 // The charges apply as written, but these cases are put before the co-op's admin.
 
 const LATE_MS = 5 * MINUTE;
-const TOP_METRES_PER_SECOND = 50;
 
 /** The ride's columns after adding each reason whose value is true. */
 export function markForReview(ride, reasons) {
@@ -24,17 +18,30 @@ export function markForReview(ride, reasons) {
     : {};
 }
 
+export const isReportedProblem = (reason) => reason.endsWith('_problem');
+
 /** Puts the ride before the admin, also if they have seen it for this reason before. */
 export const flagForReview = (change, reason) =>
   updateRide(change, { ...markForReview(change.ride, { [reason]: true }), needsReview: true });
 
-export const closeReview = (change) =>
-  change.ride.needsReview && updateRide(change, { needsReview: false });
+/** The rider and the driver are shown the `outcome`, and whoever reported a problem the `reply`. */
+export async function closeReview(change, reviewOutcome, reply) {
+  const { tx, ride } = change;
+  if (!ride.needsReview) return;
+  await tx.problem.updateMany({
+    where: { rideId: ride.id, isOpen: true },
+    data: { isOpen: false, reply: reply || null },
+  });
+  // A review stays open for as long as a charge awaits its decision.
+  await updateRide(change, { needsReview: ride.amountUndecided > 0, reviewOutcome });
+}
 
-export const doubtsAboutFee = (ride, driver, now) => ({
-  fee_driver_silent: now - driver.lastSeenAt > LOCATION_STALE_MS,
+/** `car` is the driver's last fix, if there is one. */
+export const doubtsAboutFee = (ride, car, now) => ({
+  fee_driver_silent: !car || now - car.ts > LOCATION_STALE_MS,
   fee_driver_late:
-    Boolean(ride.pickupDueAt) && (ride.arrivedAt ?? now) - ride.pickupDueAt >= LATE_MS,
+    Boolean(ride.pickupDueAt) && (ride.waitingSince ?? now) - ride.pickupDueAt >= LATE_MS,
+  fee_driver_far: hasArrivedFarOff(ride) || Boolean(ride.arrivedAt && wasFarOff(ride, car, now)),
 });
 
 function wasFarFrom(place, trace, moment) {
@@ -52,12 +59,11 @@ function wasFarFrom(place, trace, moment) {
 
 /** Shows without any pings that the two taps were not both at their places. */
 function wasTooQuick(ride, completedAt) {
-  const shortest = metresBetween(pickupOf(ride), dropOf(ride)) - 2 * FAR_FROM_PLACE_METRES;
-  return shortest > (TOP_METRES_PER_SECOND * (completedAt - ride.startedAt)) / SECOND;
+  const apart = metresBetween(meetingPointOf(ride), dropPointOf(ride));
+  return apart - 2 * FAR_FROM_PLACE_METRES > farthestDrivenIn(completedAt - ride.startedAt);
 }
 
-export const doubtsAboutTrip = (ride, trace, { completedAt, fare }) => ({
-  start_far: wasFarFrom(pickupOf(ride), trace, ride.startedAt),
-  complete_far: wasFarFrom(dropOf(ride), trace, completedAt) || wasTooQuick(ride, completedAt),
-  uncapped_over: fare > fareRange(ride.rates, ride.quotedFare).max,
+export const doubtsAboutTrip = (ride, trace, completedAt) => ({
+  start_far: wasFarFrom(meetingPointOf(ride), trace, ride.startedAt),
+  complete_far: wasFarFrom(dropPointOf(ride), trace, completedAt) || wasTooQuick(ride, completedAt),
 });

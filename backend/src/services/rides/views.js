@@ -1,4 +1,4 @@
-import { RIDE, dropPointOf, meetingPointOf } from '../../../../common/rides.js';
+import { dropPointOf, meetingPointOf } from '../../../../common/rides.js';
 import { FREE_CANCEL_MS, RATING_WINDOW_MS } from '../../../../common/rules.js';
 import { notFound } from '../../refusal.js';
 import { publicPerson } from '../accounts/users.js';
@@ -7,12 +7,14 @@ import { priceFinishedTrip, priceTrip, rangeOfRide } from '../fares/pricing.js';
 import { pick } from '../pick.js';
 import { amountOwed } from './debt.js';
 import { viewAdjustments, viewReceipt } from './receipt.js';
+import { viewReview } from './reviewView.js';
 
 const SHOWN_FIELDS = `
   id version status riderId driverId coopId currency rates polyline hasToll
   pickupLat pickupLng pickupLabel dropLat dropLng dropLabel
   quotedKm quotedMin quotedFare actualKm actualMin finalFare distanceSource
-  cancelledBy endReason redispatched destinationChanged
+  cancelledBy endReason redispatched awaitingRider destinationChanged destinationLapsedAt
+  waitingSince pricedAtStop amountUndecided decideBy
   requestedAt searchStartedAt acceptedAt arrivedAt startedAt completedAt endedAt
   paymentStatus amountDue amountCollected amountRefunded amountWrittenOff`
   .trim()
@@ -29,6 +31,7 @@ export async function loadRides(ctx, query) {
       operations: { orderBy: { step: 'asc' } },
       ratings: true,
       adjustments: { orderBy: [{ createdAt: 'asc' }, { id: 'asc' }], include: { by: true } },
+      problems: { orderBy: { id: 'asc' } },
     },
   });
   return Promise.all(
@@ -54,9 +57,11 @@ export const cancelTerms = (ride) => ({
 function linesOf(ride) {
   if (!ride.endedAt)
     return priceTrip(ride.rates, { km: ride.quotedKm, minutes: ride.quotedMin }).lines;
-  if (ride.status !== RIDE.completed)
+  if (ride.finalFare === null)
     return ride.amountDue ? [{ kind: 'cancel_fee', amount: ride.amountDue }] : [];
-  return priceFinishedTrip(ride, { km: ride.actualKm, minutes: ride.actualMin }).lines;
+  const { fare, lines } = priceFinishedTrip(ride, { km: ride.actualKm, minutes: ride.actualMin });
+  // An excess that was waived leaves the fare at its cap after all.
+  return fare > ride.finalFare ? [...lines, { kind: 'cap', amount: ride.finalFare - fare }] : lines;
 }
 
 const pendingDestination = ({ id, dropLabel, dropLat, dropLng, fare, km, minutes }) => ({
@@ -110,6 +115,9 @@ export function viewRide(ctx, ride, viewer) {
     ...(isAdmin && pick(ride, ['reviewReasons', 'needsReview', 'refundReason'])),
     ...(isAdmin && viewAdjustments(ride)),
     ...viewReceipt(ride),
+    ...viewReview(ride, viewer, isAdmin),
+    note: isRider || viewer.id === ride.driverId ? ride.note : null,
+    offlineTrip: ride.offlineTrip && pick(ride.offlineTrip, ['km', 'minutes', 'fare']),
     serverTime,
     coop: briefCoop(ride.coop),
     fareRange: rangeOfRide(ride),

@@ -34,7 +34,7 @@ const STORE_POSITIONS = `
  * Gathers positions and trip traces, and writes each batch in two statements. They bypass Prisma,
  * which would copy each batch several times.
  */
-export function createPingStore(bareDb, onOutdated) {
+export function createPingStore(bareDb, { onOutdated, onIdleMoved }) {
   let batch = newBatch();
   let writing = Promise.resolve();
 
@@ -48,6 +48,7 @@ export function createPingStore(bareDb, onOutdated) {
       await store(STORE_TRACE, trace);
       const outdated = await store(STORE_POSITIONS, [...positions.values()]);
       outdated.forEach(({ driverId }) => onOutdated(driverId));
+      if ([...positions.values()].some(({ rideId }) => !rideId)) onIdleMoved();
       resolve();
     } catch (error) {
       // The phones hear of the failure, keep their pings and send them again.

@@ -16,15 +16,16 @@ const REPLAN_AFTER_MS = 3 * SECOND;
 
 /**
  * Relays pings to riders without a query each. It remembers each driver's ride, and `refresh`
- * makes every process read that again.
+ * makes every process read that again. `onIdleMoved` is called once the positions of drivers
+ * without a ride are stored.
  */
-export function createTracker(ctx) {
+export function createTracker(ctx, { onIdleMoved }) {
   const drivers = new Map();
   const outdate = (id) => {
     if (drivers.has(id)) drivers.get(id).isCurrent = false;
   };
   const readDriver = createDriverReader(ctx.db);
-  const store = createPingStore(ctx.bareDb, outdate);
+  const store = createPingStore(ctx.bareDb, { onOutdated: outdate, onIdleMoved });
   ctx.realtime.fromPeers(DRIVER_CHANGED, outdate);
 
   async function read(driver) {

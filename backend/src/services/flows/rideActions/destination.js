@@ -4,15 +4,11 @@ import { notFound } from '../../../refusal.js';
 import { assertWithinReach } from '../../coops/coopMaps.js';
 import { planRoute, planTrip } from '../../fares/plannedRoute.js';
 import { storeQuote } from '../../fares/quotes.js';
-import {
-  assertOnTrip,
-  assertRealChange,
-  dropProposal,
-  storeProposal,
-} from '../../rides/destination.js';
-import { measureTrip } from '../../tracking/trace.js';
+import { assertOnTrip, assertRealChange, dropProposal } from '../../rides/destination.js';
+import { assertRole } from '../../rides/roles.js';
+import { kmSoFar } from '../../tracking/trace.js';
 import { changeRide } from '../changeRide.js';
-import { destinationAcknowledged } from '../ride.js';
+import { destinationAcknowledged, destinationProposed } from '../ride.js';
 
 /** Quotes the whole trip at the ride's rates: what has been driven, and the way on from the car. */
 export async function quoteNewDestination(ctx, riderId, rideId, drop) {
@@ -33,11 +29,11 @@ export async function quoteNewDestination(ctx, riderId, rideId, drop) {
   const car = lastSeenAt >= ride.startedAt && lat !== null ? { lat, lng } : start;
   const now = ctx.clock.now();
   const [driven, onward] = await Promise.all([
-    measureTrip(ctx, ride, now, car),
+    kmSoFar(ctx, ride, now, car),
     planTrip(ctx, coop, rates, { drop }, { car, heading: lastHeading ?? undefined }),
   ]);
   const drivenKm =
-    driven.km ?? (car === start ? 0 : (await planRoute(ctx, coop, start, car, { rates })).km);
+    driven ?? (car === start ? 0 : (await planRoute(ctx, coop, start, car, { rates })).km);
   const route = {
     ...onward,
     km: drivenKm + onward.km,
@@ -48,20 +44,23 @@ export async function quoteNewDestination(ctx, riderId, rideId, drop) {
 
 export const proposeDestination = (ctx, riderId, rideId, { quoteId }) =>
   changeRide(ctx, rideId, async (change) => {
-    if (change.ride.riderId !== riderId) throw notFound('ride');
-    await storeProposal(change, quoteId);
+    assertRole(change.ride, riderId, 'rider');
+    await destinationProposed(change, quoteId);
   });
 
 /** Too late once the driver's app has acknowledged, and then it does nothing. */
 export const withdrawDestination = (ctx, riderId, rideId) =>
   changeRide(ctx, rideId, async (change) => {
-    if (change.ride.riderId !== riderId) throw notFound('ride');
+    assertRole(change.ride, riderId, 'rider');
     await dropProposal(change);
   });
 
 /** An acknowledgement of anything but the waiting quote is a repeat or outdated, and does nothing. */
-export const acknowledgeDestination = (ctx, driverId, rideId, { quoteId }) =>
-  changeRide(ctx, rideId, async (change) => {
-    if (change.ride.driverId !== driverId) throw notFound('ride');
+export async function acknowledgeDestination(ctx, driverId, rideId, { quoteId }) {
+  // The pings that came with the signal may show that the car has reached the old drop-off.
+  await ctx.tracker.flush();
+  await changeRide(ctx, rideId, async (change) => {
+    assertRole(change.ride, driverId, 'driver');
     if (change.ride.pendingQuote?.id === quoteId) await destinationAcknowledged(change);
   });
+}

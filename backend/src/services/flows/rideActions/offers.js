@@ -1,9 +1,7 @@
 import { Refusal, notFound } from '../../../refusal.js';
 import { expiryOf, findOpenOffer } from '../../dispatch/offers.js';
 import { changeRide } from '../changeRide.js';
-import { offerAccepted, offerDeclined, searchGoesOn } from '../ride.js';
-
-export const advanceSearch = (ctx, rideId) => changeRide(ctx, rideId, searchGoesOn);
+import { offerAccepted, offerDeclined } from '../ride.js';
 
 export async function answerOffer(ctx, driverId, { offerId, accept: accepted }) {
   const sent = await ctx.db.offer.findFirst({ where: { id: offerId, driverId } });

@@ -1,11 +1,12 @@
-import { Refusal, notFound } from '../../../refusal.js';
+import { Refusal } from '../../../refusal.js';
 import { cardDeclined } from '../../payments/settlement.js';
+import { assertRole } from '../../rides/roles.js';
 import { changeRide } from '../changeRide.js';
 import { riderPaysDebt } from '../ride.js';
 
 export async function payDebt(ctx, riderId, rideId, { paymentMethodId }) {
   const charge = await changeRide(ctx, rideId, (change) => {
-    if (change.ride.riderId !== riderId) throw notFound('ride');
+    assertRole(change.ride, riderId, 'rider');
     return change.ride.paymentStatus === 'failed' && riderPaysDebt(change, paymentMethodId);
   });
   if (!charge) return;

@@ -1,6 +1,7 @@
 import { Refusal } from '../../../refusal.js';
 import { withUserLocked } from '../../accounts/locks.js';
 import { signedOut } from '../../accounts/sessions.js';
+import { firstRequestOf } from '../../dispatch/placeInLine.js';
 import { liveQuote } from '../../fares/quotes.js';
 import { lockDriver } from '../../members/profile.js';
 import { chooseCard } from '../../payments/cards.js';
@@ -27,13 +28,16 @@ async function assertMayRequest(tx, riderId) {
 }
 
 /** The ride, its hold and its deadlines are stored together or not at all. */
-async function storeRequest(tx, now, riderId, { quoteId, paymentMethodId }) {
+async function storeRequest(tx, now, riderId, { quoteId, paymentMethodId, note }) {
   const repeated = await tx.ride.findFirst({ where: { quoteId, riderId } });
   if (repeated) return repeated;
   await assertMayRequest(tx, riderId);
   const quote = await liveQuote(tx, { id: quoteId, riderId, rideId: null }, now);
   const card = await chooseCard(tx, riderId, paymentMethodId);
-  const ride = await createRide(tx, quote, now);
+  const ride = await createRide(tx, quote, now, {
+    note: note || null,
+    firstRequestedAt: await firstRequestOf(tx, quote, now),
+  });
   await rideRequested({ tx, ride, now }, card);
   return ride;
 }

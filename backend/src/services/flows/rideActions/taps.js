@@ -1,11 +1,12 @@
 import { DRIVER_TAPS, RIDE } from '../../../../../common/rides.js';
-import { notFound } from '../../../refusal.js';
+import { LOCATION_STALE_MS } from '../../../../../common/rules.js';
 import { priceCompletedTrip } from '../../rides/completion.js';
-import { assertCanMove, refusalForStatus, updateRide } from '../../rides/moves.js';
-import { markForReview } from '../../rides/review.js';
+import { takesLateTaps } from '../../rides/lateTaps.js';
+import { assertCanMove, refusalForStatus } from '../../rides/moves.js';
+import { assertRole } from '../../rides/roles.js';
 import { measureTrip } from '../../tracking/trace.js';
 import { changeRide } from '../changeRide.js';
-import { driverArrived, tripCompleted, tripStarted } from '../ride.js';
+import * as life from '../ride.js';
 
 const lastMoveAt = (ride) => +(ride.startedAt ?? ride.arrivedAt ?? ride.acceptedAt);
 
@@ -16,40 +17,48 @@ function tapTime(ride, { tappedAt, sentAt }, arrivedAt) {
   return Math.max(lastMoveAt(ride), Math.min(Math.round(tappedAt + offset), arrivedAt));
 }
 
-/** A tap that reached a cancelled ride. Returns its refusal, to be thrown after the commit. */
-async function answerLateTap(change, tap, tappedAt, wasQueued) {
-  const { ride } = change;
-  const cameFirst = tappedAt < ride.endedAt;
-  // A refused Arrived would clear the phone's queue before the Start behind it was heard of.
-  if (tap === 'arrive' && wasQueued && cameFirst) return undefined;
-  // The rider may have been aboard when they cancelled, which only the admin can sort out.
-  if (tap === 'start' && cameFirst && ride.cancelledBy === 'rider') {
-    await updateRide(change, markForReview(ride, { start_before_cancel: true }));
+async function tapOnActiveRide(change, { name, tappedAt, measured }) {
+  if (change.ride[DRIVER_TAPS[name].stamp]) return;
+  if (name === 'arrive') await life.driverArrived(change, tappedAt);
+  if (name === 'start') await life.tripStarted(change, tappedAt);
+  if (name === 'complete') {
+    await life.tripCompleted(change, priceCompletedTrip(change.ride, measured));
   }
-  return refusalForStatus(ride);
+}
+
+/** A driver with signal is told that the ride has ended. One without it may have driven the trip. */
+async function tapOnEndedRide(change, { name, tappedAt, measured }) {
+  const { ride, now } = change;
+  const isOpen = takesLateTaps(ride, now);
+  if (isOpen && measured) return life.offlineTripMeasured(change, measured);
+  if (ride.offlineTrip || ride[DRIVER_TAPS[name].stamp]) return;
+  const wasQueued = tappedAt < ride.endedAt || now - tappedAt > LOCATION_STALE_MS;
+  if (!isOpen || !wasQueued) throw refusalForStatus(ride);
+  if (name === 'start') await life.lateStartHeard(change, tappedAt);
 }
 
 /** Arrived, Start trip or Complete. Repeating one changes nothing and succeeds. */
-export async function applyTap(ctx, driverId, rideId, tap, timing) {
+export async function applyTap(ctx, driverId, rideId, name, timing) {
   const arrivedAt = ctx.clock.now();
-  const { stamp } = DRIVER_TAPS[tap];
-  const seen = await ctx.db.ride.findFirst({ where: { id: rideId, driverId } });
-  if (!seen) throw notFound('ride');
-  if (seen[stamp]) return;
+  const seen = await ctx.db.ride.findUnique({ where: { id: rideId } });
+  assertRole(seen, driverId, 'driver');
   const tappedAt = tapTime(seen, timing, arrivedAt);
-  const isOn = seen.status !== RIDE.cancelled;
-  if (isOn) assertCanMove(seen, tap);
-  const measured = isOn && tap === 'complete' && (await measureTrip(ctx, seen, tappedAt));
+  if (name === 'complete' && !seen.startedAt) assertCanMove(seen, name);
+  const isUnpriced = !seen.endedAt || takesLateTaps(seen, arrivedAt);
+  const measured = name === 'complete' && isUnpriced && (await measureTrip(ctx, seen, tappedAt));
+  // Arrived is judged by where the car is, so its latest ping must be stored first.
+  if (name === 'arrive') await ctx.tracker.flush();
 
-  const refusal = await changeRide(ctx, rideId, async (change) => {
-    if (change.ride.driverId !== driverId) throw notFound('ride');
-    if (change.ride.status === RIDE.cancelled) {
-      return answerLateTap(change, tap, tappedAt, timing.tappedAt != null);
-    }
-    if (change.ride[stamp]) return undefined;
-    if (tap === 'arrive') await driverArrived(change, tappedAt);
-    if (tap === 'start') await tripStarted(change, tappedAt);
-    if (tap === 'complete') await tripCompleted(change, priceCompletedTrip(change.ride, measured));
+  await changeRide(ctx, rideId, (change) => {
+    assertRole(change.ride, driverId, 'driver');
+    const apply = change.ride.endedAt ? tapOnEndedRide : tapOnActiveRide;
+    return apply(change, { name, tappedAt, measured });
   });
-  if (refusal) throw refusal;
 }
+
+/** Repeating it does nothing. */
+export const takeBackArrival = (ctx, driverId, rideId) =>
+  changeRide(ctx, rideId, async (change) => {
+    assertRole(change.ride, driverId, 'driver');
+    if (change.ride.status !== RIDE.accepted) await life.arrivalTakenBack(change);
+  });
