@@ -1,21 +1,46 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/chromium.js';
 
+const UNWANTED_FEATURES = [
+  // Each of these loads a hidden page for the address bar of every window.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Chromium reads only the last such list, so this one repeats what we need of Playwright's.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
-  // Each worker runs a server and draws maps in software, and two cores must be enough.
-  workers: '50%',
+  workers: '100%',
+  fullyParallel: true,
+  // Node runs the server's code as it is, without a pass through Babel in each worker.
+  build: { external: ['**/backend/**', '**/common/**', '**/scripts/**'] },
   timeout: 240_000,
   expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
+    // Maps are drawn in software. This leaves a quarter of the pixels, and the layout as it is.
+    deviceScaleFactor: 0.5,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-quic', '--enable-unsafe-swiftshader'],
+      args: [
+        '--disable-quic',
+        '--enable-unsafe-swiftshader',
+        `--disable-features=${UNWANTED_FEATURES.join()}`,
+      ],
     },
   },
 });

@@ -3,36 +3,40 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base } from '@playwright/test';
 import { startDemo } from '../../backend/src/seeds/demo.js';
+import { copyDatabase, copyDemoTown } from '../../backend/test/support/templates.js';
 import { createHoldableClock } from './time.js';
 
 export { expect } from '@playwright/test';
 
+/** Lets `use` have a demo on a copy of the ready-made database and map, and then clears it away. */
+async function withDemo(options, use) {
+  const folder = await mkdtemp(join(tmpdir(), 'coop-e2e-'));
+  await copyDatabase(join(folder, 'demo'));
+  await copyDemoTown(join(folder, 'demo'));
+  const env = { PORT: '0', DATA_DIR: folder };
+  const demo = await startDemo({ env, clock: createHoldableClock(), ...options });
+  await use(demo);
+  await demo.stop();
+  await rm(folder, { recursive: true });
+}
+
 /**
- * Gives each test a `demo` of its own, in memory, and `openApp(options)` for each person in it.
+ * Gives each test a `demo` of its own, and `openApp(options)` for each person in it.
  * `test.use({ scripted: false })` leaves out the scripted people.
  */
 export const test = base.extend({
   scripted: [true, { option: true }],
   webAppDir: [undefined, { option: true }],
 
-  // Shared by a worker's tests, so that the map is imported once.
-  dataDir: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
-    async ({}, use) => {
-      const folder = await mkdtemp(join(tmpdir(), 'coop-e2e-'));
-      await use(folder);
-      await rm(folder, { recursive: true });
-    },
-    { scope: 'worker' },
-  ],
+  demo: ({ scripted, webAppDir }, use) => withDemo({ scripted, webAppDir }, use),
 
-  async demo({ dataDir, scripted, webAppDir }, use) {
-    const env = { PORT: '0', DATA_DIR: dataDir };
-    const clock = createHoldableClock();
-    const demo = await startDemo({ env, memory: true, scripted, webAppDir, clock });
-    await use(demo);
-    await demo.stop();
-  },
+  // A worker keeps the server of its `town` between tests. It is declared here, for all tests,
+  // because Playwright starts new workers for tests whose worker fixtures differ.
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
+    ({}, use) => withDemo({ scripted: false }, use),
+    { scope: 'worker', timeout: 240_000 },
+  ],
 
   /** `at` is where the browser is. Without it, the browser has no permission to know. */
   async openApp({ browser, demo }, use) {

@@ -1,8 +1,8 @@
-import { startDemo } from '../../backend/src/seeds/demo.js';
 import { LANDMARKS } from '../../backend/src/seeds/landmarks.js';
 import { seedTown } from '../../backend/src/seeds/town.js';
+import { emptyTables } from '../../backend/test/support/database.js';
 import { expect, test as base, signInToDemo } from './demo.js';
-import { createHoldableClock, shareTime } from './time.js';
+import { shareTime } from './time.js';
 
 export { expect };
 
@@ -16,7 +16,7 @@ export const coordinatesOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng 
 async function startAfresh({ ctx }) {
   await ctx.tracker.flush();
   await ctx.background.idle();
-  await ctx.db.$executeRaw`TRUNCATE "User", "Coop", "Deadline", "Throttle", "SignInCode" CASCADE`;
+  await emptyTables(ctx.db);
   await seedTown(ctx, { scripted: false, onProgress() {} });
 }
 
@@ -29,25 +29,8 @@ function watch(context, seen) {
   context.on('weberror', (crash) => seen.crashes.push(crash.error().stack));
 }
 
-/**
- * Gives each test a `town`: the demo town as new, without scripted people, on a real server. A
- * worker keeps its server between tests, since starting one takes longer than most of them.
- */
+/** Gives each test a `town`: the demo town as new, without scripted people, on a real server. */
 export const test = base.extend({
-  server: [
-    async ({ dataDir }, use) => {
-      const server = await startDemo({
-        env: { PORT: '0', DATA_DIR: dataDir },
-        memory: true,
-        scripted: false,
-        clock: createHoldableClock(),
-      });
-      await use(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 240_000 },
-  ],
-
   async town({ server, browser }, use) {
     const { url, ctx } = server;
     const time = shareTime(server);
