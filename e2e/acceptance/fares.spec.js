@@ -25,7 +25,7 @@ async function expectQuoteAt(page, { baseFare, perKm, perMin, minFare }) {
 
 test('acceptance check 1: the quote is the formula applied to the fare table', async ({ town }) => {
   const rider = await town.signIn('rider');
-  await chooseDestination(rider, place('Slottsskogen'));
+  await chooseDestination(rider, place('Botanical Garden'));
 
   expect(await expectQuoteAt(rider, RATES)).toBeCloseTo(5, 0);
   await expectAmount(rider, 'Base', RATES.baseFare);
