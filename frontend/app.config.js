@@ -104,6 +104,10 @@ module.exports = () => {
           microphonePermission: false,
         },
       ],
+      [
+        'expo-audio',
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      ],
       ['expo-notifications', { icon: NOTIFICATION_ICON, color: INK }],
       ['expo-secure-store', { faceIDPermission: false }],
       [

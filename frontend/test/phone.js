@@ -12,6 +12,8 @@ const fresh = () => ({
   task: null,
   notificationsAllowed: true,
   notifications: [],
+  /** The names of the sounds that the app has played. */
+  sounds: [],
 });
 
 /** What the mocks of expo-location, expo-task-manager and expo-notifications answer from. */

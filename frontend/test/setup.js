@@ -16,6 +16,10 @@ jest.mock(
 );
 // The real one loads its font after the first render, which no test waits for.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+// Jest gives every asset the same number, so the sounds go by their names instead.
+jest.mock('../services/alerts/soundFiles', () => ({
+  SOUND_FILES: { good: 'good', message: 'message', offer: 'offer', warning: 'warning' },
+}));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

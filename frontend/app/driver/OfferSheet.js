@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatMoney } from '../../../common/money.js';
 import { Button, ModalSheet, RouteCard, Row, Stack, StatTile, Text } from '../../components/kit';
+import { Notifier } from '../../services/alerts/Notifier';
 import { offerClosed } from '../../store/connection/events';
 import { acceptOffer, declineOffer, selectOffer, timeLeftOf } from '../../store/driver/offer';
 import { formatDistance, formatEta } from '../../utils/format';
@@ -15,6 +16,7 @@ function Offer({ offer }) {
   const [accepting, setAccepting] = useState(false);
 
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => (accepting ? undefined : Notifier.ring()), [accepting]);
 
   // The sheet closes on time even if the server's closing event is lost.
   useEffect(() => {

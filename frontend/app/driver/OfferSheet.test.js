@@ -1,10 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { Vibration } from 'react-native';
 import { HOUR, SECOND } from '../../../common/rules.js';
 import { selectRide } from '../../store/ride/slice';
 import { anOffer, driverStore, serveShift } from '../../test/driving';
 import { fakeSocket } from '../../test/fakeSocket';
 import { anAcceptedRide } from '../../test/liveRide';
+import { phone } from '../../test/phone';
 import { advance, renderScreen } from '../../test/render';
 import { OfferSheet } from './OfferSheet';
 
@@ -32,6 +34,35 @@ test('it shows the fare, both distances and both places, and buzzes', async () =
     expect(screen.getByText(text)).toBeOnTheScreen(),
   );
   expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Accept', () => press('Accept')],
+  ['Decline', () => press('Decline')],
+  ['its withdrawal', ({ id }) => fakeSocket.serverEmits('offer:closed', { offerId: id })],
+  ['its expiry', () => advance(12 * SECOND)],
+])('it rings and vibrates again and again, until %s', async (_what, end) => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate');
+  const { offer } = await offered();
+  await advance(9 * SECOND);
+  expect(phone.sounds).toEqual(Array(5).fill('offer'));
+  expect(vibrate).toHaveBeenCalledTimes(5);
+
+  await end(offer);
+  await advance(50);
+  phone.sounds = [];
+  await advance(10 * SECOND);
+  expect(phone.sounds).toEqual([]);
+});
+
+test('in a pocket its notification sounds instead, and it rings once the app is open', async () => {
+  phone.lock();
+  await offered();
+  await advance(5 * SECOND);
+  expect([phone.sounds, phone.notifications.length]).toEqual([[], 1]);
+  phone.unlock();
+  await advance(2 * SECOND);
+  expect(phone.sounds).toEqual(['offer']);
 });
 
 test.each([-3 * HOUR, 3 * HOUR])('it lasts 20 s on a clock that is %d ms wrong', async (error) => {

@@ -1,8 +1,12 @@
+import { SECOND } from '../../../common/rules.js';
 import * as device from './deviceAlerts';
+import { playSound, stopSound } from './sounds';
+
+const RING_EVERY_MS = 2 * SECOND;
 
 const handlers = new Set();
 
-// A failure to vibrate or to show a notification must not stop the ride.
+// A failure to sound, vibrate or show a notification must not stop the ride.
 const carryOn = (error) => console.warn('Could not alert the user:', error.message);
 
 /** Tells the user what happened: in the app when it is in front, else by a local notification. */
@@ -18,11 +22,30 @@ export const Notifier = {
     return () => handlers.delete(handler);
   },
 
-  /** A `quiet` message is one that the screen already shows. An `id` allows `withdraw`. */
-  async notify({ tone = 'info', ...message }) {
+  /**
+   * A `quiet` message gets no toast, because the screen already shows it. `sound` is 'good',
+   * 'warning' or 'message'. An `id` allows `withdraw`.
+   */
+  async notify({ tone = 'info', sound, ...message }) {
     if (!device.isInFront()) return device.showAlert(message).catch(carryOn);
     handlers.forEach((handler) => handler({ tone, ...message }));
+    if (sound) playSound(sound).catch(carryOn);
     return device.buzz(tone).catch(carryOn);
+  },
+
+  /** Rings and vibrates, whenever the app is in front, until the returned function is called. */
+  ring() {
+    function ringOnce() {
+      if (!device.isInFront()) return;
+      playSound('offer').catch(carryOn);
+      device.vibrate();
+    }
+    ringOnce();
+    const timer = setInterval(ringOnce, RING_EVERY_MS);
+    return () => {
+      clearInterval(timer);
+      stopSound('offer');
+    };
   },
 
   withdraw: (id) => device.removeAlert(id).catch(carryOn),

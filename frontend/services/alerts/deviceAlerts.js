@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Vibration } from 'react-native';
 
 const CHANNEL = 'rides';
 
@@ -28,6 +28,9 @@ export function buzz(tone) {
   const { Success, Warning } = Haptics.NotificationFeedbackType;
   return Haptics.notificationAsync(tone === 'good' || tone === 'info' ? Success : Warning);
 }
+
+/** Stronger than `buzz`: it can be felt through a car's phone mount. */
+export const vibrate = () => Vibration.vibrate();
 
 /** Made on the phone itself: no push service is involved. */
 export const showAlert = ({ id, title, body }) =>

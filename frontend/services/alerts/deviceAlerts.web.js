@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { Vibration } from 'react-native';
 
 /** The browser build raises in-app messages only, whether or not its tab is showing. */
 export const isInFront = () => true;
@@ -8,7 +9,13 @@ export const openAlertSettings = async () => {};
 export const showAlert = async () => {};
 export const removeAlert = async () => {};
 
+// Browsers log an error for a vibration before the first touch.
+const mayVibrate = () => navigator.userActivation?.hasBeenActive;
+
 export async function buzz() {
-  // Browsers log an error for a vibration before the first touch.
-  if (navigator.userActivation?.hasBeenActive) await Haptics.notificationAsync();
+  if (mayVibrate()) await Haptics.notificationAsync();
+}
+
+export function vibrate() {
+  if (mayVibrate()) Vibration.vibrate();
 }

@@ -52,12 +52,13 @@ function endingOf({ cancelledBy, amountDue, currency }) {
 }
 
 export const announceRideEnded = (ride = {}) =>
-  Notifier.notify({ ...endingOf(ride), tone: 'warning', quiet: true });
+  Notifier.notify({ ...endingOf(ride), tone: 'warning', sound: 'warning', quiet: true });
 
 export const announceDestination = ({ label }) =>
   Notifier.notify({
     title: 'The rider changed the destination',
     body: `Drive to ${label}.`,
+    sound: 'message',
     quiet: true,
   });
 
@@ -66,6 +67,7 @@ export const announceSetOffline = (reason) =>
     title: 'You are now offline',
     body: OFFLINE_REASONS[reason] ?? 'You get no offers until you go online again.',
     tone: 'warning',
+    sound: 'warning',
   });
 
 export const announceTakenOver = () =>
