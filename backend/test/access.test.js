@@ -114,6 +114,8 @@ const ROWS = {
     ({ driver }) => ({ userId: driver.id, body: { status: 'suspended' } }),
   ],
   'get /admin/member-totals': [ADMINS],
+  'get /admin/member-totals.csv': [ADMINS],
+  'get /admin/statement.csv': [ADMINS],
   'post /admin/fares/preview': [ADMINS, { body: RATES }],
   'put /admin/fares': [ADMINS, { body: RATES }],
   'get /admin/rides': [ADMINS],

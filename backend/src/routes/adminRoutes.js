@@ -7,7 +7,8 @@ import { farePreview, fareTable } from './answers/fares.js';
 import { member } from './answers/members.js';
 import { flaggedRating } from './answers/ratings.js';
 import { wholeRide } from './answers/rides.js';
-import { idParam, page } from './schemas.js';
+import { rideSearch } from './booksRoutes.js';
+import { idParam, noFields, page, strictBesides } from './schemas.js';
 
 const DECISIONS = ['approved', 'rejected', 'suspended'];
 
@@ -59,7 +60,7 @@ export const adminRoutes = [
     method: 'post',
     path: '/fares/preview',
     summary: 'Price sample trips at the present rates and at these',
-    body: payableRates,
+    body: strictBesides(fareTable, payableRates),
     answer: farePreview,
     handle: admin.preview,
   },
@@ -67,7 +68,7 @@ export const adminRoutes = [
     method: 'put',
     path: '/fares',
     summary: 'Change the fare table; a stale version is refused',
-    body: payableRates.safeExtend({ version: z.int().nullish() }),
+    body: strictBesides(fareTable, payableRates.safeExtend({ version: z.int().nullish() })),
     answer: fareTable,
     handle: admin.setFares,
   },
@@ -75,11 +76,11 @@ export const adminRoutes = [
     method: 'get',
     path: '/rides',
     summary: 'Your co-op’s rides, those marked for review first',
-    query: page.extend({ beforeMarked: z.stringbool().optional() }),
+    query: page.extend({ beforeMarked: z.stringbool().optional(), ...rideSearch.shape }),
     answer: wholeRide.array(),
     handle: admin.rides,
   },
-  onRide('end', { summary: 'End a ride that is stuck', handle: admin.end }),
+  onRide('end', { summary: 'End a ride that is stuck', body: noFields, handle: admin.end }),
   onRide('reviewed', {
     summary: 'Close a review, and let the ride’s `finalFare` or fee stand as it is shown',
     body: withReply,

@@ -6,10 +6,10 @@ import { message } from './answers/kerb.js';
 import { quote, tripQuote } from './answers/quotes.js';
 import { rideOrLeftRide, wholeRide } from './answers/rides.js';
 import { live } from './answers/tracking.js';
-import { idParam, page, phoneTime } from './schemas.js';
+import { idParam, noFields, page, phoneTime } from './schemas.js';
 
-const withCard = z.object({ paymentMethodId: z.uuid().nullish() });
-const withQuote = z.object({ quoteId: z.uuid() });
+const withCard = z.strictObject({ paymentMethodId: z.uuid().nullish() });
+const withQuote = z.strictObject({ quoteId: z.uuid() });
 
 const onRide = (path, route) => ({
   method: 'post',
@@ -72,7 +72,7 @@ export const rideRoutes = [
     onRide(`/${name}`, {
       access: 'driver',
       summary: `Move your ride from ${from} to ${to}`,
-      body: z.object({ tappedAt: phoneTime.nullish(), sentAt: phoneTime.nullish() }),
+      body: z.strictObject({ tappedAt: phoneTime.nullish(), sentAt: phoneTime.nullish() }),
       handle: ride.tap(name),
     }),
   ),
@@ -107,6 +107,7 @@ export const rideRoutes = [
   }),
   onRide('/end', {
     summary: 'As the rider, end a trip whose driver has been silent for five minutes',
+    body: noFields,
     handle: ride.end,
   }),
   onRide('/problem', {
@@ -116,7 +117,7 @@ export const rideRoutes = [
   }),
   onRide('/cancel', {
     summary: 'Cancel, as the rider or the driver',
-    body: z.object({ acceptedFee: z.int().min(0).nullish() }),
+    body: z.strictObject({ acceptedFee: z.int().min(0).nullish() }),
     answer: rideOrLeftRide,
     handle: ride.cancel,
   }),

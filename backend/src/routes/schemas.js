@@ -8,6 +8,18 @@ export const page = z.object({
   before: z.uuid().optional(),
 });
 
+// A route that moves money or sets fares is strict, since an ignored field could cost someone.
+
+export const noFields = z.strictObject({});
+
+/** Strict, but that a client may send back the `resource` as it got it, read-only fields and all. */
+export function strictBesides(resource, schema) {
+  const isReadOnly = (name) => Object.hasOwn(resource.shape, name) && !(name in schema.shape);
+  const writable = (body) =>
+    body && Object.fromEntries(Object.entries(body).filter(([name]) => !isReadOnly(name)));
+  return z.preprocess(writable, schema.strict());
+}
+
 const degrees = (range) => z.string().trim().min(1).pipe(z.coerce.number()).pipe(range);
 
 const blankAsAbsent = (schema) => z.preprocess((typed) => typed || undefined, schema.optional());

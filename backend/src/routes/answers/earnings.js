@@ -45,7 +45,7 @@ const correction = z.object({
 export const earnings = z.object({
   currency,
   timezone: z.string(),
-  today: z.object({ date: day, endsAt: time, total: amount, trips: count }),
+  today: z.object({ total: amount, trips: count }),
   week: week.extend({ total: amount.describe('Collected plus unpaid') }),
   trips: z.array(trip),
   corrections: z.array(correction),

@@ -50,7 +50,7 @@ export async function showEarnings(ctx, { userId, coopId }, { week: date, ...pag
   return {
     currency,
     timezone,
-    today: { date: day.start, endsAt: day.until, ...pick(withTotal(inDay), ['total', 'trips']) },
+    today: pick(withTotal(inDay), ['total', 'trips']),
     week: { start: week.start, ...withTotal(inWeek) },
     trips,
     corrections,

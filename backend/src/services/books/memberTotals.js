@@ -16,15 +16,20 @@ export async function membersOf({ db, coopId }) {
   ]);
 }
 
-/** The week that has `date` in it: every approved member, and anyone else with an entry in it. */
+/** Every approved member, and anyone else with an entry in the week. */
+export async function totalsByMember(books, week, members) {
+  const totals = await sumEntries(books, week);
+  return [...members.values()]
+    .filter(({ userId, isApproved }) => isApproved || totals.has(userId))
+    .map(({ isApproved, ...member }) => ({ ...member, ...(totals.get(member.userId) ?? NOTHING) }));
+}
+
+/** For the week that has `date` in it, or this one. */
 export async function memberTotals(ctx, coopId, date) {
   const books = await openBooks(ctx, coopId);
   const week = date ? weekOf(date, books.timezone) : books.thisWeek;
-  const [totals, people] = await Promise.all([sumEntries(books, week), membersOf(books)]);
-  const members = [...people.values()]
-    .filter(({ userId, isApproved }) => isApproved || totals.has(userId))
-    .map(({ isApproved, ...member }) => ({ ...member, ...(totals.get(member.userId) ?? NOTHING) }))
-    .sort((a, b) => b.collected - a.collected || a.name.localeCompare(b.name));
+  const members = await totalsByMember(books, week, await membersOf(books));
+  members.sort((a, b) => b.collected - a.collected || a.name.localeCompare(b.name));
   return { weekStart: week.start, currency: books.currency, members };
 }
 

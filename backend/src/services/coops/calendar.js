@@ -22,3 +22,14 @@ export function weekOf(date, zone) {
 }
 
 export const weekAround = (time, zone) => weekOf(localDate(time, zone), zone);
+
+/** The week of `date`, and then each following one without end. */
+export function* weeksFrom(date, zone) {
+  for (let day = Temporal.PlainDate.from(date); ; day = day.add({ weeks: 1 })) {
+    yield weekOf(day, zone);
+  }
+}
+
+/** Returns a function that writes a time as the zone's clocks show it: 2026-06-10 12:00:00. */
+export const wallClock = (timeZone) =>
+  new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'medium' }).format;
