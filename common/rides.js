@@ -15,6 +15,10 @@ const ACTIVE_STATUSES = [RIDE.requested, ...TRACKED_STATUSES];
 export const isActive = (ride) => ACTIVE_STATUSES.includes(ride?.status);
 export const isTracked = (ride) => TRACKED_STATUSES.includes(ride?.status);
 
+/** The driver has tapped Arrived, but the car has not been seen at the meeting point. */
+export const hasArrivedFarOff = (ride) =>
+  ride.status === RIDE.arrived && ride.waitingSince === null;
+
 /** The stop that the car is heading for, or last headed for. */
 export const legOf = (ride) =>
   [RIDE.inProgress, RIDE.completed].includes(ride?.status) ? 'drop' : 'pickup';
@@ -55,3 +59,6 @@ export const placeColumns = (pickup, drop) => ({
   dropLng: drop.lng,
   dropLabel: drop.label,
 });
+
+/** The status that a rider is shown: a car that is far off has not arrived, whatever was tapped. */
+export const statusForRider = (ride) => (hasArrivedFarOff(ride) ? RIDE.accepted : ride.status);

@@ -17,6 +17,8 @@ import { tapsReducer } from './driver/taps';
 import { listenToMessages } from './messages/listeners';
 import { messagesReducer } from './messages/slice';
 import { persisted } from './persistence';
+import { listenForArrivalReminder } from './ride/arrivalReminder';
+import { attentionReducer } from './ride/attention';
 import { checkRideNews } from './ride/checkNews';
 import { lastSeenReducer } from './ride/lastSeen';
 import { listenToRide } from './ride/listeners';
@@ -30,6 +32,7 @@ const reducers = {
   connection: connectionReducer,
   booking: bookingReducer,
   ride: rideReducer,
+  attention: attentionReducer,
   messages: messagesReducer,
   tracking: trackingReducer,
   lastSeen: lastSeenReducer,
@@ -47,6 +50,7 @@ const LISTENERS = [
   listenToShift,
   listenToConnection,
   listenToRide,
+  listenForArrivalReminder,
   listenToMessages,
   listenToAccount,
 ];

@@ -7,6 +7,7 @@ const PERSISTED = [
   'session',
   'booking',
   'ride',
+  'attention',
   'messages',
   'lastSeen',
   'device',

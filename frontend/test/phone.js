@@ -12,6 +12,8 @@ const fresh = () => ({
   task: null,
   notificationsAllowed: true,
   notifications: [],
+  /** The notifications that are set for later. */
+  scheduled: [],
   /** The names of the sounds that the app has played. */
   sounds: [],
 });

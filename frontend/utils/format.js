@@ -27,3 +27,7 @@ export const formatDateTime = (time) => dayjs(time).format('D MMM YYYY, HH:mm');
 export const formatCard = ({ brand, last4 }) => `${brand} ····\u00a0${last4}`;
 export const firstName = (name) => name.split(/\s+/)[0];
 export const plural = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Such as "Blue Volvo V60". A vehicle need not have a colour. */
+export const formatCar = ({ vehicleColour, vehicleMake, vehicleModel }) =>
+  [vehicleColour, vehicleMake, vehicleModel].filter(Boolean).join(' ');

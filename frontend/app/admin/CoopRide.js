@@ -18,6 +18,7 @@ import { endingReason } from '../shared/receipt/ending';
 import { FareCard } from '../shared/receipt/FareCard';
 import { placeName, TripStatus } from '../shared/TripCard';
 import { Doubts } from './rides/Doubts';
+import { Problems, Undecided } from './rides/Review';
 import { hasActions, RideActions } from './rides/RideActions';
 import { useFreshWhileShown } from './useFreshWhileShown';
 
@@ -74,6 +75,8 @@ function Details({ ride }) {
     <>
       <TripStatus trip={ride} amount={ride.amountDue} />
       <Doubts ride={ride} />
+      <Problems ride={ride} />
+      <Undecided ride={ride} />
       {ending && <Notice icon="information-circle-outline">{ending}</Notice>}
       {Boolean(ride.refundReason) && <RefundNotice ride={ride} />}
       <RouteCard pickup={placeName(ride.pickupLabel)} drop={placeName(ride.dropLabel)} />

@@ -32,6 +32,29 @@ test('a marked ride says why, and the list follows once it is reviewed', async (
   expect(screen.queryByText('Needs review')).toBeNull();
 });
 
+test('an offline trip is shown priced, and is charged only after a question', async () => {
+  const offlineTrip = { km: 5, minutes: 10, fare: 1000 };
+  const undecided = { offlineTrip, amountDue: 300, amountUndecided: 700, decideBy: '2030-01-15' };
+  serveRide(aCompletedRide({ ...MARKED, ...undecided }), { charge: { amountUndecided: 0 } });
+  await openRide();
+  expect(screen.getByText('5 km in 10 min')).toBeOnTheScreen();
+  await press('Charge €7.00');
+  await press('Charge the card');
+  expect(server.calls('POST /admin/rides/:id/charge')[0].body).toEqual({ amount: 700 });
+});
+
+test('a reported problem shows how to reach the rider, and takes a reply', async () => {
+  const problem = { from: 'rider', text: 'I left my bag', contact: 'maja@example.org' };
+  serveRide(aCompletedRide({ ...MARKED, problems: [problem] }));
+  await openRide();
+  expect(screen.getByText(/maja@example.org/)).toBeOnTheScreen();
+  await press('Mark reviewed');
+  fireEvent.changeText(screen.getByLabelText(/^Reply/), 'It is at our office.');
+  await press('Close review');
+  const [{ body }] = server.calls('POST /admin/rides/:id/reviewed');
+  expect(body).toEqual({ reply: 'It is at our office.' });
+});
+
 test('the next page says whether the last ride was marked when it was seen', async () => {
   server.on('GET /admin/rides', ({ query: { before, limit } }) =>
     Array.from({ length: before ? 0 : limit }, (_, n) =>

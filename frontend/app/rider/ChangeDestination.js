@@ -14,19 +14,18 @@ import {
   Notice,
   RouteCard,
   Spinner,
+  Text,
 } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { useSteadyPoint } from '../../hooks/useSteadyPoint';
 import { isRefusal } from '../../services/server/api';
-import {
-  useChangeDestinationMutation,
-  useQuoteDestinationMutation,
-} from '../../store/ride/endpoints';
+import { useChangeDestinationMutation } from '../../store/ride/endpoints';
 import { selectRide } from '../../store/ride/slice';
 import { selectDriverLocation } from '../../store/ride/tracking';
 import { space } from '../../theme';
 import { PlacePicker } from './places/PlacePicker';
-import { PriceHold, QuoteHeadline, useQuoteLapsed } from './quote/QuoteParts';
+import { QuoteHeadline, useQuoteLapsed } from './quote/QuoteParts';
+import { useMovingQuote } from './ride/useMovingQuote';
 import { useSignal } from './ride/useSignal';
 
 function RouteFromCar(props) {
@@ -52,7 +51,8 @@ function NewTerms({ quote }) {
         title="Changing lifts the cap on your fare"
       >
         {`It will no longer stop at ${FARE_CAP_PERCENT}% of the quote. You pay the metered trip ` +
-          `at the same rates, and at least ${least}.`}
+          `at the same rates, and at least ${least}. Anything above ${FARE_CAP_PERCENT}% of this ` +
+          'price is charged only if the co-op confirms it.'}
       </Notice>
       <Divider />
       <FareLines lines={quote.lines} currency={quote.currency} total={quote.fare} />
@@ -67,6 +67,7 @@ function Confirm({ ride, quote, onRefresh, onDone }) {
   async function confirm() {
     const { error } = await changeDestination({ rideId: ride.id, quoteId: quote.id });
     if (!error) onDone();
+    else if (error.code === 'quote_expired') onRefresh();
   }
 
   return (
@@ -76,23 +77,20 @@ function Confirm({ ride, quote, onRefresh, onDone }) {
       ) : (
         <GuardedButton title="Confirm new destination" loading={isLoading} onPress={confirm} />
       )}
-      <PriceHold quote={quote} />
+      <Text variant="small" center>
+        {lapsed ? 'This price has lapsed' : 'The price follows the car as it drives on'}
+      </Text>
     </>
   );
 }
 
 function Steps({ ride, onDone }) {
   const [drop, setDrop] = useState(null);
-  const [quoteDestination, { data: quote, error, isLoading }] = useQuoteDestinationMutation();
+  const { quote, error, refresh } = useMovingQuote(ride.id, drop);
   const chooseAgain = () => setDrop(null);
-
-  function priceTo({ lat, lng, label }) {
-    setDrop({ lat, lng, label });
-    quoteDestination({ rideId: ride.id, drop: { lat, lng, label } });
-  }
+  const priceTo = ({ lat, lng, label }) => setDrop({ lat, lng, label });
 
   if (!drop) return <PlacesNearCar ride={ride} onPick={priceTo} onClose={onDone} />;
-  const refresh = () => priceTo(drop);
   const afterFailure =
     error && isRefusal(error)
       ? { title: 'Choose another place', onPress: chooseAgain }
@@ -112,8 +110,10 @@ function Steps({ ride, onDone }) {
       }
       footer={quote && <Confirm ride={ride} quote={quote} onRefresh={refresh} onDone={onDone} />}
     >
-      {isLoading && <Spinner label="Pricing the new trip" style={{ paddingVertical: space.xxl }} />}
-      {error && <Notice tone="danger" title={error.message} action={afterFailure} />}
+      {!quote && !error && (
+        <Spinner label="Pricing the new trip" style={{ paddingVertical: space.xxl }} />
+      )}
+      {error && !quote && <Notice tone="danger" title={error.message} action={afterFailure} />}
       {quote && <NewTerms quote={quote} />}
     </MapScreen>
   );

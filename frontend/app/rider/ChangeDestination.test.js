@@ -4,7 +4,7 @@ import { aQuote, PLACES } from '../../test/fixtures';
 import { aCompletedRide, aLocation, anAcceptedRide } from '../../test/liveRide';
 import { advance, currentRoute, press } from '../../test/render';
 import { renderRide, serverSends } from '../../test/renderRide';
-import { refusal, server } from '../../test/server';
+import { NO_CONNECTION, refusal, server } from '../../test/server';
 import { ChangeDestination } from './ChangeDestination';
 
 const { station } = PLACES;
@@ -76,11 +76,36 @@ test('says why a place is refused, and goes back to choosing', async () => {
 
 test('offers a fresh price in place of a lapsed one', async () => {
   await chooseStation();
+  server.on('POST /rides/:id/destination/quote', NO_CONNECTION);
   await advance(QUOTE_VALID_MS + 1000);
   expect(screen.queryByRole('button', { name: 'Confirm new destination' })).toBeNull();
 
+  server.on('POST /rides/:id/destination/quote', () => aQuote({ fareRange: UNCAPPED }));
   await press('Refresh price');
   expect(screen.getByRole('button', { name: 'Confirm new destination' })).toBeOnTheScreen();
+});
+
+test('the price follows the car, and the one on screen is what is confirmed', async () => {
+  await chooseStation();
+  server.on('POST /rides/:id/destination/quote', () =>
+    aQuote({ id: 'quote-3', fare: 1740, fareRange: UNCAPPED }),
+  );
+  await advance(16_000);
+  expect(screen.getAllByText('€17.40')).not.toEqual([]);
+  await press('Confirm new destination');
+  expect(server.calls('POST /rides/:id/destination')[0].body).toEqual({ quoteId: 'quote-3' });
+});
+
+test('says that a change has lapsed, until the rider closes that', async () => {
+  await renderRide(underWay({ pendingDestination }));
+  await serverSends(
+    'ride',
+    underWay({ version: 5, destinationLapsedAt: new Date().toISOString() }),
+  );
+  await advance(60_000);
+  expect(screen.getByText(/still going to City Park/)).toBeOnTheScreen();
+  await press('Close: Your destination was not changed');
+  expect(screen.queryByText(/still going to/)).toBeNull();
 });
 
 test('gives way to the receipt when the trip ends meanwhile', async () => {

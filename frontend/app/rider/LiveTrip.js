@@ -1,18 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { formatMoney } from '../../../common/money.js';
-import { cancelFeeAt, dropOf, legOf, pickupOf, RIDE } from '../../../common/rides.js';
+import {
+  cancelFeeAt,
+  dropOf,
+  legOf,
+  pickupOf,
+  RIDE,
+  statusForRider,
+} from '../../../common/rides.js';
 import { Button, MapScreen, Stack, Text } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { useNow } from '../../hooks/useNow';
 import { selectDriverLocation, selectLegRoute } from '../../store/ride/tracking';
 import { formatCountdown } from '../../utils/format';
+import { StayAwake } from '../driver/StayAwake';
 import { Messages } from '../shared/messages/Messages';
 import { CoopContact } from '../shared/receipt/CoopContact';
 import { DriverCard } from './ride/DriverCard';
+import { NotCancelled } from './ride/NotCancelled';
 import { PendingDestination } from './ride/PendingDestination';
+import { StandingNotice } from './ride/StandingNotice';
 import { StatusBanner } from './ride/StatusBanner';
 import { TripSummary } from './ride/TripSummary';
+import { EndSilentTrip, NotInTheCar } from './ride/TripTrouble';
 import { useCancelRide } from './ride/useCancelRide';
 import { useSignal } from './ride/useSignal';
 
@@ -28,7 +39,7 @@ function LiveMap({ ride, stale, insets }) {
       key={ride.driverId}
       insets={insets}
       leg={leg}
-      line={ride.status === RIDE.arrived ? null : line}
+      line={statusForRider(ride) === RIDE.arrived ? null : line}
       pickup={leg === 'pickup' ? pickupOf(ride) : null}
       drop={leg === 'drop' ? dropOf(ride) : null}
       car={car}
@@ -85,6 +96,10 @@ export function LiveTrip({ ride }) {
         )
       }
     >
+      {!underWay && <StayAwake />}
+      {!underWay && <NotCancelled ride={ride} />}
+      {underWay && signal === 'driverUnheard' && <EndSilentTrip ride={ride} />}
+      <StandingNotice ride={ride} />
       {ride.pendingDestination && <PendingDestination ride={ride} />}
       <DriverCard driver={ride.driver} />
       <Messages ride={ride} part="rider" />
@@ -93,6 +108,7 @@ export function LiveTrip({ ride }) {
         {underWay ? <FareOutlook ride={ride} /> : <CancelTerms ride={ride} />}
         <CoopContact coop={ride.coop} />
       </Stack>
+      {underWay && <NotInTheCar ride={ride} />}
     </MapScreen>
   );
 }

@@ -34,7 +34,7 @@ beforeEach(() => {
 test('shows who is coming, in what, when, and whom to ask for help', async () => {
   await renderRide(anAcceptedRide({ coop: aCoop({ contact: '+46 31 123 456' }) }));
 
-  for (const text of ['Amir Lund', '4.9', /Volvo V60/, 'MLB482', '4 min', /\+46 31 123 456/]) {
+  for (const text of ['Amir Lund', '4.9', /Volvo V60 · co/, 'MLB482', '4 min', /\+46 31 123 456/]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(screen.getByLabelText('Plate M L B 4 8 2')).toBeOnTheScreen();

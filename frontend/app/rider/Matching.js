@@ -19,9 +19,12 @@ import { CardPicker } from '../../components/payment/CardPicker';
 import { useNow } from '../../hooks/useNow';
 import { useCardsQuery } from '../../store/account/cards';
 import { selectOnline } from '../../store/connection/slice';
+import { useSearchAgainMutation } from '../../store/ride/endpoints';
 import { rideDismissed } from '../../store/ride/slice';
 import { colors } from '../../theme';
 import { formatCard, formatCountdown } from '../../utils/format';
+import { StayAwake } from '../driver/StayAwake';
+import { NotCancelled } from './ride/NotCancelled';
 import { TripSummary } from './ride/TripSummary';
 import { useCancelRide } from './ride/useCancelRide';
 import { useRequestAgain } from './ride/useRequestAgain';
@@ -66,9 +69,34 @@ function Searching({ ride }) {
   );
 }
 
-function CancelSearch({ ride }) {
+function StillWanted({ ride }) {
+  const left = Date.parse(ride.searchStartedAt) + SEARCH_MS - useNow();
+  return (
+    <Stack gap="xs">
+      <Text variant="title">Your driver could not find you</Text>
+      <Text color={colors.muted}>
+        {`They waited five minutes at ${ride.pickupLabel} and have left. You were not charged. ` +
+          `Unless you ask for another driver, the ride is cancelled in ${formatCountdown(left)}.`}
+      </Text>
+    </Stack>
+  );
+}
+
+function SearchActions({ ride }) {
   const { cancel, cancelling } = useCancelRide(ride);
-  return <GuardedButton title="Cancel" variant="danger" loading={cancelling} onPress={cancel} />;
+  const [searchAgain, { isLoading }] = useSearchAgainMutation();
+  return (
+    <>
+      {ride.awaitingRider && (
+        <Button
+          title="Find another driver"
+          loading={isLoading}
+          onPress={() => searchAgain({ rideId: ride.id })}
+        />
+      )}
+      <GuardedButton title="Cancel" variant="danger" loading={cancelling} onPress={cancel} />
+    </>
+  );
 }
 
 const wasDeclined = (ride) => ride.endReason === 'card_declined';
@@ -89,10 +117,10 @@ function Unmatched({ ride }) {
   );
 }
 
-function TryAgain({ ride }) {
+function TryAgain({ ride, note }) {
   const dispatch = useDispatch();
   const { data: cards } = useCardsQuery();
-  const { requestAgain, busy, needsCard } = useRequestAgain(ride);
+  const { requestAgain, busy, needsCard } = useRequestAgain(ride, note);
   const [choosingCard, setChoosingCard] = useState(false);
   const sameCard = cards?.find(
     ({ brand, last4 }) => brand === ride.card?.brand && last4 === ride.card.last4,
@@ -125,15 +153,20 @@ function TryAgain({ ride }) {
 /** The search for a driver, and the two ways in which it can fail. */
 export function Matching({ ride }) {
   const searching = ride.status === RIDE.requested;
+  // The server erases the note when the search fails, but a retry needs it.
+  const [note] = useState(ride.note ?? undefined);
+  const Search = ride.awaitingRider ? StillWanted : Searching;
   return (
     <MapScreen
       map={(insets) => (
         <TripMap insets={insets} pickup={pickupOf(ride)} drop={dropOf(ride)} line={ride.polyline} />
       )}
       top={<RouteCard floating pickup={ride.pickupLabel} drop={ride.dropLabel} />}
-      footer={searching ? <CancelSearch ride={ride} /> : <TryAgain ride={ride} />}
+      footer={searching ? <SearchActions ride={ride} /> : <TryAgain ride={ride} note={note} />}
     >
-      {searching ? <Searching ride={ride} /> : <Unmatched ride={ride} />}
+      {searching && <StayAwake />}
+      {searching && <NotCancelled ride={ride} />}
+      {searching ? <Search ride={ride} /> : <Unmatched ride={ride} />}
     </MapScreen>
   );
 }

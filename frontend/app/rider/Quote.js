@@ -18,6 +18,7 @@ import { selectOnline } from '../../store/connection/slice';
 import { space } from '../../theme';
 import { NotServed, useServedAreas } from './NotServed';
 import { usePlanning } from './places/usePlanning';
+import { PickupNote } from './quote/PickupNote';
 import { PaymentRow, QuoteDetails } from './quote/QuoteDetails';
 import { PriceHold, useQuoteLapsed } from './quote/QuoteParts';
 import { useRideRequest } from './quote/useRideRequest';
@@ -144,6 +145,7 @@ export function Quote({ navigation }) {
           onChange={change}
         />
       )}
+      {quote && <PickupNote />}
       <CardPicker
         visible={Boolean(payment.picker)}
         title={payment.picker?.declined && 'Use another card'}

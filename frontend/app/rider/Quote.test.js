@@ -31,7 +31,17 @@ test('a returning rider gets from Home to Matching in two taps', async () => {
   expect(bodiesOf('POST /rides')).toEqual([{ quoteId: 'quote-1', paymentMethodId: 'card-1' }]);
   expect(screen.getByRole('button', { name: /Cancel/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Request' })).toBeNull();
-  expect(store.getState().booking).toEqual({ pickup: null, drop: null });
+  expect(store.getState().booking).toEqual({ pickup: null, drop: null, note: null });
+});
+
+test('a note for the driver goes with the request', async () => {
+  await openQuote();
+  await press('Add a note for your driver');
+  fireEvent.changeText(screen.getByLabelText('Note'), ' Side door ');
+  await press('Save note');
+  expect(screen.getByText('Note: Side door')).toBeOnTheScreen();
+  await press('Request');
+  expect(bodiesOf('POST /rides')).toMatchObject([{ note: 'Side door' }]);
 });
 
 test('the quote shows its arithmetic, range, terms, card, nearest driver and time left', async () => {

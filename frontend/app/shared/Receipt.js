@@ -21,6 +21,7 @@ import { endingReason, endingTitle } from './receipt/ending';
 import { FareCard } from './receipt/FareCard';
 import { PayNow } from './receipt/PayNow';
 import { canRate, GivenRating, RatingForm, useRating } from './receipt/Rating';
+import { ReportProblem, ReviewStatus } from './receipt/Review';
 import { placeName } from './TripCard';
 
 const DISCARD_COMMENT = {
@@ -79,6 +80,7 @@ function ReceiptScreen({ ride, onDone }) {
     >
       {part === 'rider' && ride.paymentStatus === 'failed' && <PayNow ride={ride} />}
       {reason && <Notice icon="information-circle-outline">{reason}</Notice>}
+      <ReviewStatus ride={ride} />
       <RouteCard pickup={placeName(ride.pickupLabel)} drop={placeName(ride.dropLabel)} />
       <FareCard ride={ride} />
       {rateable && <RatingForm form={form} person={companion} until={ride.rateUntil} />}
@@ -86,6 +88,7 @@ function ReceiptScreen({ ride, onDone }) {
       {ride.myRating && <GivenRating rating={ride.myRating} />}
       <ChargesCard ride={ride} />
       <Companion person={companion} part={part} />
+      {part && <ReportProblem ride={ride} part={part} />}
       <CoopContact coop={ride.coop} />
     </Screen>
   );

@@ -174,7 +174,7 @@ describe('rating', () => {
     expect(selectRide(store.getState())).toBeNull();
   });
 
-  test('is done when it arrived and only its reply was lost', async () => {
+  test('says so when the ride is already rated, as after a lost reply', async () => {
     server.on('POST /rides/:id/rating', NO_CONNECTION);
     const { store } = await renderRide(aCompletedRide());
     await press('4 stars');
@@ -182,7 +182,8 @@ describe('rating', () => {
     server.on('POST /rides/:id/rating', refusal(409, 'already_rated', 'You have already rated.'));
     await press('Submit');
 
-    expectTexts('Thank you for your rating.');
+    expectTexts('This ride is already rated, and that rating stands.');
+    expect(screen.queryByText('Thank you for your rating.')).toBeNull();
     expect(selectRide(store.getState())).toBeNull();
   });
 

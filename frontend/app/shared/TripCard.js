@@ -23,12 +23,15 @@ const PAYMENT_PILLS = {
   refunded: { label: 'Refunded', tone: 'info' },
 };
 
-export function TripStatus({ trip: { status, paymentStatus }, amount }) {
+export function TripStatus({ trip: { status, paymentStatus, review, needsReview }, amount }) {
+  // An admin's screens have a mark of their own.
+  const showsReview = needsReview === undefined;
   const payment = amount > 0 && PAYMENT_PILLS[paymentStatus];
   return (
     <Row gap="xs" wrap style={styles.shrinks}>
       <Pill {...RIDE_PILLS[status]} />
       {payment && <Pill {...payment} />}
+      {showsReview && review?.status === 'open' && <Pill label="Under review" tone="warning" />}
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius, space, tones } from '../../theme';
-import { Button } from './Button';
+import { Button, IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -21,7 +21,7 @@ export function Pill({ label, tone = 'neutral', icon, style }) {
   );
 }
 
-export function Notice({ tone = 'info', icon, title, action, style, children }) {
+export function Notice({ tone = 'info', icon, title, action, onClose, style, children }) {
   return (
     <Stack
       gap="sm"
@@ -42,6 +42,15 @@ export function Notice({ tone = 'info', icon, title, action, style, children }) 
             </Text>
           )}
         </Stack>
+        {onClose && (
+          <IconButton
+            icon="close"
+            label={`Close: ${title}`}
+            color={tones[tone].text}
+            style={styles.close}
+            onPress={onClose}
+          />
+        )}
       </Row>
       {action && <Button variant="secondary" compact {...action} />}
     </Stack>
@@ -75,6 +84,7 @@ const styles = StyleSheet.create({
   },
   bold: { fontWeight: '700' },
   notice: { padding: space.md, borderRadius: 12, borderWidth: 1 },
+  close: { margin: -space.md, marginLeft: 0 },
   title: { fontSize: 14 },
   text: { lineHeight: 18 },
   empty: { paddingVertical: space.xxl, paddingHorizontal: space.lg },

@@ -48,5 +48,9 @@ export const Notifier = {
     };
   },
 
+  /** Leaves a notification for a phone that may be in a pocket by then. A browser has none. */
+  notifyLater: (message, milliseconds) =>
+    device.showAlertLater(message, milliseconds).catch(carryOn),
+
   withdraw: (id) => device.removeAlert(id).catch(carryOn),
 };

@@ -32,12 +32,25 @@ export function buzz(tone) {
 /** Stronger than `buzz`: it can be felt through a car's phone mount. */
 export const vibrate = () => Vibration.vibrate();
 
-/** Made on the phone itself: no push service is involved. */
-export const showAlert = ({ id, title, body }) =>
+const schedule = ({ id, title, body }, trigger) =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true },
-    trigger: { channelId: CHANNEL },
+    trigger: { ...trigger, channelId: CHANNEL },
   });
 
-export const removeAlert = (id) => Notifications.dismissNotificationAsync(id);
+/** Made on the phone itself: no push service is involved. */
+export const showAlert = (message) => schedule(message);
+
+/** The system shows it, even if the app has been put to sleep. It replaces one with the same id. */
+export const showAlertLater = (message, milliseconds) =>
+  schedule(message, {
+    type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+    seconds: Math.round(milliseconds / 1000),
+  });
+
+export const removeAlert = (id) =>
+  Promise.all([
+    Notifications.cancelScheduledNotificationAsync(id),
+    Notifications.dismissNotificationAsync(id),
+  ]);

@@ -7,6 +7,7 @@ export const askToAlert = async () => true;
 export const mayAlert = async () => true;
 export const openAlertSettings = async () => {};
 export const showAlert = async () => {};
+export const showAlertLater = async () => {};
 export const removeAlert = async () => {};
 
 // Browsers log an error for a vibration before the first touch.

@@ -25,6 +25,8 @@ export const {
   useRefundRideMutation,
   useEndRideMutation,
   useMarkReviewedMutation,
+  useChargeRideMutation,
+  useWaiveRideMutation,
   useMemberTotalsQuery,
   useFlaggedRatingsInfiniteQuery,
   useDeletionsInfiniteQuery,
@@ -57,6 +59,8 @@ export const {
     refundRide: actOnRide(build, 'refund'),
     endRide: actOnRide(build, 'end'),
     markReviewed: actOnRide(build, 'reviewed'),
+    chargeRide: actOnRide(build, 'charge'),
+    waiveRide: actOnRide(build, 'waive'),
     memberTotals: build.query({
       query: (week) => ({ url: '/admin/member-totals', params: { week } }),
       providesTags: ['Earnings'],

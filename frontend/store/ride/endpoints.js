@@ -1,3 +1,4 @@
+import { OFFLINE } from '../../services/server/api';
 import { api, dispatchResult } from '../api';
 import { rideReceived } from './slice';
 
@@ -12,9 +13,12 @@ const theRide = (_result, _error, { rideId }) => [{ type: 'Ride', id: rideId }];
 export const {
   useGetRideQuery,
   useCancelAsRiderMutation,
-  useQuoteDestinationMutation,
+  useQuoteDestinationQuery,
   useChangeDestinationMutation,
   useKeepDestinationMutation,
+  useSearchAgainMutation,
+  useEndTripMutation,
+  useReportProblemMutation,
   usePayRideMutation,
   useRateRideMutation,
 } = api.injectEndpoints({
@@ -26,16 +30,20 @@ export const {
     cancelAsRider: build.mutation({
       query: post('cancel'),
       onQueryStarted: keepRide,
-      extraOptions: { noToast: ['fee_changed'] },
+      extraOptions: { noToast: ['fee_changed', OFFLINE.code] },
     }),
-    quoteDestination: build.mutation({
-      query: post('destination/quote'),
-      extraOptions: { noToast: true },
-    }),
+    quoteDestination: build.query({ query: post('destination/quote'), keepUnusedDataFor: 0 }),
     changeDestination: build.mutation({ query: post('destination'), onQueryStarted: keepRide }),
     keepDestination: build.mutation({
       query: ({ rideId }) => ({ url: `/rides/${rideId}/destination`, method: 'DELETE' }),
       onQueryStarted: keepRide,
+    }),
+    searchAgain: build.mutation({ query: post('search-again'), onQueryStarted: keepRide }),
+    endTrip: build.mutation({ query: post('end'), onQueryStarted: keepRide }),
+    reportProblem: build.mutation({
+      query: post('problem'),
+      onQueryStarted: keepRide,
+      invalidatesTags: theRide,
     }),
     payRide: build.mutation({
       query: post('pay'),

@@ -8,6 +8,7 @@ import { appLeft } from '../connection/slice';
 import { isRehydration } from '../watch';
 import { carLastSeen, selectLastSeen } from './lastSeen';
 import { assignmentOf, fetchLive } from './resync';
+import { reviewNotice } from './reviewNotice';
 import { riderNotice } from './riderNotice';
 import { partIn, rideReceived, selectRide } from './slice';
 import { driverLocated, selectDriverLocation, selectRoute, trackingCleared } from './tracking';
@@ -33,6 +34,20 @@ function followRide({ payload: ride }, { dispatch, getState, getOriginalState })
 
 export function listenToRide({ listen, dispatch, getState }) {
   listen({ actionCreator: rideReceived, effect: followRide });
+
+  // The receipt on screen speaks for itself, but news of an earlier ride needs telling, once.
+  let toldOfReview;
+  listen({
+    actionCreator: rideReceived,
+    effect({ payload: ride }) {
+      const notice = ride.endedAt && reviewNotice(ride);
+      const news = notice && `${ride.id} ${notice.body}`;
+      if (!news || news === toldOfReview) return;
+      toldOfReview = news;
+      if (selectRide(getState())?.id === ride.id) return;
+      Notifier.notify({ ...notice, title: `An earlier ride: ${notice.title.toLowerCase()}` });
+    },
+  });
 
   // A ping names its route. If that route never reached us, it is fetched, once.
   let askedForRoute;

@@ -1,29 +1,38 @@
 import { formatMoney } from '../../../common/money.js';
-import { RIDE } from '../../../common/rides.js';
-import { firstName } from '../../utils/format';
+import { RIDE, statusForRider } from '../../../common/rides.js';
+import { firstName, formatCar } from '../../utils/format';
 
-const vehicleOf = ({ driver }) => `${driver.vehicleMake} ${driver.vehicleModel} · ${driver.plate}`;
+const vehicleOf = ({ driver }) => `${formatCar(driver)} · ${driver.plate}`;
 
 // A quiet notice is felt and spoken, or shown on a locked phone, but the screen says it itself.
 const NOTICES = {
-  [RIDE.requested]: () => ({
-    title: 'Your driver had to cancel',
-    body: 'We are finding you another one.',
+  [RIDE.requested]: ({ awaitingRider }) => ({
+    ...(awaitingRider
+      ? { title: 'Your driver could not find you', body: 'Tell us if you still want the ride.' }
+      : { title: 'Your driver had to cancel', body: 'We are finding you another one.' }),
+    tone: 'warning',
+    sound: 'warning',
     quiet: true,
   }),
   [RIDE.accepted]: (ride) => ({
     title: `${firstName(ride.driver.name)} is on the way`,
-    body: vehicleOf(ride),
+    body: ride.redispatched
+      ? `Your first driver cancelled. Your car is now the ${vehicleOf(ride)}`
+      : vehicleOf(ride),
     tone: 'good',
+    sound: 'good',
+    quiet: true,
   }),
   [RIDE.arrived]: (ride) => ({
     title: `${firstName(ride.driver.name)} is here`,
     body: `Look for ${vehicleOf(ride)}`,
     tone: 'good',
+    sound: 'good',
+    quiet: true,
   }),
   [RIDE.inProgress]: (ride) => ({ title: 'On trip', body: `To ${ride.dropLabel}`, quiet: true }),
   [RIDE.completed]: (ride) => ({
-    title: 'You have arrived',
+    title: ride.endReason ? 'Your trip was ended' : 'You have arrived',
     body: `The fare is ${formatMoney(ride.finalFare, ride.currency)}.`,
     quiet: true,
   }),
@@ -35,16 +44,42 @@ const NOTICES = {
   [RIDE.cancelled]: (ride) =>
     ride.cancelledBy === 'rider'
       ? null
-      : { title: 'Your ride was cancelled', body: 'You were not charged.', quiet: true },
+      : {
+          title: 'Your ride was cancelled',
+          body: 'You were not charged.',
+          sound: 'warning',
+          quiet: true,
+        },
 };
+
+const changeLapsed = (ride) => ({
+  title: 'Your destination was not changed',
+  body: `The change did not reach your driver in time. You are still going to ${ride.dropLabel}, at the same price.`,
+  tone: 'warning',
+  sound: 'warning',
+  quiet: true,
+});
 
 /** What to tell the rider about the change between two versions of their ride, if anything. */
 export function riderNotice(before, after) {
-  if (before.status !== after.status || before.driverId !== after.driverId) {
-    return NOTICES[after.status](after);
+  const status = statusForRider(after);
+  if (statusForRider(before) !== status || before.driverId !== after.driverId) {
+    return NOTICES[status](after);
   }
   if (before.dropLat !== after.dropLat || before.dropLng !== after.dropLng) {
     return { title: 'Destination changed', body: `Now going to ${after.dropLabel}`, tone: 'good' };
   }
-  return null;
+  return after.destinationLapsedAt && !before.destinationLapsedAt ? changeLapsed(after) : null;
+}
+
+/**
+ * The notice that stays on the live trip until the rider closes it, with the `key` that names it.
+ * It follows from the ride alone, so that a rider who was away or offline sees it too.
+ */
+export function standingNotice(ride) {
+  const status = statusForRider(ride);
+  if (status !== RIDE.inProgress) {
+    return { ...NOTICES[status](ride), key: `${ride.id} ${ride.driverId} ${status}` };
+  }
+  return ride.destinationLapsedAt && { ...changeLapsed(ride), key: ride.destinationLapsedAt };
 }

@@ -1,4 +1,4 @@
-import { RIDE, isActive } from '../../../../common/rides.js';
+import { RIDE, hasArrivedFarOff, isActive } from '../../../../common/rides.js';
 import { SECOND } from '../../../../common/rules.js';
 import { markIdle, noteAnswer, noteMissedOffer, reserveDriver } from '../dispatch/availability.js';
 import { closeLapsedOffer, closeOpenOffer, timesAsked } from '../dispatch/offers.js';
@@ -10,7 +10,7 @@ import * as ledger from '../payments/ledger.js';
 import { askProcessor } from '../payments/processor.js';
 import { orderDebtPayment } from '../payments/settlement.js';
 import { stopWatchingForAbandonment, watchForAbandonment } from '../rides/abandonment.js';
-import { hasArrivedFarOff, isAtMeetingPoint, wasFarOff } from '../rides/arrival.js';
+import { isAtMeetingPoint, wasFarOff } from '../rides/arrival.js';
 import * as destination from '../rides/destination.js';
 import { allowLateTaps, recordLateStart, recordOfflineTrip } from '../rides/lateTaps.js';
 import * as moves from '../rides/moves.js';

@@ -1,4 +1,4 @@
-import { RIDE, meetingPointOf } from '../../../../common/rides.js';
+import { hasArrivedFarOff, meetingPointOf } from '../../../../common/rides.js';
 import { metresBetween } from '../../../../common/routeLine.js';
 import {
   FAR_FROM_PLACE_METRES,
@@ -11,9 +11,6 @@ import { assertCanMove } from './moves.js';
 const TOP_METRES_PER_SECOND = 50;
 
 export const farthestDrivenIn = (milliseconds) => (TOP_METRES_PER_SECOND * milliseconds) / 1000;
-
-/** The driver has tapped Arrived, but the car has not been seen at the meeting point. */
-export const hasArrivedFarOff = (ride) => ride.status === RIDE.arrived && !ride.waitingSince;
 
 /** Whether the car's last fix proves that it was far from the meeting point at a moment. */
 export function wasFarOff(ride, car, moment) {

@@ -1,7 +1,7 @@
-import { dropPointOf, meetingPointOf } from '../../../../common/rides.js';
+import { dropPointOf, hasArrivedFarOff, meetingPointOf } from '../../../../common/rides.js';
 import { metresBetween } from '../../../../common/routeLine.js';
 import { FAR_FROM_PLACE_METRES, LOCATION_STALE_MS, MINUTE } from '../../../../common/rules.js';
-import { farthestDrivenIn, hasArrivedFarOff, wasFarOff } from './arrival.js';
+import { farthestDrivenIn, wasFarOff } from './arrival.js';
 import { updateRide } from './moves.js';
 
 // The charges apply as written, but these cases are put before the co-op's admin.

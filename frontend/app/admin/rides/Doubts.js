@@ -4,11 +4,16 @@ import { Notice } from '../../../components/kit';
 const REASONS = {
   fee_driver_silent: 'A cancellation fee was charged while the driver’s phone was silent.',
   fee_driver_late: 'A cancellation fee was charged while the driver was five minutes late or more.',
+  fee_driver_far: 'A cancellation fee was charged after an Arrived that was far from the pickup.',
   start_far: `The trip was started over ${FAR_FROM_PLACE_METRES} m from the pickup.`,
   complete_far: `The trip was completed over ${FAR_FROM_PLACE_METRES} m from the destination.`,
   start_before_cancel:
     'The driver, out of signal, had started the trip before the rider cancelled.',
   uncapped_over: `After a change of destination, the fare passed ${FARE_CAP_PERCENT}% of the new quote.`,
+  driven_offline: 'The driver had no signal when the ride ended, and drove the trip.',
+  rider_ended: 'The rider ended the trip after five minutes without word from the car.',
+  rider_problem: 'The rider reported a problem.',
+  driver_problem: 'The driver reported a problem.',
   refund_declined: 'The card service declined a refund.',
   system_ended: 'The driver did not end this ride, so it was ended for them.',
 };

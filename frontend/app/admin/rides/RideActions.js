@@ -1,13 +1,10 @@
 import { reason } from '../../../../common/fields.js';
 import { formatMoney } from '../../../../common/money.js';
 import { isActive, RIDE } from '../../../../common/rides.js';
-import { Button, Row, toast, useAsk, useConfirm } from '../../../components/kit';
+import { Button, Row, useAsk, useConfirm } from '../../../components/kit';
 import { TextQuestion } from '../../../components/TextQuestion';
-import {
-  useEndRideMutation,
-  useMarkReviewedMutation,
-  useRefundRideMutation,
-} from '../../../store/admin/endpoints';
+import { useEndRideMutation, useRefundRideMutation } from '../../../store/admin/endpoints';
+import { CloseReview } from './Review';
 
 const SHARING_A_ROW = { flexGrow: 1 };
 
@@ -78,23 +75,12 @@ function End({ ride }) {
   );
 }
 
-function MarkReviewed({ ride }) {
-  const [markReviewed, { isLoading }] = useMarkReviewedMutation();
-
-  async function mark() {
-    const { error } = await markReviewed({ rideId: ride.id });
-    if (!error) toast.success('Marked as reviewed.');
-  }
-
-  return <Button title="Mark reviewed" loading={isLoading} style={SHARING_A_ROW} onPress={mark} />;
-}
-
 export const hasActions = (ride) => isActive(ride) || isRefundable(ride) || ride.needsReview;
 
 export function RideActions({ ride }) {
   return (
     <Row gap="sm" wrap>
-      {ride.needsReview && <MarkReviewed ride={ride} />}
+      {ride.needsReview && <CloseReview ride={ride} style={SHARING_A_ROW} />}
       {isRefundable(ride) && <Refund ride={ride} />}
       {isActive(ride) && <End ride={ride} />}
     </Row>

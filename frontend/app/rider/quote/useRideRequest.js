@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { isActive } from '../../../../common/rides.js';
 import { Notifier } from '../../../services/alerts/Notifier';
 import { defaultCard, useCardsQuery } from '../../../store/account/cards';
 import { refreshUser } from '../../../store/account/endpoints';
 import { useRequestRideMutation } from '../../../store/booking/quotes';
+import { selectNote } from '../../../store/booking/slice';
 import { resync } from '../../../store/ride/resync';
 
 /** The card to pay with, and Request with a way forward from each of its refusals. */
 export function useRideRequest(quote, refreshQuote) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const note = useSelector(selectNote) || undefined;
   const cards = useCardsQuery();
   const [pickedCard, setPickedCard] = useState(null);
   const [picker, setPicker] = useState(null);
@@ -40,6 +42,7 @@ export function useRideRequest(quote, refreshQuote) {
     const { data: ride, error } = await requestRide({
       quoteId: quote.id,
       paymentMethodId: card.id,
+      note,
     });
     if (error) return remedies[error.code]?.(error);
     // A repeat returns the quote's one ride, which may have ended while its first reply was lost.

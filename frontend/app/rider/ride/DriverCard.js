@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar, RatingBadge, Row, Stack, Text, useShortScreen } from '../../../components/kit';
 import { colors, radius, space } from '../../../theme';
-import { firstName } from '../../../utils/format';
+import { firstName, formatCar } from '../../../utils/format';
 
 export function DriverCard({ driver }) {
   const short = useShortScreen();
@@ -17,7 +17,7 @@ export function DriverCard({ driver }) {
             <RatingBadge ratingAvg={driver.ratingAvg} ratingCount={driver.ratingCount} />
           </Row>
           <Text variant="small">
-            {driver.vehicleMake} {driver.vehicleModel}
+            {formatCar(driver)}
             {!short && ' · co‑op member'}
           </Text>
         </Stack>

@@ -26,7 +26,7 @@ export function PendingDestination({ ride }) {
       title={`Waiting for ${driver} to get the change`}
       action={{ title: 'Undo the change', loading: isLoading, onPress: keep }}
     >
-      {`${label} for ${formatMoney(fare, ride.currency)}. Until then, your trip and price stand.`}
+      {`${label} for ${formatMoney(fare, ride.currency)}. Until then, your trip and price stand. It lapses after two minutes.`}
     </Notice>
   );
 }

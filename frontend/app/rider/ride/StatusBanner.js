@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { RIDE } from '../../../../common/rides.js';
+import { RIDE, statusForRider } from '../../../../common/rides.js';
 import { Notice, Stack, Text } from '../../../components/kit';
 import { MapBanner } from '../../../components/MapBanner';
+import { useWaitedMs } from '../../../hooks/useWaitedMs';
 import { selectEta } from '../../../store/ride/tracking';
 import { colors, shadow } from '../../../theme';
-import { formatEta } from '../../../utils/format';
+import { formatCountdown, formatEta } from '../../../utils/format';
 
 const WORDING = {
   [RIDE.accepted]: (ride) => ['Your driver is arriving', `Meet at ${ride.pickupLabel}`],
@@ -33,6 +34,23 @@ function Eta() {
   );
 }
 
+function Waited({ ride }) {
+  const waitedMs = useWaitedMs(ride);
+  if (waitedMs === null) return null;
+  const waited = formatCountdown(waitedMs);
+  return (
+    <Text
+      variant="title"
+      role="timer"
+      aria-label={`Waited ${waited}`}
+      color={colors.onInk}
+      style={styles.eta}
+    >
+      {waited}
+    </Text>
+  );
+}
+
 function Interruption(notice) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(notice.title);
@@ -45,14 +63,15 @@ function Interruption(notice) {
 }
 
 export function StatusBanner({ ride, signal }) {
-  const [title, detail] = WORDING[ride.status](ride);
+  const status = statusForRider(ride);
+  const [title, detail] = WORDING[status](ride);
   return (
     <>
       <Stack role="status">
         <MapBanner
           title={title}
           detail={detail}
-          right={signal === 'live' && ride.status !== RIDE.arrived && <Eta />}
+          right={status === RIDE.arrived ? <Waited ride={ride} /> : signal === 'live' && <Eta />}
         />
       </Stack>
       {signal !== 'live' && <Interruption {...INTERRUPTIONS[signal]} />}

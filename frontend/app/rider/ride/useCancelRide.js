@@ -1,7 +1,10 @@
+import { useDispatch } from 'react-redux';
 import { formatMoney } from '../../../../common/money.js';
 import { cancelFeeAt, isTracked } from '../../../../common/rides.js';
 import { toast, useConfirm } from '../../../components/kit';
+import { isRefusal } from '../../../services/server/api';
 import { serverNow } from '../../../services/server/clock';
+import { cancelFailed, rideKept } from '../../../store/ride/attention';
 import { useCancelAsRiderMutation } from '../../../store/ride/endpoints';
 
 function question(fee, currency) {
@@ -26,16 +29,21 @@ function question(fee, currency) {
 /** The server is told the fee that the rider agreed to, and never charges a higher one. */
 export function useCancelRide(ride) {
   const confirm = useConfirm();
+  const dispatch = useDispatch();
   const [cancelRide, { isLoading }] = useCancelAsRiderMutation();
 
   async function cancelFor(fee) {
-    const worthAsking = fee > 0 || isTracked(ride);
-    if (worthAsking && !(await confirm(question(fee, ride.currency)))) return;
-
     const { data, error } = await cancelRide({ rideId: ride.id, acceptedFee: fee });
-    if (error?.code === 'fee_changed') await cancelFor(error.fee);
+    dispatch(error && !isRefusal(error) ? cancelFailed(ride.id) : rideKept());
+    if (error?.code === 'fee_changed') await askAndCancel(error.fee);
     else if (data && !data.amountDue) toast.success('Ride cancelled. You were not charged.');
   }
 
-  return { cancel: () => cancelFor(cancelFeeAt(ride, serverNow())), cancelling: isLoading };
+  async function askAndCancel(fee) {
+    const worthAsking = fee > 0 || isTracked(ride);
+    if (!worthAsking || (await confirm(question(fee, ride.currency)))) await cancelFor(fee);
+  }
+
+  const cancel = () => askAndCancel(cancelFeeAt(ride, serverNow()));
+  return { cancel, cancelFor, cancelling: isLoading };
 }

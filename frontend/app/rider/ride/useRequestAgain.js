@@ -24,7 +24,7 @@ function newPriceQuestion(ride, { fare, fareRange, cancelFee, currency }) {
 }
 
 /** Requests the same trip on a fresh quote, asking first if the price is not the one agreed to. */
-export function useRequestAgain(ride) {
+export function useRequestAgain(ride, note) {
   const confirm = useConfirm();
   const [createQuote, quoting] = useCreateQuoteMutation();
   const [requestRide, requesting] = useRequestRideMutation();
@@ -37,7 +37,11 @@ export function useRequestAgain(ride) {
     if (error) return toast.error(error.message);
     if (!samePrice(ride, quote) && !(await confirm(newPriceQuestion(ride, quote)))) return;
 
-    const { error: refusal } = await requestRide({ quoteId: quote.id, paymentMethodId: card?.id });
+    const { error: refusal } = await requestRide({
+      quoteId: quote.id,
+      paymentMethodId: card?.id,
+      note,
+    });
     if (CARD_TROUBLE.includes(refusal?.code)) toast.error(refusal.message);
   }
 

@@ -36,7 +36,11 @@ function fareNotes(ride) {
       `The minimum fare is ${money(ride.rates.minFare)}`,
     ride.distanceSource === 'quoted' &&
       'Too few positions came in to meter the trip, so the quoted distance counts',
+    ride.pricedAtStop &&
+      'Complete was tapped late, so the trip is priced to where the car stopped at the destination',
     ride.destinationChanged && 'No cap applies, as the destination was changed',
+    ride.destinationLapsedAt && 'A change of destination did not reach the driver in time',
+    ride.amountUndecided > 0 && `${money(ride.amountUndecided)} awaits the co-op’s decision`,
     ride.amountOwed > 0 &&
       ride.amountOwed < ride.amountDue &&
       `${money(ride.amountDue - ride.amountOwed)} is paid and ${money(ride.amountOwed)} is owed`,

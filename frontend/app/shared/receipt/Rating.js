@@ -14,9 +14,10 @@ export function useRating(ride, onRated) {
 
   const submit = form.handleSubmit(async ({ stars, comment }) => {
     const { error } = await rateRide({ rideId: ride.id, stars, comment: comment || undefined });
-    // A repeat is refused when the first one arrived and its reply was lost.
-    if (error && error.code !== 'already_rated') return;
-    toast.success('Thank you for your rating.');
+    if (error?.code === 'already_rated')
+      toast.info('This ride is already rated, and that rating stands.');
+    else if (error) return;
+    else toast.success('Thank you for your rating.');
     onRated?.();
   });
 

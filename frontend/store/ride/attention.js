@@ -1,0 +1,24 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** What stays on a rider's screen until they deal with it. */
+const slice = createSlice({
+  name: 'attention',
+  initialState: { seenNotice: null, uncancelledRideId: null },
+  reducers: {
+    noticeSeen(state, { payload: key }) {
+      state.seenNotice = key;
+    },
+    /** The rider tapped Cancel, but the server was not reached. */
+    cancelFailed(state, { payload: rideId }) {
+      state.uncancelledRideId = rideId;
+    },
+    rideKept(state) {
+      state.uncancelledRideId = null;
+    },
+  },
+});
+
+export const attentionReducer = slice.reducer;
+export const { noticeSeen, cancelFailed, rideKept } = slice.actions;
+
+export const selectAttention = (state) => state.attention;
