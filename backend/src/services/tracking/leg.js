@@ -12,9 +12,10 @@ const FAST_METRES_PER_SECOND = 45;
 /** Only this much of a route is kept decoded, as whole ones for thousands of cars fill the memory. */
 const STRETCH_METRES = 800;
 
-export const openLeg = ({ id, polyline, minutes }) => ({
+export const openLeg = ({ id, polyline, km, minutes }) => ({
   routeId: id,
   polyline,
+  km,
   minutes,
   stretch: null,
   along: null,
@@ -59,8 +60,11 @@ export function followLeg(leg, fix) {
   return Boolean(leg.origin) && metresBetween(leg.origin, fix) <= tolerance;
 }
 
-const minutesLeft = ({ minutes, stretch, along }) =>
-  Math.round(10 * minutes * (1 - (along ? along / stretch.length : 0))) / 10;
+function minutesLeft({ minutes, km, stretch, along }) {
+  // A car that joined the quoted route part-way is along it before any of it is decoded.
+  const driven = along ? along / (stretch?.length ?? km * 1000) : 0;
+  return Math.round(10 * minutes * Math.max(0, 1 - driven)) / 10;
+}
 
 /** The `driver:location` message. */
 export const viewLocation = (ride, leg, { lat, lng, heading, speed, ts }, serverTime) => ({
