@@ -4,7 +4,8 @@ export const MAX_COMMENT_LENGTH = 300;
 export const MAX_LABEL_LENGTH = 200;
 export const MAX_MESSAGE_LENGTH = 200;
 export const MAX_PROBLEM_LENGTH = 500;
-export const MAX_SEARCH_LENGTH = 120;
+/** Room for a map's link. What is not a link may be as long as a label. */
+export const MAX_SEARCH_LENGTH = 1000;
 /** Far above any real rate, and well inside a 32-bit column. */
 const MAX_RATE = 10_000_000;
 

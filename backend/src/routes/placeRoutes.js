@@ -13,7 +13,7 @@ export const placeRoutes = [
     method: 'get',
     path: '/places',
     access: 'user',
-    summary: 'Search places, streets and addresses, nearest first among equals',
+    summary: 'Search names, addresses, corners, kinds of place and pasted positions',
     query: optionalPositionQuery.extend({
       q: text({ what: 'the search', min: 0, max: MAX_SEARCH_LENGTH }),
     }),

@@ -1,6 +1,10 @@
+import querystring from 'node:querystring';
 import express from 'express';
 import { createGuards } from '../middleware/guards.js';
 import { notFound, parseOrRefuse } from '../refusal.js';
+
+/** Proxies log URLs, so a query that holds a position or an address may come in a header. */
+const queryOf = (req) => ({ ...req.query, ...querystring.parse(req.get('X-Private-Query')) });
 
 /** Whatever its content type, since a body that went unread would pass for an empty one. */
 const readJson = express.json({ limit: '256kb', type: () => true });
@@ -14,7 +18,7 @@ function readInput(route, req) {
     address: req.ip,
     file: req.file,
     params: params?.data,
-    query: route.query && parseOrRefuse(route.query, req.query),
+    query: route.query && parseOrRefuse(route.query, queryOf(req)),
     body: route.body && parseOrRefuse(route.body, req.body ?? {}),
   };
 }

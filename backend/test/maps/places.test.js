@@ -84,11 +84,11 @@ describe('the first result', () => {
     ['12 Market Street, Nowhereshire, UK', '12 Market Street'],
     ['hauptstr. 12 B', '12b Hauptstraße'],
     ['avenue 7', 'Avenue 7'],
-    ['83 rue des lilas', 'Rue des Lilas'],
-    ['83 bis rue des lilas', 'Rue des Lilas'],
-    ['21 market street', 'Market Street'],
-    ['hauptstraße 1', 'Hauptstraße'],
-    ['7 hidden mews', 'Hidden Mews'],
+    ['83 rue des lilas', '83 Rue des Lilas'],
+    ['83 bis rue des lilas', '83 bis Rue des Lilas'],
+    ['21 market street', '21 Market Street'],
+    ['hauptstraße 1', '1 Hauptstraße'],
+    ['7 hidden mews', '7 Hidden Mews'],
   ])('for "%s" is %s', async (text, label) => {
     expect((await labels(text, { near: at(0, 0) }))[0]).toBe(label);
   });

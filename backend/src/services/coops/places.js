@@ -1,4 +1,7 @@
+import { characterCount, MAX_LABEL_LENGTH } from '../../../../common/fields.js';
 import { metresBetween } from '../../../../common/routeLine.js';
+import { Refusal } from '../../refusal.js';
+import { isSamePlace, readPasted } from '../maps/index.js';
 
 const RESULTS = 8;
 /** A place this far outside a map's bounds can still be reached from it. */
@@ -19,9 +22,11 @@ async function mapsAround(ctx, point) {
   return covering.length > 0 ? covering : maps;
 }
 
-const isSamePlace = (a, b) => a.label === b.label && metresBetween(a, b) < 50;
-
-export async function searchPlaces(ctx, text, near) {
+async function searchMaps(ctx, text, near) {
+  if (characterCount(text) > MAX_LABEL_LENGTH) {
+    const message = `Keep the search to ${MAX_LABEL_LENGTH} characters.`;
+    throw new Refusal(400, 'invalid', message, { field: 'q' });
+  }
   const maps = await mapsAround(ctx, near);
   const lists = await Promise.all(maps.map((map) => map.search(text, { near, limit: RESULTS })));
   const found = lists.length === 1 ? lists[0] : lists.flat().sort((a, b) => b.score - a.score);
@@ -34,6 +39,34 @@ export async function searchPlaces(ctx, text, near) {
 export async function namePoint(ctx, point) {
   const names = await Promise.all((await mapsAround(ctx, point)).map((map) => map.nameAt(point)));
   return { label: null, detail: null, ...names.find(Boolean), ...point };
+}
+
+/** A pasted position is named as a pin is. Some programs put the longitude first. */
+async function placeAt(ctx, pasted, near) {
+  const maps = await ctx.coops.allMaps();
+  const orders = [pasted, { lat: pasted.lng, lng: pasted.lat }];
+  const point = orders.find((order) => maps.some((map) => covers(map, order))) ?? pasted;
+  const { label, detail } = await namePoint(ctx, point);
+  return {
+    label: label ?? `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`,
+    detail,
+    ...point,
+    ...(near && { distanceM: Math.round(metresBetween(near, point)) }),
+  };
+}
+
+const LINK_PROBLEMS = {
+  short: 'A short link holds no position. Open it, and copy the address or the coordinates.',
+  long: 'That link holds no position. Open it, and copy the address or the coordinates.',
+};
+
+/** Finds what was typed or pasted: a name, an address, a corner, a kind of place or a position. */
+export async function searchPlaces(ctx, text, near) {
+  const { position, words, link } = readPasted(text);
+  if (position) return [await placeAt(ctx, position, near)];
+  const found = await searchMaps(ctx, words, near);
+  if (link && found.length === 0) throw new Refusal(422, 'unreadable_link', LINK_PROBLEMS[link]);
+  return found;
 }
 
 const namelessWithoutMap = (error) =>

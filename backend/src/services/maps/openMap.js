@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { PLACES, readJson, readManifest } from './folder.js';
 import { houseStreetFinder, pinNamer } from './places/nameAt.js';
-import { indexPlaces } from './places/nameIndex.js';
+import { indexPlaces } from './places/placeIndex.js';
 import { searchPlaces } from './places/search.js';
 import { edgeOf } from './reach.js';
 import { RoadIndex } from './roadIndex.js';

@@ -1,4 +1,5 @@
 import { Refusal, notFound } from '../../refusal.js';
+import { isSamePlace } from '../maps/index.js';
 import { newestFirst } from '../paging.js';
 import { administers, loadRide, loadRides, viewRide } from './views.js';
 
@@ -61,6 +62,6 @@ export async function recentDestinations(ctx, riderId) {
     lng: dropLng,
   }));
   const isFirst = (place, index) =>
-    places.findIndex(({ label }) => label === place.label) === index;
+    places.findIndex((other) => isSamePlace(place, other)) === index;
   return places.filter(isFirst).slice(0, RECENT_PLACES);
 }

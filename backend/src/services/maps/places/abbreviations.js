@@ -1,4 +1,4 @@
-import { wordsOf } from './words.js';
+import { inLatin, wordSet, wordsOf } from './words.js';
 
 // Each entry is a word, then its short forms. One short form may stand for several words.
 const BY_LANGUAGE = {
@@ -27,12 +27,14 @@ const BY_LANGUAGE = {
   cyrillic: `улица ул, вулиця вул, переулок пер, проспект пр просп пркт прт, проезд пр прд,
     бульвар бул бр, площадь пл, набережная наб, шоссе ш, тупик туп, большой б бол,
     большая б бол, малый м мал, малая м мал, строение с стр, стр с, корпус к корп, корп к`,
+  translated: 'ulitsa street st, pereulok lane, ploshchad square, naberezhnaya embankment',
 };
 
 const ALTERNATIVES = new Map();
 const link = (from, to) => ALTERNATIVES.set(from, (ALTERNATIVES.get(from) ?? new Set()).add(to));
 
-for (const entry of Object.values(BY_LANGUAGE).join().split(',')) {
+const entries = Object.values(BY_LANGUAGE).join().split(',');
+for (const entry of new Set([...entries, ...entries.map(inLatin)])) {
   const [word, ...shortForms] = wordsOf(entry);
   for (const short of shortForms) {
     link(word, short);
@@ -40,11 +42,21 @@ for (const entry of Object.values(BY_LANGUAGE).join().split(',')) {
   }
 }
 
+// In these languages the kind of street ends its name: "Hauptstr.", "Storgt.", "Mannerheimint."
+const ENDINGS =
+  `straße str, straat str, gasse g, platz pl, plein pln, laan ln, gatan g, gate gt, gata gt,
+  gade g, vägen v, veien vn, vegen vn, katu k, tie t, gatan gata, vägen väg, gate gata, veien vei`
+    .split(',')
+    .map(wordsOf)
+    .flatMap((pair) => [pair, pair.toReversed()]);
+
 /** The other ways to write a word, longer or shorter. */
-export const alternativesTo = (word) => ALTERNATIVES.get(word) ?? [];
+export const alternativesTo = (word) => [
+  ...(ALTERNATIVES.get(word) ?? []),
+  ...ENDINGS.filter(([ending]) => word.length > ending.length + 2 && word.endsWith(ending)).map(
+    ([ending, other]) => word.slice(0, -ending.length) + other,
+  ),
+];
 
-const WITH_INNER_SIGN = /(?<!\p{L})(p\.z?za|[pv]\.le|c\.so|l\.go|s:ta?|пр-(к?т|д)|б-р)(?!\p{L})/giu;
-
-/** As wordsOf, but short forms with a sign inside, such as "P.za" and "пр-т", stay one word. */
-export const wordsOfName = (text) =>
-  wordsOf(text.replace(WITH_INNER_SIGN, (short) => short.replace(/[.:-]/, '')));
+/** Words for "street" that people write where the map leaves them out, as in "ul. Długa". */
+export const OFTEN_UNMAPPED = wordSet('ul ulica ulice ул улица вул вулиця calle οδός the');

@@ -4,7 +4,7 @@ import { describePlaces } from './describe.js';
 import { moveToEntrances } from './entrances.js';
 import { metresApart } from './nearby.js';
 import { collectStreets, groupBy } from './streets.js';
-import { aliasesOf, categoryOf, isSoughtByKind, putsNumberFirst } from './tags.js';
+import { aliasesOf, categoryOf, isSoughtByKind, putsNumbersFirst } from './tags.js';
 import { keyOf, wordsOf } from './words.js';
 
 const SAME_PLACE_METRES = 60;
@@ -32,9 +32,7 @@ function readElements(extract, streetOf) {
         addresses.push({ kind: 'address', number: one.trim(), ...site });
     }
   }
-  // By the whole map's custom, since a name such as "Broadway" does not give its language away.
-  const numberFirst =
-    addresses.filter((it) => putsNumberFirst(it.street)).length > addresses.length / 2;
+  const numberFirst = putsNumbersFirst(addresses.map(({ street }) => street));
   for (const it of addresses) {
     it.label = numberFirst ? `${it.number} ${it.street}` : `${it.street} ${it.number}`;
   }
@@ -51,7 +49,11 @@ function absorb(kept, repeat) {
 function withoutRepeats(places) {
   const precedence = ({ kind, prominent, isStop }) =>
     [kind === 'locality', prominent, kind === 'street', !isStop, true].findIndex(Boolean);
+  // A station is often named after its district, or after the shopping centre above it.
+  const stationKind = ({ type, types }) =>
+    type === 'station' && (types.includes('subway') ? 'subway' : type);
   const isRepeat = (place, kept) => {
+    if (place.prominent && stationKind(place) !== stationKind(kept)) return false;
     const large =
       place.isStop ||
       (place.prominent && kept.prominent) ||

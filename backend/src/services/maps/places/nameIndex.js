@@ -1,84 +1,92 @@
-import { setImmediate } from 'node:timers/promises';
-import { wordsOfName } from './abbreviations.js';
-import { couldBeTypo, isNumber, letterBits, spellOut, wordsOf } from './words.js';
+import { least } from 'd3-array';
+import { compassOfAll } from './compass.js';
+import { costByEnding, costByLetters, costByWords } from './matching.js';
+import { wordsOfName } from './tokens.js';
+import { couldBeTypo, inLatin, letterBits, spellOut, wordsOf } from './words.js';
 
 // A name's words are ticked off in the bits of one integer.
 const MAX_NAME_WORDS = 30;
-const PLACES_PER_TURN = 500;
 const START_LETTERS = 6;
 
-function spellingsOf({ label, aliases = [], number, street }) {
-  const names = number ? [`${number} ${street}`, `${street} ${number}`] : [label, ...aliases];
-  return new Set([...names, ...names.map(spellOut)]);
-}
+/** Finds things by their names. A thing has a `label`, and may have `aliases` and `keywords`. */
+export class NameIndex {
+  #vocabulary;
+  #names = [];
+  #withWord = [];
+  #besideWord = [];
+  #startBits = [];
+  #allBits = [];
 
-/** Takes a break now and then, so that a server keeps answering while a map loads. */
-export async function indexPlaces(places) {
-  const wordIds = new Map();
-  const idOf = (word) => wordIds.get(word) ?? wordIds.set(word, wordIds.size).size - 1;
-  const names = [];
-  const namesWithWord = [];
-  const namesBesideWord = [];
-  for (const [i, place] of places.entries()) {
-    if (i % PLACES_PER_TURN === 0) await setImmediate();
-    const surroundings = [...new Set(wordsOf(place.keywords))].map(idOf);
-    const houseNumber = place.number && wordsOf(place.number).find(isNumber);
-    for (const spelling of spellingsOf(place)) {
+  constructor(vocabulary) {
+    this.#vocabulary = vocabulary;
+  }
+
+  add(thing) {
+    const { label, aliases = [], keywords = '' } = thing;
+    const idOf = (word) => this.#vocabulary.idOf(word);
+    const surroundings = [...new Set([keywords, inLatin(keywords)])].flatMap(wordsOf);
+    const surroundingIds = [...new Set(surroundings)].map(idOf);
+    const spellings = new Set([label, ...aliases].flatMap((name) => [name, spellOut(name)]));
+    const latin = inLatin(label);
+
+    for (const spelling of spellings.add(latin)) {
       const words = wordsOfName(spelling).slice(0, MAX_NAME_WORDS);
+      if (spelling === latin && latin !== label) {
+        for (const word of words) this.#vocabulary.addSound(word);
+      }
+      const key = words.join('');
       const name = {
-        place,
-        key: words.join(''),
+        thing,
+        key,
         words: words.map(idOf),
-        surroundings,
-        numberAt: words.indexOf(houseNumber),
-        isStreet: place.kind === 'street',
-        prominent: Boolean(place.prominent),
+        surroundings: surroundingIds,
+        compass: compassOfAll(words),
       };
-      for (const id of name.words) (namesWithWord[id] ??= []).push(names.length);
-      for (const id of surroundings) (namesBesideWord[id] ??= []).push(names.length);
-      names.push(name);
+      const id = this.#names.push(name) - 1;
+      for (const word of name.words) (this.#withWord[word] ??= []).push(id);
+      for (const word of surroundingIds) (this.#besideWord[word] ??= []).push(id);
+      this.#startBits.push(letterBits(key.slice(0, START_LETTERS + 1)));
+      this.#allBits.push(letterBits(key));
     }
   }
-  const vocabulary = [...wordIds.keys()];
-  return {
-    names,
-    namesWithWord,
-    namesBesideWord,
-    vocabulary,
-    wordIds,
-    wordBits: Int32Array.from(vocabulary, letterBits),
-    startBits: Int32Array.from(names, ({ key }) => letterBits(key.slice(0, START_LETTERS + 1))),
-    needsNumber: Uint8Array.from(names, ({ numberAt }) => numberAt >= 0),
-  };
-}
 
-function forEachMatch(namesByWord, { costs }, visit) {
-  for (let word = 0; word < costs.length; word++) {
-    if (costs[word] < Infinity) namesByWord[word]?.forEach(visit);
+  /** Lists of names, among which is every name that has all the typed words. The shortest will do. */
+  #listsToRead(terms) {
+    const listsOf = ({ ids }, byWord) => ids.map((word) => byWord[word]).filter(Boolean);
+    const withAnyWord = terms.flatMap((term) => listsOf(term, this.#withWord));
+    const withOneWord = terms
+      .filter(({ optional }) => !optional)
+      .map((term) => [...listsOf(term, this.#withWord), ...listsOf(term, this.#besideWord)]);
+    const sizeOf = (lists) => lists.reduce((size, list) => size + list.length, 0);
+    return least([withAnyWord, ...withOneWord], sizeOf);
   }
-}
 
-/** The names worth scoring: those that have the typed words, or start much like the text. */
-export function candidatesFor(index, { terms, key, digits }) {
-  const { names, namesWithWord, namesBesideWord, startBits, needsNumber } = index;
-  const inName = new Uint8Array(names.length);
-  const termsFound = new Uint8Array(names.length);
-  for (const term of terms) forEachMatch(namesWithWord, term, (id) => (inName[id] = 1));
-  const required = terms.filter(({ ofNumber }) => !ofNumber);
-  required.forEach((term, earlier) => {
-    const tick = (id) => termsFound[id] === earlier && termsFound[id]++;
-    forEachMatch(namesWithWord, term, tick);
-    forEachMatch(namesBesideWord, term, tick);
-  });
+  /**
+   * Calls `visit(thing, cost, name)` for the names that match a phrase, some more than once.
+   * `budget()` is the cost from which a match is of no use.
+   */
+  match(phrase, budget, visit) {
+    const names = this.#names;
+    const offer = (name, cost) => cost < budget() && visit(name.thing, cost, name);
 
-  const bits = letterBits(key.slice(0, START_LETTERS));
-  const candidates = [];
-  for (let id = 0; id < names.length; id++) {
-    // Without a number, a street's houses would crowd out everything else.
-    if (needsNumber[id] && !digits) continue;
-    const hasWords = inName[id] && termsFound[id] === required.length;
-    if (hasWords || (key.length >= 3 && couldBeTypo(bits, startBits[id])))
-      candidates.push(names[id]);
+    const seen = new Uint8Array(names.length);
+    for (const list of this.#listsToRead(phrase.terms)) {
+      for (const id of list) {
+        if (seen[id]) continue;
+        seen[id] = 1;
+        offer(names[id], costByWords(phrase, names[id], budget()));
+      }
+    }
+
+    const { key, terms } = phrase;
+    if (key.length < 3) return;
+    const [startBits, allBits] = [this.#startBits, this.#allBits];
+    const [start, all] = [letterBits(key.slice(0, START_LETTERS)), letterBits(key)];
+    for (let id = 0; id < names.length; id++) {
+      if (!couldBeTypo(start, startBits[id])) continue;
+      const name = names[id];
+      if (couldBeTypo(all, allBits[id])) offer(name, costByLetters(phrase, name, budget()));
+      if (terms.length === 1) offer(name, costByEnding(phrase, name));
+    }
   }
-  return candidates;
 }

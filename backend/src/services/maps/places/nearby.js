@@ -12,3 +12,6 @@ export function indexByPosition(items) {
   return ({ lat, lng }, metres, { limit = Infinity, accepts = () => true } = {}) =>
     around(tree, lng, lat, limit, metres / 1000, (id) => accepts(items[id])).map((id) => items[id]);
 }
+
+/** Two branches of a shop, or two pins on one street, share a label but are two places. */
+export const isSamePlace = (a, b) => a.label === b.label && metresApart(a, b) < 50;

@@ -1,51 +1,49 @@
-import { costOf, prepareQuery } from './matching.js';
-import { candidatesFor } from './nameIndex.js';
+import { COST } from './costs.js';
+import { findAddresses } from './findAddresses.js';
+import { findCorners } from './findCorners.js';
+import { findKindAlone, findKindsBeside } from './findKinds.js';
+import { findNamesAmongWords, findNamesInAddress, findWholeNames } from './findNames.js';
 import { metresApart } from './nearby.js';
+import { Query } from './query.js';
+import { Ranking } from './ranking.js';
 
-const PROMINENCE = 0.05;
-// A match this much worse than the best is noise. A name with one typo is just within it.
-const FAR_BEHIND = 0.45;
+// A word such as "park" also starts names, so a kind leaves them some of the list.
+const ROOM_FOR_NAMES = 2;
 
-// About 0.03 at 1 km and 0.14 at 50 km: enough to order equals, never enough to excuse a typo.
-const distanceCost = (metres) => 0.03 * Math.log1p(metres / 500);
-
-function bestMatches(index, text, near, limit) {
-  const query = prepareQuery(text, index);
-  const best = [];
-  for (const name of candidatesFor(index, query)) {
-    const toBeat = best[limit - 1]?.score ?? -Infinity;
-    const atBest = 1 + (name.prominent ? PROMINENCE : 0);
-    let score = atBest - costOf(query, name, atBest - toBeat);
-    if (score <= toBeat) continue;
-    const { place } = name;
-    if (near) score -= distanceCost(metresApart(near, place));
-    if (score <= toBeat) continue;
-
-    // A place may match under several of its names.
-    const known = best.find((match) => match.place === place);
-    if (known) known.score = Math.max(known.score, score);
-    else best[Math.min(best.length, limit - 1)] = { place, score };
-    best.sort((a, b) => b.score - a.score);
+/** Tries every way to read the query. Each offers its places, at a cost for the liberties taken. */
+function bestMatches(query, options) {
+  const ofKind = findKindAlone(query, options);
+  const ranking = new Ranking(options);
+  findWholeNames(query, ranking, ofKind.costOfName);
+  findAddresses(query, ranking);
+  findCorners(query, ranking);
+  findNamesInAddress(query, ranking);
+  if (ofKind.matches.length === 0) findKindsBeside(query, ranking);
+  if (!ranking.hasWithin(COST.typo) && ofKind.matches.length === 0) {
+    findCorners(query, ranking, { unjoined: true });
+    findNamesAmongWords(query, ranking);
   }
-  return best.filter(({ score }) => score > best[0].score - FAR_BEHIND);
+
+  const names = ranking.matches().filter(({ cost }) => cost < COST.typo + COST.nameOfKind);
+  const room = Math.max(1, options.limit - Math.min(names.length, ROOM_FOR_NAMES));
+  for (const match of ofKind.matches.slice(0, room)) ranking.add(match);
+  return ranking.matches();
 }
 
+const rounded = (degrees) => Math.round(degrees * 1e6) / 1e6;
+
 /** Best first. Scores from different maps can be compared. */
-export function searchPlaces(index, typed, { near, limit = 8 } = {}) {
-  // A pasted address ends in a region or a country that the map does not list.
-  const parts = typed.split(',');
-  const attempts = new Set([typed, parts.slice(0, 2).join(), parts[0]]);
-  for (const attempt of attempts) {
-    const matches = bestMatches(index, attempt, near, limit);
-    if (matches.length === 0) continue;
-    return matches.map(({ place: { label, detail, lat, lng }, score }) => ({
-      label,
-      detail,
-      lat,
-      lng,
-      ...(near && { distanceM: Math.round(metresApart(near, { lat, lng })) }),
-      score: attempt === typed ? score : score - 1,
-    }));
-  }
-  return [];
+export function searchPlaces(index, text, { near, limit = 8 } = {}) {
+  const query = new Query(text, index, near);
+  if (query.tokens.length === 0) return [];
+  return bestMatches(query, { near, limit }).map(({ place, score, note }) => ({
+    label: place.label,
+    detail: place.detail,
+    lat: rounded(place.lat),
+    lng: rounded(place.lng),
+    ...(place.approximate && { approximate: true }),
+    ...(note && { note: note.trim() }),
+    ...(near && { distanceM: Math.round(metresApart(near, place)) }),
+    score,
+  }));
 }

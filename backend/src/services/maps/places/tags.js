@@ -39,9 +39,15 @@ const WORDING = new Map(
     halt: 'Station',
     platform: 'Stop',
     stop_position: 'Stop',
+    subway: 'Metro station',
     townhall: 'Town hall',
   }),
 );
+
+/** The type that a second line's first words stand for. */
+export const typeOfCategory = (category) =>
+  [...WORDING].find(([, wording]) => wording === category)?.[0] ??
+  category.toLowerCase().replaceAll(' ', '_');
 
 function typeOf(tags) {
   if (STATIONS.includes(tags.railway)) return tags.railway;
@@ -96,7 +102,9 @@ export function categoryOf(tags) {
     kind: LOCALITY_REACH.has(type) ? 'locality' : kind,
     type,
     types: typesOf(tags, type),
-    category: WORDING.get(type) ?? words.charAt(0).toUpperCase() + words.slice(1),
+    category:
+      WORDING.get(tags.station === 'subway' && type === 'station' ? 'subway' : type) ??
+      words.charAt(0).toUpperCase() + words.slice(1),
     prominent: (PROMINENT.has(type) && !tags.highway) || LOCALITY_REACH.has(tags.place),
     isStop: STOPS.has(type),
   };
@@ -125,4 +133,6 @@ export function aliasesOf(tags) {
 const NUMBER_FIRST =
   /^(rue|avenue|boulevard|chemin|impasse|allée|place|quai|route|triq) |\b(street|road|avenue|lane|drive|court|circle|way|place|boulevard|terrace|close|square|crescent|highway|parkway|hill)\b/i;
 
-export const putsNumberFirst = (street) => NUMBER_FIRST.test(street);
+/** By a whole map's streets, since a name such as "Broadway" does not give its language away. */
+export const putsNumbersFirst = (streets) =>
+  streets.filter((street) => NUMBER_FIRST.test(street)).length > streets.length / 2;

@@ -1,3 +1,5 @@
+import anyAscii from 'any-ascii';
+
 // Accents of Latin, Greek and Cyrillic, and the optional vowels of Hebrew and Arabic. The marks of
 // other scripts are letters in their own right, and stay.
 const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05c1-\u05c7]|[\u064b-\u065f]|\u0670|\u0640/g;
@@ -35,6 +37,27 @@ const SPELT_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
 export const spellOut = (text) =>
   text.replace(/[äöüåø]/gi, (it) => SPELT_OUT[it.toLowerCase()] ?? it);
 
+const OTHER_SCRIPT = /(?!\p{sc=Latin})\p{L}/u;
+
+/** The text in Latin letters, if it is in another script: "Тверская" as "Tverskaya". */
+export const inLatin = (text) =>
+  OTHER_SCRIPT.test(text) ? anyAscii(text).replace(/['`]/g, '') : text;
+
+/** Equal for the ways that people spell one word of another script: "Leninskiy" and "Leninsky". */
+export const soundOf = (word) =>
+  word
+    .replace(/s(hc|c)h/g, 'sh')
+    .replace(/kh|x/g, 'h')
+    .replace(/t[sz]/g, 'c')
+    .replace(/[jy]/g, 'i')
+    .replace(/i[eo]/g, 'e')
+    .replace(/ou/g, 'u')
+    .replace(/w/g, 'v')
+    .replace(/(\D)\1/g, '$1');
+
+/** A set of words, written with spaces between them. */
+export const wordSet = (text) => new Set([text, inLatin(text)].flatMap(wordsOf));
+
 export const isWrittenWithoutSpaces = (word) =>
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}]/u.test(
     word,
@@ -61,6 +84,17 @@ export function leftAfterTypo(typed, name) {
     if (swapped && continuesAlike(typed, i + 2, name, i + 2)) return left;
   }
   return continuesAlike(typed, i + 1, name, i) ? left + 1 : -1;
+}
+
+const MIN_STEM = 5;
+const MAX_ENDING = 3;
+
+/** Whether `typed` is `name` with an ending, or with another one: "stationen", "Tverskoy". */
+export function differsInEnding(typed, name) {
+  const stem = Math.max(MIN_STEM, typed.length - MAX_ENDING, name.length - MAX_ENDING);
+  if (stem > typed.length || stem > name.length) return false;
+  for (let i = 0; i < stem; i++) if (typed.charCodeAt(i) !== name.charCodeAt(i)) return false;
+  return true;
 }
 
 /** A bit for each letter of the text, as a quick way to rule out most words. */
