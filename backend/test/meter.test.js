@@ -9,6 +9,7 @@ import {
   simulateDrive,
   simulatePings,
 } from '../../bench/support/drive.js';
+import { FAULTS } from '../../bench/support/faults.js';
 import { measureLine, pointAt } from '../../common/routeLine.js';
 import { HOUR, MINUTE } from '../../common/rules.js';
 import { meterTrip } from '../src/services/fares/meter/index.js';
@@ -281,4 +282,92 @@ test('a fast turn just after the start or before the end is not taken for a leap
     return { lat, lng, ts: DRIVE_START + 4000 * n };
   });
   expect(await meterTrip(map, pings)).toBeCloseTo(1.16, 2);
+});
+
+/** Exact fixes of a car that keeps one `speed`, in metres a second, through the corners. */
+function steadyTrip(corners, { speed, seconds = 4 }) {
+  const line = measureLine(corners.map((corner) => TOWN.at(...corner)));
+  const count = Math.ceil(line.length / speed / seconds) + 1;
+  const pings = Array.from({ length: count }, (_, n) => {
+    const { lat, lng } = pointAt(line, n * speed * seconds);
+    return { lat, lng, ts: DRIVE_START + 1000 * seconds * n };
+  });
+  const [pickup, drop] = [pings[0], pings.at(-1)];
+  const ends = { pickup, drop, startedAt: pickup.ts, completedAt: drop.ts };
+  return { pings, ends, km: line.length / 1000 };
+}
+
+test.each(Object.keys(FAULTS))('the fault %s costs under 2% of a trip', async (fault) => {
+  const { pings, ends } = trip(FIVE_KM, { readings: [] });
+  await expectKm(5, FAULTS[fault](pings), ends, 0.02);
+});
+
+test('a frozen end is charged no more than the car had time to drive', async () => {
+  const { pings, ends } = steadyTrip(FIVE_KM.slice(0, 2), { speed: 10 });
+  // The drop-off is a minute's drive away, but the only road that the map knows is 5 km long.
+  const longWayRound = {
+    valhalla: async (action, request) =>
+      action === 'route'
+        ? { trip: { summary: { length: 5, time: 400 } } }
+        : map.valhalla(action, request),
+  };
+  const km = await meterTrip(longWayRound, FAULTS['frozen-end'](pings), ends);
+  expect(km).toBeCloseTo(2, 1);
+});
+
+test('a parked car whose GPS repeats itself and then leaps is not charged for the leap', async () => {
+  const { pings } = steadyTrip(FIVE_KM.slice(0, 2), { speed: 10 });
+  const parked = Array.from({ length: 30 }, (_, n) => ({
+    ...pings[25],
+    ts: pings[25].ts + 4000 * n,
+  }));
+  const later = pings.slice(26).map((ping) => ({ ...ping, ts: ping.ts + 29 * 4000 }));
+  await expectKm(2, moved([...pings.slice(0, 25), ...parked, ...later], 53, 3, 500));
+  await expectKm(1, moved([...pings.slice(0, 25), ...parked], 54, 1, 500));
+});
+
+test('a slow turn in a yard counts when the GPS is steady', async () => {
+  const street = steadyTrip(
+    [
+      [1000, 1000],
+      [1600, 1000],
+    ],
+    { speed: 10 },
+  ).pings;
+  const yard = steadyTrip(
+    [
+      [1600, 1000],
+      [1640, 1000],
+      [1640, 1030],
+      [1610, 1030],
+      [1610, 1000],
+    ],
+    { speed: 1.25 },
+  ).pings;
+  const back = steadyTrip(
+    [
+      [1610, 1000],
+      [1010, 1000],
+    ],
+    { speed: 10 },
+  ).pings;
+  const pings = [...street, ...yard.slice(1), ...back.slice(1)];
+  await expectKm(
+    1.33,
+    pings.map((ping, n) => ({ ...ping, ts: 4000 * n })),
+    undefined,
+    0.015,
+  );
+});
+
+test('a turn back between pings 15 s apart counts', async () => {
+  const { pings, km } = steadyTrip(
+    [
+      [1000, 1000],
+      [2410, 1000],
+      [1000, 1000],
+    ],
+    { speed: 10, seconds: 15 },
+  );
+  await expectKm(km, pings, undefined, 0.015);
 });

@@ -1,9 +1,10 @@
-import { greatest, sum } from 'd3-array';
+import { sum } from 'd3-array';
 import { metresBetween } from '../../../../../common/routeLine.js';
-import { believableFixes, noiseOf } from './fixes.js';
-import { GUESS_AFTER_SECONDS, hasLeaptTo, silentEnd, stuckEnd } from './gaps.js';
-import { measureLegs } from './legs.js';
-import { withoutDrift } from './standing.js';
+import { measureStretch } from './distance.js';
+import { jitterOf, noiseOf, usableFixes } from './fixes.js';
+import { GUESS_AFTER_SECONDS, silentEnd } from './gaps.js';
+import { withoutDrift } from './halts.js';
+import { withoutLeaps } from './leaps.js';
 
 const MIN_FIXES = 3;
 /** A trip made mostly of guesses is not metered. */
@@ -30,23 +31,25 @@ function stretchesOf(points) {
  * Its `car` is where to stop instead, on a trip that the driver has not completed.
  */
 export async function meterTrip(map, pings, ends) {
-  const fixes = believableFixes(pings);
+  const fixes = withoutLeaps(usableFixes(pings), ends);
   if (fixes.length < MIN_FIXES) return null;
-  const noise = noiseOf(fixes);
+  const gps = { noise: noiseOf(fixes), jitter: jitterOf(fixes) };
 
-  let legs = [];
-  for (const stretch of stretchesOf(withoutDrift(fixes, noise))) {
-    legs = legs.concat(await measureLegs(map, stretch, noise));
+  const stretches = [];
+  for (const points of stretchesOf(withoutDrift(fixes, gps))) {
+    stretches.push(await measureStretch(map, points, gps));
   }
+  const legs = stretches.flatMap((stretch) => stretch.legs);
   if (ends) {
-    legs.push(await silentEnd(map, { ...ends.pickup, ts: ends.startedAt }, fixes[0]));
-    const lastPing = greatest(pings, ({ ts }) => ts);
-    const lastLeg = hasLeaptTo(ends.drop, fixes.at(-1), lastPing) ? stuckEnd : silentEnd;
+    const start = { ...ends.pickup, ts: ends.startedAt };
     const end = { ...(ends.car ?? ends.drop), ts: ends.completedAt };
-    legs.push(await lastLeg(map, fixes.at(-1), end));
+    legs.push(
+      await silentEnd(map, start, fixes[0], legs[0]?.pace),
+      await silentEnd(map, fixes.at(-1), end, legs.at(-1)?.pace),
+    );
   }
 
-  const metres = sum(legs, (leg) => leg.metres);
+  const metres = sum(legs, (leg) => leg.metres) + sum(stretches, (stretch) => stretch.shortfall);
   const unknown = sum(legs, (leg) => leg.unknownMetres);
   const guessed = sum(legs, (leg) => (leg.unseenSeconds > GUESS_AFTER_SECONDS ? leg.metres : 0));
   if (guessed + unknown > MAX_GUESSED_SHARE * (metres + unknown)) return null;

@@ -1,34 +1,19 @@
-import { quantile, sum } from 'd3-array';
+import { pairs, quantile, range } from 'd3-array';
 import { measureLine, metresBetween } from '../../../../../common/routeLine.js';
-import { bridge, GAP_SECONDS } from './gaps.js';
-import { matchToRoads } from './roads.js';
-import { secondsDriven } from './standing.js';
+import { GAP_SECONDS } from './gaps.js';
+import { secondsDriven } from './halts.js';
 
+// A leg runs from one matched point to the next. It has three lengths: `straight`, along the
+// `track` of its points, and along the `matched` road, which is null where the match broke off.
+
+/** The pace is the speed that this share of the legs within so many of a leg stay under. */
+const BRISK = 0.85;
 const PACE_WINDOW = 6;
 /** A road between two fixes is longer than the straight line, by its bends and by a corner. */
 const BENDS = 1.15;
 const CORNER_METRES = 15;
-/** This many unmatched points in a row are on a road that the map lacks; fewer are strays. */
-const OFF_ROAD_POINTS = 3;
-
-/** A brisk speed for the car around a point, in metres a second, unmoved by a stray fix. */
-function paceAround(points, index) {
-  const near = points.slice(Math.max(0, index - PACE_WINDOW), index + PACE_WINDOW);
-  const speeds = near
-    .slice(1)
-    .map((point, i) => metresBetween(near[i], point) / secondsDriven(near[i], point));
-  return quantile(speeds, 0.7);
-}
-
-/** The road's length where the car had time to drive it; otherwise the length of its own track. */
-function drivenMetres({ straight, track, matched, seconds, pace, isOuter, skips }, noise) {
-  // Points that were not matched still show how far the car went.
-  const most = Math.max(straight, Math.min(pace * seconds, skips ? track : Infinity));
-  const longestRoad = BENDS * most + CORNER_METRES + 2 * noise;
-  if (matched === null || matched > longestRoad) return Math.min(track, most);
-  // A fix matched short is made up for by the next leg, but at either end there is none.
-  return isOuter ? Math.max(matched, straight) : matched;
-}
+/** More points than this in a row are not strays. */
+export const MOST_STRAYS = 3;
 
 /** The indexes at which legs meet: matched points, the two ends, and the edges of gaps. */
 function jointsOf(points, spots) {
@@ -37,55 +22,65 @@ function jointsOf(points, spots) {
   return [...points.keys()].filter((i) => spots[i] || isBreak(i - 1) || isBreak(i));
 }
 
-/**
- * What the match left out. No road is shorter than the straight lines between its fixes, so where
- * it falls behind them by more than noise explains, the car turned round or left the map's roads.
- */
-function shortfallOf(legs, noise) {
-  const runs = [];
-  for (const { straight, metres } of legs) {
-    if (!(runs.at(-1)?.unexplained > 0)) runs.push({ behind: 0, unexplained: 0, peak: 0 });
-    const run = runs.at(-1);
-    run.behind += straight - metres;
-    run.unexplained += straight - metres - 0.3 * noise;
-    run.peak = Math.max(run.peak, run.unexplained);
-  }
-  // A match that caught up again was only late.
-  return sum(runs, ({ behind, peak }) =>
-    peak > 3 * noise ? Math.max(0, Math.min(behind, peak)) : 0,
-  );
+function legBetween(first, last, points, spots) {
+  const [from, to, start, end] = [points[first], points[last], spots[first], spots[last]];
+  return {
+    first,
+    last,
+    from,
+    to,
+    start,
+    end,
+    seconds: secondsDriven(from, to),
+    straight: metresBetween(from, to),
+    track: measureLine(points.slice(first, last + 1)).length,
+    matched: start && start.piece === end?.piece ? end.along - start.along : null,
+    skipped: last - first - 1,
+  };
 }
 
-/** Cuts a run of points into legs of `{ metres, unseenSeconds }`, each measured the best way. */
-export async function measureLegs(map, points, noise) {
-  const spots = await matchToRoads(map, points, noise);
+/** In metres a second. A matched road far longer than the straight line may be a wrong match. */
+const speedOn = ({ from, straight, matched, seconds }) =>
+  from.left.speed || Math.max(straight, Math.min(matched ?? 0, 2 * straight)) / seconds;
+
+/** Adds the car's brisk `pace` around each leg, how far that lets it `reach`, and what fits in that. */
+function withLimits(legs, noise) {
+  const speeds = legs.map(speedOn);
+  return legs.map((leg, i) => {
+    const { from, to, straight, track, matched, seconds, skipped } = leg;
+    const pace = quantile(speeds.slice(Math.max(0, i - PACE_WINDOW), i + PACE_WINDOW), BRISK);
+    const insideHalts = metresBetween(from, from.left) + metresBetween(to.arrived, to);
+    const reach = pace * seconds + insideHalts;
+    // Points that were not matched still show how far the car went.
+    const farthest = Math.max(straight, Math.min(reach, skipped ? track : Infinity));
+    const roadFits = matched !== null && matched <= BENDS * farthest + CORNER_METRES + 2 * noise;
+    const isDoubtful = !roadFits || straight > BENDS * reach + 2 * noise;
+    return Object.assign(leg, { pace, reach, farthest, roadFits, isDoubtful });
+  });
+}
+
+/**
+ * The points that leapt onto another road: the legs to them and back are both doubtful. Such a leap
+ * only gets this far when fixes are so sparse that it looked like driving.
+ */
+function straysIn(legs) {
+  const doubtful = legs.filter((leg) => leg.isDoubtful && leg.seconds > GAP_SECONDS / 2);
+  return pairs(doubtful)
+    .filter(([out, back]) => out.start && back.end && back.last - out.first - 1 <= MOST_STRAYS)
+    .flatMap(([out, back]) => range(out.first + 1, back.last));
+}
+
+/** Cuts points into legs. `spots` has each point's place on the roads, or null. */
+export function legsOf(points, spots, noise) {
+  const cutAt = (joints) => pairs(joints, (first, last) => legBetween(first, last, points, spots));
   const joints = jointsOf(points, spots);
-  const legs = [];
-  for (let i = 1; i < joints.length; i++) {
-    const [first, last] = [joints[i - 1], joints[i]];
-    const [from, to, start, end] = [points[first], points[last], spots[first], spots[last]];
-    const track = measureLine(points.slice(first, last + 1)).length;
-    const offRoad = last - first > OFF_ROAD_POINTS;
-    const leg = {
-      from,
-      to,
-      start,
-      end,
-      track,
-      straight: metresBetween(from, to),
-      matched: start && start.piece === end?.piece && !offRoad ? end.along - start.along : null,
-      seconds: secondsDriven(from, to),
-      pace: offRoad ? Infinity : paceAround(points, last),
-      skips: last > first + 1,
-      isOuter: first === 0 || last === points.length - 1,
-    };
-    const isGap = !leg.skips && leg.seconds > GAP_SECONDS;
-    legs.push({
-      metres: isGap ? await bridge(map, leg) : drivenMetres(leg, noise),
-      // Capped, so that a leap which slipped through is not restored as a shortfall.
-      straight: Math.min(leg.straight, 2 * leg.pace * leg.seconds),
-      unseenSeconds: isGap ? leg.seconds : 0,
-    });
-  }
-  return [...legs, { metres: shortfallOf(legs, noise) }];
+  const legs = withLimits(cutAt(joints), noise);
+  const strays = new Set(straysIn(legs));
+  if (strays.size === 0) return legs;
+  const merged = cutAt(joints.filter((i) => !strays.has(i)));
+  // The match went by way of the strays, so it says nothing of the road past them.
+  return withLimits(
+    merged.map((leg) => (strays.has(leg.first + 1) ? { ...leg, matched: null } : leg)),
+    noise,
+  );
 }
