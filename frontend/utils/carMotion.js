@@ -1,16 +1,16 @@
 import CheapRuler from 'cheap-ruler';
 import { headingBetween, locate, metresBetween, pointAt } from '../../common/routeLine.js';
 // With its extension, so that the benchmark can load this file in Node.
-import { followFix, onLine } from './carTrack.js';
+import { followFix, onLine, turnBetween } from './carTrack.js';
 
 // How the marker moves between pings. Each new motion starts exactly where the last one is on
 // screen and works off the difference gradually, so that nothing hops.
 
 /** How long past its last fix the car is carried forward. */
 const CARRY_SECONDS = 5.5;
-/** The share of its speed that the marker sheds each second: it can catch up, but never reverse. */
-const CAUTION = 0.05;
-const CATCH_UP = { minSeconds: 1.5, maxSeconds: 3, speed: 30 };
+/** The marker slows by this much, in m/s², because it can catch up but can never reverse. */
+const CAUTION = 0.35;
+const CATCH_UP = { minSeconds: 1, maxSeconds: 3, speed: 25 };
 const TURN_SECONDS = 0.8;
 /** A marker that ran ahead waits for the car. If it is this far ahead, it is moved back. */
 const MAX_LEAD_METRES = 120;
@@ -22,7 +22,6 @@ const PARKED_SLACK_METRES = 15;
 const HALF_CAR_METRES = 5;
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
-const turnBetween = (from, to) => ((to - from + 540) % 360) - 180;
 const radians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Falls smoothly from 1 to 0. */
@@ -34,8 +33,9 @@ function fade(seconds, duration) {
 /** Metres covered since the fix. A braking car is expected to go on braking. */
 function carried(track, now) {
   const { fix, speed } = track;
-  const braking = track.braking + CAUTION * speed;
-  const seconds = clamp((now - fix.ts) / 1000, 0, Math.min(CARRY_SECONDS, speed / braking || 0));
+  const braking = CAUTION - track.acceleration;
+  const untilStopped = braking > 0 ? speed / braking : Infinity;
+  const seconds = clamp((now - fix.ts) / 1000, 0, Math.min(CARRY_SECONDS, untilStopped));
   return speed * seconds - (braking * seconds ** 2) / 2;
 }
 

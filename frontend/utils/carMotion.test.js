@@ -121,6 +121,40 @@ test('follows a car that really is somewhere else', () => {
 });
 
 test.each([
+  ['with a route', ROAD],
+  ['without one', null],
+])('rejoins the car one ping after a real jump along the road, %s', (_, line) => {
+  const fixes = cruise(8).map((one, i) => (i >= 6 ? { ...one, ...at(40 * i + 600) } : one));
+  expect(metresBetween(play(live(fixes, line)).at(-1), at(920))).toBeLessThan(10);
+});
+
+test('ignores three pings that land on a street beside its route', () => {
+  const fixes = cruise(14).map((one, i) =>
+    i >= 6 && i < 9 ? { ...one, ...at(40 * i, 800) } : one,
+  );
+  const frames = play(live(fixes));
+  expect(Math.max(...frames.map((frame) => locate(ROAD, frame).offset))).toBeLessThan(0.1);
+});
+
+test('keeps up with a car on a motorway', () => {
+  const fixes = Array.from({ length: 12 }, (_, i) => fix(4 * i, 130 * i, { speed: null }));
+  const frames = play(live(fixes)).filter(({ now }) => now > 12_000);
+  expect(mean(frames.map(({ now, along }) => Math.abs(along - (32.5 * now) / 1000)))).toBeLessThan(
+    3,
+  );
+});
+
+test('follows a car that drives against its route', () => {
+  const fixes = [0, 1, 2, 3, 4, 5].map((i) => fix(4 * i, 1000 - 40 * i, { heading: 270 }));
+  expect(metresBetween(play(live(fixes)).at(-1), at(760))).toBeLessThan(10);
+});
+
+test('shows a car that is parked away from the road where it is', () => {
+  const fixes = [0, 4, 8].map((seconds) => fix(seconds, 0, { ...at(100, 20), speed: 0 }));
+  expect(metresBetween(play(live(fixes)).at(-1), at(100, 20))).toBeLessThan(1);
+});
+
+test.each([
   ['at 0, 0', { lat: 0, lng: 0 }],
   ['across town', at(0, 9000)],
 ])('outlives a first fix %s', (_, wrong) => {
