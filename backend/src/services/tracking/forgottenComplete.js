@@ -1,8 +1,9 @@
 import { dropOf, dropPointOf } from '../../../../common/rides.js';
 import { decodeLine, locate, metresBetween } from '../../../../common/routeLine.js';
 import { AT_DROP_METRES, FAR_FROM_PLACE_METRES, MINUTE } from '../../../../common/rules.js';
-import { believableFixes, noiseOf } from '../fares/meter/fixes.js';
-import { withoutDrift } from '../fares/meter/standing.js';
+import { noiseOf, usableFixes } from '../fares/meter/fixes.js';
+import { withoutDrift } from '../fares/meter/halts.js';
+import { withoutLeaps } from '../fares/meter/leaps.js';
 
 const LONGEST_PAID_HALT_MS = 3 * MINUTE;
 const ON_ROUTE_METRES = 30;
@@ -36,9 +37,13 @@ function metresDriven(points) {
 export function findForgottenStop(ride, pings, completedAt) {
   // The car may have passed the present drop-off before the rider chose it.
   const chosenAt = ride.replacedTerms?.findLast(({ until }) => until <= completedAt)?.until ?? 0;
-  const fixes = believableFixes(pings).filter(({ ts }) => ts >= chosenAt);
+  const fixes = withoutLeaps(usableFixes(pings)).filter(({ ts }) => ts >= chosenAt);
   if (fixes.length < 2) return null;
-  const points = withoutDrift(fixes, noiseOf(fixes));
+  // With all of the GPS's error taken for jitter, a stop is not split by shuffling at the kerb.
+  const noise = noiseOf(fixes);
+  const points = withoutDrift(fixes, { noise, jitter: noise }).map(
+    ({ lat, lng, arrived, left }) => ({ lat, lng, ts: arrived.ts, leftAt: left.ts }),
+  );
   // As far as is known, the car stayed where it was last seen.
   points.at(-1).leftAt = Infinity;
 
