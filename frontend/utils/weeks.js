@@ -1,10 +1,18 @@
 import dayjs from 'dayjs';
 
-// A week is named by its Monday, as 'YYYY-MM-DD'. The server picks it in the co-op's time zone.
+// Dates are 'YYYY-MM-DD' in the co-op's time zone, and a week is named by its Monday.
 
-export const addWeeks = (monday, count) => dayjs(monday).add(count, 'week').format('YYYY-MM-DD');
+export const addDays = (date, count) => dayjs(date).add(count, 'day').format('YYYY-MM-DD');
 
-export function formatWeek(monday) {
-  const sunday = dayjs(monday).add(6, 'day');
-  return `${dayjs(monday).format('D MMM')} – ${sunday.format('D MMM YYYY')}`;
+export const addWeeks = (monday, count) => addDays(monday, 7 * count);
+
+export const mondayOf = (date) => addDays(date, -((dayjs(date).day() + 6) % 7));
+
+export const formatWeekday = (date) => dayjs(date).format('ddd D');
+
+/** With `first`, the span from that week through this one. */
+export function formatWeek(monday, first = monday) {
+  const [start, end] = [dayjs(first), dayjs(monday).add(6, 'day')];
+  const needsYear = first !== monday && !start.isSame(end, 'year');
+  return `${start.format(needsYear ? 'D MMM YYYY' : 'D MMM')} – ${end.format('D MMM YYYY')}`;
 }

@@ -12,11 +12,13 @@ import {
 } from '../../components/kit';
 import { RowGroup } from '../../components/RowGroup';
 import { useGetRideQuery } from '../../store/ride/endpoints';
-import { formatDateTime } from '../../utils/format';
+import { formatCoopTime } from '../../utils/coopTime';
 import { ChargesCard } from '../shared/receipt/ChargesCard';
 import { endingReason } from '../shared/receipt/ending';
 import { FareCard } from '../shared/receipt/FareCard';
+import { vehicleOf } from '../shared/receipt/wording';
 import { placeName, TripStatus } from '../shared/TripCard';
+import { Adjustments } from './rides/Adjust';
 import { Doubts } from './rides/Doubts';
 import { Problems, Undecided } from './rides/Review';
 import { hasActions, RideActions } from './rides/RideActions';
@@ -35,7 +37,7 @@ function Person({ person, part }) {
     <ListRow
       left={<Avatar name={person.name} photoUrl={person.photoUrl} size={40} />}
       title={person.name}
-      detail={part}
+      detail={[part, vehicleOf(person)].filter(Boolean).join(' · ')}
       right={<RatingBadge ratingAvg={person.ratingAvg} ratingCount={person.ratingCount} />}
     />
   );
@@ -48,24 +50,15 @@ function Times({ ride }) {
         {Object.entries(MOMENTS).map(
           ([moment, name]) =>
             ride[moment] && (
-              <Figure key={moment} name={name} value={formatDateTime(ride[moment])} />
+              <Figure
+                key={moment}
+                name={name}
+                value={formatCoopTime(ride[moment], ride.coop.timezone)}
+              />
             ),
         )}
       </Stack>
     </Card>
-  );
-}
-
-function RefundNotice({ ride: { refundReason, paymentStatus } }) {
-  const made = paymentStatus === 'refunded';
-  return (
-    <Notice
-      tone={made ? 'info' : 'warning'}
-      icon="arrow-undo-outline"
-      title={made ? 'Reason for the refund' : 'The card processor has not made this refund yet'}
-    >
-      {refundReason}
-    </Notice>
   );
 }
 
@@ -78,13 +71,13 @@ function Details({ ride }) {
       <Problems ride={ride} />
       <Undecided ride={ride} />
       {ending && <Notice icon="information-circle-outline">{ending}</Notice>}
-      {Boolean(ride.refundReason) && <RefundNotice ride={ride} />}
       <RouteCard pickup={placeName(ride.pickupLabel)} drop={placeName(ride.dropLabel)} />
       <RowGroup>
         {ride.rider && <Person person={ride.rider} part="Rider" />}
         {ride.driver && <Person person={ride.driver} part="Driver" />}
       </RowGroup>
       <FareCard ride={ride} />
+      <Adjustments ride={ride} />
       <Times ride={ride} />
       <ChargesCard ride={ride} />
     </>
@@ -95,7 +88,12 @@ export function CoopRide({ route }) {
   const query = useGetRideQuery(route.params?.rideId, useFreshWhileShown());
   const ride = query.currentData;
   return (
-    <Screen title="Ride" back footer={ride && hasActions(ride) && <RideActions ride={ride} />}>
+    <Screen
+      title="Ride"
+      subtitle={ride?.receiptNumber && `Receipt ${ride.receiptNumber}`}
+      back
+      footer={ride && hasActions(ride) && <RideActions ride={ride} />}
+    >
       <QueryView query={query}>{() => <Details ride={ride} />}</QueryView>
     </Screen>
   );

@@ -14,13 +14,14 @@ import {
 } from '../../components/kit';
 import { useDeletionsInfiniteQuery, useFinishDeletionMutation } from '../../store/admin/endpoints';
 import { formatDate, plural } from '../../utils/format';
+import { RecentTakings } from './totals/RecentTakings';
 
 const URGENT_DAYS = 7;
 
 function DeletionRequest({ request }) {
   const confirm = useConfirm();
   const [finishDeletion, { isLoading }] = useFinishDeletionMutation();
-  const { id, createdAt, daysLeft, debt } = request;
+  const { id, createdAt, daysLeft, debt, takings } = request;
   const name = request.name || 'Unnamed account';
 
   async function finish() {
@@ -48,6 +49,7 @@ function DeletionRequest({ request }) {
           />
         }
       />
+      {takings && <RecentTakings takings={takings} />}
       {debt && (
         <Notice tone="warning" title={`Owes ${formatMoney(debt.amount, debt.currency)}`}>
           A debt does not delay the deletion.

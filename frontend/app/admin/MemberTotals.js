@@ -1,55 +1,30 @@
-import { useState } from 'react';
-import { formatMoney } from '../../../common/money.js';
-import { Figure } from '../../components/Figure';
 import {
+  Button,
   Card,
   EmptyState,
-  IconButton,
   QueryView,
-  Row,
   Screen,
   Stack,
   Text,
+  useAsk,
 } from '../../components/kit';
+import { Takings } from '../../components/Takings';
+import { WeekPicker } from '../../components/WeekPicker';
+import { useWeekChoice } from '../../hooks/useCoopCalendar';
 import { useMemberTotalsQuery } from '../../store/admin/endpoints';
-import { space } from '../../theme';
 import { plural } from '../../utils/format';
-import { addWeeks, formatWeek } from '../../utils/weeks';
+import { ExportSheet } from './totals/ExportSheet';
 
-function WeekPicker({ week, isLatest, onStep }) {
-  return (
-    <Card style={{ padding: space.xs }}>
-      <Row between>
-        <IconButton icon="chevron-back" label="Previous week" onPress={() => onStep(-1)} />
-        <Text variant="strong" center aria-live="polite">
-          {formatWeek(week)}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label="Next week"
-          disabled={isLatest}
-          onPress={() => onStep(1)}
-        />
-      </Row>
-    </Card>
-  );
-}
-
-function MemberTotal({ member: { name, trips, collected, unpaid, refunded }, currency }) {
-  const money = (amount) => formatMoney(amount, currency);
+function MemberTotal({ member, currency }) {
   return (
     <Card>
-      <Row between align="baseline">
-        <Text variant="heading">{name}</Text>
-        <Text variant="small" style={{ flexShrink: 0 }}>
-          {plural(trips, 'trip')}
+      <Stack gap={2}>
+        <Text variant="heading">{member.name}</Text>
+        <Text variant="small">
+          Member {member.memberNumber} · {plural(member.trips, 'trip')}
         </Text>
-      </Row>
-      <Stack gap="sm">
-        <Figure name="Collected" value={money(collected)} tone="good" />
-        <Figure name="Unpaid" value={money(unpaid)} tone={unpaid > 0 ? 'danger' : undefined} />
-        <Figure name="Refunded" value={money(refunded)} />
       </Stack>
+      <Takings totals={member} currency={currency} />
     </Card>
   );
 }
@@ -68,27 +43,25 @@ function Totals({ totals: { members, currency } }) {
         <MemberTotal key={member.userId} member={member} currency={currency} />
       ))}
       <Text variant="small">
-        Collected is what the co-op has received for a member’s rides and not refunded. The app
-        makes no payouts.
+        Pay members what is collected: the money that came in during the week, less refunds. A week
+        that has ended never changes. The app makes no payouts.
       </Text>
     </>
   );
 }
 
 export function MemberTotals() {
-  const [offset, setOffset] = useState(0);
-  const thisWeek = useMemberTotalsQuery().data?.weekStart;
-  const week = thisWeek && addWeeks(thisWeek, offset);
-  const totals = useMemberTotalsQuery(offset === 0 ? undefined : week);
+  const ask = useAsk();
+  const choice = useWeekChoice();
+  const { monday } = choice;
+  const totals = useMemberTotalsQuery(monday);
   return (
-    <Screen title="Weekly totals" back>
-      {week && (
-        <WeekPicker
-          week={week}
-          isLatest={offset === 0}
-          onStep={(step) => setOffset(offset + step)}
-        />
-      )}
+    <Screen
+      title="Weekly totals"
+      back
+      action={<Button title="Export" variant="text" onPress={() => ask(ExportSheet, { monday })} />}
+    >
+      <WeekPicker choice={choice} />
       <QueryView query={totals}>{(shown) => <Totals totals={shown} />}</QueryView>
     </Screen>
   );

@@ -42,13 +42,22 @@ test('an admin sees their area and what waits, which a deletion marked done clea
 });
 
 test('weekly totals step back a week at a time, and never into the future', async () => {
-  const totals = { userId: 'd1', name: 'Amir', trips: 2, unpaid: 300, refunded: 500 };
+  jest.setSystemTime(new Date('2026-10-28T12:00Z'));
+  const totals = {
+    userId: 'd1',
+    memberNumber: 7,
+    name: 'Amir',
+    trips: 2,
+    unpaid: 300,
+    refunded: 500,
+  };
   server.on('GET /admin/member-totals', ({ query }) => ({
     weekStart: query.week ?? '2026-10-26',
     currency: 'EUR',
     members: [{ ...totals, collected: query.week === '2026-10-19' ? 7000 : 1000 }],
   }));
   await renderAsAdmin(MemberTotals);
+  expect(screen.getByText('Member 7 · 2 trips')).toBeOnTheScreen();
   ['Collected: €10.00', 'Unpaid: €3.00', 'Refunded: €5.00'].forEach((figure) =>
     expect(screen.getByLabelText(figure)).toBeOnTheScreen(),
   );

@@ -14,14 +14,16 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { selectUser } from '../../store/account/slice';
 import { useGetRideQuery } from '../../store/ride/endpoints';
 import { partIn, rideDismissed } from '../../store/ride/slice';
-import { formatDateTime } from '../../utils/format';
+import { formatCoopTime } from '../../utils/coopTime';
 import { ChargesCard } from './receipt/ChargesCard';
 import { CoopContact } from './receipt/CoopContact';
 import { endingReason, endingTitle } from './receipt/ending';
 import { FareCard } from './receipt/FareCard';
+import { Issued } from './receipt/Issued';
 import { PayNow } from './receipt/PayNow';
 import { canRate, GivenRating, RatingForm, useRating } from './receipt/Rating';
 import { ReportProblem, ReviewStatus } from './receipt/Review';
+import { vehicleOf } from './receipt/wording';
 import { placeName } from './TripCard';
 
 const DISCARD_COMMENT = {
@@ -38,7 +40,9 @@ function Companion({ person, part }) {
       <ListRow
         left={<Avatar name={person.name} photoUrl={person.photoUrl} />}
         title={person.name}
-        detail={part === 'rider' ? 'Your driver' : 'Your rider'}
+        detail={[part === 'rider' ? 'Your driver' : 'Your rider', vehicleOf(person)]
+          .filter(Boolean)
+          .join('\n')}
       />
     </Card>
   );
@@ -53,6 +57,7 @@ function ReceiptScreen({ ride, onDone }) {
   const { form, submit, submitting } = useRating(ride, onDone);
   const rateable = canRate(ride);
   const reason = endingReason(ride, part);
+  const endedAt = formatCoopTime(ride.endedAt ?? ride.requestedAt, ride.coop.timezone);
   const hasDraft = rateable && Boolean(form.formState.dirtyFields.comment);
   useDiscardGuard(hasDraft && !justEnded);
 
@@ -63,7 +68,7 @@ function ReceiptScreen({ ride, onDone }) {
   return (
     <Screen
       title={justEnded ? endingTitle(ride, part) : 'Receipt'}
-      subtitle={`${formatDateTime(ride.endedAt ?? ride.requestedAt)} · ${ride.coop.name}`}
+      subtitle={`${endedAt} · ${(ride.issuer ?? ride.coop).name}`}
       back={!justEnded}
       action={
         justEnded &&
@@ -86,6 +91,7 @@ function ReceiptScreen({ ride, onDone }) {
       {rateable && <RatingForm form={form} person={companion} until={ride.rateUntil} />}
       {rateable && <Button title="Submit" loading={submitting} onPress={() => submit()} />}
       {ride.myRating && <GivenRating rating={ride.myRating} />}
+      <Issued ride={ride} canKeep={part === 'rider'} />
       <ChargesCard ride={ride} />
       <Companion person={companion} part={part} />
       {part && <ReportProblem ride={ride} part={part} />}

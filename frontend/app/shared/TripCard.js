@@ -3,7 +3,8 @@ import { formatMoney } from '../../../common/money.js';
 import { RIDE } from '../../../common/rides.js';
 import { Card, Pill, PlaceDot, Row, Stack, Text } from '../../components/kit';
 import { colors } from '../../theme';
-import { formatDateTime } from '../../utils/format';
+import { formatCoopTime } from '../../utils/coopTime';
+import { isWrittenOff } from './receipt/wording';
 
 /** A ride loses its places once its rider's data has been deleted. */
 export const placeName = (label) => label ?? 'Deleted place';
@@ -18,15 +19,19 @@ const RIDE_PILLS = {
   [RIDE.noDriver]: { label: 'No driver' },
 };
 
-const PAYMENT_PILLS = {
-  failed: { label: 'Unpaid', tone: 'danger' },
-  refunded: { label: 'Refunded', tone: 'info' },
-};
+function paymentPill(trip) {
+  if (trip.paymentStatus === 'failed') return { label: 'Unpaid', tone: 'danger' };
+  if (isWrittenOff(trip)) return { label: 'Written off' };
+  if (trip.paymentStatus === 'refunded') return { label: 'Refunded', tone: 'info' };
+  if (trip.amountRefunded > 0) return { label: 'Part refunded', tone: 'info' };
+  return trip.amountWrittenOff > 0 && { label: 'Part written off' };
+}
 
-export function TripStatus({ trip: { status, paymentStatus, review, needsReview }, amount }) {
+export function TripStatus({ trip, amount }) {
+  const { status, review, needsReview } = trip;
   // An admin's screens have a mark of their own.
   const showsReview = needsReview === undefined;
-  const payment = amount > 0 && PAYMENT_PILLS[paymentStatus];
+  const payment = amount > 0 && paymentPill(trip);
   return (
     <Row gap="xs" wrap style={styles.shrinks}>
       <Pill {...RIDE_PILLS[status]} />
@@ -48,8 +53,9 @@ function End({ end, label }) {
 }
 
 /** A ride in a list. `amount` is what it cost, and null while that is still open. */
-export function TripCard({ trip, amount, currency, note, onPress, children }) {
-  const when = formatDateTime(trip.endedAt ?? trip.requestedAt);
+export function TripCard({ trip, amount, currency, timezone, note, onPress, children }) {
+  const when = formatCoopTime(trip.endedAt ?? trip.requestedAt, timezone ?? trip.coop.timezone);
+  const isUndone = trip.paymentStatus === 'refunded' || isWrittenOff(trip);
   return (
     <Card onPress={onPress}>
       <Text variant="small">{note ? `${when} · ${note}` : when}</Text>
@@ -61,10 +67,7 @@ export function TripCard({ trip, amount, currency, note, onPress, children }) {
         <TripStatus trip={trip} amount={amount} />
         {amount === 0 && <Text variant="small">Not charged</Text>}
         {amount > 0 && (
-          <Text
-            variant="strong"
-            style={[styles.amount, trip.paymentStatus === 'refunded' && styles.struck]}
-          >
+          <Text variant="strong" style={[styles.amount, isUndone && styles.struck]}>
             {formatMoney(amount, currency)}
           </Text>
         )}

@@ -7,7 +7,7 @@ import { NO_ANSWER, NO_CONNECTION, server } from '../../test/server';
 import { Trips } from './Trips';
 
 test('a trip shows its date, route, fare and status, and opens its receipt', async () => {
-  server.on('GET /rides', [aCompletedRide({ endedAt: '2026-03-02T12:30:00' })]);
+  server.on('GET /rides', [aCompletedRide({ endedAt: '2026-03-02T11:30:00Z' })]);
   await renderScreen(Trips);
   expect(screen.getByRole('button')).toHaveTextContent(
     /2 Mar 2026, 12:30.*Market Square.*City Park.*Completed.*€10\.00/,

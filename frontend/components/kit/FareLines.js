@@ -14,6 +14,16 @@ const LINES = {
   cancel_fee: { name: 'Cancellation fee' },
 };
 
+export function describeLine({ kind, amount, quantity, rate }, currency) {
+  const { name, tone, formatQuantity } = LINES[kind];
+  return {
+    name,
+    tone,
+    arithmetic: formatQuantity && `${formatQuantity(quantity)} × ${formatAmount(rate, currency)}`,
+    amount: formatMoney(amount, currency),
+  };
+}
+
 function Line({ name, arithmetic, amount, ...text }) {
   return (
     <Row between align="baseline" accessible>
@@ -32,20 +42,9 @@ function Line({ name, arithmetic, amount, ...text }) {
 export function FareLines({ lines, currency, total, totalLabel = 'Total', style }) {
   return (
     <Stack gap="sm" style={style}>
-      {lines.map(({ kind, amount, quantity, rate }) => {
-        const { name, tone, formatQuantity } = LINES[kind];
-        return (
-          <Line
-            key={kind}
-            name={name}
-            tone={tone}
-            arithmetic={
-              formatQuantity && `${formatQuantity(quantity)} × ${formatAmount(rate, currency)}`
-            }
-            amount={formatMoney(amount, currency)}
-          />
-        );
-      })}
+      {lines.map((line) => (
+        <Line key={line.kind} {...describeLine(line, currency)} />
+      ))}
       {total != null && (
         <Line variant="strong" name={totalLabel} amount={formatMoney(total, currency)} />
       )}

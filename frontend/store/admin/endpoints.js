@@ -23,6 +23,7 @@ export const {
   usePublishFaresMutation,
   useCoopRidesInfiniteQuery,
   useRefundRideMutation,
+  useWriteOffRideMutation,
   useEndRideMutation,
   useMarkReviewedMutation,
   useChargeRideMutation,
@@ -52,11 +53,12 @@ export const {
       extraOptions: { noToast: ['fares_changed'] },
     }),
 
-    coopRides: pagedQuery(build, () => '/admin/rides', {
+    coopRides: pagedQuery(build, (search) => ({ url: '/admin/rides', params: search }), {
       after: ({ id, needsReview }) => ({ before: id, beforeMarked: needsReview }),
       providesTags: ['Rides'],
     }),
     refundRide: actOnRide(build, 'refund'),
+    writeOffRide: actOnRide(build, 'write-off'),
     endRide: actOnRide(build, 'end'),
     markReviewed: actOnRide(build, 'reviewed'),
     chargeRide: actOnRide(build, 'charge'),

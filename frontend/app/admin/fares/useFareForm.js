@@ -3,22 +3,13 @@ import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { minorUnits, RATE_NAMES } from '../../../../common/fields.js';
-import { editableAmount, parseAmount } from '../../../../common/money.js';
+import { editableAmount } from '../../../../common/money.js';
 import { toast, useConfirm } from '../../../components/kit';
 import { useLazyFarePreviewQuery, usePublishFaresMutation } from '../../../store/admin/endpoints';
+import { typedAmount } from '../../../utils/typedAmount';
 import { describeChanges } from '../../shared/fares/rates';
 
 const byRate = (valueOf) => Object.fromEntries(RATE_NAMES.map((rate) => [rate, valueOf(rate)]));
-
-const typedAmount = (currency) =>
-  z
-    .string()
-    .transform((typed, context) => {
-      const { minor, error } = parseAmount(typed, currency);
-      if (error) context.addIssue(error);
-      return minor;
-    })
-    .pipe(minorUnits);
 
 const newer = (a, b) => (a.version > b.version ? a : b);
 
@@ -35,7 +26,10 @@ export function useFareForm({ fareTable, currency }) {
   const table = newer(answered, fareTable);
 
   const editable = (rates) => byRate((rate) => editableAmount(rates[rate], currency));
-  const schema = useMemo(() => z.object(byRate(() => typedAmount(currency))), [currency]);
+  const schema = useMemo(
+    () => z.object(byRate(() => typedAmount(currency).pipe(minorUnits))),
+    [currency],
+  );
   const form = useForm({
     resolver: zodResolver(schema),
     mode: 'onTouched',

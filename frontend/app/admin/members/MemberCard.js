@@ -74,6 +74,9 @@ export function MemberCard({ member }) {
         <Avatar name={member.name} photoUrl={member.photoUrl} size={40} />
         <Stack gap="xs" grow>
           <Text variant="heading">{member.name}</Text>
+          {Boolean(member.memberNumber) && (
+            <Text variant="small">Member {member.memberNumber}</Text>
+          )}
           <Row gap="sm" wrap>
             <Pill {...standingOf(member)} />
             <RatingBadge ratingAvg={member.ratingAvg} ratingCount={member.ratingCount} />

@@ -1,6 +1,7 @@
 import { formatMoney } from '../../../../common/money.js';
 import { Card, Row, Stack, Text } from '../../../components/kit';
-import { formatCard, formatDateTime } from '../../../utils/format';
+import { formatCoopTime } from '../../../utils/coopTime';
+import { formatCard } from '../../../utils/format';
 
 const KINDS = {
   authorize: 'Hold',
@@ -16,14 +17,14 @@ const STATUSES = {
   declined: { label: 'Declined', tone: 'danger' },
 };
 
-function Charge({ charge, currency }) {
+function Charge({ charge, ride: { currency, coop } }) {
   const { label, tone } = STATUSES[charge.status];
   return (
     <Row align="flex-start" accessible>
       <Stack gap={2} grow>
         <Text>{KINDS[charge.kind]}</Text>
         <Text variant="small">
-          {formatCard(charge)} · {formatDateTime(charge.createdAt)}
+          {formatCard(charge)} · {formatCoopTime(charge.createdAt, coop.timezone)}
         </Text>
       </Stack>
       <Stack gap={2} align="flex-end">
@@ -42,7 +43,7 @@ export function ChargesCard({ ride }) {
   return (
     <Card title="Card activity">
       {ride.charges.map((charge, index) => (
-        <Charge key={index} charge={charge} currency={ride.currency} />
+        <Charge key={index} charge={charge} ride={ride} />
       ))}
     </Card>
   );

@@ -1,36 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../../common/money.js';
-import { isActive } from '../../../../common/rides.js';
 import { Card, FareLines, Row, Stack, Text } from '../../../components/kit';
 import { space, tones } from '../../../theme';
-import { formatCard, formatKm, formatMinutes } from '../../../utils/format';
-
-/** Names the card only if it alone paid: the rest of a fare can be settled with another. */
-function paidLabel({ charges }) {
-  const payments = charges.filter(
-    ({ kind, status }) => status === 'succeeded' && ['capture', 'charge'].includes(kind),
-  );
-  const cards = [...new Set(payments.map(formatCard))];
-  return cards.length === 1 ? `Paid · ${cards[0]}` : 'Paid';
-}
-
-function paymentOutcome(ride) {
-  const { amountDue, paymentStatus } = ride;
-  if (isActive(ride)) return { tone: 'neutral', label: 'Quoted', amount: ride.quotedFare };
-  if (!amountDue) return { tone: 'neutral', label: 'Not charged', amount: 0 };
-  const outcomes = {
-    captured: { tone: 'good', label: paidLabel(ride) },
-    failed: { tone: 'danger', label: 'Payment failed' },
-    refunded: { tone: 'info', label: 'Refunded' },
-  };
-  const underWay = { tone: 'neutral', label: 'Payment under way' };
-  return { ...(outcomes[paymentStatus] ?? underWay), amount: amountDue };
-}
+import { formatKm, formatMinutes } from '../../../utils/format';
+import { isWrittenOff, paymentOutcome, taxNote } from './wording';
 
 function fareNotes(ride) {
   const money = (amount) => formatMoney(amount, ride.currency);
   const quoted = `${formatKm(ride.quotedKm)} and ${formatMinutes(ride.quotedMin)}`;
   return [
+    taxNote(ride),
     `Quoted ${money(ride.quotedFare)} for ${quoted}`,
     ride.lines.some(({ kind }) => kind === 'minimum') &&
       `The minimum fare is ${money(ride.rates.minFare)}`,
@@ -45,6 +24,9 @@ function fareNotes(ride) {
       ride.amountOwed < ride.amountDue &&
       `${money(ride.amountDue - ride.amountOwed)} is paid and ${money(ride.amountOwed)} is owed`,
     ride.amountRefunded > 0 && `${money(ride.amountRefunded)} was refunded`,
+    ride.amountWrittenOff > 0 &&
+      !isWrittenOff(ride) &&
+      `${money(ride.amountWrittenOff)} was written off`,
   ].filter(Boolean);
 }
 
