@@ -11,6 +11,7 @@ import { listenToDemo } from './demo/listeners';
 import { demoReducer } from './demo/slice';
 import { listenForDriverAlerts } from './driver/alertListeners';
 import { deviceReducer } from './driver/device';
+import { listenForGoingOffline } from './driver/goingOffline';
 import { offerReducer } from './driver/offer';
 import { listenToShift } from './driver/shiftListeners';
 import { tapsReducer } from './driver/taps';
@@ -22,6 +23,7 @@ import { attentionReducer } from './ride/attention';
 import { checkRideNews } from './ride/checkNews';
 import { lastSeenReducer } from './ride/lastSeen';
 import { listenToRide } from './ride/listeners';
+import { ratingDraftsReducer } from './ride/ratingDrafts';
 import { rideReducer } from './ride/slice';
 import { trackingReducer } from './ride/tracking';
 import { watcherOf } from './watch';
@@ -34,6 +36,7 @@ const reducers = {
   ride: rideReducer,
   attention: attentionReducer,
   messages: messagesReducer,
+  ratingDrafts: ratingDraftsReducer,
   tracking: trackingReducer,
   lastSeen: lastSeenReducer,
   locationPrompt: locationPromptReducer,
@@ -48,6 +51,7 @@ const LISTENERS = [
   listenToDemo,
   listenForDriverAlerts,
   listenToShift,
+  listenForGoingOffline,
   listenToConnection,
   listenToRide,
   listenForArrivalReminder,

@@ -9,6 +9,7 @@ const PERSISTED = [
   'ride',
   'attention',
   'messages',
+  'ratingDrafts',
   'lastSeen',
   'device',
   'taps',

@@ -6,6 +6,7 @@ const SURVIVORS = Object.entries({
   '@react-native-async-storage/async-storage': require('@react-native-async-storage/async-storage'),
   'expo-secure-store': require('expo-secure-store'),
   '../services/server/api': require('../services/server/api'),
+  '../services/server/clock': require('../services/server/clock'),
   './fakeSocket': require('./fakeSocket'),
   './phone': require('./phone'),
 });

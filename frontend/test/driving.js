@@ -37,6 +37,7 @@ export const anOffer = ({ serverTime = Date.now(), ...over } = {}) => ({
   serverTime,
   expiresAt: new Date(serverTime + OFFER_MS).toISOString(),
   pickupKm: 0.9,
+  pickupMin: 3.2,
   km: 5,
   minutes: 10,
   fare: 1000,

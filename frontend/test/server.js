@@ -45,15 +45,22 @@ client.defaults.adapter = async ({ method, url, params, data, headers, signal })
   received.push(call);
   const answer = await Promise.race([answerTo(call), aborted(signal)]);
   if (answer === NO_CONNECTION) throw new Error('Network Error');
-  return { status: answer?.[REFUSED] ?? 200, headers: {}, data: JSON.stringify(answer ?? null) };
+  return {
+    status: answer?.[REFUSED] ?? 200,
+    headers: { 'x-server-time': server.now?.() },
+    data: JSON.stringify(answer ?? null),
+  };
 };
 
 /** Stands in for the network under the app's own HTTP client. The latest answer given wins. */
 export const server = {
   on: (pattern, answer) => routes.push({ pattern, answer }),
   calls: callsTo,
+  /** Set it to a clock, and each answer carries that time. */
+  now: null,
   reset() {
     routes = [{ pattern: 'GET /health', answer: {} }];
     received = [];
+    server.now = null;
   },
 };

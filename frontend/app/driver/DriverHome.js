@@ -20,8 +20,9 @@ import { selectUser } from '../../store/account/slice';
 import { selectOnline } from '../../store/connection/slice';
 import { selectDrivingHere } from '../../store/driver/device';
 import { useEarningsInfiniteQuery } from '../../store/driver/earnings';
+import { selectDriverOnline } from '../../store/driver/endpoints';
 import { colors, space } from '../../theme';
-import { plural } from '../../utils/format';
+import { formatCar, plural } from '../../utils/format';
 import { LocationTrouble } from './LocationTrouble';
 import { NotSharing } from './NotSharing';
 import { StayAwake } from './StayAwake';
@@ -51,12 +52,12 @@ function Today() {
   );
 }
 
-function Vehicle({ driver: { vehicleMake, vehicleModel, plate, seats } }) {
+function Vehicle({ driver }) {
   return (
     <Row gap="sm">
       <Icon name="car" size={16} color={colors.muted} />
       <Text variant="small">
-        {vehicleMake} {vehicleModel} · {plate} · {plural(seats, 'seat')}
+        {formatCar(driver)} · {driver.plate} · {plural(driver.seats, 'seat')}
       </Text>
     </Row>
   );
@@ -87,7 +88,7 @@ function WaitingForRide() {
 }
 
 /** What the driver can expect now, or what stands in the way. */
-function Outlook({ driver: { online, offlineReason }, switching }) {
+function Outlook({ online, offlineReason, switching }) {
   const connected = useSelector(selectOnline);
   const trouble = useLocationState(troubleOf);
   const drivingHere = useSelector(selectDrivingHere);
@@ -120,9 +121,9 @@ function Outlook({ driver: { online, offlineReason }, switching }) {
 export function DriverHome() {
   const { driver, coop } = useSelector(selectUser);
   const drivingHere = useSelector(selectDrivingHere);
-  const { wanted, flip } = useOnlineSwitch();
-  const settled = driver.online ? 'You are online' : 'You are offline';
-  const changing = wanted ? 'Going online…' : 'Going offline…';
+  const online = useSelector(selectDriverOnline);
+  const { goingOnline, flip } = useOnlineSwitch();
+  const settled = online ? 'You are online' : 'You are offline';
 
   return (
     <Screen style={styles.page}>
@@ -133,11 +134,11 @@ export function DriverHome() {
             {coop?.name}
           </Text>
           <Row between>
-            <Text variant="title">{wanted === null ? settled : changing}</Text>
+            <Text variant="title">{goingOnline ? 'Going online…' : settled}</Text>
             <Switch
               label="Online"
-              value={wanted ?? driver.online}
-              disabled={wanted !== null}
+              value={goingOnline || online}
+              disabled={goingOnline}
               onValueChange={flip}
             />
           </Row>
@@ -145,7 +146,7 @@ export function DriverHome() {
         <Today />
         <Vehicle driver={driver} />
       </Card>
-      <Outlook driver={driver} switching={wanted !== null} />
+      <Outlook online={online} offlineReason={driver.offlineReason} switching={goingOnline} />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { fakeSocket } from '../../test/fakeSocket';
 import { onRoad } from '../../test/liveRide';
 import { phone } from '../../test/phone';
 import { advance, press, renderScreen } from '../../test/render';
-import { NO_CONNECTION, server } from '../../test/server';
+import { NO_CONNECTION, refusal, server } from '../../test/server';
 import { DriverHome } from './DriverHome';
 
 jest.mock('expo-keep-awake', () => ({
@@ -62,6 +62,54 @@ test('going offline stops the pings, the task and the GPS, and lets the screen s
   expectText('You are offline');
   expect([shift.pings, phone.task, phone.watches.size]).toEqual([[], null, 0]);
   expect(deactivateKeepAwake).toHaveBeenCalled();
+});
+
+describe('going offline without signal', () => {
+  async function switchOffInATunnel() {
+    const shift = await open(true);
+    await fakeSocket.accept();
+    await shift.loseSignal();
+    await flip();
+    return shift;
+  }
+
+  test('stops the sharing at once, and the server hears when the signal is back', async () => {
+    const shift = await switchOffInATunnel();
+    expectText('You are offline');
+    expect([phone.task, phone.watches.size, shift.online]).toEqual([null, 0, true]);
+
+    await shift.regainSignal();
+    await drive(20);
+    expectText('You are offline');
+    expect([shift.online, shift.pings]).toEqual([false, []]);
+  });
+
+  test('is tried again after a server fault', async () => {
+    const shift = await switchOffInATunnel();
+    shift.fault = refusal(500, 'server', 'Broken.');
+    await advance(25 * SECOND);
+    shift.fault = null;
+    await advance(10 * SECOND);
+    expect(shift.online).toBe(false);
+  });
+
+  test('does not end a shift that was begun on another device meanwhile', async () => {
+    const shift = await switchOffInATunnel();
+    shift.handovers++;
+    await shift.regainSignal();
+    await advance(50);
+    expect(shift.online).toBe(true);
+    expectText('This device is not sharing your location');
+  });
+
+  test('is forgotten if the driver switches on again first', async () => {
+    const shift = await switchOffInATunnel();
+    shift.fault = null;
+    await flip();
+    await drive(30);
+    expectText('You are online');
+    expect(shift.online).toBe(true);
+  });
 });
 
 test.each([

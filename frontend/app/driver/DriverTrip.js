@@ -1,9 +1,19 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { dropOf, legOf, pickupOf, RIDE } from '../../../common/rides.js';
-import { Avatar, Button, MapScreen, RatingBadge, Row, Stack, Text } from '../../components/kit';
+import {
+  Avatar,
+  Button,
+  MapScreen,
+  Notice,
+  RatingBadge,
+  Row,
+  Stack,
+  Text,
+} from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { useLocationState } from '../../hooks/useMyPosition';
+import { COMPLETE_REMINDER } from '../../services/alerts/driverAlerts';
 import { sourceNow, troubleOf } from '../../services/location';
 import { serverNow } from '../../services/server/clock';
 import { selectDrivingHere } from '../../store/driver/device';
@@ -14,12 +24,14 @@ import { CoopContact } from '../shared/receipt/CoopContact';
 import { LocationTrouble } from './LocationTrouble';
 import { NotSharing } from './NotSharing';
 import { StayAwake } from './StayAwake';
+import { AtPickup } from './trip/AtPickup';
 import { CancelRide } from './trip/CancelRide';
 import { GuidanceProvider, useGuidance } from './trip/guidance';
 import { NextStop } from './trip/NextStop';
 import { StepButton } from './trip/StepButton';
-import { hasStarted } from './trip/steps';
+import { arrivedEarly, hasStarted } from './trip/steps';
 import { TurnBanner } from './trip/TurnBanner';
+import { usePulledAway } from './trip/usePulledAway';
 import { WaitingTaps } from './trip/WaitingTaps';
 
 const onServerClock = (fix) => fix && { ...fix, ts: fix.ts + serverNow() - sourceNow() };
@@ -67,9 +79,10 @@ export function DriverTrip() {
   const ride = useSelector(selectTappedRide);
   const latestRoute = useSelector(selectRoute);
   const drivingHere = useSelector(selectDrivingHere);
+  const pulledAway = usePulledAway(ride);
   if (!ride) return null;
 
-  const driving = ride.status === RIDE.accepted || ride.status === RIDE.inProgress;
+  const driving = [RIDE.accepted, RIDE.inProgress].includes(ride.status) || arrivedEarly(ride);
   const route = driving && latestRoute?.leg === legOf(ride) ? latestRoute : null;
 
   return (
@@ -81,14 +94,25 @@ export function DriverTrip() {
           ride.status === RIDE.completed ? (
             <Button title="Waiting for the fare" variant="secondary" loading />
           ) : (
-            <StepButton key={ride.status} ride={ride} />
+            <>
+              {ride.status === RIDE.arrived && <AtPickup ride={ride} />}
+              <StepButton key={ride.status} ride={ride} pulledAway={pulledAway} />
+            </>
           )
         }
       >
         <StayAwake />
         {drivingHere ? <LocationTrouble /> : <NotSharing />}
         <WaitingTaps taps={ride.waiting} />
+        {pulledAway && (
+          <Notice tone="warning" icon="flag-outline" title={COMPLETE_REMINDER.title}>
+            {COMPLETE_REMINDER.body}
+          </Notice>
+        )}
         <Rider ride={ride} />
+        {Boolean(ride.note) && !hasStarted(ride) && (
+          <Notice tone="neutral" icon="document-text-outline" title={ride.note} />
+        )}
         <Messages ride={ride} part="driver" />
         <NextStop ride={ride} />
         <CoopContact coop={ride.coop} />

@@ -64,6 +64,7 @@ test('off the route, it gives no turn that no longer applies', async () => {
 });
 
 test('one button leads through the trip, and Cancel goes at Start', async () => {
+  phone.position = PLACES.square;
   const { shift } = await open('accepted');
   await press('Arrived');
   expectText('Waiting for Maja');
@@ -91,6 +92,7 @@ test('at the destination, Complete asks nothing', async () => {
 });
 
 test('a double tap on Arrived does not start the trip', async () => {
+  phone.position = PLACES.square;
   const { shift } = await open('accepted');
   await press('Arrived', 100);
   await press('Start trip');
@@ -98,11 +100,12 @@ test('a double tap on Arrived does not start the trip', async () => {
 });
 
 test('without signal, taps show at once, are marked as waiting, and go in order', async () => {
-  phone.position = PLACES.park;
+  phone.position = PLACES.square;
   const { shift } = await open('accepted');
   await shift.loseSignal();
   await press('Arrived');
   await press('Start trip');
+  await act(() => phone.moveTo(PLACES.park));
   await press('Complete');
   ['Trip completed', 'Waiting to send: Arrived, Start trip, Complete'].forEach(expectText);
 
@@ -167,6 +170,24 @@ describe('a changed destination', () => {
       'quote-2',
     ]);
     ['New destination', 'Central Station', '€14.50'].forEach(expectText);
+  });
+
+  test('is acknowledged only after the server has the pings from out of signal', async () => {
+    const { shift } = await open('in_progress');
+    await shift.loseSignal();
+    await drive(10);
+    let newestPing;
+    server.on(ACKNOWLEDGE, () => {
+      newestPing = Math.max(...shift.pings.map(({ ts }) => ts));
+      return underWay({ version: 4, destinationChanged: true });
+    });
+    await riderChangesIt();
+    await drive(2, { from: 1900 });
+    expect(server.calls(ACKNOWLEDGE)).toEqual([]);
+
+    shift.fault = null;
+    await drive(1, { from: 1880 });
+    expect(Date.now() - newestPing).toBe(SECOND);
   });
 
   test('rings in a pocket, and so does its withdrawal', async () => {

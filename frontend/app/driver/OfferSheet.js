@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatMoney } from '../../../common/money.js';
 import { Button, ModalSheet, RouteCard, Row, Stack, StatTile, Text } from '../../components/kit';
+import { wayToPickup } from '../../services/alerts/driverAlerts';
 import { Notifier } from '../../services/alerts/Notifier';
 import { offerClosed } from '../../store/connection/events';
 import { acceptOffer, declineOffer, selectOffer, timeLeftOf } from '../../store/driver/offer';
@@ -56,7 +57,10 @@ function Offer({ offer }) {
         <CountdownRing offer={offer} />
       </Row>
       <Row align="stretch">
-        <StatTile value={formatDistance(offer.pickupKm * 1000)} label="To pickup" />
+        <StatTile
+          value={formatDistance(offer.pickupKm * 1000)}
+          label={`To pickup, ${wayToPickup(offer)}`}
+        />
         <StatTile
           value={formatDistance(offer.km * 1000)}
           label={`Trip, about ${formatEta(offer.minutes)}`}

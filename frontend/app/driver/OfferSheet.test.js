@@ -37,6 +37,14 @@ test('it shows the fare, both distances and both places, and buzzes', async () =
 });
 
 test.each([
+  [{ pickupKm: 9.2, pickupMin: 14.3 }, '9.2 km', 'To pickup, about 14 min by road'],
+  [{ pickupKm: 1.3, pickupMin: null }, '1.3 km', 'To pickup, in a straight line'],
+])('the way to the pickup says how it was measured: %j', async (way, ...texts) => {
+  await offered(anOffer(way));
+  texts.forEach((text) => expect(screen.getByText(text)).toBeOnTheScreen());
+});
+
+test.each([
   ['Accept', () => press('Accept')],
   ['Decline', () => press('Decline')],
   ['its withdrawal', ({ id }) => fakeSocket.serverEmits('offer:closed', { offerId: id })],

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { toast, useConfirm } from '../../components/kit';
 import { LOCATION_TROUBLES } from '../../services/alerts/driverAlerts';
 import { Notifier } from '../../services/alerts/Notifier';
@@ -8,7 +9,8 @@ import {
   requestPermission,
   troubleOf,
 } from '../../services/location';
-import { useSetOnlineMutation } from '../../store/driver/endpoints';
+import { useGoOnlineMutation } from '../../store/driver/endpoints';
+import { goOffline } from '../../store/driver/goingOffline';
 
 const WHY_LOCATION = {
   title: 'Share your location to drive',
@@ -18,11 +20,12 @@ const WHY_LOCATION = {
   cancelLabel: 'Stay offline',
 };
 
-/** `wanted` is the value that the server has been asked for, or null between requests. */
+/** Going online waits for the server, and is `goingOnline` meanwhile. Going offline does not. */
 export function useOnlineSwitch() {
   const confirm = useConfirm();
-  const [setOnline] = useSetOnlineMutation();
-  const [wanted, setWanted] = useState(null);
+  const dispatch = useDispatch();
+  const [askServer] = useGoOnlineMutation();
+  const [goingOnline, setGoingOnline] = useState(false);
 
   async function hasLocation() {
     const permission = await refreshAccess();
@@ -38,13 +41,14 @@ export function useOnlineSwitch() {
   async function goOnline() {
     if (!(await hasLocation())) return;
     await Notifier.register();
-    await setOnline(true);
+    await askServer();
   }
 
-  async function flip(online) {
-    setWanted(online);
-    await (online ? goOnline() : setOnline(false)).finally(() => setWanted(null));
+  function flip(online) {
+    if (!online) return dispatch(goOffline());
+    setGoingOnline(true);
+    return goOnline().finally(() => setGoingOnline(false));
   }
 
-  return { wanted, flip };
+  return { goingOnline, flip };
 }

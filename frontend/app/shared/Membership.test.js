@@ -30,10 +30,18 @@ test('a new driver is told what is missing, applies and then waits', async () =>
   await userEvent.press(screen.getByRole('radio', { name: 'Hill Co-op' }));
   await fill('Make', 'Kia');
   await fill('Model', 'Niro');
+  await fill('Colour', ' dark blue ');
   await fill('Plate', 'abc-12 d');
   await press('Send application');
   expect(applications()).toEqual([
-    { coopId: NEIGHBOUR.id, vehicleMake: 'Kia', vehicleModel: 'Niro', plate: 'ABC12D', seats: 4 },
+    {
+      coopId: NEIGHBOUR.id,
+      vehicleMake: 'Kia',
+      vehicleModel: 'Niro',
+      vehicleColour: 'dark blue',
+      plate: 'ABC12D',
+      seats: 4,
+    },
   ]);
   expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
   expect(screen.getByText('Hill Co-op')).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import { selectMode, selectUser, signedOut } from '../../store/account/slice';
 import { fill } from '../../test/coop';
 import { aDriver, serveShift } from '../../test/driving';
 import { aCoop, aUser } from '../../test/fixtures';
+import { phone } from '../../test/phone';
 import { currentRoute, press, renderScreen } from '../../test/render';
 import { NO_ANSWER, NO_CONNECTION, refusal, server } from '../../test/server';
 import { Profile } from './Profile';
@@ -73,12 +74,13 @@ test('an online driver goes offline before switching to riding', async () => {
   expect(selectMode(store.getState())).toBe('rider');
 });
 
-test('going offline to ride shows progress while the server is slow', async () => {
+test('going offline to ride does not wait for a slow server', async () => {
   server.on('PUT /driver/online', NO_ANSWER);
-  await renderProfile(aDriver());
+  const { store } = await renderProfile(aDriver());
   await press('Switch to riding');
   await press('Go offline');
-  expect(screen.getByRole('button', { name: 'Switch to riding' })).toBeBusy();
+  expect(selectMode(store.getState())).toBe('rider');
+  expect(phone.task).toBeNull();
 });
 
 test('signing out clears the device', async () => {

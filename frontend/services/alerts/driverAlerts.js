@@ -1,5 +1,5 @@
 import { formatMoney } from '../../../common/money.js';
-import { formatDistance } from '../../utils/format';
+import { formatDistance, formatEta } from '../../utils/format';
 import { Notifier } from './Notifier';
 
 export const OFFLINE_REASONS = {
@@ -27,21 +27,37 @@ export const LOCATION_TROUBLES = {
   },
 };
 
+export const COMPLETE_REMINDER = {
+  title: 'Did you forget Complete?',
+  body: 'The fare ends where you stopped at the drop-off. Tap Complete when it is safe.',
+};
+
+/** Without `pickupMin`, no road to the pickup was found, and `pickupKm` is a straight line. */
+export const wayToPickup = ({ pickupMin }) =>
+  pickupMin == null ? 'in a straight line' : `about ${formatEta(pickupMin)} by road`;
+
 let announcedOfferId = null;
 
 /** An offer comes by socket, in ping replies and after each reconnect, but rings only once. */
-export function announceOffer({ id, fare, currency, pickupKm, pickup }) {
+export function announceOffer(offer) {
+  const { id, fare, currency, pickupKm, pickup } = offer;
   if (id === announcedOfferId) return undefined;
   announcedOfferId = id;
   return Notifier.notify({
     id,
     title: `Ride offer: ${formatMoney(fare, currency)}`,
-    body: `Pickup at ${pickup.label}, ${formatDistance(pickupKm * 1000)} away.`,
+    body: `Pickup at ${pickup.label}, ${formatDistance(pickupKm * 1000)} away, ${wayToPickup(offer)}.`,
     quiet: true,
   });
 }
 
-function endingOf({ cancelledBy, amountDue, currency }) {
+function endingOf({ cancelledBy, endReason, amountDue, currency }, wasDriven) {
+  if (wasDriven && (cancelledBy === 'rider' || endReason === 'rider')) {
+    return {
+      title: cancelledBy ? 'The rider cancelled' : 'The rider ended the trip',
+      body: 'What you drove goes to your co-op, which can charge it.',
+    };
+  }
   if (cancelledBy !== 'rider') {
     return { title: 'The ride has been ended', body: 'There is no need to drive on.' };
   }
@@ -51,8 +67,8 @@ function endingOf({ cancelledBy, amountDue, currency }) {
   return { title: 'The rider cancelled', body };
 }
 
-export const announceRideEnded = (ride = {}) =>
-  Notifier.notify({ ...endingOf(ride), tone: 'warning', sound: 'warning', quiet: true });
+export const announceRideEnded = (ride = {}, { wasDriven } = {}) =>
+  Notifier.notify({ ...endingOf(ride, wasDriven), tone: 'warning', sound: 'warning', quiet: true });
 
 export const announceDestination = ({ label }) =>
   Notifier.notify({
@@ -61,6 +77,9 @@ export const announceDestination = ({ label }) =>
     sound: 'message',
     quiet: true,
   });
+
+export const remindToComplete = () =>
+  Notifier.notify({ ...COMPLETE_REMINDER, tone: 'warning', sound: 'warning', quiet: true });
 
 export const announceSetOffline = (reason) =>
   Notifier.notify({

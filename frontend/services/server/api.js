@@ -1,7 +1,7 @@
 import { create } from 'axios';
 import { SECOND } from '../../../common/rules.js';
 import { SERVER_URL } from './address';
-import { noteServerTime } from './clock';
+import { noteAnswerTime } from './clock';
 import { readToken } from './tokenStorage';
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND;
@@ -51,7 +51,7 @@ export async function request({ url, method = 'GET', body, params }) {
     data: body,
     headers: authorization,
   });
-  noteServerTime(Number(headers['x-server-time']));
+  noteAnswerTime(Number(headers['x-server-time']));
   if (status < 300) return data === '' ? null : data;
 
   // A late answer to an earlier sign-in must not end the present one.

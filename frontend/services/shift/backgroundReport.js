@@ -15,33 +15,41 @@ import { readShift, replaceShift } from './savedShift';
 import { sendTap } from './taps';
 
 /** The store keeps its own queue, and learns how the taps went by repeating them when it opens. */
-async function sendTaps(shift) {
+async function sendTaps(taps) {
   try {
-    for (const tap of shift.taps) await sendTap(tap);
+    for (const tap of taps) await sendTap(tap);
   } catch (error) {
     if (!isRefusal(error)) throw error;
   }
-  await replaceShift(shift, { ...shift, taps: [] });
+}
+
+/** A trip that was ended under the driver is completed now, so that the server can price it. */
+async function leaveEndedRide({ userId, rideId, started, finished }) {
+  if (started && !finished) {
+    await sendTaps([{ userId, rideId, name: 'complete', tappedAt: Date.now() }]);
+  }
+  await backlog.clear(userId);
+  if (!finished) await announceRideEnded();
 }
 
 /** What the store would do with a ping's reply, for when the task runs without one. */
 async function followReply(shift, { offer, ride, online, handovers }) {
   if (offer) await announceOffer(offer);
-  if (shift.taps.length > 0) return sendTaps(shift);
+  if (shift.taps.length > 0) {
+    await sendTaps(shift.taps);
+    return replaceShift(shift, { ...shift, taps: [] });
+  }
   if (isTakenOver(shift.handover, handovers)) {
     await replaceShift(shift, null);
     return announceTakenOver();
   }
-  if (shift.rideId && !ride) {
-    await backlog.clear(shift.userId);
-    if (!shift.finished) await announceRideEnded();
-  }
+  if (shift.rideId && !ride) await leaveEndedRide(shift);
   const rideId = ride?.id ?? null;
   if (!online && !ride) {
     await replaceShift(shift, null);
     await announceSetOffline();
   } else if (shift.rideId !== rideId) {
-    await replaceShift(shift, { ...shift, rideId, finished: false });
+    await replaceShift(shift, { ...shift, rideId, started: false, finished: false });
   }
 }
 

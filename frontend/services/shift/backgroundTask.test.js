@@ -142,7 +142,7 @@ test('an offer in a reply rings once', async () => {
   expect(phone.notifications).toEqual([
     expect.objectContaining({
       title: 'Ride offer: €10.00',
-      body: 'Pickup at Market Square, 900 m away.',
+      body: 'Pickup at Market Square, 900 m away, about 3 min by road.',
       sound: true,
     }),
   ]);

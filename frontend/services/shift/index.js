@@ -8,7 +8,7 @@ import { shareLocation, updateTask } from './sharing';
 import { createTapSender } from './taps';
 
 export { isTakenOver } from './deviceClaim';
-export { markTap } from './pings';
+export { markTap, sendTripSoFar } from './pings';
 
 /**
  * Connects the running app, which from then on hears every outcome.

@@ -21,8 +21,17 @@ function post(pings) {
   return request({ url: '/driver/pings', method: 'POST', body });
 }
 
+/** Only the server's time can tell a clock that was set from a pause in the fixes. */
+async function undoClockChange(userId) {
+  const onPhoneClock = sendingTime() !== undefined;
+  if (!onPhoneClock || !(await backlog.mayHideClockChange(userId))) return;
+  await request({ url: '/health' });
+  await backlog.moveToPresentClock(userId);
+}
+
 /** Sends what is waiting, and rejects if it may be worth sending again. */
 export async function flushPings(userId) {
+  await undoClockChange(userId);
   const waiting = await backlog.of(userId);
   let reply = null;
   for (let first = 0; first < waiting.length; first += MAX_PINGS_PER_BATCH) {
@@ -90,8 +99,19 @@ export function pingNow() {
   if (fixes.length > 0) reportFromScreen(fixes);
 }
 
-/** Marks where a button was tapped, so that the meter has both ends of the trip. */
-export function markTap(userId) {
+function keepLatestFix(userId) {
   pace.hurry();
   return backlog.add(userId, pace.dueAmong(freshFixes(), TRIP_PING_MS, sourceNow()));
+}
+
+/** Marks where and when a button was tapped, so that the meter has both ends of the trip. */
+export function markTap(tap) {
+  keepLatestFix(tap.userId);
+  return backlog.addTap(tap);
+}
+
+/** Resolves once the server has the trip so far, up to where the car is now. */
+export async function sendTripSoFar(userId) {
+  await keepLatestFix(userId);
+  await flushPings(userId);
 }

@@ -4,8 +4,8 @@ const KEY = 'shift';
 let current;
 
 /**
- * `{ userId, rideId, finished, taps, handover }` while the driver shares their position, else null.
- * It is stored apart from the Redux state because the background task may run without a store.
+ * `{ userId, rideId, started, finished, taps, handover }` while the driver shares their position,
+ * else null. It is stored apart from the Redux state because the task may run without a store.
  */
 export function readShift() {
   current ??= AsyncStorage.getItem(KEY).then(JSON.parse);

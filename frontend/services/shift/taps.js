@@ -1,17 +1,20 @@
 import { SECOND } from '../../../common/rules.js';
 import { Notifier } from '../alerts/Notifier';
 import { isRefusal, request } from '../server/api';
+import { backlog } from './backlog';
 import { flushPings } from './pings';
 
 const FIRST_RETRY_MS = 2 * SECOND;
 const LONGEST_RETRY_MS = 15 * SECOND;
 
 /** Resolves to the ride. Sending a tap twice is harmless: the server takes a repeat as done. */
-export async function sendTap({ userId, rideId, name, tappedAt }) {
+export async function sendTap(tap) {
   // The server prices a Complete from the pings that it has at that moment.
-  await flushPings(userId);
-  const body = { tappedAt, sentAt: Date.now() };
-  return request({ url: `/rides/${rideId}/${name}`, method: 'POST', body });
+  await flushPings(tap.userId);
+  const body = { tappedAt: await backlog.timeOfTap(tap), sentAt: Date.now() };
+  const ride = await request({ url: `/rides/${tap.rideId}/${tap.name}`, method: 'POST', body });
+  await backlog.removeTap(tap);
+  return ride;
 }
 
 /** Returns a function that sends the taps in order, until each is confirmed or refused. */

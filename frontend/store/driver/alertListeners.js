@@ -1,4 +1,4 @@
-import { dropOf, RIDE } from '../../../common/rides.js';
+import { dropOf, legOf, RIDE } from '../../../common/rides.js';
 import {
   announceDestination,
   announceOffer,
@@ -8,8 +8,9 @@ import {
 import { Notifier } from '../../services/alerts/Notifier';
 import { selectUser } from '../account/slice';
 import { rideReceived, selectRide } from '../ride/slice';
-import { selectDrivenRide, selectDriverOnline } from './endpoints';
+import { selectDriverOnline } from './endpoints';
 import { selectOffer, timeLeftOf } from './offer';
+import { selectTappedRide } from './taps';
 
 function alertToOffer(after, before) {
   if (before) Notifier.withdraw(before.id);
@@ -19,7 +20,8 @@ function alertToOffer(after, before) {
 function alertToRide(before, after) {
   if (!before || before.id !== after?.id) return;
   const cancelled = after.status === RIDE.cancelled && after.cancelledBy !== 'driver';
-  if (cancelled || after.endReason) announceRideEnded(after);
+  if (cancelled || after.endReason)
+    announceRideEnded(after, { wasDriven: legOf(before) === 'drop' });
   if (after.status !== RIDE.inProgress) return;
   const [was, is] = [before, after].map((ride) => ride.pendingDestination ?? dropOf(ride));
   if (was.lat !== is.lat || was.lng !== is.lng) announceDestination(is);
@@ -31,7 +33,7 @@ export function listenForDriverAlerts({ listen, watch }) {
   listen({
     actionCreator: rideReceived,
     effect: (_action, { getState, getOriginalState }) =>
-      alertToRide(selectDrivenRide(getOriginalState()), selectRide(getState())),
+      alertToRide(selectTappedRide(getOriginalState()), selectRide(getState())),
   });
   listen({
     predicate: (_action, state, before) => selectDriverOnline(before) && !selectDriverOnline(state),

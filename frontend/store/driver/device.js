@@ -13,11 +13,18 @@ const slice = createSlice({
       state.handover = handover;
     },
     stoppedDrivingHere: () => NOT_DRIVING,
+    /** The driver has gone offline, and the server has yet to hear. `handovers` is their count then. */
+    switchedOff: (_state, { payload }) => ({ ...NOT_DRIVING, switchedOff: payload }),
+    switchOffSettled(state) {
+      delete state.switchedOff;
+    },
   },
 });
 
 export const deviceReducer = slice.reducer;
-export const { startedDrivingHere, handedOver, stoppedDrivingHere } = slice.actions;
+export const { startedDrivingHere, handedOver, stoppedDrivingHere, switchedOff, switchOffSettled } =
+  slice.actions;
 
 export const selectDrivingHere = (state) => state.device.driving;
+export const selectSwitchedOff = (state) => state.device.switchedOff;
 export const selectHandover = (state) => state.device.handover;

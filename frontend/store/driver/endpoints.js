@@ -2,7 +2,7 @@ import { isTracked } from '../../../common/rides.js';
 import { selectUser, userUpdated } from '../account/slice';
 import { api, dispatchResult } from '../api';
 import { partIn, rideReceived, selectRide } from '../ride/slice';
-import { startedDrivingHere } from './device';
+import { selectSwitchedOff, startedDrivingHere } from './device';
 
 /** The ride that the server last said this user is driving, or null. */
 export function selectDrivenRide(state) {
@@ -10,28 +10,39 @@ export function selectDrivenRide(state) {
   return isTracked(ride) && partIn(ride, selectUser(state)?.id) === 'driver' ? ride : null;
 }
 
-export const selectDriverOnline = (state) => selectUser(state)?.driver?.online ?? false;
+export const selectDriverOnline = (state) =>
+  Boolean(selectUser(state)?.driver?.online) && !selectSwitchedOff(state);
 
 export const selectOnShift = (state) =>
   selectDriverOnline(state) || Boolean(selectDrivenRide(state));
 
-const onlineSwitched = (driver) => (dispatch, getState) => {
+const wentOnline = (driver) => (dispatch, getState) => {
   dispatch(userUpdated({ ...selectUser(getState()), driver }));
-  if (driver.online) dispatch(startedDrivingHere());
+  dispatch(startedDrivingHere());
 };
 
 export const {
-  useSetOnlineMutation,
+  useGoOnlineMutation,
+  useTakeBackArrivedMutation,
+  useReportNoShowMutation,
   useCancelAsDriverMutation,
   useAcknowledgeDestinationMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    setOnline: build.mutation({
-      query: (online) => ({ url: '/driver/online', method: 'PUT', body: { online } }),
-      onQueryStarted: dispatchResult(onlineSwitched),
+    goOnline: build.mutation({
+      query: () => ({ url: '/driver/online', method: 'PUT', body: { online: true } }),
+      onQueryStarted: dispatchResult(wentOnline),
     }),
     cancelAsDriver: build.mutation({
       query: (rideId) => ({ url: `/rides/${rideId}/cancel`, method: 'POST', body: {} }),
+      onQueryStarted: dispatchResult(rideReceived),
+    }),
+    takeBackArrived: build.mutation({
+      query: (rideId) => ({ url: `/rides/${rideId}/arrive`, method: 'DELETE' }),
+      onQueryStarted: dispatchResult(rideReceived),
+    }),
+    reportNoShow: build.mutation({
+      query: (rideId) => ({ url: `/rides/${rideId}/no-show`, method: 'POST', body: {} }),
       onQueryStarted: dispatchResult(rideReceived),
     }),
     acknowledgeDestination: build.mutation({

@@ -6,7 +6,7 @@ import { serverNow } from '../../services/server/clock';
 import { emitWithAck } from '../../services/server/socket';
 import { offerClosed, offerReceived } from '../connection/events';
 import { resync } from '../ride/resync';
-import { startedDrivingHere } from './device';
+import { selectSwitchedOff, startedDrivingHere } from './device';
 import { selectDrivenRide } from './endpoints';
 
 const slice = createSlice({
@@ -28,7 +28,8 @@ const slice = createSlice({
 
 export const offerReducer = slice.reducer;
 
-export const selectOffer = (state) => (selectDrivenRide(state) ? null : state.offer.current);
+export const selectOffer = (state) =>
+  selectDrivenRide(state) || selectSwitchedOff(state) ? null : state.offer.current;
 
 export const timeLeftOf = (offer, now = serverNow()) => Date.parse(offer.expiresAt) - now;
 

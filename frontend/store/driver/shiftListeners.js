@@ -1,5 +1,5 @@
 import { createSelector, isAnyOf } from '@reduxjs/toolkit';
-import { RIDE } from '../../../common/rides.js';
+import { legOf, RIDE } from '../../../common/rides.js';
 import { connectShift, isTakenOver } from '../../services/shift';
 import { refreshUser } from '../account/endpoints';
 import { selectUser, signedIn, signedOut, userUpdated } from '../account/slice';
@@ -7,7 +7,7 @@ import { offerReceived, pingAnswered, resynced, socketConnected } from '../conne
 import { appForegrounded, connectionChanged } from '../connection/slice';
 import { selectRestored } from '../persistence';
 import { resync } from '../ride/resync';
-import { rideReceived } from '../ride/slice';
+import { rideReceived, selectRide } from '../ride/slice';
 import { isRehydration } from '../watch';
 import {
   handedOver,
@@ -18,7 +18,14 @@ import {
 } from './device';
 import { selectDrivenRide, selectDriverOnline, selectOnShift } from './endpoints';
 import { fetchOffer } from './offer';
-import { selectMyTaps, selectTappedRide, tapDelivered, tapQueued, tapRefused } from './taps';
+import {
+  queueTap,
+  selectMyTaps,
+  selectTappedRide,
+  tapDelivered,
+  tapQueued,
+  tapsDropped,
+} from './taps';
 
 /**
  * What `services/shift` shares the position for, or null. A ride's pings always count, even for a
@@ -29,13 +36,27 @@ const selectShift = createSelector(
     (state) => selectOnShift(state) && selectDrivingHere(state),
     (state) => selectUser(state)?.id,
     (state) => selectTappedRide(state)?.id ?? null,
+    (state) => legOf(selectTappedRide(state)) === 'drop',
     (state) => selectTappedRide(state)?.status === RIDE.completed,
     selectMyTaps,
     selectHandover,
   ],
-  (sharing, userId, rideId, finished, taps, handover) =>
-    sharing ? { userId, rideId, finished, taps, handover } : null,
+  (sharing, userId, rideId, started, finished, taps, handover) =>
+    sharing ? { userId, rideId, started, finished, taps, handover } : null,
 );
+
+/** The ride whose pings must stay on the phone. It may have ended, if its taps are still unsent. */
+const selectRideOwedPings = (state) => selectMyTaps(state)[0]?.rideId ?? selectShift(state)?.rideId;
+
+/** A trip that someone else ended under the driver is completed now, so that it can be priced. */
+function completeEndedTrip(_action, { dispatch, getState, getOriginalState }) {
+  const before = getOriginalState();
+  const driven = selectTappedRide(before);
+  const ride = selectRide(getState());
+  if (driven?.status !== RIDE.inProgress || driven.id !== ride?.id) return;
+  const endedByOthers = ride.status === RIDE.cancelled || ride.endReason;
+  if (endedByOthers && selectDrivingHere(before)) dispatch(queueTap(driven, 'complete'));
+}
 
 const mayLetTapsThrough = isAnyOf(
   isRehydration,
@@ -77,7 +98,7 @@ const connectStore = ({ dispatch, getState }) =>
       dispatch(tapDelivered(tap));
     },
     onTapRefused(tap) {
-      dispatch(tapRefused(tap));
+      dispatch(tapsDropped(tap));
       dispatch(resync());
     },
     onHandedOver: (handover) => selectDrivingHere(getState()) && dispatch(handedOver(handover)),
@@ -93,6 +114,7 @@ export function listenToShift({ listen, watch, dispatch, getState }) {
       effect,
     });
 
+  listen({ actionCreator: rideReceived, effect: completeEndedTrip });
   listen({ matcher: mayLetTapsThrough, effect: shift.sendTaps });
   listen({
     predicate: (action, state) => mayChangeDevice(action) && selectDrivingHere(state),
@@ -103,13 +125,15 @@ export function listenToShift({ listen, watch, dispatch, getState }) {
     // Until the saved state is back, a driver in mid-trip looks signed out.
     (state) => (selectUser(state) || selectRestored(state) ? selectShift(state) : undefined),
     (after, before) => {
-      const rideLeft = before?.rideId && before.rideId !== after?.rideId;
-      // When it is the sign-in that ended, the pings wait for the next one.
-      if (rideLeft && selectUser(getState())) shift.forgetPings(before.userId);
       shift.share(after);
       if (after && after.rideId !== before?.rideId) shift.pingNow();
     },
   );
+  watch(selectRideOwedPings, (rideId, before) => {
+    // When it is the sign-in that ended, the pings wait for the next one.
+    const user = selectUser(getState());
+    if (before && !rideId && user) shift.forgetPings(user.id);
+  });
   listen({
     predicate: (_action, state) => selectDrivingHere(state) && !selectOnShift(state),
     effect: () => dispatch(stoppedDrivingHere()),

@@ -16,14 +16,15 @@ const slice = createSlice({
     tapDelivered(state, { payload: { rideId, name } }) {
       state.queue = state.queue.filter((tap) => tap.rideId !== rideId || tap.name !== name);
     },
-    tapRefused(state, { payload: { rideId } }) {
+    /** Drops all of a ride's taps. */
+    tapsDropped(state, { payload: { rideId } }) {
       state.queue = state.queue.filter((tap) => tap.rideId !== rideId);
     },
   },
 });
 
 export const tapsReducer = slice.reducer;
-export const { tapQueued, tapDelivered, tapRefused } = slice.actions;
+export const { tapQueued, tapDelivered, tapsDropped } = slice.actions;
 
 /** Another person's taps wait for that person to sign in again. */
 export const selectMyTaps = createSelector(
@@ -41,11 +42,16 @@ export const selectTappedRide = createSelector([selectDrivenRide, selectMyTaps],
   return waiting.reduce(afterTap, { ...ride, waiting });
 });
 
+export const queueTap = (ride, name) => (dispatch) => {
+  const queued = { userId: ride.driverId, rideId: ride.id, name, tappedAt: Date.now() };
+  markTap(queued);
+  dispatch(tapQueued(queued));
+};
+
 /** `name` is a key of DRIVER_TAPS. A tap that is not the ride's next step is ignored. */
 export const tap = (name) => (dispatch, getState) => {
   const ride = selectTappedRide(getState());
   if (ride?.status !== DRIVER_TAPS[name].from) return;
-  markTap(ride.driverId);
+  dispatch(queueTap(ride, name));
   dispatch(startedDrivingHere());
-  dispatch(tapQueued({ userId: ride.driverId, rideId: ride.id, name, tappedAt: Date.now() }));
 };

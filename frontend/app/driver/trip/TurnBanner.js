@@ -3,10 +3,11 @@ import { metresBetween } from '../../../../common/routeLine.js';
 import { Text } from '../../../components/kit';
 import { MapBanner } from '../../../components/MapBanner';
 import { useLocationState } from '../../../hooks/useMyPosition';
+import { useWaitedMs } from '../../../hooks/useWaitedMs';
 import { colors } from '../../../theme';
-import { firstName, formatDistance, formatEta } from '../../../utils/format';
+import { firstName, formatCountdown, formatDistance, formatEta } from '../../../utils/format';
 import { useGuidance } from './guidance';
-import { targetOf } from './steps';
+import { arrivedEarly, hasStarted, targetOf } from './steps';
 
 const TURN_ICONS = {
   left: 'arrow-back',
@@ -16,6 +17,8 @@ const TURN_ICONS = {
   roundabout: 'sync',
   arrive: 'flag',
 };
+
+const FIGURE = { flexShrink: 0, fontVariant: ['tabular-nums'] };
 
 function Directions({ ride }) {
   const guidance = useGuidance();
@@ -34,14 +37,14 @@ function Directions({ ride }) {
   }
 
   const { turn, metresLeft, minutesLeft } = guidance;
-  const goal = ride.status === RIDE.accepted ? 'pickup' : 'drop-off';
+  const goal = hasStarted(ride) ? 'drop-off' : 'pickup';
   return (
     <MapBanner
       icon={TURN_ICONS[turn.kind]}
       title={turn.kind === 'arrive' ? target.label : turn.instruction.replace(/\.$/, '')}
       detail={`${formatEta(minutesLeft)} · ${formatDistance(metresLeft)} to ${goal}`}
       right={
-        <Text variant="heading" role={undefined} color={colors.onInk} style={{ flexShrink: 0 }}>
+        <Text variant="heading" role={undefined} color={colors.onInk} style={FIGURE}>
           {formatDistance(turn.metres)}
         </Text>
       }
@@ -49,16 +52,26 @@ function Directions({ ride }) {
   );
 }
 
+function Waiting({ ride }) {
+  const waited = useWaitedMs(ride);
+  return (
+    <MapBanner
+      icon="person"
+      title={`Waiting for ${firstName(ride.rider.name)}`}
+      detail="Start once they are in the car."
+      right={
+        waited !== null && (
+          <Text variant="heading" role="timer" color={colors.onInk} style={FIGURE}>
+            {formatCountdown(waited)}
+          </Text>
+        )
+      }
+    />
+  );
+}
+
 export function TurnBanner({ ride }) {
-  if (ride.status === RIDE.arrived) {
-    return (
-      <MapBanner
-        icon="person"
-        title={`Waiting for ${firstName(ride.rider.name)}`}
-        detail="Start once they are in the car."
-      />
-    );
-  }
+  if (ride.status === RIDE.arrived && !arrivedEarly(ride)) return <Waiting ride={ride} />;
   if (ride.status === RIDE.completed) {
     return <MapBanner icon="checkmark-circle" title="Trip completed" detail={ride.dropLabel} />;
   }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { SECOND } from '../../../../common/rules.js';
 import { selectMessages } from '../../../store/messages/slice';
 import { startPersisting } from '../../../store/persistence';
-import { aDriver, drive, serveShift } from '../../../test/driving';
+import { drive, driverStore, serveShift } from '../../../test/driving';
 import { fakeSocket } from '../../../test/fakeSocket';
 import { aRide } from '../../../test/fixtures';
 import { aCompletedRide, anAcceptedRide } from '../../../test/liveRide';
@@ -139,7 +139,7 @@ test.each([
 test('a moving driver gets only the one-tap replies, and their draft back on stopping', async () => {
   const { ride } = serveShift({ ride: anAcceptedRide() });
   const { stored } = serveMessages('driver');
-  await renderRide(ride, { user: aDriver() });
+  await renderRide(ride, { store: driverStore({ ride }) });
   await press('Message Maja');
   fireEvent.changeText(field(), 'Roadworks');
   await drive(3, { speed: 12 });

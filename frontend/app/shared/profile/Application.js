@@ -25,6 +25,7 @@ const startingValues = ({ driver }, coops) => ({
   coopId: driver?.coopId ?? (coops.length === 1 ? coops[0].id : ''),
   vehicleMake: driver?.vehicleMake ?? '',
   vehicleModel: driver?.vehicleModel ?? '',
+  vehicleColour: driver?.vehicleColour ?? '',
   plate: driver?.plate ?? '',
   seats: String(driver?.seats ?? 4),
 });
@@ -43,7 +44,12 @@ function VehicleFields({ form }) {
   return (
     <Card title="Vehicle">
       <FormField {...field('vehicleMake', 'vehicleModel')} label="Make" autoCapitalize="words" />
-      <FormField {...field('vehicleModel', 'plate')} label="Model" autoCapitalize="words" />
+      <FormField {...field('vehicleModel', 'vehicleColour')} label="Model" autoCapitalize="words" />
+      <FormField
+        {...field('vehicleColour', 'plate')}
+        label="Colour"
+        hint="Optional. It helps riders to spot your car."
+      />
       <Row align="flex-start">
         <FormField
           {...field('plate', 'seats')}

@@ -3,7 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ListRow, useConfirm } from '../../../components/kit';
 import { RowGroup } from '../../../components/RowGroup';
 import { modeChosen, selectMode } from '../../../store/account/slice';
-import { useSetOnlineMutation } from '../../../store/driver/endpoints';
+import { selectDriverOnline } from '../../../store/driver/endpoints';
+import { goOffline } from '../../../store/driver/goingOffline';
 import { STANDINGS, vehicleRow } from './standing';
 
 const GO_OFFLINE = {
@@ -17,14 +18,13 @@ function ModeSwitch({ user: { driver, coop } }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const driving = useSelector(selectMode) === 'driver';
-  const [setOnline, { isLoading }] = useSetOnlineMutation();
-
-  async function wentOffline() {
-    return (await confirm(GO_OFFLINE)) && !(await setOnline(false)).error;
-  }
+  const online = useSelector(selectDriverOnline);
 
   async function flip() {
-    if (driving && driver?.online && !(await wentOffline())) return;
+    if (driving && online) {
+      if (!(await confirm(GO_OFFLINE))) return;
+      dispatch(goOffline());
+    }
     navigation.navigate('Home');
     dispatch(modeChosen(driving ? 'rider' : 'driver'));
   }
@@ -39,7 +39,6 @@ function ModeSwitch({ user: { driver, coop } }) {
         driving ? 'Request a ride yourself' : `${STANDINGS[driver.status].label} · ${coop.name}`
       }
       chevron
-      loading={isLoading}
       onPress={flip}
     />
   );

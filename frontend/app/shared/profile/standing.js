@@ -1,4 +1,4 @@
-import { plural } from '../../../utils/format';
+import { formatCar, plural } from '../../../utils/format';
 
 /** Where a driver stands with their co-op, as a `Pill`'s props. */
 export const STANDINGS = {
@@ -8,8 +8,8 @@ export const STANDINGS = {
   suspended: { label: 'Suspended', tone: 'danger' },
 };
 
-export const vehicleRow = ({ vehicleMake, vehicleModel, plate, seats }) => ({
+export const vehicleRow = (vehicle) => ({
   icon: 'car-outline',
-  title: `${vehicleMake} ${vehicleModel}`,
-  detail: `${plate} · ${plural(seats, 'seat')}`,
+  title: formatCar(vehicle),
+  detail: `${vehicle.plate} · ${plural(vehicle.seats, 'seat')}`,
 });

@@ -1,15 +1,16 @@
 import { useController, useWatch } from 'react-hook-form';
-import { characterCount, MAX_COMMENT_LENGTH, rating } from '../../../../common/fields.js';
-import { Card, FormField, Stars, Text, toast, useZodForm } from '../../../components/kit';
+import { characterCount, MAX_COMMENT_LENGTH } from '../../../../common/fields.js';
+import { Card, FormField, Stars, Text, toast } from '../../../components/kit';
 import { serverNow } from '../../../services/server/clock';
 import { useRateRideMutation } from '../../../store/ride/endpoints';
 import { firstName, formatDate } from '../../../utils/format';
+import { useRatingForm } from './useRatingForm';
 
 export const canRate = (ride) =>
   !ride.myRating && Boolean(ride.rateUntil) && serverNow() < Date.parse(ride.rateUntil);
 
 export function useRating(ride, onRated) {
-  const form = useZodForm(rating, { stars: 0, comment: '' });
+  const form = useRatingForm(ride);
   const [rateRide, { isLoading }] = useRateRideMutation();
 
   const submit = form.handleSubmit(async ({ stars, comment }) => {
