@@ -11,10 +11,11 @@ import { elementsOf, polygonsOf } from './osm/shapes.js';
 const MIN_ZOOM = 8;
 const MAX_ZOOM = 14;
 // Each range of zooms is cut patch by patch, so that only one patch's tiles are in memory. A patch
-// is a tile at `patchZoom`.
+// is a tile at the range's first zoom.
 const ZOOM_RANGES = [
-  { patchZoom: 8, from: MIN_ZOOM, to: 11 },
-  { patchZoom: 11, from: 12, to: MAX_ZOOM },
+  [MIN_ZOOM, 9],
+  [10, 11],
+  [12, MAX_ZOOM],
 ];
 const CUTTING = { maxZoom: MAX_ZOOM, indexMaxZoom: 0, tolerance: 2, extent: 4096, buffer: 128 };
 const ROADS_FROM = { highway: 8, major: 9, minor: 12, service: 13 };
@@ -77,8 +78,8 @@ const NESTING = { Point: 0, LineString: 1, MultiPolygon: 3 };
 const columnOf = (lng) => (lng + 180) / 360;
 const rowOf = (lat) => (1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) / 2;
 
-/** The patches `{ z, x, y, features }` in which anything is drawn at a range of zooms. */
-function patchesOf(features, { patchZoom: z, from, to }) {
+/** The patches `{ z, x, y, lastZoom, features }` in which anything is drawn at a range of zooms. */
+function patchesOf(features, [z, lastZoom]) {
   const patches = new Map();
   const margin = CUTTING.buffer / CUTTING.extent;
   const span = (start, end) =>
@@ -88,14 +89,14 @@ function patchesOf(features, { patchZoom: z, from, to }) {
     );
   for (const feature of features) {
     const { geometry, properties } = feature;
-    if (properties.from > to || properties.to < from) continue;
+    if (properties.from > lastZoom || properties.to < z) continue;
     const [west, south, east, north] = boundsOf(
       [geometry.coordinates].flat(NESTING[geometry.type]),
     );
     for (const x of span(columnOf(west), columnOf(east))) {
       for (const y of span(rowOf(north), rowOf(south))) {
         const key = x * 2 ** z + y;
-        if (!patches.has(key)) patches.set(key, { z, x, y, from, to, features: [] });
+        if (!patches.has(key)) patches.set(key, { z, x, y, lastZoom, features: [] });
         patches.get(key).features.push(feature);
       }
     }
@@ -105,18 +106,18 @@ function patchesOf(features, { patchZoom: z, from, to }) {
 
 const tileFile = (folder, z, x, y) => path.join(folder, 'tiles', `${z}-${x}-${y}.mvt`);
 
-async function writePatch(folder, { features, from, to, ...corner }) {
+async function writePatch(folder, { features, lastZoom, ...patch }) {
   const index = new GeoJSONVT({ type: 'FeatureCollection', features }, CUTTING);
   async function writeFrom(z, x, y) {
     const inTile = index.getTile(z, x, y)?.features ?? [];
-    const bytes = z >= from && encodeTile(inTile, z);
+    const bytes = encodeTile(inTile, z);
     if (bytes) await writeFile(tileFile(folder, z, x, y), bytes);
-    if (z === to) return;
+    if (z === lastZoom) return;
     for (const [right, down] of cross([0, 1], [0, 1])) {
       await writeFrom(z + 1, 2 * x + right, 2 * y + down);
     }
   }
-  await writeFrom(corner.z, corner.x, corner.y);
+  await writeFrom(patch.z, patch.x, patch.y);
 }
 
 /** Cuts every vector tile once, so that serving one is reading a file. */

@@ -12,7 +12,7 @@ const SMALLEST_HEAP_MB = 128;
 
 // What an element adds to an import's heap at its fullest, in bytes. Fitted to real extracts, so
 // that an import which is admitted has a third of its heap to spare.
-const COST = { start: 40 * MB, node: 24, tag: 60, place: 1500, way: 250, road: 900, roadNode: 420 };
+const COST = { start: 40 * MB, node: 18, tag: 42, place: 1100, way: 180, road: 640, roadNode: 290 };
 
 /** The heap that an import may use: Node's own limit, or less on a small machine or container. */
 export function importHeapMb() {
