@@ -1,4 +1,7 @@
+import { diskFull } from '../config/diskSpace.js';
+
 export async function health(ctx, input, res) {
+  if (await ctx.disk.isFull()) throw diskFull();
   try {
     await ctx.db.$queryRaw`SELECT 1`;
     return { status: 'ok' };

@@ -1,3 +1,4 @@
+import { diskFull } from '../config/diskSpace.js';
 import { Refusal } from '../refusal.js';
 
 export const SERVER_FAULT = {
@@ -22,10 +23,15 @@ function asRefusal(error) {
   return null;
 }
 
-export const answerErrors = (ctx) => (err, req, res, next) => {
+export const answerErrors = (ctx) => async (err, req, res, next) => {
   if (res.headersSent) return next(err);
   const refusal = asRefusal(err);
   if (refusal) return res.status(refusal.status).json(refusal);
-  ctx.log.error({ err, method: req.method, route: req.route?.path }, 'request failed');
+  const request = { err, method: req.method, route: req.route?.path };
+  if (await ctx.disk.explains(err)) {
+    ctx.log.error(request, 'request failed: the disk is full');
+    return res.status(503).json(diskFull());
+  }
+  ctx.log.error(request, 'request failed');
   res.status(500).json(SERVER_FAULT);
 };

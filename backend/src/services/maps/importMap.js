@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { assertDiskHasRoom } from '../../config/diskSpace.js';
 import { createAtomically } from './atomicFolder.js';
 import { importHeapMb } from './building/memoryBudget.js';
 import { buildInOwnProcess } from './building/ownProcess.js';
@@ -37,7 +38,10 @@ export async function importMap(options) {
   if (!reused) {
     const job = { file, area, reachKm, isWhole, heapMb: options.heapMb ?? importHeapMb() };
     const fill = (draft, signal) =>
-      buildInOwnProcess({ ...job, folder: draft }, onProgress, signal);
+      // Valhalla's builder does not say when it runs out of disk.
+      buildInOwnProcess({ ...job, folder: draft }, onProgress, signal).finally(() =>
+        assertDiskHasRoom(mapsDir),
+      );
     await createAtomically(folder, fill, { replace: existed });
   }
   onProgress({ step: 'Done', fraction: 1 });
