@@ -30,6 +30,9 @@ program
   .option('--memory', 'keep the database in memory, and so start afresh')
   .option('--no-drivers', 'leave out the scripted people, the simulated GPS and Skip ahead')
   .option('--lan', 'let phones on this network connect')
+  .option('--map <file>', 'with --area, run in your own town: its OpenStreetMap extract')
+  .option(...AREA)
+  .option(...REACH)
   .action(run('demo', 'demo'));
 program.command('serve').description('run the real service').action(run('serve', 'serve'));
 

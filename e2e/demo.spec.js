@@ -1,4 +1,4 @@
-import { PLACE_IN_TOWN } from '../backend/src/seeds/people.js';
+import { GOTHENBURG_LAYOUT } from '../backend/src/seeds/gothenburg.js';
 import { expect, signInToDemo, tap, test } from './support/demo.js';
 import { liveCar } from './support/marker.js';
 import { chooseDestination } from './support/riding.js';
@@ -101,7 +101,7 @@ test('two people ride together, and the rider’s skip moves the driver’s car'
   demo,
   openApp,
 }) => {
-  const rider = await openApp({ at: PLACE_IN_TOWN });
+  const rider = await openApp({ at: GOTHENBURG_LAYOUT.riderStart });
   await signInToDemo(rider, 'rider');
   const driver = await openApp();
   await goOnline(driver);
@@ -127,7 +127,7 @@ test.describe('without scripted drivers', () => {
   test.use({ scripted: false });
 
   test('there is nothing to skip', async ({ openApp }) => {
-    const page = await openApp({ at: PLACE_IN_TOWN });
+    const page = await openApp({ at: GOTHENBURG_LAYOUT.riderStart });
     await signInToDemo(page, 'rider');
     await requestRide(page, 'Liseberg');
     await expect(page.getByRole('button', { name: /Cancel/ })).toBeVisible();

@@ -1,6 +1,3 @@
-import { LANDMARKS } from './landmarks.js';
-
-const at = (label) => LANDMARKS.find((landmark) => landmark.label === label);
 const car = (vehicleColour, vehicleMake, vehicleModel, plate) => ({
   vehicleColour,
   vehicleMake,
@@ -12,10 +9,6 @@ const scripted = (name) => ({
   name,
   contact: `${name.toLowerCase().replace(' ', '.')}@scripted.example.org`,
 });
-
-/** Where a browser that is elsewhere is put, and where the car of a user who drives starts. */
-export const PLACE_IN_TOWN = at('Järntorget');
-export const DRIVER_START = at('Götaplatsen');
 
 export const DEMO_ACCOUNTS = [
   { role: 'rider', name: 'Maja Lind', contact: 'rider@example.org' },
@@ -29,13 +22,13 @@ export const DEMO_ACCOUNTS = [
 ];
 
 export const SCRIPTED_DRIVERS = [
-  ['Sara Nilsson', car('White', 'Volvo', 'EX40', 'GBG214'), at('Ullevi')],
-  ['Yusuf Demir', car('Silver', 'Toyota', 'Corolla', 'HSN907'), at('Masthugg Church')],
-  ['Elin Holm', car('Blue', 'Kia', 'Niro', 'ELH533'), at('Chalmers University')],
-  ['Daniel Tesfay', car('Grey', 'Polestar', '2', 'DTF061'), at('Backaplan')],
-  ['Ingrid Sand', car('Green', 'Skoda', 'Octavia', 'ISD778'), at('Mariaplan')],
-  ['Marko Ilic', car('Red', 'Volkswagen', 'ID.7', 'MKI340'), at('Eriksberg Crane')],
-].map(([name, vehicle, stand]) => ({ ...scripted(name), role: 'driver', vehicle, stand }));
+  ['Sara Nilsson', car('White', 'Volvo', 'EX40', 'GBG214')],
+  ['Yusuf Demir', car('Silver', 'Toyota', 'Corolla', 'HSN907')],
+  ['Elin Holm', car('Blue', 'Kia', 'Niro', 'ELH533')],
+  ['Daniel Tesfay', car('Grey', 'Polestar', '2', 'DTF061')],
+  ['Ingrid Sand', car('Green', 'Skoda', 'Octavia', 'ISD778')],
+  ['Marko Ilic', car('Red', 'Volkswagen', 'ID.7', 'MKI340')],
+].map(([name, vehicle]) => ({ ...scripted(name), role: 'driver', vehicle }));
 
 export const SCRIPTED_RIDERS = ['Noah Ek', 'Leila Haddad', 'Olof Strand', 'Mei Larsson'].map(
   (name) => ({ ...scripted(name), role: 'rider' }),

@@ -1,36 +1,23 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { foundCoop } from '../services/flows/founding.js';
 import { changeMap } from '../services/coops/upkeep.js';
 import { numberMember } from '../services/members/numbers.js';
-import { DEMO_AREA, writeDemoMap } from './demoMap.js';
 import { DEMO_ACCOUNTS, SCRIPTED_DRIVERS, SCRIPTED_RIDERS } from './people.js';
 
-const COOP = {
-  name: 'Göteborg Ride Co-op',
-  country: 'SE',
-  currency: 'SEK',
-  timezone: 'Europe/Stockholm',
+const OFFICE = {
   contact: 'office@example.org',
   admin: DEMO_ACCOUNTS.find(({ role }) => role === 'admin').contact,
-  rates: { baseFare: 3500, perKm: 1400, perMin: 500, minFare: 6000, cancelFee: 4000 },
-  area: DEMO_AREA,
 };
 
-/** The map is imported at every start, which costs little unless an upgrade has changed it. */
-async function ensureCoop(ctx, onProgress) {
-  const folder = await mkdtemp(join(tmpdir(), 'coop-demo-'));
-  try {
-    const source = { mapFile: join(folder, 'gothenburg.osm.pbf'), onProgress };
-    await writeDemoMap(source.mapFile);
+/** The map is imported at every start, which costs little unless it or the import has changed. */
+async function ensureCoop(ctx, town, onProgress) {
+  await town.withExtract(async (extract) => {
     const [coop] = await ctx.coops.all();
-    if (!coop) return (await foundCoop(ctx, { ...COOP, ...source })).coop;
-    await changeMap(ctx, coop, source);
-    return coop;
-  } finally {
-    await rm(folder, { recursive: true });
-  }
+    const source = { ...extract, onProgress };
+    if (coop) await changeMap(ctx, coop, source);
+    else await foundCoop(ctx, { ...town.coop, ...OFFICE, ...source });
+  });
+  const [coop] = await ctx.coops.all();
+  return coop;
 }
 
 /** An account with a name is left as its users have made it. */
@@ -50,9 +37,9 @@ async function ensureAccount({ db, clock }, coopId, { role, name, contact: email
   if (vehicle) await numberMember(db, coopId, id);
 }
 
-/** Adds whatever the demo town lacks. Nobody in it has a trip or a card to begin with. */
-export async function seedTown(ctx, { scripted, onProgress }) {
-  const coop = await ensureCoop(ctx, onProgress);
+/** Adds whatever the town lacks, and returns its layout. Nobody has a trip or a card to begin with. */
+export async function seedTown(ctx, town, { scripted, onProgress }) {
+  const coop = await ensureCoop(ctx, town, onProgress);
   const people = [...DEMO_ACCOUNTS, ...(scripted ? [...SCRIPTED_DRIVERS, ...SCRIPTED_RIDERS] : [])];
   for (const person of people) await ensureAccount(ctx, coop.id, person);
   // They may have been left online by the last run, and this one may be without them.
@@ -65,4 +52,5 @@ export async function seedTown(ctx, { scripted, onProgress }) {
     },
     data: { online: false },
   });
+  return town.findLayout(ctx, coop);
 }

@@ -1,7 +1,7 @@
 import { afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { MINUTE, SECOND } from '../../../common/rules.js';
 import { fixesSince, planDrive } from '../../../common/simulatedDrive.js';
-import { tripNear } from '../../src/seeds/scripted/scriptedRider.js';
+import { tripNear } from '../../src/seeds/scripted/trips.js';
 import { LANDMARKS } from '../../src/seeds/landmarks.js';
 import { eventually, place, skipTo, useDemo } from './support.js';
 
@@ -100,7 +100,7 @@ test('scripted riders hold back while a person has the rider’s app open', asyn
 
 test('every trip that a scripted rider may ask for can be quoted', async () => {
   for (const [turn, car] of LANDMARKS.entries()) {
-    const quote = await driver.post('/quote', tripNear(car, turn));
+    const quote = await driver.post('/quote', tripNear(LANDMARKS, car, turn));
     expect(quote.km).toBeLessThan(12);
   }
 });

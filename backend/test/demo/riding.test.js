@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { metresBetween } from '../../../common/routeLine.js';
 import { MINUTE, SECOND, TRIP_PING_MS } from '../../../common/rules.js';
 import { DEMO_AREA } from '../../src/seeds/demoMap.js';
+import { GOTHENBURG_LAYOUT } from '../../src/seeds/gothenburg.js';
 import { SCRIPTED_DRIVERS } from '../../src/seeds/people.js';
 import { eventually, place, skipTo, useDemo } from './support.js';
 
@@ -26,7 +27,7 @@ test('the demo accounts are ready, with no trips and no cards', async () => {
 test('a scripted driver is within reach of every corner of town', async () => {
   expect(await freshDrivers()).toBe(SCRIPTED_DRIVERS.length);
   for (const [lng, lat] of DEMO_AREA.coordinates[0]) {
-    const distances = SCRIPTED_DRIVERS.map(({ stand }) => metresBetween(stand, { lat, lng }));
+    const distances = GOTHENBURG_LAYOUT.stands.map((stand) => metresBetween(stand, { lat, lng }));
     expect(Math.min(...distances)).toBeLessThan(6000);
   }
 });

@@ -12,7 +12,7 @@ import { advance } from '../../test/render';
 import { renderApp } from '../../test/renderApp';
 import { refusal, server } from '../../test/server';
 
-const DEMO = { accounts: [], place: PLACES.square, scripted: true };
+const DEMO = { accounts: [], town: 'Vaduz', place: PLACES.square, scripted: true };
 const button = (name) => screen.queryByRole('button', { name });
 
 async function open(demo, { user = aUser(), ride = null } = {}) {

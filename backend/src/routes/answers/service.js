@@ -7,6 +7,7 @@ export const health = z.object({ status: z.literal('ok') });
 
 const demo = z.object({
   accounts: z.array(z.object({ role: z.string(), name: z.string(), contact: z.string() })),
+  town: z.string(),
   place,
   scripted: z.boolean(),
 });

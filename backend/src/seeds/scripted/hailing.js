@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '../../../../common/rules.js';
 import { driverAsked, isRiderAbout, rideOf } from './townState.js';
-import { tripNear } from './scriptedRider.js';
+import { tripNear } from './trips.js';
 
 const HAIL_AFTER_MS = { first: 3 * SECOND, next: 15 * SECOND, riderAbout: 2 * MINUTE };
 /** Long enough for the search to have asked a driver, if it can. */
@@ -13,7 +13,7 @@ export function hasNoUserToAsk(search, drivers, now) {
 }
 
 /** Has scripted riders request rides from users who wait to drive. */
-export function createHailing(ctx, { riders, drivers, scriptedIds }) {
+export function createHailing(ctx, { riders, drivers, scriptedIds, layout }) {
   let waitingSince = new Map();
   const hailed = new Set();
   let turn = 0;
@@ -24,7 +24,7 @@ export function createHailing(ctx, { riders, drivers, scriptedIds }) {
     const [, rider] = free[turn % free.length];
     waitingSince.delete(userId);
     hailed.add(userId);
-    await rider.request(tripNear(position, turn++));
+    await rider.request(tripNear(layout.landmarks, position, turn++));
     return true;
   }
 

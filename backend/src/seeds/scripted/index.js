@@ -12,8 +12,8 @@ import { createSimulation } from './simulation.js';
 const TICK_MS = SECOND / 2;
 
 /** The scripted people. They begin once `start` is given the running server's address. */
-export function createScriptedPeople(ctx, moveClock) {
-  const carOf = createUserCars(ctx);
+export function createScriptedPeople(ctx, moveClock, layout) {
+  const carOf = createUserCars(ctx, layout);
   const sockets = [];
   let simulation, timer, ticking;
   let lastTurn = Promise.resolve();
@@ -53,9 +53,10 @@ export function createScriptedPeople(ctx, moveClock) {
           new Map(
             await Promise.all(people.map((person) => signInAndStart(url, person, startPerson))),
           );
-        const drivers = await all(SCRIPTED_DRIVERS, startScriptedDriver);
+        const atStands = SCRIPTED_DRIVERS.map((one, i) => ({ ...one, stand: layout.stands[i] }));
+        const drivers = await all(atStands, startScriptedDriver);
         const riders = await all(SCRIPTED_RIDERS, startScriptedRider);
-        simulation = createSimulation(ctx, { drivers, riders, carOf, moveClock });
+        simulation = createSimulation(ctx, { drivers, riders, carOf, moveClock, layout });
         await simulation.letEveryoneAct();
         timer = setInterval(tickInRealTime, TICK_MS);
       }),

@@ -1,26 +1,7 @@
-import { sort } from 'd3-array';
 import { EVENT } from '../../../../common/events.js';
 import { RIDE } from '../../../../common/rides.js';
-import { metresBetween } from '../../../../common/routeLine.js';
 import { unlessRefused } from '../../apiClient.js';
-import { LANDMARKS } from '../landmarks.js';
 import { answerMessages } from './replies.js';
-
-const PICKUP_BEYOND_METRES = 400;
-const DROP_BEYOND_METRES = 1200;
-const DROPS_TO_CHOOSE_FROM = 5;
-
-const landmarksBeyond = (point, metres) =>
-  sort(LANDMARKS, (landmark) => metresBetween(point, landmark)).filter(
-    (landmark) => metresBetween(point, landmark) > metres,
-  );
-
-/** A short drive to the pickup and a trip of a few minutes, another for each `turn`. */
-export function tripNear(car, turn) {
-  const [pickup] = landmarksBeyond(car, PICKUP_BEYOND_METRES);
-  const drop = landmarksBeyond(pickup, DROP_BEYOND_METRES)[turn % DROPS_TO_CHOOSE_FROM];
-  return { pickup, drop };
-}
 
 /** A rider for a user who tries the demo as a driver. */
 export async function startScriptedRider({ api, socket }) {

@@ -7,9 +7,9 @@ const SHORTEST_STEP_MS = SECOND;
 const SEARCH_STEP_MS = 2 * SECOND;
 
 /** Runs the scripted `drivers` and `riders`, both maps by user id, in real time or faster. */
-export function createSimulation(ctx, { drivers, riders, carOf, moveClock }) {
+export function createSimulation(ctx, { drivers, riders, carOf, moveClock, layout }) {
   const scriptedIds = [...drivers.keys(), ...riders.keys()];
-  const hailing = createHailing(ctx, { drivers, riders, scriptedIds });
+  const hailing = createHailing(ctx, { drivers, riders, scriptedIds, layout });
   const readTown = () => readTownState(ctx, scriptedIds);
 
   /** Scripted drivers go offline while a user waits to drive, unless that leaves a rider waiting. */

@@ -1,12 +1,10 @@
 import { fixAt } from '../../../../common/simulatedDrive.js';
 import { areaContains } from '../../services/coops/area.js';
 import { lastFixOf } from '../../services/tracking/fixes.js';
-import { DEMO_AREA } from '../demoMap.js';
-import { DRIVER_START } from '../people.js';
 import { createCar } from './car.js';
 
 /** Returns `carOf(userId)`: the simulated car of a person who drives, on their current route. */
-export function createUserCars({ db, clock }) {
+export function createUserCars({ db, clock }, { area, driverStart }) {
   const cars = new Map();
 
   return async function carOf(userId) {
@@ -16,12 +14,12 @@ export function createUserCars({ db, clock }) {
     });
     if (!cars.has(userId)) {
       const profile = await db.driverProfile.findUnique({ where: { userId } });
-      if (!cars.has(userId)) cars.set(userId, createCar(lastFixOf(profile) ?? DRIVER_START));
+      if (!cars.has(userId)) cars.set(userId, createCar(lastFixOf(profile) ?? driverStart));
     }
     const car = cars.get(userId);
     car.follow(ride?.liveRoute ?? null, clock.now());
     // A car left out of town would be beyond the reach of the next offer.
-    if (!ride && !areaContains(DEMO_AREA, fixAt(car.drive, clock.now()))) car.parkAt(DRIVER_START);
+    if (!ride && !areaContains(area, fixAt(car.drive, clock.now()))) car.parkAt(driverStart);
     return car;
   };
 }

@@ -39,7 +39,7 @@ function suggestAmong(names, typed) {
   ].join('\n');
 }
 
-/** The one boundary of that name in an extract, as `{ area, description }`. */
+/** The one boundary of that name in an extract, as `{ area, name, description }`. */
 export async function areaNamed(name, mapFile, onProgress) {
   await checkFile(mapFile);
   const { matches, otherNames } = await findBoundaries(mapFile, name, (fraction) =>
@@ -59,6 +59,7 @@ export async function areaNamed(name, mapFile, onProgress) {
   }
   return {
     area: areaOf({ type: 'MultiPolygon', coordinates: polygons }),
+    name: tags.name,
     description: `${tags.name}, ${describeExtent(polygons)}`,
   };
 }

@@ -1,6 +1,7 @@
 // What follows --area: the path of a file, or the name of a boundary on the map.
 import { createReadStream } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
+import { parse } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { parseArea } from './area.js';
 import { areaNamed } from './areaByName.js';
@@ -25,10 +26,11 @@ async function readAreaFile(file) {
   }
 }
 
-/** Returns `{ area }`, and for a boundary also a `description` by which to recognise it. */
+/** Returns `{ area, name }`, and for a boundary also a `description` by which to recognise it. */
 export async function resolveArea(typed, mapFile, onProgress) {
   const isFile = (await stat(typed).catch(() => undefined))?.isFile();
-  if (isFile || LOOKS_LIKE_PATH.test(typed)) return { area: await readAreaFile(typed) };
+  if (isFile || LOOKS_LIKE_PATH.test(typed))
+    return { area: await readAreaFile(typed), name: parse(typed).name };
   if (mapFile) return areaNamed(typed.trim(), mapFile, onProgress);
   throw badArea(`“${typed}” is no file. To take the boundary of that name, add --map FILE.`);
 }
