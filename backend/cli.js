@@ -1,6 +1,5 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import dotenv from 'dotenv';
 import { Refusal } from './src/refusal.js';
 
 /** Loads a command's file only when it runs, so that help and typing mistakes answer at once. */
@@ -106,7 +105,9 @@ program
   .option('--coop-id <id>', 'the id that the module is given', 'trial')
   .action(run('processor', 'check'));
 
-dotenv.config({ quiet: true });
+program.hook('preAction', async () => {
+  (await import('./src/config/envFile.js')).loadEnvFile(process.env);
+});
 try {
   await program.parseAsync();
 } catch (error) {

@@ -11,19 +11,23 @@ const MAX_RATE = 10_000_000;
 
 export const characterCount = (text) => [...text].length;
 
+/** Spaces, controls, lone marks, and the fillers and blanks that draw nothing. */
+const INVISIBLE = /[\p{Z}\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/gu;
+
 /** Trimmed text whose limits count characters, not UTF-16 units. */
 export function text({ what, min = 1, max }) {
   return z
     .string(`Enter ${what}.`)
     .trim()
     .normalize('NFC')
-    .refine((value) => characterCount(value) >= min, `Enter ${what}.`)
+    .refine((value) => characterCount(value.replace(INVISIBLE, '')) >= min, `Enter ${what}.`)
     .refine((value) => characterCount(value) <= max, `Keep ${what} to ${max} characters.`)
     .refine((value) => !/[\0\p{Cs}]/u.test(value), `Remove the hidden characters from ${what}.`);
 }
 
 export const personName = text({ what: 'your name', max: 60 });
 export const reason = text({ what: 'a reason', max: MAX_COMMENT_LENGTH });
+export const handlingNote = text({ what: 'what was done', max: MAX_COMMENT_LENGTH });
 export const pickupNote = text({ what: 'the note', min: 0, max: MAX_MESSAGE_LENGTH });
 export const messageText = text({ what: 'a message', max: MAX_MESSAGE_LENGTH });
 export const problemText = text({ what: 'what went wrong', max: MAX_PROBLEM_LENGTH });

@@ -113,6 +113,7 @@ model User {
   offers           Offer[]
   ratingsGiven     Rating[]          @relation("from")
   ratingsReceived  Rating[]          @relation("to")
+  ratingsHandled   Rating[]          @relation("handled")
   fareTables       FareTable[]
   decisionsMade    MemberDecision[]
   deletionRequests DeletionRequest[]
@@ -132,7 +133,8 @@ model Photo {
 }
 
 model Session {
-  id         String   @id @default(uuid(4)) @db.Uuid
+  /// A hash of the key in the token, so that no token can be made from a copy of the database.
+  id         String   @id @db.Uuid
   userId     String   @db.Uuid
   lastUsedAt DateTime @db.Timestamptz(3)
 
@@ -188,15 +190,18 @@ model Coop {
 }
 
 model FareTable {
-  coopId    String   @db.Uuid
-  version   Int
-  baseFare  Int
-  perKm     Int
-  perMin    Int
-  minFare   Int
-  cancelFee Int
-  authorId  String?  @db.Uuid
-  updatedAt DateTime @db.Timestamptz(3)
+  coopId      String    @db.Uuid
+  version     Int
+  baseFare    Int
+  perKm       Int
+  perMin      Int
+  minFare     Int
+  cancelFee   Int
+  authorId    String?   @db.Uuid
+  /// Null for a table that took effect when it was published.
+  effectiveAt DateTime? @db.Timestamptz(3)
+  withdrawnAt DateTime? @db.Timestamptz(3)
+  updatedAt   DateTime  @db.Timestamptz(3)
 
   coop   Coop  @relation(fields: [coopId], references: [id])
   author User? @relation(fields: [authorId], references: [id])
@@ -222,6 +227,13 @@ model DriverProfile {
   lastLng       Float?
   lastHeading   Float?
   lastSeenAt    DateTime?    @db.Timestamptz(3)
+
+  /// The vehicle that a member wants to change to. They drive the one above until it is approved.
+  pendingVehicle   Json?
+  /// Why the last change of vehicle was rejected, or an empty text if no reason was given.
+  vehicleRejection String?
+  /// Rises with each application and decision, so that a decision on an outdated view is noticed.
+  version          Int     @default(1)
 
   /// The sign-in of the device in the car. It may have ended since.
   drivingSessionId String? @db.Uuid
@@ -254,6 +266,8 @@ model MemberDecision {
   coopId         String       @db.Uuid
   status         DriverStatus
   reason         String?
+  /// The new plate, if this decided on a change of vehicle and not on the membership.
+  changedPlate   String?
   licenceChecked Boolean      @default(false)
   /// Null when the operator decided, from the command line.
   byUserId       String?      @db.Uuid
@@ -612,18 +626,22 @@ model FakeProcessorEntry {
 }
 
 model Rating {
-  id         String   @id @default(uuid(7)) @db.Uuid
-  rideId     String   @db.Uuid
-  coopId     String   @db.Uuid
-  fromUserId String   @db.Uuid
-  toUserId   String   @db.Uuid
-  stars      Int
-  comment    String?
-  createdAt  DateTime @db.Timestamptz(3)
+  id          String    @id @default(uuid(7)) @db.Uuid
+  rideId      String    @db.Uuid
+  coopId      String    @db.Uuid
+  fromUserId  String    @db.Uuid
+  toUserId    String    @db.Uuid
+  stars       Int
+  comment     String?
+  createdAt   DateTime  @db.Timestamptz(3)
+  handledAt   DateTime? @db.Timestamptz(3)
+  handledById String?   @db.Uuid
+  handledNote String?
 
-  ride Ride @relation(fields: [rideId], references: [id])
-  from User @relation("from", fields: [fromUserId], references: [id])
-  to   User @relation("to", fields: [toUserId], references: [id])
+  ride      Ride  @relation(fields: [rideId], references: [id])
+  from      User  @relation("from", fields: [fromUserId], references: [id])
+  to        User  @relation("to", fields: [toUserId], references: [id])
+  handledBy User? @relation("handled", fields: [handledById], references: [id])
 
   @@unique([rideId, fromUserId])
   @@index([toUserId])

@@ -40,6 +40,11 @@ const undecided =
     return { body };
   };
 
+async function lowRating(people) {
+  people.rating ??= await people.rider.post(`${people.path}/rating`, { stars: 1 });
+  return { id: people.rating.id, body: { note: 'Spoke to both' } };
+}
+
 async function code() {
   const contact = `new${world.outbox.length}@example.org`;
   await world.client().post('/auth/code', { contact });
@@ -61,7 +66,8 @@ const ROWS = {
     ANYONE,
     async ({ rider }) => ({ id: (await uploadPhoto(rider)).photoUrl.split('/')[2] }),
   ],
-  'post /me/deletion': [SIGNED_IN],
+  // Each admin is their co-op's only one.
+  'post /me/deletion': [[401, OK, OK, 409, OK, OK, 409]],
   'get /places': [SIGNED_IN, { query: { q: 'station' } }],
   'get /places/at': [SIGNED_IN, { query: near }],
   'get /places/recent': [SIGNED_IN],
@@ -109,6 +115,7 @@ const ROWS = {
   'get /driver/offer': [DRIVERS],
   'get /driver/earnings': [DRIVERS],
   'get /admin/drivers': [ADMINS],
+  'get /admin/drivers/:userId': [ITS_ADMIN, ({ driver }) => ({ userId: driver.id })],
   'put /admin/drivers/:userId': [
     ITS_ADMIN,
     ({ driver }) => ({ userId: driver.id, body: { status: 'suspended' } }),
@@ -118,6 +125,10 @@ const ROWS = {
   'get /admin/statement.csv': [ADMINS],
   'post /admin/fares/preview': [ADMINS, { body: RATES }],
   'put /admin/fares': [ADMINS, { body: RATES }],
+  'delete /admin/fares/:version': [
+    ITS_ADMIN,
+    ({ admin }) => admin.put('/admin/fares', { ...RATES, perKm: 150, effectiveAt: '2026-07-01' }),
+  ],
   'get /admin/rides': [ADMINS],
   'post /admin/rides/:id/refund': [ITS_ADMIN, { body: { reason: 'Goodwill' } }, 'completed'],
   'post /admin/rides/:id/write-off': [
@@ -133,6 +144,7 @@ const ROWS = {
   'post /admin/rides/:id/charge': [ITS_ADMIN, undecided({ amount: 100 }), 'completed'],
   'post /admin/rides/:id/waive': [ITS_ADMIN, undecided({}), 'completed'],
   'get /admin/flagged-ratings': [ADMINS],
+  'post /admin/flagged-ratings/:id/handled': [ITS_ADMIN, lowRating, 'completed'],
   'get /admin/deletions': [ADMINS],
   'post /admin/deletions/:id/done': [
     ITS_ADMIN,

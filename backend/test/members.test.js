@@ -33,7 +33,8 @@ test('an applicant waits, hears of the approval, and only then goes online', asy
       createdAt: world.clock.date().toISOString(),
     },
   ]);
-  expect(JSON.stringify(member)).not.toMatch(/@example|lastLat/);
+  expect(member).toMatchObject({ email: amir.contact, memberNumber: 1 });
+  expect(JSON.stringify(member)).not.toMatch(/lastLat/);
 });
 
 test('approving twice at once is one decision, and none is made without the licence check', async () => {
@@ -86,12 +87,81 @@ test('a rejected applicant sees why, can ride, and can apply again', async () =>
   expect((await admin.get('/admin/drivers?status=pending'))[0].decisions).toHaveLength(1);
 });
 
-test('a changed vehicle needs approval again, and the same one does not', async () => {
+test('a member drives on with their vehicle while a change waits, and if it is rejected', async () => {
+  const [admin, amir] = [await world.admin(), await world.driver()];
+  const { plate } = (await amir.get('/me')).driver;
+  const asBefore = { status: 'approved', online: true, plate };
+  expect(await apply(amir, world.coop)).toMatchObject({ ...asBefore, pendingVehicle: VEHICLE });
+  expect(ids(await admin.get('/admin/drivers?status=pending'), 'userId')).toEqual([amir.id]);
+  const { ride } = await world.rideAt('completed', { driver: amir });
+  expect(ride.driver.plate).toBe(plate);
+
+  await decide(admin, amir, 'rejected', 'Too old');
+  expect((await amir.get('/me')).driver).toMatchObject({
+    ...asBefore,
+    pendingVehicle: null,
+    vehicleRejection: 'Too old',
+  });
+  const again = await admin.refused('put', `/admin/drivers/${amir.id}`, { status: 'rejected' });
+  expect(again.member.status).toBe('approved');
+});
+
+test('a changed vehicle counts once it is approved, and the same one needs no approval', async () => {
+  const [admin, amir] = [await world.admin(), await world.driver()];
+  await apply(amir, world.coop);
+  expect(await decide(admin, amir, 'approved')).toMatchObject({ ...VEHICLE, online: true });
+  expect(await apply(amir, world.coop, { plate: 'fl 777' })).toMatchObject({
+    status: 'approved',
+    pendingVehicle: null,
+  });
+});
+
+test.each([
+  ['says what they saw', true],
+  ['does not', false],
+])('an admin who %s is shown another’s rejection before overriding it', async (_, saysVersion) => {
+  const [karin, nils] = [await world.admin({ name: 'Karin' }), await world.admin()];
+  const amir = await world.driver({ status: 'pending', name: 'Amir' });
+  const path = `/admin/drivers/${amir.id}`;
+  const version = saysVersion ? (await nils.get(path)).version : undefined;
+  const rejection = { status: 'rejected', reason: 'No licence', version };
+  await Promise.all([karin.put(path, rejection), karin.put(path, rejection)]);
+  const { message, member } = await nils.refused('put', path, { status: 'approved', version });
+  expect(message).toBe('Karin has already rejected Amir: “No licence”.');
+  const informed = await nils.put(path, { status: 'approved', version: member.version });
+  expect(ids(informed.decisions, 'status')).toEqual(['approved', 'rejected']);
+});
+
+test('a plate that another member has is shown, but only within the co-op, and may be shared', async () => {
   const admin = await world.admin();
-  const amir = await world.driver();
-  expect(await apply(amir, world.coop)).toMatchObject({ status: 'pending', online: false });
-  await decide(admin, amir, 'approved');
-  expect((await apply(amir, world.coop, { plate: 'fl 777' })).status).toBe('approved');
+  const [amir, bo] = [await world.person({ name: 'Amir' }), await world.person()];
+  await apply(await world.person(), await addNeighbour(world));
+  await apply(amir, world.coop);
+  expect((await decide(admin, amir, 'approved')).samePlate).toEqual([]);
+  await apply(bo, world.coop, { plate: 'fl-777' });
+  const [{ samePlate }] = await admin.get('/admin/drivers?status=pending');
+  expect(samePlate).toEqual([{ userId: amir.id, memberNumber: 1, name: 'Amir' }]);
+  expect((await decide(admin, bo, 'approved')).status).toBe('approved');
+});
+
+test('members are found by name, number, plate or contact, however they are typed', async () => {
+  const admin = await world.admin();
+  const zoe = await world.person({ name: 'Zoë Åberg', contact: '+46701740605' });
+  const bo = await world.person({ name: 'Bo Lind', contact: 'bo@example.org' });
+  for (const [person, plate] of [
+    [zoe, 'MLB482'],
+    [bo, 'FL 777'],
+  ]) {
+    await apply(person, world.coop, { plate });
+    await decide(admin, person, 'approved');
+  }
+  const found = async (q) =>
+    ids(await admin.get(`/admin/drivers?q=${encodeURIComponent(q)}`), 'userId');
+  for (const q of ['aberg zoe', '1', 'mlb 482', '482', '070-174 06 05']) {
+    expect(await found(q), q).toEqual([zoe.id]);
+  }
+  for (const q of ['BO@example', '2', 'fl-777']) expect(await found(q), q).toEqual([bo.id]);
+  expect(await found('%')).toEqual([]);
 });
 
 test('the vehicle cannot change during a ride', async () => {

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import jwt from 'jsonwebtoken';
+import { expect, test, vi } from 'vitest';
 import { DAY, MINUTE } from '../../common/rules.js';
 import { useWorld } from './support/world.js';
 
@@ -91,4 +92,75 @@ test('a name is trimmed, counts characters, and changes nothing else', async () 
   );
   expect((await maja.refused('patch', '/me', { name: '  ' })).message).toBe('Enter your name.');
   expect((await maja.refused('patch', '/me', { name: 'a\0b' })).status).toBe(400);
+});
+
+test.each(['\u200b\u200d', '\u3164', '\u2800 \u00ad', '\ufe0f', '\u0301'])(
+  'the invisible name %j is refused',
+  async (name) => {
+    const refusal = await (await world.signIn()).refused('patch', '/me', { name });
+    expect(refusal.message).toBe('Enter your name.');
+  },
+);
+
+test('emoji and every script make a name', async () => {
+  const maja = await world.signIn();
+  for (const name of ['👩‍👩‍👧', '❤️', 'می\u200cنا', '李', 'किरण']) {
+    expect((await maja.patch('/me', { name })).name).toBe(name);
+  }
+});
+
+test('the code already sent still works when a resend fails', async () => {
+  await askForCode();
+  const code = world.lastCode();
+  vi.spyOn(world.ctx.senders, 'email').mockRejectedValueOnce(new Error('The gateway is down.'));
+  expect((await askForCode()).body.code).toBe('sender_down');
+  expect((await verify(code)).status).toBe(200);
+});
+
+async function signInByText(typed) {
+  await world.client().post('/auth/code', { contact: typed });
+  return (await world.client().post('/auth/verify', { contact: typed, code: world.lastCode() }))
+    .user;
+}
+
+test.each([
+  ['+54 9 11 2345 6789', '+54 11 2345 6789', '+5491123456789'],
+  ['+52 1 55 1234 5678', '+52 55 1234 5678', '+525512345678'],
+  ['+55 11 8765 4321', '+55 11 98765 4321', '+5511987654321'],
+  ['+229 97 12 34 56', '+229 01 97 12 34 56', '+2290197123456'],
+  ['+225 48 12 34 56', '+225 07 48 12 34 56', '+2250748123456'],
+])('%s and %s reach one account', async (one, other, phone) => {
+  const first = await signInByText(one);
+  expect(await signInByText(other)).toMatchObject({ id: first.id, phone });
+});
+
+test('a number too short for a mobile is refused, but accounts that exist stay reachable', async () => {
+  expect((await askForCode('+46 70123')).body).toMatchObject({ code: 'invalid', field: 'contact' });
+  const stored = ['+4670123', '+541123456789', '+5491123456789', '+551187654321'];
+  const createdAt = world.clock.date();
+  await world.db.user.createMany({ data: stored.map((phone) => ({ phone, createdAt })) });
+  for (const phone of stored) expect((await signInByText(phone)).phone).toBe(phone);
+  expect((await signInByText('+55 11 98765 4321')).phone).toBe('+551187654321');
+});
+
+test('texts to countries with no co-op stop at 100 a day, and e-mail is offered', async () => {
+  const abroad = (n) => askForCode(`+46 70 174 ${1000 + n}`);
+  for (let n = 0; n < 100; n++) expect((await abroad(n)).status).toBe(200);
+  expect((await abroad(100)).body.message).toMatch('Enter your e-mail address instead.');
+  expect((await askForCode('+423 790 12 34')).status).toBe(200);
+  world.tick(DAY);
+  expect((await abroad(100)).status).toBe(200);
+});
+
+test('no token can be made from what the database holds', async () => {
+  const { token } = await world.signIn();
+  const [{ value: secret }, { id }] = [
+    await world.db.secret.findFirst(),
+    await world.db.session.findFirst(),
+  ];
+  expect(id).not.toBe(jwt.verify(token, secret).sid);
+  for (const sid of [id, id.replaceAll('-', '')]) {
+    const forged = jwt.sign({ sid }, secret, { noTimestamp: true });
+    expect((await world.client(forged).refused('get', '/me')).status).toBe(401);
+  }
 });

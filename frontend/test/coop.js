@@ -16,6 +16,7 @@ export const aFareTable = (over) => ({
   ...RATES,
   version: 1,
   updatedAt: '2026-03-02T12:00:00',
+  effectiveAt: over?.updatedAt ?? '2026-03-02T12:00:00',
   authorName: null,
   ...over,
 });

@@ -1,6 +1,6 @@
 import { notFound } from '../refusal.js';
 import { briefCoop } from '../services/coops/directory.js';
-import { fareHistory, workedExample } from '../services/fares/tables.js';
+import { fareTablesOf, workedExample } from '../services/fares/tables.js';
 
 export async function list(ctx, { query: { limit, before } }) {
   const coops = await ctx.coops.all();
@@ -13,12 +13,13 @@ export async function show(ctx, { params }) {
   // Reading them all first brings the area up to date.
   await ctx.coops.all();
   const coop = await ctx.coops.get(params.id);
-  const history = await fareHistory(ctx.db, coop.id);
+  const { history, coming } = await fareTablesOf(ctx.db, coop.id, ctx.clock.now());
   return {
     ...briefCoop(coop),
     areaPolygon: coop.areaPolygon,
     fareTable: history[0],
     fareHistory: history,
+    comingFares: coming,
     example: workedExample(history[0]),
   };
 }

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { MAX_COMMENT_LENGTH, plate, text } from '../../../common/fields.js';
+import {
+  MAX_COMMENT_LENGTH,
+  MAX_SEARCH_LENGTH,
+  handlingNote,
+  plate,
+  text,
+} from '../../../common/fields.js';
 import * as admin from '../controllers/adminController.js';
 import { payableRates } from '../services/fares/tables.js';
 import { deletionRequest } from './answers/accounts.js';
@@ -16,6 +22,7 @@ const decision = z
   .object({
     status: z.enum(DECISIONS, 'Choose approved, rejected or suspended.'),
     reason: text({ what: 'the reason', min: 0, max: MAX_COMMENT_LENGTH }).nullish(),
+    version: z.int().nullish().describe('The member’s, as you saw it; refused if it has changed'),
     licenceChecked: z.boolean().optional(),
     plate: plate.optional().describe('The plate that you saw; refused if it has changed since'),
   })
@@ -23,6 +30,18 @@ const decision = z
     path: ['licenceChecked'],
     error: 'Check their licence and experience before approving.',
   });
+
+const memberParam = z.object({ userId: z.uuid().toLowerCase() });
+
+const START_MESSAGE = 'Give the start as YYYY-MM-DD, or as an ISO 8601 time with its zone.';
+
+const newFares = payableRates.safeExtend({
+  version: z.int().nullish(),
+  effectiveAt: z
+    .union([z.iso.datetime({ offset: true }), z.iso.date()], START_MESSAGE)
+    .nullish()
+    .describe('A later time, or a day in the co-op’s time zone; at once if absent'),
+});
 
 const withReply = z.strictObject({
   reply: text({ what: 'the reply', min: 0, max: MAX_COMMENT_LENGTH })
@@ -43,15 +62,29 @@ export const adminRoutes = [
     method: 'get',
     path: '/drivers',
     summary: 'Your co-op’s members and applicants, with the decisions on each',
-    query: page.extend({ status: z.enum(['pending', ...DECISIONS]).optional() }),
+    query: page.extend({
+      status: z.enum(['pending', ...DECISIONS]).optional(),
+      q: text({ what: 'the search', min: 0, max: MAX_SEARCH_LENGTH })
+        .optional()
+        .describe('A name, member number, plate or contact'),
+    }),
     answer: member.array(),
     handle: admin.members,
   },
   {
+    method: 'get',
+    path: '/drivers/:userId',
+    summary: 'One member or applicant',
+    params: memberParam,
+    answer: member,
+    handle: admin.member,
+  },
+  {
     method: 'put',
     path: '/drivers/:userId',
-    summary: 'Approve, reject, suspend or reinstate; approving says that you checked the licence',
-    params: z.object({ userId: z.uuid().toLowerCase() }),
+    summary:
+      'Approve, reject, suspend or reinstate. While a change of vehicle waits, approving or rejecting decides on that',
+    params: memberParam,
     body: decision,
     answer: member,
     handle: admin.decide,
@@ -68,9 +101,16 @@ export const adminRoutes = [
     method: 'put',
     path: '/fares',
     summary: 'Change the fare table; a stale version is refused',
-    body: strictBesides(fareTable, payableRates.safeExtend({ version: z.int().nullish() })),
+    body: strictBesides(fareTable, newFares),
     answer: fareTable,
     handle: admin.setFares,
+  },
+  {
+    method: 'delete',
+    path: '/fares/:version',
+    summary: 'Withdraw a fare table that has yet to take effect',
+    params: z.object({ version: z.coerce.number().int().min(1).max(1e9) }),
+    handle: admin.withdraw,
   },
   {
     method: 'get',
@@ -99,10 +139,19 @@ export const adminRoutes = [
   {
     method: 'get',
     path: '/flagged-ratings',
-    summary: 'Ratings of two stars or less',
-    query: page,
+    summary: 'Ratings of two stars or less that wait, or with `handled` those that do not',
+    query: page.extend({ handled: z.stringbool().optional() }),
     answer: flaggedRating.array(),
     handle: admin.flagged,
+  },
+  {
+    method: 'post',
+    path: '/flagged-ratings/:id/handled',
+    summary: 'Mark a flagged rating as handled',
+    params: idParam,
+    body: z.object({ note: handlingNote }),
+    answer: flaggedRating,
+    handle: admin.handled,
   },
   {
     method: 'get',

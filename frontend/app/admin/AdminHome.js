@@ -9,6 +9,7 @@ import { selectUser } from '../../store/account/slice';
 import {
   useCoopRidesInfiniteQuery,
   useDeletionsInfiniteQuery,
+  useFlaggedRatingsInfiniteQuery,
   useMembersInfiniteQuery,
 } from '../../store/admin/endpoints';
 import { useCoopQuery } from '../../store/coops/endpoints';
@@ -49,8 +50,9 @@ function Way({ to, waiting, ...row }) {
 export function AdminHome() {
   const coop = useSelector(selectUser)?.coop;
   const fresh = useFreshWhileShown();
-  const applications = useMembersInfiniteQuery('pending', fresh);
+  const applications = useMembersInfiniteQuery({ status: 'pending' }, fresh);
   const rides = useCoopRidesInfiniteQuery(undefined, fresh);
+  const ratings = useFlaggedRatingsInfiniteQuery(false, fresh);
   const deletions = useDeletionsInfiniteQuery(undefined, fresh);
   if (!coop) return null;
 
@@ -74,7 +76,12 @@ export function AdminHome() {
           title="Rides"
           waiting={countOf(rides, (ride) => ride.needsReview)}
         />
-        <Way to="FlaggedRatings" icon="flag-outline" title="Flagged ratings" />
+        <Way
+          to="FlaggedRatings"
+          icon="flag-outline"
+          title="Flagged ratings"
+          waiting={countOf(ratings)}
+        />
         <Way
           to="Deletions"
           icon="trash-outline"

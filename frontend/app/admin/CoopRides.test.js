@@ -173,7 +173,8 @@ test('a flagged rating names both people and opens its ride', async () => {
   await renderAsAdmin(FlaggedRatings, { screens: { CoopRide } });
   expect(screen.getByText('About Amir, driver')).toBeOnTheScreen();
   expect(screen.getByText('From Maja, rider')).toBeOnTheScreen();
-  await press(/Too fast/);
+  expect(screen.getByText('“Too fast”')).toBeOnTheScreen();
+  await press('See ride');
   expect(server.calls('GET /rides/:id')[0].params.id).toBe('ride-1');
   expect(screen.getByText('City Park')).toBeOnTheScreen();
 });

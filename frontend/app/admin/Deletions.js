@@ -9,6 +9,7 @@ import {
   PagedList,
   Pill,
   Screen,
+  Text,
   toast,
   useConfirm,
 } from '../../components/kit';
@@ -21,8 +22,8 @@ const URGENT_DAYS = 7;
 function DeletionRequest({ request }) {
   const confirm = useConfirm();
   const [finishDeletion, { isLoading }] = useFinishDeletionMutation();
-  const { id, createdAt, daysLeft, debt, takings } = request;
-  const name = request.name || 'Unnamed account';
+  const { id, createdAt, daysLeft, debt, takings, isYours = true } = request;
+  const name = request.name === null ? 'Someone with no co-op' : request.name || 'Unnamed account';
 
   async function finish() {
     const question = {
@@ -55,13 +56,17 @@ function DeletionRequest({ request }) {
           A debt does not delay the deletion.
         </Notice>
       )}
-      <Button
-        compact
-        title="Mark done"
-        accessibilityLabel={`Mark done: ${name}`}
-        loading={isLoading}
-        onPress={finish}
-      />
+      {isYours ? (
+        <Button
+          compact
+          title="Mark done"
+          accessibilityLabel={`Mark done: ${name}`}
+          loading={isLoading}
+          onPress={finish}
+        />
+      ) : (
+        <Text variant="small">Another co-op handles this request.</Text>
+      )}
     </Card>
   );
 }

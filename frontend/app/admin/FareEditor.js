@@ -11,16 +11,34 @@ import {
   Row,
   Screen,
   Text,
+  useConfirm,
   useShortScreen,
 } from '../../components/kit';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { selectUser } from '../../store/account/slice';
+import { useWithdrawFaresMutation } from '../../store/admin/endpoints';
 import { useCoopQuery } from '../../store/coops/endpoints';
+import { ComingFares } from '../shared/fares/ComingFares';
 import { describeChanges, RATE_LABELS } from '../shared/fares/rates';
 import { BriefFarePreview, FarePreview } from './fares/FarePreview';
 import { useFareForm } from './fares/useFareForm';
 
 const HEADER = { title: 'Fare table', back: true };
+
+const WITHDRAW = {
+  title: 'Withdraw this change?',
+  message: 'The fares then stay as they are on that day.',
+  confirmLabel: 'Yes, withdraw',
+};
+
+function Withdraw({ version }) {
+  const confirm = useConfirm();
+  const [withdrawFares, { isLoading }] = useWithdrawFaresMutation();
+  const withdraw = async () => (await confirm(WITHDRAW)) && withdrawFares(version);
+  return (
+    <Button compact variant="secondary" title="Withdraw" loading={isLoading} onPress={withdraw} />
+  );
+}
 
 function Editor({ coop }) {
   const { currency } = coop;
@@ -54,6 +72,7 @@ function Editor({ coop }) {
           {`${describeChanges(overtaken, table, currency)}\nWhat you typed is kept. Check it before you publish.`}
         </Notice>
       )}
+      <ComingFares coop={coop} footer={({ version }) => <Withdraw version={version} />} />
       <Card>
         <Row wrap align="flex-start">
           {RATE_NAMES.map((rate) => (
@@ -71,6 +90,14 @@ function Editor({ coop }) {
           ))}
           <View style={styles.cell} />
         </Row>
+        <FormField
+          form={form}
+          name="startsOn"
+          label="Start on a later day"
+          placeholder="YYYY-MM-DD"
+          hint="From the midnight before that day. Leave it empty to start at once."
+          autoCorrect={false}
+        />
       </Card>
       <FarePreview {...preview} />
       <Text variant="small">

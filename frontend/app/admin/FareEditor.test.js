@@ -122,3 +122,25 @@ test('going back asks before it drops a change', async () => {
   await press('Back');
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
 });
+
+test('a later day is read year first, and anything else is named', async () => {
+  await openEditor();
+  await fill('Per km', '1,5');
+  await fill('Start on a later day', '01/07/2031');
+  await press('Publish fares');
+  expect(screen.getByText(/Type the year first/)).toBeOnTheScreen();
+  await fill('Start on a later day', ' 2031.7.1 ');
+  await press('Publish fares');
+  expect(sent()).toEqual([{ ...RATES, perKm: 150, version: 1, effectiveAt: '2031-07-01' }]);
+});
+
+test('a coming change is shown in the co-op’s time, and can be withdrawn', async () => {
+  let comingFares = [aFareTable({ version: 2, perKm: 150, effectiveAt: '2031-06-30T22:00:00Z' })];
+  server.on('GET /coops/:id', () => aWholeCoop({ comingFares }));
+  server.on('DELETE /admin/fares/2', () => void (comingFares = []));
+  await renderAsAdmin(FareEditor);
+  expect(screen.getByText('From 1 Jul 2031, 00:00')).toBeOnTheScreen();
+  await press('Withdraw');
+  await press('Yes, withdraw');
+  expect(screen.queryByText(/From 1 Jul/)).toBeNull();
+});

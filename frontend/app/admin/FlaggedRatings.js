@@ -1,46 +1,100 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { handlingNote } from '../../../common/fields.js';
 import {
+  Button,
   Card,
   EmptyState,
   ListRow,
+  Notice,
   PagedList,
   Row,
   Screen,
+  Segments,
   Stars,
   Text,
+  useAsk,
 } from '../../components/kit';
-import { useFlaggedRatingsInfiniteQuery } from '../../store/admin/endpoints';
-import { formatDateTime } from '../../utils/format';
+import { TextQuestion } from '../../components/TextQuestion';
+import {
+  useFlaggedRatingsInfiniteQuery,
+  useHandleRatingMutation,
+} from '../../store/admin/endpoints';
+import { formatDate, formatDateTime } from '../../utils/format';
+
+const LISTS = [
+  { value: false, title: 'Waiting' },
+  { value: true, title: 'Handled' },
+];
+const HALF = { flexGrow: 1, flexBasis: '40%' };
+
+function Handling({ rating: { id, handledAt, handledByName, handledNote } }) {
+  const ask = useAsk();
+  const [handleRating] = useHandleRatingMutation();
+  if (handledAt) {
+    return (
+      <Notice tone="neutral" title={`Handled by ${handledByName} on ${formatDate(handledAt)}`}>
+        {handledNote}
+      </Notice>
+    );
+  }
+  const handle = () =>
+    ask(TextQuestion, {
+      title: 'Mark as handled?',
+      message: 'Only admins see your note.',
+      rule: handlingNote,
+      field: { label: 'What was done', multiline: true },
+      confirmLabel: 'Save note',
+      save: (note) => handleRating({ id, note }),
+    });
+  return <Button compact title="Mark handled" onPress={handle} />;
+}
 
 function FlaggedRating({ rating }) {
   const navigation = useNavigation();
   const { rideId, stars, comment, createdAt, fromName, toName, fromRole } = rating;
-  const toRole = fromRole === 'rider' ? 'driver' : 'rider';
+  const [toRole, userId] =
+    fromRole === 'rider' ? ['driver', rating.toUserId] : ['rider', rating.fromUserId];
+  const link = (title, ...route) => (
+    <Button
+      compact
+      variant="secondary"
+      title={title}
+      style={HALF}
+      onPress={() => navigation.navigate(...route)}
+    />
+  );
   return (
-    <Card onPress={() => navigation.navigate('CoopRide', { rideId })}>
+    <Card>
       <Row between wrap gap="xs">
         <Stars value={stars} />
         <Text variant="small">{formatDateTime(createdAt)}</Text>
       </Row>
       {Boolean(comment) && <Text>“{comment}”</Text>}
-      <ListRow
-        title={`About ${toName}, ${toRole}`}
-        detail={`From ${fromName}, ${fromRole}`}
-        chevron
-      />
+      <ListRow title={`About ${toName}, ${toRole}`} detail={`From ${fromName}, ${fromRole}`} />
+      <Row gap="sm" wrap>
+        {link('See ride', 'CoopRide', { rideId })}
+        {link('See member', 'Member', { userId })}
+      </Row>
+      <Handling rating={rating} />
     </Card>
   );
 }
 
 export function FlaggedRatings() {
-  const ratings = useFlaggedRatingsInfiniteQuery();
+  const [handled, setHandled] = useState(false);
+  const ratings = useFlaggedRatingsInfiniteQuery(handled);
   return (
     <Screen title="Flagged ratings" subtitle="2 stars or less" back scroll={false}>
+      <Segments options={LISTS} value={handled} onChange={setHandled} />
       <PagedList
         query={ratings}
         renderItem={(rating) => <FlaggedRating rating={rating} />}
         empty={
-          <EmptyState icon="flag-outline" title="No flagged ratings">
+          <EmptyState
+            icon="flag-outline"
+            title={handled ? 'None handled yet' : 'No flagged ratings'}
+          >
             Low ratings from riders and drivers are listed here with their ride.
           </EmptyState>
         }

@@ -1,8 +1,20 @@
 import { useState } from 'react';
-import { EmptyState, PagedList, Screen, Segments } from '../../components/kit';
-import { useMembersInfiniteQuery } from '../../store/admin/endpoints';
+import { MAX_SEARCH_LENGTH } from '../../../common/fields.js';
+import {
+  EmptyState,
+  Field,
+  Icon,
+  PagedList,
+  QueryView,
+  Screen,
+  Segments,
+} from '../../components/kit';
+import { useDebounced } from '../../hooks/useDebounced';
+import { useMemberQuery, useMembersInfiniteQuery } from '../../store/admin/endpoints';
 import { MemberCard } from './members/MemberCard';
 import { useFreshWhileShown } from './useFreshWhileShown';
+
+const TYPING_PAUSE_MS = 300;
 
 const LISTS = {
   pending: {
@@ -29,21 +41,37 @@ const LISTS = {
 
 function Drivers({ title, statuses }) {
   const [status, setStatus] = useState(statuses[0]);
-  const query = useMembersInfiniteQuery(status, useFreshWhileShown());
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
+  // A search covers every status, since the admin may not know how the person stands.
+  const query = useMembersInfiniteQuery(q ? { q } : { status }, useFreshWhileShown());
+  const empty = q ? { none: 'Nobody found', hint: 'Try fewer words.' } : LISTS[status];
   return (
     <Screen title={title} back scroll={false}>
-      <Segments
-        value={status}
-        onChange={setStatus}
-        options={statuses.map((value) => ({ value, title: LISTS[value].title }))}
+      <Field
+        label="Search by name, number, plate or contact"
+        placeholder="Name, number, plate or contact"
+        hideLabel
+        left={<Icon name="search" />}
+        value={typed}
+        onChangeText={setTyped}
+        autoCorrect={false}
+        maxLength={MAX_SEARCH_LENGTH}
       />
+      {!q && (
+        <Segments
+          value={status}
+          onChange={setStatus}
+          options={statuses.map((value) => ({ value, title: LISTS[value].title }))}
+        />
+      )}
       <PagedList
         query={query}
         keyOf={(member) => member.userId}
         renderItem={(member) => <MemberCard member={member} />}
         empty={
-          <EmptyState icon="people-outline" title={LISTS[status].none}>
-            {LISTS[status].hint}
+          <EmptyState icon="people-outline" title={empty.none}>
+            {empty.hint}
           </EmptyState>
         }
       />
@@ -56,3 +84,12 @@ export const Applications = () => (
 );
 
 export const Members = () => <Drivers title="Members" statuses={['approved', 'suspended']} />;
+
+export function Member({ route }) {
+  const query = useMemberQuery(route.params?.userId, useFreshWhileShown());
+  return (
+    <Screen title="Member" back>
+      <QueryView query={query}>{(member) => <MemberCard member={member} />}</QueryView>
+    </Screen>
+  );
+}

@@ -5,7 +5,8 @@ import { aDriver } from '../../test/driving';
 import { DRIVER } from '../../test/liveRide';
 import { advance, press, SETTLE_MS } from '../../test/render';
 import { NO_CONNECTION, server } from '../../test/server';
-import { Applications, Members } from './Members';
+import { FlaggedRatings } from './FlaggedRatings';
+import { Applications, Member, Members } from './Members';
 
 const aMember = (over) => ({
   ...DRIVER,
@@ -96,4 +97,44 @@ test('an admin cannot decide on their own application', async () => {
   await renderAsAdmin(Applications);
   expect(screen.getByText('This is you, so another admin decides.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Approve/ })).toBeNull();
+});
+
+test('a change of vehicle shows a shared plate first, and is decided on the version seen', async () => {
+  const pendingVehicle = { vehicleMake: 'Kia', vehicleModel: 'Niro', plate: 'NEW1', seats: 4 };
+  const samePlate = [{ name: 'Bo Lind' }];
+  serveMember(aMember({ pendingVehicle, samePlate, version: 7, phone: '+46701740605' }));
+  await renderAsAdmin(Members);
+  expect(screen.getByText('+46701740605')).toBeOnTheScreen();
+  await press('Approve Amir Lund');
+  expect(screen.getAllByText(/NEW1 is also the plate of Bo Lind/)).toHaveLength(2);
+  await press('Approve vehicle');
+  expect(decisions()).toMatchObject([{ status: 'approved', plate: 'NEW1', version: 7 }]);
+});
+
+test('a search looks through every status', async () => {
+  serveMember(aMember());
+  await renderAsAdmin(Members);
+  await fill(/^Search by/, ' lind ');
+  await advance(400);
+  await advance(SETTLE_MS);
+  expect(server.calls('GET /admin/drivers').at(-1).query).toEqual({ q: 'lind', limit: 30 });
+  expect(screen.getByText('Nobody found')).toBeOnTheScreen();
+});
+
+test('a flagged rating leads to its member, and leaves the list once it is handled', async () => {
+  let waiting = [{ id: 'r1', stars: 1, fromRole: 'rider', toUserId: 'driver-1', toName: 'Amir' }];
+  server.on('GET /admin/flagged-ratings', () => waiting);
+  server.on('POST /admin/flagged-ratings/r1/handled', () => (waiting = []));
+  server.on('GET /admin/drivers/driver-1', aMember());
+  await renderAsAdmin(FlaggedRatings, { screens: { Member } });
+  await press('See member');
+  expect(screen.getByText('MLB482 · 4 seats')).toBeOnTheScreen();
+  await press('Back');
+  await press('Mark handled');
+  await fill('What was done', 'Spoke to him');
+  await press('Save note');
+  expect(server.calls('POST /admin/flagged-ratings/r1/handled')[0].body).toEqual({
+    note: 'Spoke to him',
+  });
+  expect(screen.getByText('No flagged ratings')).toBeOnTheScreen();
 });

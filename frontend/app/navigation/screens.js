@@ -4,7 +4,7 @@ import { CoopRides } from '../admin/CoopRides';
 import { Deletions } from '../admin/Deletions';
 import { FareEditor } from '../admin/FareEditor';
 import { FlaggedRatings } from '../admin/FlaggedRatings';
-import { Applications, Members } from '../admin/Members';
+import { Applications, Member, Members } from '../admin/Members';
 import { MemberTotals } from '../admin/MemberTotals';
 import { Earnings } from '../driver/Earnings';
 import { OfferSheet } from '../driver/OfferSheet';
@@ -56,6 +56,7 @@ export const RIDE_SCREENS = { ChangeDestination };
 export const ADMIN_SCREENS = {
   Applications,
   Members,
+  Member,
   MemberTotals,
   FareEditor,
   CoopRides,

@@ -19,6 +19,7 @@ import {
 } from '../../components/kit';
 import { useCoopQuery } from '../../store/coops/endpoints';
 import { formatDate, formatDateTime, formatKm, formatMinutes } from '../../utils/format';
+import { ComingFares } from './fares/ComingFares';
 import { changedRates } from './fares/rates';
 import { CoopContact } from './receipt/CoopContact';
 
@@ -70,7 +71,7 @@ function History({ tables, currency }) {
           <Stack key={table.version} gap="sm">
             {index > 0 && <Divider />}
             <Stack gap={2}>
-              <Text variant="strong">{formatDateTime(table.updatedAt)}</Text>
+              <Text variant="strong">{formatDateTime(table.effectiveAt)}</Text>
               <Text variant="small">{`${before ? 'Changed' : 'First set'} by ${author}`}</Text>
             </Stack>
             <Rates before={before} table={table} currency={currency} />
@@ -85,10 +86,11 @@ function Fares({ coop }) {
   const { fareTable, fareHistory, example, currency } = coop;
   return (
     <>
-      <Card title={`Since ${formatDate(fareTable.updatedAt)}`}>
+      <Card title={`Since ${formatDate(fareTable.effectiveAt)}`}>
         <Rates table={fareTable} currency={currency} />
         <Text variant="small">The same at every hour. No surge, and no other charges.</Text>
       </Card>
+      <ComingFares coop={coop} />
       <Example example={example} currency={currency} />
       <Card title="Cap and floor">
         {TERMS.map((term) => (

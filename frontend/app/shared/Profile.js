@@ -6,6 +6,7 @@ import { selectUser } from '../../store/account/slice';
 import { Driving } from './profile/Driving';
 import { Identity } from './profile/Identity';
 import { Privacy } from './profile/Privacy';
+import { VehicleChange } from './profile/VehicleChange';
 
 const SIGN_OUT = {
   title: 'Sign out?',
@@ -41,6 +42,7 @@ export function Profile() {
   return (
     <Screen title="Profile & privacy">
       <Identity user={user} />
+      {user.driver?.status === 'approved' && <VehicleChange driver={user.driver} />}
       <Driving user={user} />
       <SignOut />
       <Privacy user={user} />

@@ -1,13 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { MAX_PHOTO_BYTES } from '../../../common/rules.js';
 import { readToken } from '../../services/server/tokenStorage';
 import { selectMode, selectUser, signedOut } from '../../store/account/slice';
+import { connectionChanged } from '../../store/connection/slice';
 import { fill } from '../../test/coop';
 import { aDriver, serveShift } from '../../test/driving';
 import { aCoop, aUser } from '../../test/fixtures';
 import { phone } from '../../test/phone';
-import { currentRoute, press, renderScreen } from '../../test/render';
+import { advance, currentRoute, press, renderScreen } from '../../test/render';
 import { NO_ANSWER, NO_CONNECTION, refusal, server } from '../../test/server';
 import { Profile } from './Profile';
 
@@ -90,6 +91,24 @@ test('signing out clears the device', async () => {
   expect(server.calls('POST /auth/sign-out')).toHaveLength(1);
   expect(selectUser(store.getState())).toBeNull();
   expect(await readToken()).toBeNull();
+});
+
+test('a sign-out without a connection reaches the server once there is one, and only once', async () => {
+  const { store } = await renderProfile();
+  const setOnline = (online) => act(async () => store.dispatch(connectionChanged(online)));
+  await setOnline(false);
+  await press('Sign out');
+  await press('Yes, sign out');
+  expect(await readToken()).toBeNull();
+
+  server.on('POST /auth/sign-out', null);
+  for (const online of [true, false, true]) {
+    await setOnline(online);
+    await advance(100);
+  }
+  expect(server.calls('POST /auth/sign-out').map(({ headers }) => headers.Authorization)).toEqual([
+    'Bearer test-token',
+  ]);
 });
 
 test('deleting names a debt, asks first and signs out by choice, whichever news comes first', async () => {

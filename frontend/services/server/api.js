@@ -41,8 +41,8 @@ async function send(config) {
 }
 
 /** Resolves to the resource, or throws a plain `{ status?, code, message }` fit for a toast. */
-export async function request({ url, method = 'GET', body, params }) {
-  const token = await readToken();
+export async function request({ url, method = 'GET', body, params, token: given }) {
+  const token = given ?? (await readToken());
   const authorization = token ? { Authorization: `Bearer ${token}` } : {};
   const { status, data, headers } = await send({
     url,

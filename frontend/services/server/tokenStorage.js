@@ -7,3 +7,8 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 export const readToken = () => SecureStore.getItemAsync(KEY, OPTIONS);
 export const writeToken = (token) => SecureStore.setItemAsync(KEY, token, OPTIONS);
 export const clearToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
+
+/** Tokens of sign-ins that the server has yet to be told to end, separated by spaces. */
+export const readEndedTokens = () => SecureStore.getItemAsync('endedTokens', OPTIONS);
+export const writeEndedTokens = (tokens) =>
+  SecureStore.setItemAsync('endedTokens', tokens, OPTIONS);

@@ -1,5 +1,6 @@
 import { SECOND } from '../../../common/rules.js';
 import { serverNow } from '../../services/server/clock';
+import { rememberSignOut } from '../../services/server/signOuts';
 import { writeToken } from '../../services/server/tokenStorage';
 import { api, dispatchResult } from '../api';
 import { codeSent, signedIn, signedOut, userUpdated } from './slice';
@@ -49,8 +50,9 @@ export const {
 export const refreshUser = () =>
   accountApi.endpoints.me.initiate(undefined, { subscribe: false, forceRefetch: true });
 
-/** The device is cleared even when the server cannot be told. */
+/** The device is cleared even when the server cannot be told, which it then is later. */
 export const signOut = () => async (dispatch) => {
-  await dispatch(accountApi.endpoints.revokeSession.initiate());
+  const { error } = await dispatch(accountApi.endpoints.revokeSession.initiate());
+  if (error && error.status !== 401) await rememberSignOut();
   dispatch(signedOut({ explicit: true }));
 };

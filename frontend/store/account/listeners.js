@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { whenSessionEnds } from '../../services/server/api';
+import { sendSignOuts } from '../../services/server/signOuts';
 import { clearToken } from '../../services/server/tokenStorage';
 import { api } from '../api';
 import { appForegrounded, isBackOnline } from '../connection/slice';
@@ -30,6 +31,7 @@ export function listenToAccount({ listen, dispatch, getState }) {
     predicate: (action, state, before) =>
       isStartOrReturn(action) || isBackOnline(action, state, before),
     effect() {
+      sendSignOuts();
       if (selectUser(getState())) dispatch(refreshUser());
     },
   });

@@ -17,10 +17,12 @@ const actOnRide = (build, action) =>
 // A refusal refreshes the list too, since it often means that another admin acted first.
 export const {
   useMembersInfiniteQuery,
+  useMemberQuery,
   useDecideMutation,
   useFarePreviewQuery,
   useLazyFarePreviewQuery,
   usePublishFaresMutation,
+  useWithdrawFaresMutation,
   useCoopRidesInfiniteQuery,
   useRefundRideMutation,
   useWriteOffRideMutation,
@@ -30,14 +32,16 @@ export const {
   useWaiveRideMutation,
   useMemberTotalsQuery,
   useFlaggedRatingsInfiniteQuery,
+  useHandleRatingMutation,
   useDeletionsInfiniteQuery,
   useFinishDeletionMutation,
-} = api.enhanceEndpoints({ addTagTypes: ['Members', 'Deletions'] }).injectEndpoints({
+} = api.enhanceEndpoints({ addTagTypes: ['Members', 'Deletions', 'Ratings'] }).injectEndpoints({
   endpoints: (build) => ({
-    members: pagedQuery(build, (status) => ({ url: '/admin/drivers', params: { status } }), {
+    members: pagedQuery(build, (params) => ({ url: '/admin/drivers', params }), {
       after: ({ userId }) => ({ before: userId }),
       providesTags: ['Members'],
     }),
+    member: build.query({ query: (id) => `/admin/drivers/${id}`, providesTags: ['Members'] }),
     decide: build.mutation({
       query: ({ userId, ...body }) => ({ url: `/admin/drivers/${userId}`, method: 'PUT', body }),
       invalidatesTags: ['Members'],
@@ -51,6 +55,10 @@ export const {
       query: (body) => ({ url: '/admin/fares', method: 'PUT', body }),
       invalidatesTags: ['Coops'],
       extraOptions: { noToast: ['fares_changed'] },
+    }),
+    withdrawFares: build.mutation({
+      query: (version) => ({ url: `/admin/fares/${version}`, method: 'DELETE' }),
+      invalidatesTags: ['Coops'],
     }),
 
     coopRides: pagedQuery(build, (search) => ({ url: '/admin/rides', params: search }), {
@@ -68,7 +76,19 @@ export const {
       providesTags: ['Earnings'],
     }),
 
-    flaggedRatings: pagedQuery(build, () => '/admin/flagged-ratings'),
+    flaggedRatings: pagedQuery(
+      build,
+      (handled) => ({ url: '/admin/flagged-ratings', params: { handled } }),
+      { providesTags: ['Ratings'] },
+    ),
+    handleRating: build.mutation({
+      query: ({ id, ...body }) => ({
+        url: `/admin/flagged-ratings/${id}/handled`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: ['Ratings'],
+    }),
     deletions: pagedQuery(build, () => '/admin/deletions', { providesTags: ['Deletions'] }),
     finishDeletion: build.mutation({
       query: (id) => ({ url: `/admin/deletions/${id}/done`, method: 'POST' }),

@@ -32,7 +32,8 @@ export const deletionRequest = z
   .object({
     id,
     userId: id,
-    name: z.string(),
+    name: z.string().nullable().describe('Null for someone with no co-op, if there are several'),
+    isYours: z.boolean().optional().describe('False if your co-op is only owed money'),
     status: z.enum(['open', 'done']),
     daysLeft: count,
     debt: z.object({ amount, currency }).nullable(),

@@ -18,6 +18,7 @@ export const wholeCoop = briefCoop.extend({
   areaPolygon: z.looseObject({ type: z.enum(['Polygon', 'MultiPolygon']) }).describe('GeoJSON'),
   fareTable,
   fareHistory: z.array(fareTable),
+  comingFares: z.array(fareTable).describe('Tables that start later, soonest first'),
   example: pricedTrip,
 });
 

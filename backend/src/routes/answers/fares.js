@@ -11,7 +11,8 @@ export const fareTable = z
     coopId: id,
     version: z.int(),
     ...rates.shape,
-    updatedAt: time,
+    updatedAt: time.describe('When it was published'),
+    effectiveAt: time,
     authorName: z.string().nullable(),
   })
   .meta({ id: 'FareTable' });

@@ -17,6 +17,9 @@ export const flaggedRating = storedRating.extend({
   fromName: z.string(),
   toName: z.string(),
   fromRole: z.enum(['rider', 'driver']),
+  handledAt: time.nullable(),
+  handledByName: z.string().nullable(),
+  handledNote: z.string().nullable(),
 });
 
 /** The part of a ride that tells of the viewer's own rating. */

@@ -1,3 +1,4 @@
+import { createHash, randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { DAY, HOUR } from '../../../../common/rules.js';
 import { Refusal } from '../../refusal.js';
@@ -6,14 +7,18 @@ export const SESSION_IDLE_MS = 30 * DAY;
 
 export const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
 
+/** Only this hash is stored. The key itself is in the token alone, so a backup lets nobody in. */
+const idFor = (key) => createHash('sha256').update(key).digest('hex').slice(0, 32);
+
 export async function openSession(ctx, userId, db = ctx.db) {
-  const session = await db.session.create({ data: { userId, lastUsedAt: ctx.clock.date() } });
-  return jwt.sign({ sid: session.id }, ctx.secret, { noTimestamp: true });
+  const key = randomUUID();
+  await db.session.create({ data: { id: idFor(key), userId, lastUsedAt: ctx.clock.date() } });
+  return jwt.sign({ sid: key }, ctx.secret, { noTimestamp: true });
 }
 
 function sessionIdIn(ctx, token) {
   try {
-    return jwt.verify(token, ctx.secret, { algorithms: ['HS256'] }).sid;
+    return idFor(jwt.verify(token, ctx.secret, { algorithms: ['HS256'] }).sid);
   } catch {
     throw signedOut();
   }
@@ -21,18 +26,17 @@ function sessionIdIn(ctx, token) {
 
 /** Returns `{ user, sessionId }`; the user comes with their driver profile. */
 export async function authenticate(ctx, token) {
-  const sessionId = sessionIdIn(ctx, token);
   const session = await ctx.db.session.findUnique({
-    where: { id: sessionId },
+    where: { id: sessionIdIn(ctx, token) },
     include: { user: { include: { driver: true } } },
   });
   const now = ctx.clock.date();
   if (!session || now - session.lastUsedAt > SESSION_IDLE_MS) throw signedOut();
   // Noting every use would cost a write a request.
   if (now - session.lastUsedAt > HOUR) {
-    await ctx.db.session.updateMany({ where: { id: sessionId }, data: { lastUsedAt: now } });
+    await ctx.db.session.updateMany({ where: { id: session.id }, data: { lastUsedAt: now } });
   }
-  return { user: session.user, sessionId };
+  return { user: session.user, sessionId: session.id };
 }
 
 /** Returns their ids, for closing their sockets after the commit. */

@@ -3,7 +3,7 @@ import { Refusal } from '../../refusal.js';
 import { fingerprint } from './secret.js';
 
 /** Counts an attempt in the database, so that the limit holds across processes. */
-export async function throttle(ctx, { name, limit, windowMs }, subject) {
+export async function throttle(ctx, { name, limit, windowMs, message }, subject) {
   const now = ctx.clock.date();
   const [{ count, resetAt }] = await ctx.db.$queryRaw`
     INSERT INTO "Throttle" AS t (key, count, "resetAt")
@@ -15,5 +15,5 @@ export async function throttle(ctx, { name, limit, windowMs }, subject) {
   if (count <= limit) return;
   const minutes = Math.ceil((resetAt - now) / MINUTE);
   const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`;
-  throw new Refusal(429, 'too_many', `Too many attempts. Try again in ${wait}.`);
+  throw new Refusal(429, 'too_many', message ?? `Too many attempts. Try again in ${wait}.`);
 }

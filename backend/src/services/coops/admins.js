@@ -1,14 +1,15 @@
 import { Refusal } from '../../refusal.js';
-import { parseContact } from '../accounts/contacts.js';
+import { findUserByContact, parseContact } from '../accounts/contacts.js';
 import { findAccount, leaveAccountNews } from '../accounts/fromCommands.js';
 import { findOrCreateUser } from '../accounts/users.js';
-import { withCoopsLocked } from './lock.js';
+import { lockCoop, withCoopsLocked } from './lock.js';
 
 /** An account belongs to one co-op, whether as admin, as member or as both. */
-export async function assertMayAdminister(db, coopId, { kind, value }) {
-  const user = await db.user.findUnique({
-    where: { [kind]: value },
-    include: { coop: { select: { name: true } }, deletionRequests: { where: { status: 'open' } } },
+export async function assertMayAdminister(db, coopId, contact) {
+  const { value } = contact;
+  const user = await findUserByContact(db, contact, {
+    coop: { select: { name: true } },
+    deletionRequests: { where: { status: 'open' } },
   });
   if (user?.deletionRequests.length > 0) {
     throw new Refusal(409, 'deletion_open', `The account of ${value} is being deleted.`);
@@ -33,6 +34,13 @@ export function addAdmin(ctx, coop, typed) {
   });
 }
 
+/** It locks the co-op, so that two admins cannot both leave at once. */
+export async function isOnlyAdmin(tx, { id, coopId }) {
+  await lockCoop(tx, coopId);
+  const staying = { id: { not: id }, deletionRequests: { none: { status: 'open' } } };
+  return (await tx.user.count({ where: { coopId, role: 'admin', ...staying } })) === 0;
+}
+
 export async function removeAdmin(ctx, typed) {
   const { id, role, coopId, driver } = await findAccount(
     ctx.db,
@@ -41,8 +49,7 @@ export async function removeAdmin(ctx, typed) {
   );
   if (role !== 'admin') throw new Refusal(409, 'not_admin', `${typed} is not an admin.`);
   return withCoopsLocked(ctx, async (tx) => {
-    const staying = { id: { not: id }, deletionRequests: { none: { status: 'open' } } };
-    if ((await tx.user.count({ where: { coopId, role, ...staying } })) === 0) {
+    if (await isOnlyAdmin(tx, { id, coopId })) {
       const message = `${typed} is the co-op’s only admin. Add another first: coop-rideshare admin add`;
       throw new Refusal(409, 'last_admin', message);
     }

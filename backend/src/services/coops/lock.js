@@ -10,3 +10,6 @@ export const withCoopsLocked = (ctx, work) =>
     await tx.$executeRaw`SELECT pg_advisory_xact_lock(${COOPS_LOCK}::bigint)`;
     return work(tx);
   }, PATIENCE);
+
+export const lockCoop = (tx, id) =>
+  tx.$executeRaw`SELECT 1 FROM "Coop" WHERE id = ${id}::uuid FOR NO KEY UPDATE`;

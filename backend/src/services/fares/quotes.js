@@ -96,7 +96,7 @@ export async function quoteFare(ctx, coop, riderId, trip) {
   const { pickup, drop } = trip;
   assertWalkable(pickup, trip.meetingPoint, 'pickup');
   assertWalkable(drop, trip.dropPoint, 'destination');
-  const rates = pick(await currentFareTable(ctx.db, coop.id), RATE_NAMES);
+  const rates = pick(await currentFareTable(ctx.db, coop.id, ctx.clock.now()), RATE_NAMES);
   const route = await planTrip(ctx, coop, rates, trip);
   return storeQuote(ctx, { coop, pickup, drop, route, rates, riderId });
 }

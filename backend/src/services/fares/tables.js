@@ -1,6 +1,5 @@
 import { RATE_NAMES, fareRates } from '../../../../common/fields.js';
 import { MIN_TRIP_METRES } from '../../../../common/rules.js';
-import { Refusal } from '../../refusal.js';
 import { pick } from '../pick.js';
 import { fareRange, priceTrip } from './pricing.js';
 
@@ -14,22 +13,29 @@ export const payableRates = fareRates.refine(
   'With these amounts a short trip would cost nothing. Set a base fare or a minimum fare.',
 );
 
-export const currentFareTable = (db, coopId) =>
-  db.fareTable.findFirstOrThrow({ where: { coopId }, orderBy: { version: 'desc' } });
+/** The author is null for the table that the co-op was founded with. */
+export const viewTable = (table) => ({
+  ...pick(table, ['coopId', 'version', ...RATE_NAMES, 'updatedAt']),
+  effectiveAt: table.effectiveAt ?? table.updatedAt,
+  authorName: table.author?.name ?? null,
+});
 
-/** Newest first. The author is null for the table that the co-op was founded with. */
-export async function fareHistory(db, coopId, take) {
-  const tables = await db.fareTable.findMany({
-    where: { coopId },
-    orderBy: { version: 'desc' },
+/** `history` begins with the table in force. `coming` has those that start later, soonest first. */
+export async function fareTablesOf(db, coopId, now) {
+  const stored = await db.fareTable.findMany({
+    where: { coopId, withdrawnAt: null },
     include: { author: { select: { name: true } } },
-    take,
   });
-  return tables.map((table) => ({
-    ...pick(table, ['coopId', 'version', ...RATE_NAMES, 'updatedAt']),
-    authorName: table.author?.name ?? null,
-  }));
+  const inOrder = (isComing) =>
+    stored
+      .filter(({ effectiveAt }) => effectiveAt > now === isComing)
+      .map(viewTable)
+      .sort((a, b) => a.effectiveAt - b.effectiveAt || a.version - b.version);
+  return { history: inOrder(false).reverse(), coming: inOrder(true) };
 }
+
+export const currentFareTable = async (db, coopId, now) =>
+  (await fareTablesOf(db, coopId, now)).history[0];
 
 export function workedExample(rates) {
   const priced = priceTrip(rates, EXAMPLE_TRIP);
@@ -37,7 +43,7 @@ export function workedExample(rates) {
 }
 
 export async function previewFares(ctx, coopId, rates) {
-  const current = await currentFareTable(ctx.db, coopId);
+  const current = await currentFareTable(ctx.db, coopId, ctx.clock.now());
   return {
     samples: SAMPLE_TRIPS.map((trip) => ({
       ...trip,
@@ -49,25 +55,3 @@ export async function previewFares(ctx, coopId, rates) {
     ),
   };
 }
-
-/** Adds a version. `version` is the one that the admin was looking at, if they say. */
-export const changeFares = (ctx, { id: authorId, coopId }, { version, ...rates }) =>
-  ctx.db.$transaction(async (tx) => {
-    await tx.$executeRaw`SELECT 1 FROM "Coop" WHERE id = ${coopId}::uuid FOR NO KEY UPDATE`;
-    const [current] = await fareHistory(tx, coopId, 1);
-    if ((version ?? current.version) !== current.version) {
-      const message = 'The fares were changed while you were editing. Check them and save again.';
-      throw new Refusal(409, 'fares_changed', message, { current });
-    }
-    if (RATE_NAMES.every((name) => rates[name] === current[name])) return current;
-    await tx.fareTable.create({
-      data: {
-        ...rates,
-        coopId,
-        authorId,
-        version: current.version + 1,
-        updatedAt: ctx.clock.date(),
-      },
-    });
-    return (await fareHistory(tx, coopId, 1))[0];
-  });

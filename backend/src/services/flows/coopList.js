@@ -3,7 +3,7 @@ import { currentFareTable } from '../fares/tables.js';
 import { findDamage } from '../maps/folder.js';
 
 /** Each co-op with its admins, its numbers of members and its fares, for the operator. */
-export async function describeCoops({ db, coops, settings }) {
+export async function describeCoops({ db, clock, coops, settings }) {
   const describe = async (coop) => {
     const where = { coopId: coop.id };
     const counts = await db.driverProfile.groupBy({ by: 'status', where, _count: true });
@@ -15,7 +15,7 @@ export async function describeCoops({ db, coops, settings }) {
         orderBy: { id: 'asc' },
       }),
       members: Object.fromEntries(counts.map(({ status, _count }) => [status, _count])),
-      fareTable: await currentFareTable(db, coop.id),
+      fareTable: await currentFareTable(db, coop.id, clock.now()),
     };
   };
   return Promise.all((await coops.all()).map(describe));

@@ -1,8 +1,10 @@
+import { sum } from 'd3-array';
 import { DAY, DELETION_DAYS } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { withUserLocked } from '../accounts/locks.js';
 import { deleteSessions } from '../accounts/sessions.js';
 import { recentTakings } from '../books/memberTotals.js';
+import { isOnlyAdmin } from '../coops/admins.js';
 import { DEADLINE, schedule, unschedule } from '../deadlines/schedule.js';
 import { newestFirst } from '../paging.js';
 import { discardCard } from '../payments/cards.js';
@@ -13,26 +15,34 @@ import { erasePerson } from './erasure.js';
 import { withdrawOffer } from './rideActions/offers.js';
 
 const WITH_PERSON = {
-  user: { include: { ridesTaken: { where: { paymentStatus: 'failed' }, take: 1 } } },
+  user: { include: { ridesTaken: { where: { paymentStatus: 'failed' } } } },
 };
 
 const dueAt = (request) => +request.createdAt + DELETION_DAYS * DAY;
 
-function viewRequest(ctx, request) {
-  const [unpaid] = request.user.ridesTaken;
+/** `unpaid` are the rides whose debt the viewer may know of. */
+function viewRequest(ctx, request, unpaid = request.user.ridesTaken) {
+  const { currency } = unpaid[0] ?? {};
+  const owed = unpaid.filter((ride) => ride.currency === currency);
   return {
     ...pick(request, ['id', 'userId', 'status', 'createdAt']),
     name: request.user.name,
     daysLeft: Math.max(0, Math.ceil((dueAt(request) - ctx.clock.now()) / DAY)),
-    debt: unpaid ? { amount: amountOwed(unpaid), currency: unpaid.currency } : null,
+    debt: currency ? { amount: sum(owed, amountOwed), currency } : null,
   };
 }
 
 /** The admin also sees what a member took lately, while there is still a name to pay it to. */
-const viewForAdmin = async (ctx, coopId, request) => ({
-  ...viewRequest(ctx, request),
-  takings: await recentTakings(ctx, coopId, request.userId),
-});
+async function viewForAdmin(ctx, coopId, request) {
+  const owedHere = request.user.ridesTaken.filter((ride) => ride.coopId === coopId);
+  const isStranger = !request.coopId && (await ctx.coops.all()).length > 1;
+  return {
+    ...viewRequest(ctx, request, owedHere),
+    ...(isStranger && { name: null }),
+    isYours: [coopId, null].includes(request.coopId),
+    takings: await recentTakings(ctx, coopId, request.userId),
+  };
+}
 
 async function assertNoRide(tx, userId, message) {
   // Going offline first locks the profile, so that no offer is accepted after the count.
@@ -43,6 +53,12 @@ async function assertNoRide(tx, userId, message) {
 async function openRequest(tx, user, createdAt) {
   const userId = user.id;
   await assertNoRide(tx, userId, 'Finish or cancel your ride before deleting your data.');
+  if (user.role === 'admin' && (await isOnlyAdmin(tx, user))) {
+    const message =
+      'You are your co-op’s only admin. First ask whoever runs the server to appoint another, ' +
+      'with: coop-rideshare admin add';
+    throw new Refusal(409, 'last_admin', message);
+  }
   const where = { userId, status: 'open' };
   const repeated = await tx.deletionRequest.findFirst({ where, include: WITH_PERSON });
   if (repeated) return repeated;
@@ -88,9 +104,11 @@ export async function carryOutDeletion(ctx, id) {
 /** A request of someone who never had a co-op is any admin's to handle. */
 const handledBy = (coopId) => ({ OR: [{ coopId }, { coopId: null }] });
 
+/** A co-op that is owed money sees the request too, although another handles it. */
 export async function listOpenDeletions(ctx, coopId, page) {
+  const owesUs = { user: { ridesTaken: { some: { coopId, paymentStatus: 'failed' } } } };
   const requests = await ctx.db.deletionRequest.findMany({
-    ...newestFirst({ status: 'open', ...handledBy(coopId) }, page),
+    ...newestFirst({ status: 'open', OR: [handledBy(coopId), owesUs] }, page),
     include: WITH_PERSON,
   });
   return Promise.all(requests.map((request) => viewForAdmin(ctx, coopId, request)));

@@ -59,7 +59,10 @@ export async function erasePerson(tx, userId, deletedAt) {
       where: { ride: theirs },
       data: { text: DELETED_WORDS, reply: null },
     });
-    await tx.rating.updateMany({ where: { ride: theirs }, data: { comment: null } });
+    await tx.rating.updateMany({
+      where: { ride: theirs },
+      data: { comment: null, handledNote: null },
+    });
     await tx.adjustment.updateMany({ where: { ride: theirs }, data: { reason: DELETED_REASON } });
     await tx.ride.updateMany({
       where: { ...theirs, refundReason: { not: null } },

@@ -1,101 +1,83 @@
+import { DbNull } from '../../config/database.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { findAccount, leaveAccountNews } from '../accounts/fromCommands.js';
-import { publicPerson } from '../accounts/users.js';
-import { newestFirst } from '../paging.js';
-import { pick } from '../pick.js';
-import { nameInBooks, numberMember } from './numbers.js';
-import { lockDriver, viewDriver } from './profile.js';
+import { showMember } from './memberList.js';
+import { numberMember } from './numbers.js';
+import { lockDriver } from './profile.js';
 
-/** Returns whether anything changed. */
-export async function storeApplication(tx, userId, application) {
-  const { role, coopId } = await tx.user.findUniqueOrThrow({ where: { id: userId } });
-  const profile = await lockDriver(tx, userId);
-  if (role === 'admin' && coopId !== application.coopId) {
-    throw new Refusal(409, 'other_coop', 'An admin can only drive for their own co-op.');
-  }
-  if (profile?.status === 'suspended') {
-    throw new Refusal(409, 'suspended', 'Your membership is suspended. Ask your co-op’s admin.');
-  }
-  const isSame = Object.keys(application).every((name) => application[name] === profile?.[name]);
-  if (isSame && profile.status !== 'rejected') return false;
-  if (await tx.ride.count({ where: { driverId: userId, endedAt: null } })) {
-    throw new Refusal(409, 'ride_active', 'Finish your ride before changing your vehicle.');
-  }
-  const waiting = { status: 'pending', statusReason: null, online: false, offlineReason: null };
-  await tx.driverProfile.upsert({
-    where: { userId },
-    create: { userId, ...application },
-    update: { ...application, ...waiting },
-  });
-  if (role !== 'admin') {
-    await tx.user.update({
-      where: { id: userId },
-      data: { role: 'driver', coopId: application.coopId },
-    });
-  }
-  return true;
+// Decisions on an application, a membership or a change of vehicle.
+
+const isOnVehicle = ({ status, pendingVehicle }, decided) =>
+  status === 'approved' && Boolean(pendingVehicle) && decided !== 'suspended';
+
+/**
+ * An admin who does not say which `version` they saw is taken to be out of date if they would turn
+ * an approval into a rejection, or the reverse.
+ */
+function isOutdated(profile, { status, version }) {
+  if (version != null) return version !== profile.version;
+  if (isOnVehicle(profile, status)) return false;
+  const reversal = { approved: 'rejected', rejected: 'approved' }[profile.status];
+  return status === reversal;
 }
 
-const viewDecision = (decision) => ({
-  ...pick(decision, ['status', 'reason', 'licenceChecked', 'createdAt']),
-  byName: decision.by?.name ?? null,
+function describeLast({ name, decisions: [last], status, pendingVehicle }) {
+  if (!last || status === 'pending' || pendingVehicle)
+    return `${name} has just changed their application.`;
+  const what = last.changedPlate ? `${name}’s change of vehicle` : name;
+  const reason = last.reason ? `: “${last.reason}”` : '';
+  return `${last.byName ?? 'The operator'} has already ${last.status} ${what}${reason}.`;
+}
+
+async function assertUpToDate(tx, profile, seen) {
+  const onVehicle = isOnVehicle(profile, seen.status);
+  if (seen.plate && seen.plate !== (onVehicle ? profile.pendingVehicle : profile).plate) {
+    const message = 'Their vehicle is no longer the one that you saw. Check it first.';
+    throw new Refusal(409, 'vehicle_changed', message);
+  }
+  if (!isOutdated(profile, seen)) return;
+  const member = await showMember(tx, profile.coopId, profile.userId);
+  const [last] = member.decisions;
+  const isRepeat = member.version === seen.version + 1 && last?.status === seen.status;
+  if (isRepeat && member.status !== 'pending' && !member.pendingVehicle) return;
+  throw new Refusal(409, 'member_changed', describeLast(member), { member });
+}
+
+const vehicleDecided = ({ pendingVehicle }, { status, reason }) => ({
+  ...(status === 'approved' ? pendingVehicle : { vehicleRejection: reason ?? '' }),
+  pendingVehicle: DbNull,
 });
 
-async function loadMembers(db, coopId, query) {
-  const profiles = await db.driverProfile.findMany({
-    ...query,
-    include: {
-      user: { include: { memberNumbers: { where: { coopId } } } },
-      // What another co-op once decided about them is not this one's to read.
-      decisions: { where: { coopId }, orderBy: { id: 'desc' }, include: { by: true } },
-    },
-  });
-  return profiles.map((profile) => {
-    const { id, ...person } = publicPerson(profile.user);
-    return {
-      ...viewDriver(profile),
-      ...person,
-      ...nameInBooks(profile.user),
-      decisions: profile.decisions.map(viewDecision),
-    };
-  });
-}
-
-export const showMember = async (db, coopId, userId) =>
-  (await loadMembers(db, coopId, { where: { userId } }))[0];
-
-export const listMembers = (ctx, coopId, { status, ...page }) =>
-  loadMembers(ctx.db, coopId, newestFirst({ coopId, status }, page, 'userId'));
+const membershipDecided = ({ status, reason }) => ({
+  status,
+  statusReason: status === 'approved' ? null : reason,
+  online: false,
+  offlineReason: status === 'suspended' ? 'suspended' : null,
+});
 
 /** Repeating the standing decision records nothing. `byUserId` is null for the operator. */
-export async function recordDecision(
-  tx,
-  { userId, coopId, status, reason: typed, plate, ...made },
-) {
-  const reason = typed || null;
+export async function recordDecision(tx, { plate, version, ...given }) {
+  const decision = { ...given, reason: given.reason || null };
+  const { userId, coopId, status } = decision;
   const profile = await lockDriver(tx, userId);
   if (profile?.coopId !== coopId) throw notFound('member');
-  if (plate && plate !== profile.plate) {
-    throw new Refusal(
-      409,
-      'vehicle_changed',
-      'They have just changed their vehicle. Check it first.',
-    );
-  }
-  if (profile.status === status) return;
-  const approved = status === 'approved';
+  if (decision.byUserId) await assertUpToDate(tx, profile, { status, plate, version });
+  const onVehicle = isOnVehicle(profile, status);
+  const isRepeat = profile.status === status || (version != null && version !== profile.version);
+  if (!onVehicle && isRepeat) return;
+
+  const data = onVehicle ? vehicleDecided(profile, decision) : membershipDecided(decision);
   await tx.driverProfile.update({
     where: { userId },
-    data: {
-      status,
-      statusReason: approved ? null : reason,
-      online: false,
-      offlineReason: status === 'suspended' ? 'suspended' : null,
-    },
+    data: { ...data, version: { increment: 1 } },
   });
-  if (approved) await numberMember(tx, coopId, userId);
+  if (status === 'approved') await numberMember(tx, coopId, userId);
   await tx.memberDecision.create({
-    data: { userId, coopId, status, reason, licenceChecked: approved, ...made },
+    data: {
+      ...decision,
+      licenceChecked: status === 'approved' && !onVehicle,
+      changedPlate: onVehicle ? profile.pendingVehicle.plate : null,
+    },
   });
 }
 

@@ -1,4 +1,4 @@
-import { typedNumber } from '../../../../common/books.js';
+import { matchesSearch } from './search.js';
 
 /** Gives a member the co-op's next number, unless they have one. */
 export async function numberMember(tx, coopId, userId) {
@@ -25,19 +25,12 @@ export const nameInBooks = ({ id, name, memberNumbers }) => ({
   name,
 });
 
-const plain = (text) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
-
 /** Present and past members, by their number or by words of their name. */
 export async function findMemberIds(db, coopId, typed) {
   const members = await db.memberNumber.findMany({
     where: { coopId },
     include: { user: { select: { name: true } } },
   });
-  const number = typedNumber(typed);
-  const words = plain(typed).split(/\s+/);
-  const matches = (member) =>
-    number === undefined
-      ? words.every((word) => plain(member.user.name).includes(word))
-      : member.number === number;
+  const matches = ({ number, user }) => matchesSearch(typed, { number, texts: [user.name] });
   return members.filter(matches).map(({ userId }) => userId);
 }

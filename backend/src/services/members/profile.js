@@ -11,6 +11,8 @@ export const viewDriver = (profile) =>
     'vehicleColour',
     'plate',
     'seats',
+    'pendingVehicle',
+    'vehicleRejection',
     'online',
     'offlineReason',
     'handovers',

@@ -2,11 +2,17 @@ import { RIDE } from '../../../../common/rides.js';
 import { DAY, RATING_WINDOW_MS } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { withUserLocked } from '../accounts/locks.js';
-import { newestFirst } from '../paging.js';
 import { pick } from '../pick.js';
 
-const FLAGGED_STARS = 2;
-const SHOWN_FIELDS = ['id', 'rideId', 'fromUserId', 'toUserId', 'stars', 'comment', 'createdAt'];
+export const SHOWN_FIELDS = [
+  'id',
+  'rideId',
+  'fromUserId',
+  'toUserId',
+  'stars',
+  'comment',
+  'createdAt',
+];
 
 function assertRatable(ride, now) {
   if (ride.status !== RIDE.completed) {
@@ -46,17 +52,4 @@ export async function rateRide(ctx, fromUserId, rideId, { stars, comment }) {
     });
     return pick(rating, SHOWN_FIELDS);
   });
-}
-
-export async function listFlaggedRatings(ctx, coopId, page) {
-  const ratings = await ctx.db.rating.findMany({
-    ...newestFirst({ coopId, stars: { lte: FLAGGED_STARS } }, page),
-    include: { from: true, to: true, ride: { select: { riderId: true } } },
-  });
-  return ratings.map((rating) => ({
-    ...pick(rating, SHOWN_FIELDS),
-    fromName: rating.from.name,
-    toName: rating.to.name,
-    fromRole: rating.fromUserId === rating.ride.riderId ? 'rider' : 'driver',
-  }));
 }

@@ -11,7 +11,18 @@ import { describeChanges } from '../../shared/fares/rates';
 
 const byRate = (valueOf) => Object.fromEntries(RATE_NAMES.map((rate) => [rate, valueOf(rate)]));
 
-const newer = (a, b) => (a.version > b.version ? a : b);
+const newer = (a, b) =>
+  (Date.parse(a.effectiveAt) - Date.parse(b.effectiveAt) || a.version - b.version) > 0 ? a : b;
+
+const DAY_MESSAGE = 'Type the year first, such as 2027-07-01, or leave it empty.';
+
+/** Only year first, since 01/07 is a different day in different countries. */
+const typedDay = z
+  .string()
+  .transform((typed) =>
+    (typed.match(/\d+/g) ?? [typed.trim()]).map((part) => part && part.padStart(2, '0')).join('-'),
+  )
+  .refine((day) => day === '' || z.iso.date().safeParse(day).success, DAY_MESSAGE);
 
 /**
  * Edits the co-op's newest fare table. When a newer one turns up, the fields that were typed in
@@ -25,13 +36,16 @@ export function useFareForm({ fareTable, currency }) {
   const [answered, setAnswered] = useState(fareTable);
   const table = newer(answered, fareTable);
 
-  const editable = (rates) => byRate((rate) => editableAmount(rates[rate], currency));
+  const editable = (rates) => ({
+    ...byRate((rate) => editableAmount(rates[rate], currency)),
+    startsOn: '',
+  });
   const schema = useMemo(
     () => z.object(byRate(() => typedAmount(currency).pipe(minorUnits))),
     [currency],
   );
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(schema.extend({ startsOn: typedDay })),
     mode: 'onTouched',
     values: editable(table),
     resetOptions: { keepDirtyValues: true },
@@ -50,14 +64,23 @@ export function useFareForm({ fareTable, currency }) {
     });
   }
 
-  const publish = form.handleSubmit(async (wanted) => {
+  const publish = form.handleSubmit(async ({ startsOn, ...wanted }) => {
     if (!(await isMeant(wanted))) return;
-    const { data: published, error } = await publishFares({ ...wanted, version: table.version });
+    const { data: published, error } = await publishFares({
+      ...wanted,
+      version: table.version,
+      effectiveAt: startsOn || undefined,
+    });
     if (error?.code === 'fares_changed') {
       setAnswered(error.current);
       toast.error('Not published: the fares changed.');
     }
+    if (error?.field === 'effectiveAt') form.setError('startsOn', { message: error.message });
     if (error) return;
+    if (startsOn) {
+      form.reset(editable(table), { keepDirtyValues: false });
+      return toast.success('Everyone can see the coming change.', 'Fares published');
+    }
     form.reset(editable(published), { keepDirtyValues: false });
     setAnswered(published);
     setStartedFrom(published);
@@ -69,7 +92,7 @@ export function useFareForm({ fareTable, currency }) {
     table,
     rates,
     changed: !rates || RATE_NAMES.some((rate) => rates[rate] !== table[rate]),
-    overtaken: startedFrom.version < table.version ? startedFrom : null,
+    overtaken: startedFrom.version !== table.version ? startedFrom : null,
     publish,
   };
 }

@@ -2,18 +2,26 @@ import { reason } from '../../../../common/fields.js';
 import { Button, Row, Text, toast, useAsk, useConfirm } from '../../../components/kit';
 import { TextQuestion } from '../../../components/TextQuestion';
 import { useDecideMutation } from '../../../store/admin/endpoints';
-import { DECISIONS } from './decisions';
+import { decisionsOn, plateClash, plateToApprove } from './decisions';
 
 function DecisionButton({ member, decision }) {
   const ask = useAsk();
   const confirm = useConfirm();
   const [decide, { isLoading }] = useDecideMutation();
   const { verb, status, variant, explain, confirmLabel, outcome } = decision;
-  const question = { title: `${verb} ${member.name}?`, message: explain(member), confirmLabel };
-  const save = (grounds) => decide({ userId: member.userId, status, ...grounds });
+  const clash = status === 'approved' && plateClash(member);
+  const question = {
+    title: decision.question?.(member) ?? `${verb} ${member.name}?`,
+    message: [clash, explain(member)].filter(Boolean).join('\n\n'),
+    confirmLabel,
+  };
+  // The version is the one on screen when the question opened, so a decision made since is noticed.
+  const { userId, version } = member;
+  const save = (grounds) => decide({ userId, status, version, ...grounds });
 
   const withStatement = async () =>
-    (await confirm(question)) && !(await save({ licenceChecked: true, plate: member.plate })).error;
+    (await confirm(question)) &&
+    !(await save({ licenceChecked: true, plate: plateToApprove(member) })).error;
 
   const withReason = () =>
     ask(TextQuestion, {
@@ -37,17 +45,17 @@ function DecisionButton({ member, decision }) {
       variant={variant}
       loading={isLoading}
       onPress={handlePress}
-      style={{ flex: 1 }}
+      style={{ flexGrow: 1, flexBasis: '40%' }}
     />
   );
 }
 
 export function Decide({ member, isSelf }) {
-  const decisions = DECISIONS[member.status];
+  const decisions = decisionsOn(member);
   if (decisions.length === 0) return null;
   if (isSelf) return <Text variant="small">This is you, so another admin decides.</Text>;
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       {decisions.map((decision) => (
         <DecisionButton key={decision.verb} member={member} decision={decision} />
       ))}

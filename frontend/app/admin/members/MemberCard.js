@@ -7,6 +7,7 @@ import {
   Card,
   Divider,
   ListRow,
+  Notice,
   Pill,
   RatingBadge,
   Row,
@@ -15,17 +16,20 @@ import {
 } from '../../../components/kit';
 import { serverNow } from '../../../services/server/clock';
 import { selectUser } from '../../../store/account/slice';
-import { formatDateTime, plural } from '../../../utils/format';
+import { formatCar, formatDateTime, plural } from '../../../utils/format';
 import { STANDINGS, vehicleRow } from '../../shared/profile/standing';
 import { Decide } from './Decide';
+import { plateClash } from './decisions';
 
 const DECIDED = { approved: 'Approved', rejected: 'Rejected', suspended: 'Suspended' };
 
-function Decision({ decision: { status, reason, licenceChecked, byName, createdAt } }) {
+function Decision({ decision }) {
+  const { status, reason, licenceChecked, changedPlate, byName, createdAt } = decision;
+  const what = changedPlate ? `Change to ${changedPlate} ${status}` : DECIDED[status];
   return (
     <Stack gap={2} accessible>
       <Text variant="small">
-        {DECIDED[status]} by {byName ?? 'the operator'} · {formatDateTime(createdAt)}
+        {what} by {byName ?? 'the operator'} · {formatDateTime(createdAt)}
       </Text>
       {licenceChecked && <Text variant="small">Licence and experience checked</Text>}
       {Boolean(reason) && <Text>“{reason}”</Text>}
@@ -68,6 +72,8 @@ function standingOf({ status, online, lastSeenAt }) {
 
 export function MemberCard({ member }) {
   const isSelf = useSelector(selectUser)?.id === member.userId;
+  const { pendingVehicle } = member;
+  const clash = plateClash(member);
   return (
     <Card>
       <Row>
@@ -83,7 +89,20 @@ export function MemberCard({ member }) {
           </Row>
         </Stack>
       </Row>
+      <Text selectable dataDetectorType="all">
+        {member.phone ?? member.email}
+      </Text>
       <ListRow {...vehicleRow(member)} />
+      {pendingVehicle && (
+        <Notice icon="swap-horizontal" title="Asks to change vehicle">
+          {`${formatCar(pendingVehicle)} · ${vehicleRow(pendingVehicle).detail}`}
+        </Notice>
+      )}
+      {clash && (
+        <Notice tone="warning" icon="copy-outline">
+          {clash}
+        </Notice>
+      )}
       <Record decisions={member.decisions} />
       <Decide member={member} isSelf={isSelf} />
     </Card>

@@ -11,6 +11,7 @@ import {
   Row,
   Screen,
   Text,
+  toast,
   useZodForm,
 } from '../../../components/kit';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -81,6 +82,7 @@ function ApplicationForm({ user, coops, header, alternative, onSent }) {
     if (!driver) return;
     dispatch(userUpdated({ ...user, driver, coop: coops.find(({ id }) => id === driver.coopId) }));
     dispatch(modeChosen('driver'));
+    if (driver.pendingVehicle) toast.success('Sent. Your profile shows how it stands.');
   });
 
   return (
@@ -96,8 +98,8 @@ function ApplicationForm({ user, coops, header, alternative, onSent }) {
       }
     >
       {isMember && (
-        <Notice tone="warning" icon="alert-circle-outline" title="A change needs approval again">
-          You cannot go online until an admin has approved the new vehicle.
+        <Notice icon="information-circle-outline" title="A change needs approval again">
+          Until an admin has approved the new vehicle, you drive on with the one that you have.
         </Notice>
       )}
       <CoopChoice form={form} coops={coops} />
@@ -105,7 +107,8 @@ function ApplicationForm({ user, coops, header, alternative, onSent }) {
       {!isMember && (
         <Text variant="small">
           Members are experienced professionals. An admin checks your licence and experience before
-          approving you.
+          approving you. The co-op’s admins will see your phone number or e-mail, so that they can
+          reach you.
         </Text>
       )}
       {alternative}

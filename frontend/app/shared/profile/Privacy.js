@@ -9,7 +9,7 @@ const STATEMENT = {
   'What is kept':
     'Your name, photo and phone number or e-mail, your trips and ratings, and the brand and last four digits of your cards. For drivers, also the vehicle and the last position.',
   'Who sees it':
-    'Those you share a ride with see the trip and your name, photo and rating, never your phone number or e-mail. The co-op’s admins see its rides and who gave which rating.',
+    'Those you share a ride with see the trip and your name, photo and rating, never your phone number or e-mail. The co-op’s admins see its rides and who gave which rating, and the contact of its drivers and of a rider who reports a problem.',
   Location:
     'A driver is followed only while online, and shown only to their own rider. A trip’s trace is deleted once it is priced. Riders are not followed.',
   'Outside the co-op':
@@ -19,7 +19,7 @@ const STATEMENT = {
 function deletionQuestion({ unpaidRide }) {
   const debt = unpaidRide && formatMoney(unpaidRide.amountOwed, unpaidRide.currency);
   const paragraphs = [
-    debt && `You still owe ${debt} for a ride. The co-op will see that with your request.`,
+    debt && `You still owe ${debt} for a ride. The co-op that is owed will see that.`,
     `You are signed out everywhere at once. Within ${DELETION_DAYS} days your name, contacts, photo, cards, vehicle, comments and the places you rode to are deleted. Amounts and dates of rides stay, without your name.`,
     'This cannot be undone, and you cannot sign in again until it is done.',
   ];
