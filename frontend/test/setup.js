@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { resetServerClock } from '../services/server/clock';
-import { clearToken } from '../services/server/tokenStorage';
+import { clearToken, writeEndedTokens } from '../services/server/tokenStorage';
 import { phone } from './phone';
 import { server } from './server';
 
@@ -35,5 +35,5 @@ beforeEach(async () => {
   server.reset();
   phone.reset();
   resetServerClock();
-  await Promise.all([AsyncStorage.clear(), clearToken()]);
+  await Promise.all([AsyncStorage.clear(), clearToken(), writeEndedTokens('')]);
 });
