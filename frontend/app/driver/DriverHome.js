@@ -13,6 +13,7 @@ import {
   Switch,
   Text,
 } from '../../components/kit';
+import { useCoopToday } from '../../hooks/useCoopCalendar';
 import { useLocationState } from '../../hooks/useMyPosition';
 import { OFFLINE_REASONS } from '../../services/alerts/driverAlerts';
 import { troubleOf } from '../../services/location';
@@ -33,8 +34,8 @@ import { useOnlineSwitch } from './useOnlineSwitch';
 const AS_WIDE_AS_ITS_FIGURE = { flex: null, flexGrow: 1 };
 
 function Today() {
-  const { data, isError } = useEarningsInfiniteQuery();
-  const { today, currency } = data?.pages[0] ?? {};
+  const { currentData, isError } = useEarningsInfiniteQuery(useCoopToday());
+  const { today, currency } = currentData?.pages[0] ?? {};
   const unknown = isError ? '–' : '…';
   return (
     <Row wrap align="stretch">

@@ -40,6 +40,16 @@ test('it shows the co-op, today’s earnings and the vehicle, and leaves the GPS
   expect(phone.watches.size).toBe(0);
 });
 
+test('left open, today’s earnings turn over at the co-op’s midnight', async () => {
+  jest.setSystemTime(new Date('2026-11-03T23:59:50+01:00'));
+  await open(false);
+  expectText('€84.23');
+  server.on('GET /driver/earnings', { currency: 'EUR', today: { total: 0, trips: 0 }, trips: [] });
+  await advance(15 * SECOND);
+  await advance(50);
+  expectText('€0.00');
+});
+
 test('going online explains why it asks for location, pings at once and keeps the screen on', async () => {
   Object.assign(phone, { permission: 'undetermined', position: onRoad(0) });
   const shift = await open(false);
