@@ -11,13 +11,17 @@ import { elementsOf, polygonsOf } from './osm/shapes.js';
 const MIN_ZOOM = 8;
 const MAX_ZOOM = 14;
 // Each range of zooms is cut patch by patch, so that only one patch's tiles are in memory. A patch
-// is a tile at the range's first zoom.
+// is a tile at `patchZoom`. A tile has `extent` steps a side, and its lines may stray by `tolerance`
+// steps, which is about a pixel. The last zoom is finer, since all closer views magnify it.
+const OVERVIEW = { extent: 1024, tolerance: 1 };
 const ZOOM_RANGES = [
-  [MIN_ZOOM, 9],
-  [10, 11],
-  [12, MAX_ZOOM],
+  { patchZoom: 8, from: MIN_ZOOM, to: 9, ...OVERVIEW },
+  { patchZoom: 10, from: 10, to: 11, ...OVERVIEW },
+  { patchZoom: 12, from: 12, to: 13, ...OVERVIEW },
+  { patchZoom: 12, from: MAX_ZOOM, to: MAX_ZOOM, extent: 4096, tolerance: 1.5 },
 ];
-const CUTTING = { maxZoom: MAX_ZOOM, indexMaxZoom: 0, tolerance: 2, extent: 4096, buffer: 128 };
+/** A tile holds this share of its width beyond each edge, so that wide lines join up. */
+const MARGIN = 1 / 32;
 const ROADS_FROM = { highway: 8, major: 9, minor: 12, service: 13 };
 const NAMES_FROM = 12;
 const GREEN_FROM = 10;
@@ -64,39 +68,39 @@ function joinAlike(roads) {
   }));
 }
 
-function encodeTile(features, zoom) {
+function encodeTile(features, zoom, extent) {
   const layers = {};
   for (const { tags, ...shape } of features) {
     if (zoom < tags.from || zoom > tags.to) continue;
     (layers[tags.layer] ??= { features: [] }).features.push({ ...shape, tags: tags.shown });
   }
   if (layers.roads) layers.roads.features = joinAlike(layers.roads.features);
-  return Object.keys(layers).length > 0 ? fromGeojsonVt(layers, { version: 2 }) : undefined;
+  return Object.keys(layers).length > 0 ? fromGeojsonVt(layers, { version: 2, extent }) : undefined;
 }
 
 const NESTING = { Point: 0, LineString: 1, MultiPolygon: 3 };
 const columnOf = (lng) => (lng + 180) / 360;
 const rowOf = (lat) => (1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) / 2;
 
-/** The patches `{ z, x, y, lastZoom, features }` in which anything is drawn at a range of zooms. */
-function patchesOf(features, [z, lastZoom]) {
+/** The patches `{ x, y, zooms, features }` in which anything is drawn at a range of zooms. */
+function patchesOf(features, zooms) {
+  const { patchZoom: z, from, to } = zooms;
   const patches = new Map();
-  const margin = CUTTING.buffer / CUTTING.extent;
   const span = (start, end) =>
     range(
-      Math.max(0, Math.floor(start * 2 ** z - margin)),
-      Math.min(2 ** z, end * 2 ** z + margin),
+      Math.max(0, Math.floor(start * 2 ** z - MARGIN)),
+      Math.min(2 ** z, end * 2 ** z + MARGIN),
     );
   for (const feature of features) {
     const { geometry, properties } = feature;
-    if (properties.from > lastZoom || properties.to < z) continue;
+    if (properties.from > to || properties.to < from) continue;
     const [west, south, east, north] = boundsOf(
       [geometry.coordinates].flat(NESTING[geometry.type]),
     );
     for (const x of span(columnOf(west), columnOf(east))) {
       for (const y of span(rowOf(north), rowOf(south))) {
         const key = x * 2 ** z + y;
-        if (!patches.has(key)) patches.set(key, { z, x, y, lastZoom, features: [] });
+        if (!patches.has(key)) patches.set(key, { x, y, zooms, features: [] });
         patches.get(key).features.push(feature);
       }
     }
@@ -106,18 +110,22 @@ function patchesOf(features, [z, lastZoom]) {
 
 const tileFile = (folder, z, x, y) => path.join(folder, 'tiles', `${z}-${x}-${y}.mvt`);
 
-async function writePatch(folder, { features, lastZoom, ...patch }) {
-  const index = new GeoJSONVT({ type: 'FeatureCollection', features }, CUTTING);
+async function writePatch(folder, { features, zooms, ...patch }) {
+  const { patchZoom, from, to, extent, tolerance } = zooms;
+  const index = new GeoJSONVT(
+    { type: 'FeatureCollection', features },
+    // Lines are not simplified at the index's own last zoom.
+    { maxZoom: to + 1, indexMaxZoom: 0, extent, tolerance, buffer: extent * MARGIN },
+  );
   async function writeFrom(z, x, y) {
-    const inTile = index.getTile(z, x, y)?.features ?? [];
-    const bytes = encodeTile(inTile, z);
+    const bytes = z >= from && encodeTile(index.getTile(z, x, y)?.features ?? [], z, extent);
     if (bytes) await writeFile(tileFile(folder, z, x, y), bytes);
-    if (z === lastZoom) return;
+    if (z === to) return;
     for (const [right, down] of cross([0, 1], [0, 1])) {
       await writeFrom(z + 1, 2 * x + right, 2 * y + down);
     }
   }
-  await writeFrom(patch.z, patch.x, patch.y);
+  await writeFrom(patchZoom, patch.x, patch.y);
 }
 
 /** Cuts every vector tile once, so that serving one is reading a file. */
