@@ -42,9 +42,9 @@ function suggestAmong(names, typed) {
 /** The one boundary of that name in an extract, as `{ area, name, description }`. */
 export async function areaNamed(name, mapFile, onProgress) {
   await checkFile(mapFile);
-  const { matches, otherNames } = await findBoundaries(mapFile, name, (fraction) =>
-    onProgress?.({ step: 'Looking for the boundary', fraction }),
-  );
+  const report = (fraction) => onProgress?.({ step: 'Looking for the boundary', fraction });
+  const { matches, otherNames } = await findBoundaries(mapFile, name, report);
+  report(1);
   if (matches.length === 0) {
     const advice = suggestAmong(otherNames, name);
     throw badArea(`“${name}” is neither a file nor a boundary on this map. ${advice}`);

@@ -16,7 +16,7 @@ function parseXml(text) {
 
 /** The converter would drop a position that it cannot read, and so change the outline unseen. */
 function checkPositions(document) {
-  for (const list of document.getElementsByTagName('coordinates')) {
+  for (const list of [...document.getElementsByTagName('coordinates')]) {
     list.textContent = list.textContent.replace(/\s*,\s*/g, ',');
     const malformed = list.textContent.match(/\S+/g)?.find((position) => !POSITION.test(position));
     if (!malformed) continue;
