@@ -1,3 +1,4 @@
+import { GOTHENBURG } from '../../backend/src/seeds/gothenburg.js';
 import { LANDMARKS } from '../../backend/src/seeds/landmarks.js';
 import { seedTown } from '../../backend/src/seeds/town.js';
 import { emptyTables } from '../../backend/test/support/database.js';
@@ -17,7 +18,7 @@ async function startAfresh({ ctx }) {
   await ctx.tracker.flush();
   await ctx.background.idle();
   await emptyTables(ctx.db);
-  await seedTown(ctx, { scripted: false, onProgress() {} });
+  await seedTown(ctx, GOTHENBURG, { scripted: false, onProgress() {} });
 }
 
 /** Notes every address that a browser contacts and every error that it logs. */

@@ -18,7 +18,7 @@ export function DriverCard({ driver }) {
           </Row>
           <Text variant="small">
             {formatCar(driver)}
-            {!short && ' · co‑op member'}
+            {!short && !driver.vehicleColour && ' · co‑op member'}
           </Text>
         </Stack>
       </Row>
