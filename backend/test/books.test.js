@@ -32,6 +32,7 @@ describe('a week that has ended', () => {
     expect(await totalsOf(admin, FIRST_WEEK)).toMatchObject([first]);
     expect(await totalsOf(admin, SECOND_WEEK)).toMatchObject([second]);
     expect(await driver.get(`/driver/earnings?week=${SECOND_WEEK}`)).toMatchObject({
+      memberNumber: 1,
       week: second,
       trips: [],
       corrections: [
@@ -43,6 +44,20 @@ describe('a week that has ended', () => {
     const earlier = await driver.get(`/driver/earnings?week=${FIRST_WEEK}`);
     expect(earlier).toMatchObject({ week: { ...first, total: 3000 }, corrections: [] });
     expect(ids(earlier.trips)).toEqual([forgiven, paidLate, paid].map(({ ride }) => ride.id));
+  });
+
+  test('takes no charge that an admin confirms later, which is the new week’s own', async () => {
+    const admin = await world.admin();
+    const { rider, path, ride } = await world.rideAt('completed', { card: 'fake_capture_fails' });
+    await world.advance(7 * DAY);
+    await world.db.ride.update({ where: { id: ride.id }, data: { amountUndecided: 400 } });
+    await admin.call('post', `/admin${path}/charge`, { amount: 400 });
+    expect(await totalsOf(admin, SECOND_WEEK)).toMatchObject([{ trips: 0, unpaid: 400 }]);
+
+    const card = await rider.post('/payment-methods', { providerToken: 'fake_ok' });
+    await rider.post(`${path}/pay`, { paymentMethodId: card.id });
+    expect(await totalsOf(admin, FIRST_WEEK)).toMatchObject([{ collected: 0, unpaid: 1000 }]);
+    expect(await totalsOf(admin, SECOND_WEEK)).toMatchObject([{ collected: 1400, unpaid: 0 }]);
   });
 
   test('takes no trip that reaches the server afterwards', async () => {

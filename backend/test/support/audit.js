@@ -39,6 +39,17 @@ function faultsOfRide(ride, entries) {
   return Object.keys(faults).filter((name) => faults[name]);
 }
 
+/** Each co-op's receipts and entries must be numbered from 1, with none left out. */
+function gapsInBooks(rides) {
+  const hasGap = (numbers) => numbers.sort((a, b) => a - b).some((number, n) => number !== n + 1);
+  return [...new Set(rides.map(({ coopId }) => coopId))].flatMap((coopId) => {
+    const charged = rides.filter((ride) => ride.coopId === coopId && ride.amountDue > 0);
+    const receipts = charged.map(({ receiptNumber }) => receiptNumber);
+    const entries = charged.flatMap((ride) => ride.entries.map(({ number }) => number));
+    return hasGap(receipts) || hasGap(entries) ? [`a number is missing: co-op ${coopId}`] : [];
+  });
+}
+
 /** All that is wrong with the rides and their money once everything should have settled. */
 export async function auditRides(db, processorDb = db) {
   const rides = await db.ride.findMany({
@@ -53,5 +64,9 @@ export async function auditRides(db, processorDb = db) {
     own.forEach(({ key }) => unclaimed.delete(key));
     return faultsOfRide(ride, own).map((fault) => `${fault}: ride ${ride.id}`);
   });
-  return [...faults, ...[...unclaimed.keys()].map((key) => `not in the ledger: ${key}`)];
+  return [
+    ...faults,
+    ...gapsInBooks(rides),
+    ...[...unclaimed.keys()].map((key) => `not in the ledger: ${key}`),
+  ];
 }

@@ -12,7 +12,7 @@ import { plural } from '../../utils/format';
 import { TripCard } from '../shared/TripCard';
 import { Corrections } from './earnings/Corrections';
 
-function Totals({ earnings: { week, today, currency }, isLatest }) {
+function Totals({ earnings: { week, today, currency, memberNumber }, isLatest }) {
   const money = (amount) => formatMoney(amount, currency);
   return (
     <Card hero>
@@ -27,8 +27,9 @@ function Totals({ earnings: { week, today, currency }, isLatest }) {
         <Figure name={`Today, ${plural(today.trips, 'trip')}`} value={money(today.total)} />
       )}
       <Text variant="small">
-        Your co-op pays you what is collected: fares and fees, less refunds, with no commission. An
-        unpaid fare is collected in the week in which the rider pays.
+        {memberNumber ? `You are member ${memberNumber}. ` : ''}Your co-op pays you what is
+        collected: fares and fees, less refunds, with no commission. An unpaid fare is collected in
+        the week in which the rider pays.
       </Text>
     </Card>
   );

@@ -43,6 +43,7 @@ const correction = z.object({
 });
 
 export const earnings = z.object({
+  memberNumber,
   currency,
   timezone: z.string(),
   today: z.object({ total: amount, trips: count }),

@@ -1,4 +1,5 @@
 import { dayOf, localDate, weekOf } from '../coops/calendar.js';
+import { memberNumberOf } from '../members/numbers.js';
 import { newestFirst } from '../paging.js';
 import { pick } from '../pick.js';
 import { entriesIn, openBooks, totalsOfMember } from './totals.js';
@@ -41,13 +42,15 @@ export async function showEarnings(ctx, { userId, coopId }, { week: date, ...pag
   const { currency, timezone } = books;
   const day = dayOf(localDate(ctx.clock.now(), timezone), timezone);
   const week = date ? weekOf(date, timezone) : books.thisWeek;
-  const [inDay, inWeek, trips, corrections] = await Promise.all([
+  const [memberNumber, inDay, inWeek, trips, corrections] = await Promise.all([
+    memberNumberOf(ctx.db, coopId, userId),
     totalsOfMember(books, day, userId),
     totalsOfMember(books, week, userId),
     tripsOf(books, userId, date && week, page),
     correctionsOf(books, userId, week),
   ]);
   return {
+    memberNumber,
     currency,
     timezone,
     today: pick(withTotal(inDay), ['total', 'trips']),

@@ -1,5 +1,5 @@
 import { weekAround, weekOf } from '../coops/calendar.js';
-import { memberOf, nameInBooks } from '../members/numbers.js';
+import { memberNumberOf, memberOf, nameInBooks } from '../members/numbers.js';
 import { NOTHING, openBooks, sumEntries, totalsOfMember } from './totals.js';
 
 /** All who have, or once had, a number in the co-op, or are approved to drive for it. */
@@ -35,17 +35,15 @@ export async function memberTotals(ctx, coopId, date) {
 
 /** What may still be due to someone who is leaving, or nothing if they never were a member. */
 export async function recentTakings(ctx, coopId, userId) {
-  const member = await ctx.db.memberNumber.findUnique({
-    where: { coopId_userId: { coopId, userId } },
-  });
-  if (!member) return undefined;
+  const memberNumber = await memberNumberOf(ctx.db, coopId, userId);
+  if (!memberNumber) return undefined;
   const books = await openBooks(ctx, coopId);
   const inWeek = async (week) => ({
     start: week.start,
     ...(await totalsOfMember(books, week, userId)),
   });
   return {
-    memberNumber: member.number,
+    memberNumber,
     currency: books.currency,
     thisWeek: await inWeek(books.thisWeek),
     lastWeek: await inWeek(weekAround(books.thisWeek.from - 1, books.timezone)),

@@ -1,12 +1,16 @@
 import { matchesSearch } from './search.js';
 
+/** Null for someone whom the co-op has never approved. */
+export async function memberNumberOf(db, coopId, userId) {
+  const member = await db.memberNumber.findUnique({ where: { coopId_userId: { coopId, userId } } });
+  return member?.number ?? null;
+}
+
 /** Gives a member the co-op's next number, unless they have one. */
 export async function numberMember(tx, coopId, userId) {
-  const findNumber = () =>
-    tx.memberNumber.findUnique({ where: { coopId_userId: { coopId, userId } } });
-  if (await findNumber()) return;
+  if (await memberNumberOf(tx, coopId, userId)) return;
   await tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtext(${`member numbers ${coopId}`}))`;
-  if (await findNumber()) return;
+  if (await memberNumberOf(tx, coopId, userId)) return;
   const { _max } = await tx.memberNumber.aggregate({ where: { coopId }, _max: { number: true } });
   await tx.memberNumber.create({ data: { coopId, userId, number: (_max.number ?? 0) + 1 } });
 }
@@ -18,7 +22,6 @@ export const memberOf = (coopId) => ({
   memberNumbers: { where: { coopId } },
 });
 
-/** The number is null for someone whom the co-op has never approved. */
 export const nameInBooks = ({ id, name, memberNumbers }) => ({
   userId: id,
   memberNumber: memberNumbers[0]?.number ?? null,
