@@ -70,6 +70,12 @@ enum OperationStatus {
   declined
 }
 
+enum CardSetupStatus {
+  open
+  saved
+  failed
+}
+
 enum AdjustmentKind {
   refund
   write_off
@@ -383,6 +389,8 @@ model Ride {
 
   paymentStatus   PaymentStatus @default(pending)
   paymentRef      String?
+  /// It was paid through the fake processor, before the co-op got a real one.
+  isTrial         Boolean       @default(false)
   /// The fare or fee, once the ride has ended.
   amountDue       Int?
   /// What is charged on top only if an admin confirms it, and is waived at `decideBy`.
@@ -514,11 +522,54 @@ model PaymentMethod {
   /// Set while the processor is removing it, so that no ride takes it up.
   isLeaving     Boolean @default(false)
 
+  /// The processor's name for the card number, which is the same each time that it is saved.
+  fingerprint String?
+  /// When it was last declined, unless it has paid since.
+  declinedAt  DateTime? @db.Timestamptz(3)
+
   user       User               @relation(fields: [userId], references: [id])
   operations PaymentOperation[]
 
   @@unique([userId], map: "PaymentMethod_one_default", where: raw("\"isDefault\""))
   @@index([userId, id])
+}
+
+/// A visit to the processor's card page. Its id is the idempotency key.
+model CardSetup {
+  id        String          @id @default(uuid(4)) @db.Uuid
+  userId    String          @db.Uuid
+  coopId    String          @db.Uuid
+  status    CardSetupStatus @default(open)
+  ref       String
+  cardId    String?         @db.Uuid
+  /// The server's `origin`, the phone app's `appUrl`, and the query that the page `returned`.
+  wayBack   Json
+  createdAt DateTime        @db.Timestamptz(3)
+
+  @@index([userId])
+}
+
+/// A person whom a co-op's processor account knows, and must forget when they are deleted.
+model ProcessorCustomer {
+  userId String  @db.Uuid
+  coopId String  @db.Uuid
+  ref    String?
+
+  @@id([userId, coopId])
+}
+
+/// Money that a bank or the processor took back, or gave back again if the amount is negative.
+model Reversal {
+  /// The processor's own, by which a repeated message is known.
+  id          String   @id
+  /// The processor's reference for the payment or refund.
+  ref         String
+  amount      Int
+  /// Null until the ledger has that reference.
+  operationId String?  @db.Uuid
+  createdAt   DateTime @db.Timestamptz(3)
+
+  @@index([operationId])
 }
 
 /// The ledger. A row exists before the processor is called, and its id is the idempotency key.
@@ -540,11 +591,21 @@ model PaymentOperation {
   attempts    Int             @default(0)
   createdAt   DateTime        @db.Timestamptz(3)
 
+  /// Set while a call is under way, so that no second one starts.
+  busyUntil      DateTime? @db.Timestamptz(3)
+  /// As for a card set-up. Null when no rider is there to confirm with their bank.
+  wayBack        Json?
+  bankUrl        String?
+  /// When the rider stops waiting for it.
+  giveUpAt       DateTime? @db.Timestamptz(3)
+  amountReversed Int       @default(0)
+
   ride Ride           @relation(fields: [rideId], references: [id])
   card PaymentMethod? @relation(fields: [cardId], references: [id], onDelete: SetNull)
 
   @@unique([rideId, step])
   @@index([cardId])
+  @@index([ref])
 }
 
 /// A decision to refund or to write off, with its reason.
