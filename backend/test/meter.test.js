@@ -371,3 +371,18 @@ test('a turn back between pings 15 s apart counts', async () => {
   );
   await expectKm(km, pings, undefined, 0.015);
 });
+
+test('a steady GPS that wanders while the car waits at either end adds little', async () => {
+  const wander = (east) =>
+    [0, 0, 0, 0, 6, 12, 18, 18, 18, 18, 12, 6, 0, 0, 0, 0].map((north) =>
+      TOWN.at(east, 1000 + north),
+    );
+  const { pings } = steadyTrip(FIVE_KM.slice(0, 2), { speed: 10 });
+  const whole = [...wander(1000), ...pings, ...wander(3000)];
+  await expectKm(
+    2,
+    whole.map((ping, n) => ({ ...ping, ts: 4000 * n })),
+    undefined,
+    0.005,
+  );
+});

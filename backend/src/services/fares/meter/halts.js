@@ -36,6 +36,12 @@ function haltFrom(fixes, first, gps) {
   return null;
 }
 
+/** Before a car sets off and after it parks, even a steady GPS wanders by its whole error. */
+function haltAtEitherEnd(fixes, first, { noise }) {
+  const halt = haltFrom(fixes, first, { noise, jitter: noise });
+  return first === 0 || halt?.at(-1) === fixes.at(-1) ? halt : null;
+}
+
 /**
  * Replaces the fixes of each halt with one point in their middle, so that drift is not driven.
  * Every point has the fixes with which the car `arrived` there and `left`.
@@ -43,7 +49,7 @@ function haltFrom(fixes, first, gps) {
 export function withoutDrift(fixes, gps) {
   const points = [];
   for (let i = 0; i < fixes.length;) {
-    const taken = haltFrom(fixes, i, gps) ?? [fixes[i]];
+    const taken = haltAtEitherEnd(fixes, i, gps) ?? haltFrom(fixes, i, gps) ?? [fixes[i]];
     points.push({
       lat: median(taken, (fix) => fix.lat),
       lng: median(taken, (fix) => fix.lng),
