@@ -10,7 +10,7 @@ import { selectDriverLocation } from '../../../store/ride/tracking';
 const END_TRIP = {
   title: 'End the trip now?',
   message:
-    'You pay for the time until now and the distance that we know of, within your quoted range. ' +
+    'You pay for the trip until now, within your quoted range, and the co-op reviews it. ' +
     'If you are driven farther, the co-op may charge the rest.',
   confirmLabel: 'End trip',
   danger: true,

@@ -1,5 +1,5 @@
 import { problemText } from '../../../../common/fields.js';
-import { Button, Notice, useAsk } from '../../../components/kit';
+import { Button, Notice, toast, useAsk } from '../../../components/kit';
 import { TextQuestion } from '../../../components/TextQuestion';
 import { useReportProblemMutation } from '../../../store/ride/endpoints';
 import { reviewNotice } from '../../../store/ride/reviewNotice';
@@ -23,8 +23,8 @@ export function ReportProblem({ ride, part }) {
   const ask = useAsk();
   const [report] = useReportProblemMutation();
   const contact = part === 'rider' ? ', with your phone number or e-mail' : '';
-  const write = () =>
-    ask(TextQuestion, {
+  async function write() {
+    const sent = await ask(TextQuestion, {
       title: 'Report a problem',
       message: `It goes to the admins of ${ride.coop.name}${contact}. Their answer shows on this receipt.`,
       rule: problemText,
@@ -32,5 +32,7 @@ export function ReportProblem({ ride, part }) {
       confirmLabel: 'Send report',
       save: (text) => report({ rideId: ride.id, text }),
     });
+    if (sent) toast.success('Your report is sent.');
+  }
   return <Button title="Report a problem" icon="flag-outline" variant="text" onPress={write} />;
 }
