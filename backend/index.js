@@ -16,6 +16,8 @@ const PING_FLUSH_MS = 500;
 /** A net for an offer that a process died before making. */
 const WAITING_SWEEP_MS = 5000;
 const DRAIN_MS = 10_000;
+/** After a restart every phone connects at once, and by default only 511 may wait. */
+const LISTEN_BACKLOG = 4096;
 
 function createHttpServer({ tlsCert, tlsKey }, app) {
   if (!tlsCert) return http.createServer(app);
@@ -27,7 +29,7 @@ function createHttpServer({ tlsCert, tlsKey }, app) {
 }
 
 async function listen(server, { port, host }) {
-  await once(server.listen(port, host), 'listening').catch((error) => {
+  await once(server.listen({ port, host, backlog: LISTEN_BACKLOG }), 'listening').catch((error) => {
     const cause = error.code === 'EADDRINUSE' ? 'it is in use' : error.code;
     const remedy = error.code === 'EADDRINUSE' ? 'Set PORT to another' : 'Check PORT and HOST';
     throw new Refusal(

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
+import { Socket } from 'node:net';
 import { join } from 'node:path';
 import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
@@ -19,34 +20,44 @@ export const connectionTo = (connectionString) => ({
   connectionTimeoutMillis: 10_000,
 });
 
-/** Either end gives up on the other after `patienceMs`, or a vanished host would hold its work. */
+/**
+ * A query to a host that has vanished would otherwise wait for ever. pg's `query_timeout` is no
+ * help, since it returns the connection to the pool with its transaction still open.
+ */
+function socketThatGivesUp(patienceMs) {
+  const socket = new Socket();
+  socket.on('timeout', () => socket.destroy(new Error('The database did not answer.')));
+  return socket.setTimeout(patienceMs);
+}
+
+/** Either end of a connection gives up on the other after `patienceMs`, or with 0 never. */
 export function createPool(connectionString, log, max, patienceMs = 2 * MINUTE) {
   const pool = new pg.Pool({
     ...connectionTo(connectionString),
     max,
     options: '-c timezone=UTC',
     idle_in_transaction_session_timeout: patienceMs,
+    stream: () => socketThatGivesUp(patienceMs),
   });
   // A database restart breaks every connection, and an unheard error would end the process.
   pool.on('error', () => {});
-  pool.on('connect', (client) => {
-    client.on('error', (err) => log.warn({ err }, 'database lost'));
-    // pg's `query_timeout` would keep the connection, with its transaction still open.
-    const socket = client.connection.stream;
-    socket.setTimeout(patienceMs, () => socket.destroy(new Error('The database did not answer.')));
-  });
+  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database lost')));
   return pool;
 }
 
-async function openPostgres({ databaseUrl }, log) {
-  const pool = createPool(databaseUrl, log, 10);
+/** On a connection with no time limit, since a migration of a large database may take long. */
+async function migratePostgres(databaseUrl, log) {
+  const pool = createPool(databaseUrl, log, 1, 0);
   const client = await pool.connect().catch((error) => {
     const cause = error.message || error.code;
     throw new Refusal(503, 'no_database', `Cannot connect with DATABASE_URL: ${cause}.`);
   });
-  // A migration takes as long as it takes.
-  client.connection.stream.setTimeout(0);
   await migrate((sql) => client.query(sql)).finally(() => client.release(true));
+}
+
+async function openPostgres({ databaseUrl }, log) {
+  await migratePostgres(databaseUrl, log);
+  const pool = createPool(databaseUrl, log, 10);
   return { adapter: new PrismaPg(pool), client: pool, close: () => pool.end() };
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { personName, signInCode, text } from '../../../common/fields.js';
 import * as account from '../controllers/accountController.js';
 import { codeSent, signedIn, user } from './answers/accounts.js';
+import { inCatchUpQueue } from './queues.js';
 
 const contact = text({ what: 'your phone number or e-mail', max: 254 });
 
@@ -37,7 +38,7 @@ export const accountRoutes = [
     access: 'user',
     summary: 'Your account',
     answer: user,
-    handle: account.show,
+    handle: inCatchUpQueue(account.show),
   },
   {
     method: 'patch',

@@ -3,6 +3,7 @@ import { MAX_PINGS_PER_BATCH } from '../../../common/rules.js';
 import * as driver from '../controllers/driverController.js';
 import { offer, pingsStored } from './answers/dispatch.js';
 import { driverProfile } from './answers/members.js';
+import { inCatchUpQueue, inPingQueue } from './queues.js';
 import { phoneTime, ping } from './schemas.js';
 
 export const driverRoutes = [
@@ -35,7 +36,7 @@ export const driverRoutes = [
       sentAt: phoneTime.nullish(),
     }),
     answer: pingsStored,
-    handle: driver.pings,
+    handle: inPingQueue(driver.pings),
   },
   {
     method: 'get',
@@ -43,6 +44,6 @@ export const driverRoutes = [
     access: 'driver',
     summary: 'Your open offer, or null',
     answer: offer.nullable(),
-    handle: driver.offer,
+    handle: inCatchUpQueue(driver.offer),
   },
 ];

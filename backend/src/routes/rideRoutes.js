@@ -6,6 +6,7 @@ import { message } from './answers/kerb.js';
 import { quote, tripQuote } from './answers/quotes.js';
 import { rideOrLeftRide, wholeRide } from './answers/rides.js';
 import { live } from './answers/tracking.js';
+import { inCatchUpQueue } from './queues.js';
 import { idParam, noFields, page, phoneTime } from './schemas.js';
 
 const withCard = z.strictObject({ paymentMethodId: z.uuid().nullish() });
@@ -59,14 +60,14 @@ export const rideRoutes = [
     access: 'user',
     summary: 'Your ride under way, or null',
     answer: wholeRide.nullable(),
-    handle: ride.active,
+    handle: inCatchUpQueue(ride.active),
   },
   onRide('', { method: 'get', summary: 'One ride', handle: ride.show }),
   onRide('/live', {
     method: 'get',
     summary: 'The driver’s position and route',
     answer: live,
-    handle: ride.live,
+    handle: inCatchUpQueue(ride.live),
   }),
   ...Object.entries(DRIVER_TAPS).map(([name, { from, to }]) =>
     onRide(`/${name}`, {

@@ -5,6 +5,22 @@ import { connectionTo, createPool } from '../config/database.js';
 const HEARTBEAT_MS = 1000;
 /** Long enough that processes still know of each other after a database restart. */
 const FORGET_PEER_MS = 120_000;
+const COUNT_PEERS_MS = 3 * HEARTBEAT_MS;
+const PEER_JOINED = 'peer-joined';
+
+/**
+ * Every emit through the adapter is a query, so a process that is alone keeps its emits to itself.
+ * It assumes company until the first count, and again as soon as another process joins. Returns
+ * the function that stops counting.
+ */
+function skipAdapterWhileAlone({ io, setHasPeers }) {
+  setHasPeers(true);
+  io.on(PEER_JOINED, () => setHasPeers(true));
+  io.serverSideEmit(PEER_JOINED);
+  const count = async () => setHasPeers((await io.sockets.adapter.serverCount()) > 1);
+  const timer = setInterval(count, COUNT_PEERS_MS);
+  return () => clearInterval(timer);
+}
 
 /** Joins this process's sockets to those of the others. Returns the function that leaves. */
 export function joinCluster({ settings, log, realtime }) {
@@ -29,7 +45,9 @@ export function joinCluster({ settings, log, realtime }) {
       { errorHandler, heartbeatInterval: HEARTBEAT_MS, heartbeatTimeout: FORGET_PEER_MS },
     ),
   );
-  const peersKnownAt = Date.now() + 3 * HEARTBEAT_MS;
-  realtime.watchPeers(() => io.sockets.adapter.nodesMap.size > 0 || Date.now() < peersKnownAt);
-  return () => Promise.all([pool.end(), listener.end()]);
+  const stopCounting = skipAdapterWhileAlone(realtime);
+  return () => {
+    stopCounting();
+    return Promise.all([pool.end(), listener.end()]);
+  };
 }

@@ -7,7 +7,11 @@ import { Refusal, parseOrRefuse } from '../refusal.js';
 import { ping } from '../routes/schemas.js';
 import { answerOffer } from '../services/flows/rideActions/offers.js';
 
-/** With `cumulative`, an acknowledgement also answers for those since the last that asked for none. */
+/**
+ * With `cumulative`, an acknowledgement also answers for the earlier events that asked for none.
+ * The app asks with one ping in three, because a stored batch is acknowledged all at once, and with
+ * thousands of trips an answer to every ping would hold up the pings behind them.
+ */
 const HANDLERS = {
   [EVENT.ping]: {
     schema: ping,
@@ -21,12 +25,6 @@ const HANDLERS = {
 };
 
 const OK = { ok: true };
-const BEAT_MS = 20;
-let beat = null;
-
-/** Events take less CPU in lots than one by one, and nobody notices so short a wait. */
-const nextBeat = () =>
-  (beat ??= new Promise((resolve) => setTimeout(() => resolve((beat = null)), BEAT_MS)));
 
 export function handleEvents(ctx, socket) {
   let windowEnd = 0;
@@ -39,21 +37,21 @@ export function handleEvents(ctx, socket) {
   }
 
   for (const [event, { schema, handle, cumulative }] of Object.entries(HANDLERS)) {
+    // The events since the last acknowledgement share one answer.
     let unanswered = { answer: OK };
     socket.on(event, async (...args) => {
       const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
-      const run = unanswered;
+      const group = unanswered;
       if (acknowledge) unanswered = { answer: OK };
       try {
         countMessage();
-        await nextBeat();
         await handle(ctx, socket.data.userId, parseOrRefuse(schema, args[0]));
-        acknowledge?.(run.answer);
+        acknowledge?.(group.answer);
       } catch (err) {
         if (!(err instanceof Refusal)) ctx.log.error({ err, event }, 'socket event failed');
         const answer = { ok: false, ...(err instanceof Refusal ? err.toJSON() : SERVER_FAULT) };
-        // Sending an invalid one again would not help.
-        if (cumulative && answer.code !== 'invalid') run.answer = answer;
+        // An invalid event does not fail its group, since sending it again would not help.
+        if (cumulative && answer.code !== 'invalid') group.answer = answer;
         acknowledge?.(answer);
       }
     });

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { HOUR } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
@@ -15,6 +16,12 @@ sharp.unblock({
 });
 // Nobody's original stays in memory.
 sharp.cache(false);
+
+// A large photo takes hundreds of megabytes and a thread of the pool that routes also run on, so
+// photos are read one at a time, on one core.
+sharp.concurrency(1);
+const oneAtATime = pLimit(1);
+const MAX_PHOTOS_WAITING = 20;
 
 /** Upright, square and small. Nothing but the pixels is carried over, so no place or camera is. */
 async function reencode(bytes) {
@@ -35,7 +42,10 @@ async function reencode(bytes) {
 /** A new photo gets a new address, and the old one stops working. */
 export async function replacePhoto(ctx, userId, bytes) {
   await throttle(ctx, PHOTOS_PER_USER, userId);
-  const jpeg = await reencode(bytes);
+  if (oneAtATime.pendingCount >= MAX_PHOTOS_WAITING) {
+    throw new Refusal(429, 'too_many', 'Many photos are being saved just now. Try again soon.');
+  }
+  const jpeg = await oneAtATime(reencode, bytes);
   await withUserLocked(ctx, userId, async (tx) => {
     await tx.photo.deleteMany({ where: { userId } });
     const { id } = await tx.photo.create({ data: { userId, jpeg }, select: { id: true } });

@@ -1,11 +1,12 @@
+import pLimit from 'p-limit';
 import { EVENT } from '../../../../common/events.js';
 import { RIDE } from '../../../../common/rides.js';
 import { MINUTE, SECOND } from '../../../../common/rules.js';
-import { createDriverReader } from './driverReader.js';
 import { advancesPosition, isNullIsland, lastFixOf, toFix } from './fixes.js';
 import { followLeg, openLeg, viewLocation } from './leg.js';
 import { planLeg } from './liveRoute.js';
 import { createPingStore } from './pingStore.js';
+import { readDriver } from './readDriver.js';
 
 const DRIVER_CHANGED = 'driver-changed';
 const FORGET_AFTER_MS = 5 * MINUTE;
@@ -14,6 +15,8 @@ const RECHECK_IGNORED_MS = 2 * SECOND;
 const REPLAN_AFTER_FAILURE_MS = 15 * SECOND;
 const REPLAN_AFTER_MS = 3 * SECOND;
 
+const needsRoute = ({ ride, isOffRoute }) => ride && ride.status !== RIDE.arrived && isOffRoute;
+
 /**
  * Relays pings to riders without a query each. It remembers each driver's ride, and `refresh`
  * makes every process read that again. `onIdleMoved` is called once the positions of drivers
@@ -21,16 +24,16 @@ const REPLAN_AFTER_MS = 3 * SECOND;
  */
 export function createTracker(ctx, { onIdleMoved }) {
   const drivers = new Map();
+  const oneAtATime = pLimit(1);
   const outdate = (id) => {
     if (drivers.has(id)) drivers.get(id).isCurrent = false;
   };
-  const readDriver = createDriverReader(ctx.db);
   const store = createPingStore(ctx.bareDb, { onOutdated: outdate, onIdleMoved });
   ctx.realtime.fromPeers(DRIVER_CHANGED, outdate);
 
   async function read(driver) {
     driver.isCurrent = true;
-    const profile = await readDriver(driver.id);
+    const profile = await readDriver(ctx.db, driver.id);
     const { liveRoute, ...columns } = profile?.user.ridesDriven[0] ?? {};
     const ride = columns.id ? columns : null;
     const stored = profile && lastFixOf(profile);
@@ -81,11 +84,21 @@ export function createTracker(ctx, { onIdleMoved }) {
     else driver.isCurrent = false;
   }
 
+  /**
+   * When a road closes, many cars leave their routes together. They get new ones in turn, so that
+   * the router stays free for quotes.
+   */
+  const rerouteInTurn = (driver) =>
+    oneAtATime(() => needsRoute(driver) && replan(driver)).finally(
+      () => (driver.awaitsRoute = false),
+    );
+
   function follow(driver, now) {
-    const onRoute = driver.leg && followLeg(driver.leg, driver.last);
+    driver.isOffRoute = !driver.leg || !followLeg(driver.leg, driver.last);
     relay(driver);
-    if (onRoute || driver.ride.status === RIDE.arrived || now < driver.replanAt) return;
-    ctx.background.run('reroute', () => replan(driver));
+    if (!needsRoute(driver) || driver.awaitsRoute || now < driver.replanAt) return;
+    driver.awaitsRoute = true;
+    ctx.background.run('reroute', () => rerouteInTurn(driver));
   }
 
   function take(driver, pings, sentAt, now) {
@@ -134,6 +147,8 @@ export function createTracker(ctx, { onIdleMoved }) {
       await bringUpToDate(remembered(id, ctx.clock.now()));
       await Promise.all([receive(id, pings, sentAt), flush()]);
     },
+    /** The driver's latest position that this process knows of, which may not be stored yet. */
+    latestFix: (id) => drivers.get(id)?.last,
     refresh(id) {
       outdate(id);
       ctx.realtime.toPeers(DRIVER_CHANGED, id);

@@ -1,0 +1,99 @@
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { SECOND } from '../../common/rules.js';
+import { replacePhoto } from '../src/services/accounts/photos.js';
+import { picture } from './support/coops.js';
+import { TOWN } from './support/tinyTown.js';
+import { useWorld } from './support/world.js';
+
+const READS_AT_ONCE = 4;
+
+const world = useWorld();
+afterEach(() => vi.restoreAllMocks());
+
+/** Makes calls of the method wait until `release`. `begun` lists those that have been made. */
+function holdCalls(object, method, isHeld = () => true) {
+  const real = object[method];
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  onTestFinished(release);
+  const begun = [];
+  vi.spyOn(object, method).mockImplementation(async function (...args) {
+    if (isHeld(...args)) {
+      begun.push(args);
+      await released;
+    }
+    return real.apply(this, args);
+  });
+  return { begun, release };
+}
+
+const until = (check) => vi.waitUntil(check, { timeout: 30_000, interval: 5 });
+
+test('cars that leave their routes together get new ones in turn, and a quote does not wait', async () => {
+  const trips = [];
+  while (trips.length < 3) trips.push(await world.rideAt('in_progress'));
+  const rider = await world.rider();
+  await world.ctx.background.idle();
+  const map = await world.ctx.coops.mapOf(world.coop);
+  const reroutes = holdCalls(map, 'routes', (from, to, options) => options?.turns);
+  const routesSeen = async ({ driver }) => {
+    await driver.caughtUp();
+    return driver.received('route').length;
+  };
+  const before = await Promise.all(trips.map(routesSeen));
+
+  for (const north of [1200, 1240]) {
+    world.tick(20 * SECOND);
+    for (const { driver } of trips) await driver.pingFrom(TOWN.at(1250, north));
+  }
+  world.tick(4 * SECOND);
+  await trips[2].driver.pingFrom(TOWN.at(1260, 1000));
+  expect(await rider.quote()).toHaveProperty('fare');
+  // One car's new route is chosen among several.
+  expect(new Set(reroutes.begun.map(([from]) => from)).size).toBe(1);
+
+  reroutes.release();
+  await world.ctx.background.idle();
+  const after = await Promise.all(trips.map(routesSeen));
+  // The third car was back on its route before its turn came.
+  expect(after.map((count, n) => count - before[n])).toEqual([1, 1, 0]);
+});
+
+test('photos are read one at a time, and one too many is refused', async () => {
+  const people = [await world.person(), await world.person()];
+  const bytes = await picture().jpeg().toBuffer();
+  const reads = holdCalls(Object.getPrototypeOf(picture()), 'toBuffer');
+  const refusals = [];
+  const saving = Array.from({ length: 22 }, (_, n) =>
+    replacePhoto(world.ctx, people[n % 2].id, bytes).catch((error) => refusals.push(error)),
+  );
+  await until(() => refusals.length > 0);
+  expect(reads.begun).toHaveLength(1);
+
+  reads.release();
+  await Promise.all(saving);
+  expect(refusals).toMatchObject([{ status: 429, code: 'too_many' }]);
+  expect(reads.begun).toHaveLength(21);
+});
+
+test('while apps queue to read their rides, sockets connect, pings flow and other routes answer', async () => {
+  const { rider, driver, path } = await world.rideAt('accepted');
+  await world.ctx.background.idle();
+  const reads = holdCalls(world.ctx.coops, 'get', () => reads.begun.length < READS_AT_ONCE);
+  let answered = 0;
+  const reading = Array.from({ length: 20 }, () =>
+    rider.get('/rides/active').then(() => answered++),
+  );
+  await until(() => reads.begun.length === READS_AT_ONCE);
+
+  await driver.connect();
+  world.tick(4 * SECOND);
+  await driver.pingFrom(TOWN.at(1010, 1000));
+  await rider.heard('driver:location', ({ ts }) => ts === world.clock.now());
+  expect(await rider.get(path)).toMatchObject({ status: 'accepted' });
+  expect(answered).toBe(0);
+
+  reads.release();
+  await Promise.all(reading);
+  expect(answered).toBe(20);
+});
