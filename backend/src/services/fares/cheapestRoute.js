@@ -27,7 +27,7 @@ async function sensibleRoutes({ map, driving, secondsPerKm, costOf }, from, to, 
   const routes = await (secondsPerKm > 0 ? find({}, { secondsPerKm }) : find({}));
   const isSensible = ({ seconds }) => seconds <= sensibleSeconds(min(routes, (it) => it.seconds));
   if (!isSensible(least(routes, costOf))) {
-    const compromises = [2, 4, 8].map((part) => ({
+    const compromises = [3, 6, 12, 24].map((part) => ({
       secondsPerKm: secondsPerKm / part,
       alternates: 2,
     }));

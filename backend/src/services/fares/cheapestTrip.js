@@ -1,69 +1,69 @@
-import { greatest } from 'd3-array';
-import { decodeLine, metresBetween, pointAt } from '../../../../common/routeLine.js';
-import { SHORT_WALK_METRES } from '../maps/routing/kerbs.js';
+import { least } from 'd3-array';
+import { decodeLine, pointAt } from '../../../../common/routeLine.js';
 import { cheapestRoute, nullIfNoRoute, weigh } from './cheapestRoute.js';
 
-// One-way and divided roads can make the nearest kerb a costly one. Routing the whole trip from
-// every kerb would be slow, so the kerbs of each end are compared on the first stretch alone.
+// One-way and divided roads can make the nearest kerb a costly one. Routing from each kerb in turn
+// would be slow, so one search scouts from all the roads around both places at once. It knows
+// nothing of walking. If it finds a saving, the kerbs that can be walked to are compared on how
+// well they join its route.
 
-/** That stretch ends where the car has come this much nearer to the other end. */
-const HEADWAY_METRES = 700;
-const STEP_METRES = 25;
-/** A rider is asked to walk on only to save this share of the fare, and more for each metre. */
-const WORTH_A_WALK = { share: 0.02, sharePerMetre: 0.0002, drivenPerMetre: 3 };
+/** Shares of the fare: what the scout must save for a closer look, and what a walk must save. */
+const WORTH = { aLook: 0.065, aWalk: 0.05 };
+/** Among kerbs, a metre on foot weighs as much as this share of the fare. */
+const SHARE_PER_METRE = 0.00015;
+/** Kerbs are compared on the first stretch, and only if that falls short, on the whole trip. */
+const STRETCHES_METRES = [500, Infinity];
 
-/** The spot of a route where its first stretch ends, as seen from its start or from its end. */
-function firstStretch(line, atStart) {
-  const spotAt = (metres) => pointAt(line, atStart ? metres : line.length - metres);
-  const [near, far] = [spotAt(0), spotAt(line.length)];
-  const goal = Math.max(0, metresBetween(near, far) - HEADWAY_METRES);
-  let metres = 0;
-  while (metres < line.length && metresBetween(spotAt(metres), far) > goal) metres += STEP_METRES;
-  metres = Math.min(metres, line.length);
-  return { spot: spotAt(metres), metres, detour: metres - metresBetween(near, spotAt(metres)) };
-}
+const shareSaved = (search, route, other) => 1 - weigh(search, other) / weigh(search, route);
 
-/** What a route of so many metres less would save, as a share of the fare. */
-function shareSaved({ costOf }, route, metres) {
-  const part = 1 - metres / (route.km * 1000);
-  return 1 - costOf({ km: route.km * part, seconds: route.seconds * part }) / costOf(route);
-}
-
-/** The kerb of one end of a route that is most worth walking to, if any is. */
-async function betterKerb(search, route, kerbs, atStart) {
-  const stretch = firstStretch(decodeLine(route.polyline), atStart);
-  const gain = (metres, walk) =>
-    metres < walk * WORTH_A_WALK.drivenPerMetre
-      ? 0
-      : shareSaved(search, route, metres) - WORTH_A_WALK.share - walk * WORTH_A_WALK.sharePerMetre;
-  if (!(gain(stretch.detour, SHORT_WALK_METRES) > 0)) return undefined;
-
-  const nearby = await kerbs.nearby();
-  if (nearby.length === 0) return undefined;
-  const ends = atStart ? [nearby, [stretch.spot]] : [[stretch.spot], nearby];
-  const { map, driving, secondsPerKm } = search;
+async function bestKerb(search, scouted, kerbs, { atStart, stretch }) {
+  if (!kerbs.nearby) return kerbs.door;
+  const { map, driving, secondsPerKm, costOf } = search;
+  const line = decodeLine(scouted.polyline);
+  const metres = Math.min(stretch, line.length);
+  const joint = pointAt(line, atStart ? metres : line.length - metres);
+  const choices = [kerbs.door, ...(await kerbs.nearby())];
+  const ends = atStart ? [choices, [joint]] : [[joint], choices];
   const ways = await map.distances(...ends, { ...driving, secondsPerKm }).catch(nullIfNoRoute);
-  const choices = nearby.map((kerb, i) => {
-    const walk = Math.max(0, kerb.walkM - kerbs.door.walkM);
-    return { kerb, gain: ways?.[i] ? gain(stretch.metres - ways[i].km * 1000, walk) : 0 };
-  });
-  const best = greatest(choices, (choice) => choice.gain);
-  return best?.gain > 0 ? best.kerb : undefined;
+
+  const rest = 1 - metres / line.length;
+  function burden(kerb) {
+    const way = ways?.[choices.indexOf(kerb)];
+    if (!way) return Infinity;
+    const whole = { km: scouted.km * rest + way.km, seconds: scouted.seconds * rest + way.seconds };
+    return costOf(whole) * (1 + kerb.walkM * SHARE_PER_METRE);
+  }
+  return least(choices, burden);
 }
 
 /**
  * The cheapest sensible route between the kerbs of two places, as `map.kerbsOf` gives them. An end
- * without `nearby` is fixed.
+ * with only a `door` is fixed. `options` are those of `map.route`.
  */
 export async function cheapestTrip(search, start, end, options) {
-  const route = await cheapestRoute(search, start.door, end.door, options);
-  const [from, to] = await Promise.all([
-    start.nearby && betterKerb(search, route, start, true),
-    end.nearby && betterKerb(search, route, end, false),
+  const { map, driving, secondsPerKm } = search;
+  function scout(avoidTolls) {
+    const ends = [start, end].map(({ around, door }) => around ?? door);
+    // It errs on the side of distance, so as to overlook no saving.
+    const wishes = { ...driving, ...options, secondsPerKm: 2 * secondsPerKm, avoidTolls };
+    return map.route(...ends, wishes).catch(nullIfNoRoute);
+  }
+  const [fromDoor, anyWay] = await Promise.all([
+    cheapestRoute(search, start.door, end.door, options),
+    scout(false),
   ]);
-  if (!from && !to) return route;
-  const other = await cheapestRoute(search, from ?? start.door, to ?? end.door, options).catch(
-    nullIfNoRoute,
-  );
-  return other && weigh(search, other) < weigh(search, route) ? other : route;
+  const scouted = anyWay?.hasToll && !fromDoor.hasToll ? await scout(true) : anyWay;
+
+  let best = fromDoor;
+  for (const stretch of STRETCHES_METRES) {
+    if (!scouted || !(shareSaved(search, best, scouted) > WORTH.aLook)) break;
+    const [from, to] = await Promise.all([
+      bestKerb(search, scouted, start, { atStart: true, stretch }),
+      bestKerb(search, scouted, end, { atStart: false, stretch }),
+    ]);
+    if (from === start.door && to === end.door) continue;
+    const walked = await cheapestRoute(search, from, to, options).catch(nullIfNoRoute);
+    if (walked) best = least([best, walked], (route) => weigh(search, route));
+  }
+  return shareSaved(search, fromDoor, best) > WORTH.aWalk ? best : fromDoor;
 }

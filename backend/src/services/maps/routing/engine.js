@@ -11,7 +11,7 @@ const actors = new Map();
  * Valhalla searches on after its first find, by default for 420 seconds' worth of road. In a town
  * that doubles the work, and a quote needs several searches.
  */
-const SEARCH_ON_SECONDS = 60;
+const SEARCH_ON_SECONDS = 30;
 
 function createActor(folder) {
   const config = structuredClone(valhallaConfig(folder));

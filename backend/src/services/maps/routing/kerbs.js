@@ -8,7 +8,8 @@ import { readForecourts } from './forecourts.js';
 /** The nearest road may be the tunnel below a place or the motorway behind it, where no car stops. */
 export const NO_STOPPING = { exclude_tunnel: true, exclude_bridge: true, max_road_class: 'trunk' };
 
-export const SHORT_WALK_METRES = 100;
+const SHORT_WALK_METRES = 100;
+const ACROSS_STREET_METRES = 50;
 /** How far to look when the nearest road will not do. It is the most that Valhalla allows. */
 const LONG_WALK_METRES = 200;
 /** Valhalla's `minimum_reachability`. A road that leads to fewer junctions is cut off from the rest. */
@@ -98,6 +99,10 @@ export function kerbFinder(folder, valhalla) {
     return {
       /** Where the car stops unless that means a detour. */
       door: kerbOn(door),
+      /** Stands for all the roads around, in a search for a route. */
+      around: keepsToStreet
+        ? { lat: door.lat, lng: door.lng, radius: ACROSS_STREET_METRES }
+        : { lat: place.lat, lng: place.lng, radius: SHORT_WALK_METRES },
       /** The kerbs within a short walk, nearest first. A house's are all in its own street. */
       nearby: async () =>
         (await roadsWithin(SHORT_WALK_METRES))

@@ -6,11 +6,13 @@ import { turnsOf } from './turns.js';
 const INVARIANT_TIME = 3;
 /** Valhalla weighs distance against time as if a second were this many metres. */
 const METRES_PER_SECOND = 16;
+/** It also counts a second in town about three times over, in penalties for turns and junctions. */
+const PENALTY_FACTOR = 3;
 /** Some weight stays on time, since what keeps a route out of yards and car parks is counted in it. */
-const MAX_DISTANCE_WEIGHT = 0.9;
+const MAX_DISTANCE_WEIGHT = 0.975;
 
 function distanceWeight(secondsPerKm) {
-  const ratio = (secondsPerKm * METRES_PER_SECOND) / 1000;
+  const ratio = (secondsPerKm * METRES_PER_SECOND * PENALTY_FACTOR) / 1000;
   return Math.min(MAX_DISTANCE_WEIGHT, 1 - 1 / (1 + ratio));
 }
 
@@ -28,11 +30,18 @@ function preferences({ taxiLanes, localTime, secondsPerKm = 0, avoidTolls = fals
   };
 }
 
-/** A point with a `walkM` is a kerb already, and may well be on a bridge. */
+/**
+ * A point with a `walkM` is a kerb already, and may well be on a bridge. For one with a `radius`,
+ * any road within that is as good as the nearest.
+ */
 const atKerb = (point) => ({
   ...locationOf(point),
   ...(point.walkM === undefined && { search_filter: NO_STOPPING }),
+  ...(point.radius && { radius: point.radius, minimum_reachability: 0, rank_candidates: false }),
 });
+
+/** Spares the check that the road is connected to the rest. */
+const onRoad = (point) => ({ ...locationOf(point), minimum_reachability: 0 });
 
 const routeOf = ({ summary, legs: [leg] }) => ({
   polyline: leg.shape,
@@ -69,8 +78,8 @@ export function createRouter(folder) {
   /** `{ km, seconds }`, or null, from each source to each target. One of the lists has one point. */
   async function distances(sources, targets, wishes) {
     const { sources_to_targets: rows } = await valhalla('matrix', {
-      sources: sources.map(locationOf),
-      targets: targets.map(locationOf),
+      sources: sources.map(onRoad),
+      targets: targets.map(onRoad),
       ...preferences(wishes),
     }).catch(explain);
     return rows
