@@ -34,4 +34,10 @@ export async function searchFor(text) {
   await advance(50);
 }
 
+export async function moveMapTo({ lat, lng }) {
+  const region = { latitude: lat, longitude: lng, latitudeDelta: 0.01, longitudeDelta: 0.01 };
+  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', region, { isGesture: true });
+  await advance(100);
+}
+
 export const bodiesOf = (pattern) => server.calls(pattern).map(({ body }) => body);

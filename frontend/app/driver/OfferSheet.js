@@ -2,7 +2,16 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatMoney } from '../../../common/money.js';
-import { Button, ModalSheet, RouteCard, Row, Stack, StatTile, Text } from '../../components/kit';
+import {
+  Button,
+  ModalSheet,
+  Pill,
+  RouteCard,
+  Row,
+  Stack,
+  StatTile,
+  Text,
+} from '../../components/kit';
 import { wayToPickup } from '../../services/alerts/driverAlerts';
 import { Notifier } from '../../services/alerts/Notifier';
 import { offerClosed } from '../../store/connection/events';
@@ -66,6 +75,7 @@ function Offer({ offer }) {
           label={`Trip, about ${formatEta(offer.minutes)}`}
         />
       </Row>
+      {offer.hasToll && <Pill tone="warning" label="Toll road, not added to the fare" />}
       <RouteCard bare lines={2} pickup={offer.pickup.label} drop={offer.drop.label} />
     </ModalSheet>
   );

@@ -36,6 +36,11 @@ test('it shows the fare, both distances and both places, and buzzes', async () =
   expect(notificationAsync).toHaveBeenCalledTimes(1);
 });
 
+test('it says when the route has a toll', async () => {
+  await offered({ ...anOffer(), hasToll: true });
+  expect(screen.getByText(/^Toll road/)).toBeOnTheScreen();
+});
+
 test.each([
   [{ pickupKm: 9.2, pickupMin: 14.3 }, '9.2 km', 'To pickup, about 14 min by road'],
   [{ pickupKm: 1.3, pickupMin: null }, '1.3 km', 'To pickup, in a straight line'],

@@ -17,6 +17,7 @@ import { formatCountdown } from '../../utils/format';
 import { StayAwake } from '../driver/StayAwake';
 import { Messages } from '../shared/messages/Messages';
 import { CoopContact } from '../shared/receipt/CoopContact';
+import { hasWalk, Walk } from './quote/Walks';
 import { DriverCard } from './ride/DriverCard';
 import { NotCancelled } from './ride/NotCancelled';
 import { PendingDestination } from './ride/PendingDestination';
@@ -42,6 +43,8 @@ function LiveMap({ ride, stale, insets }) {
       line={statusForRider(ride) === RIDE.arrived ? null : line}
       pickup={leg === 'pickup' ? pickupOf(ride) : null}
       drop={leg === 'drop' ? dropOf(ride) : null}
+      meetingPoint={ride.meetingPoint}
+      dropPoint={ride.dropPoint}
       car={car}
       carStale={stale}
     />
@@ -102,6 +105,7 @@ export function LiveTrip({ ride }) {
       <StandingNotice ride={ride} />
       {ride.pendingDestination && <PendingDestination ride={ride} />}
       <DriverCard driver={ride.driver} />
+      {hasWalk(ride, legOf(ride)) && <Walk trip={ride} end={legOf(ride)} />}
       <Messages ride={ride} part="rider" />
       <Stack gap={6}>
         <TripSummary ride={ride} />

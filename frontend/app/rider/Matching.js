@@ -159,7 +159,14 @@ export function Matching({ ride }) {
   return (
     <MapScreen
       map={(insets) => (
-        <TripMap insets={insets} pickup={pickupOf(ride)} drop={dropOf(ride)} line={ride.polyline} />
+        <TripMap
+          insets={insets}
+          pickup={pickupOf(ride)}
+          drop={dropOf(ride)}
+          meetingPoint={ride.meetingPoint}
+          dropPoint={ride.dropPoint}
+          line={ride.polyline}
+        />
       )}
       top={<RouteCard floating pickup={ride.pickupLabel} drop={ride.dropLabel} />}
       footer={searching ? <SearchActions ride={ride} /> : <TryAgain ride={ride} note={note} />}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   BackButton,
@@ -21,8 +22,11 @@ import { usePlanning } from './places/usePlanning';
 import { PickupNote } from './quote/PickupNote';
 import { PaymentRow, QuoteDetails } from './quote/QuoteDetails';
 import { PriceHold, useQuoteLapsed } from './quote/QuoteParts';
+import { StopPicker } from './quote/StopPicker';
+import { useChosenStops } from './quote/useChosenStops';
 import { useRideRequest } from './quote/useRideRequest';
 import { usePlaceHere, useTripQuote } from './quote/useTripQuote';
+import { hasWalk, Walk } from './quote/Walks';
 import { UnpaidRide } from './UnpaidRide';
 
 function Waiting({ children }) {
@@ -95,19 +99,31 @@ export function Quote({ navigation }) {
   const standingAt = canLocate ? position : null;
   const here = usePlaceHere(chosenPickup ? null : standingAt);
   const pickup = chosenPickup ?? here;
-  const { quote, error, refresh } = useTripQuote(pickup, drop);
+  const { stops, isChosen, choose } = useChosenStops(pickup, drop);
+  const [movingEnd, setMovingEnd] = useState(null);
+  const { quote, error, refresh } = useTripQuote(pickup, drop, stops);
   const payment = useRideRequest(quote, refresh);
   const served = useServedAreas(error?.code === 'not_served' && pickup);
 
   const change = (field) => navigation.navigate('Search', { field });
   const missing = (!drop && 'drop') || (!chosenPickup && !standingAt && 'pickup');
 
+  if (quote && movingEnd) {
+    const close = () => setMovingEnd(null);
+    const pick = (stop) => {
+      choose(movingEnd, stop);
+      close();
+    };
+    return <StopPicker quote={quote} end={movingEnd} onPick={pick} onClose={close} />;
+  }
   return (
     <MapScreen
       map={(insets) => (
         <TripMap
           pickup={pickup}
           drop={drop}
+          meetingPoint={quote?.meetingPoint}
+          dropPoint={quote?.dropPoint}
           line={quote?.polyline}
           insets={insets}
           {...served.map}
@@ -134,7 +150,13 @@ export function Quote({ navigation }) {
     >
       {unpaidRide && <UnpaidRide ride={unpaidRide} />}
       {quote ? (
-        <QuoteDetails quote={quote} />
+        <QuoteDetails quote={quote}>
+          {['pickup', 'drop']
+            .filter((end) => hasWalk(quote, end) || isChosen(end))
+            .map((end) => (
+              <Walk key={end} trip={quote} end={end} onMove={() => setMovingEnd(end)} />
+            ))}
+        </QuoteDetails>
       ) : (
         <NoQuote
           missing={missing}

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { bodiesOf, searchFor, standInServedTown } from '../../test/booking';
+import { bodiesOf, moveMapTo, searchFor, standInServedTown } from '../../test/booking';
 import { PLACES } from '../../test/fixtures';
 import { phone } from '../../test/phone';
 import { advance, press } from '../../test/render';
@@ -12,12 +12,6 @@ const STATION = { ...PLACES.station, detail: 'Station Road', distanceM: 1640 };
 async function openSearch() {
   await renderApp();
   await press('Where to?');
-}
-
-async function moveMapTo({ lat, lng }) {
-  const region = { latitude: lat, longitude: lng, latitudeDelta: 0.01, longitudeDelta: 0.01 };
-  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', region, { isGesture: true });
-  await advance(100);
 }
 
 async function quotedTrip() {

@@ -22,6 +22,7 @@ const BESIDE_LOCATE_BUTTON = 56;
  * The map of every screen. It fills its parent; `insets` say how much of it cards and sheets cover.
  *
  * - `pickup`, `drop`, `me`: points. `areas`: GeoJSON geometries.
+ * - `meetingPoint`, `dropPoint`: where the car stops for them, if not where the line ends.
  * - `line`: an encoded route, which leads to the 'pickup' or the 'drop' as `leg` says.
  * - `car`: its latest fix, timed by the server's clock. `carStale` greys it.
  * - `center`, then `me`, then `bounds`: where to look when there is no trip to show.
@@ -32,6 +33,8 @@ const BESIDE_LOCATE_BUTTON = 56;
 export const TripMap = unlessCovered(function TripMap({
   pickup,
   drop,
+  meetingPoint,
+  dropPoint,
   line: encodedLine,
   leg = 'drop',
   car: latestFix,
@@ -58,7 +61,7 @@ export const TripMap = unlessCovered(function TripMap({
   const color = leg === 'pickup' ? colors.approach : colors.route;
 
   const { surface, initialCamera, following, onReady, yieldToUser, follow, visit } = useMapCamera({
-    points: subjectOf({ frame, car, line, leg, pickup, drop, center, me, bounds }),
+    points: subjectOf({ frame, picking, car, line, leg, pickup, drop, center, me, bounds }),
     viewport: { width: car || (me && frame) ? width - BESIDE_LOCATE_BUTTON : width, height: room },
     scene: picking ?? [leg, pickup?.lat, pickup?.lng, drop?.lat, drop?.lng, frame].join(),
   });
@@ -112,7 +115,9 @@ export const TripMap = unlessCovered(function TripMap({
               kind="pickup"
               lat={pickup.lat}
               lng={pickup.lng}
-              road={leg === 'pickup' ? line?.points.at(-1) : !car && line?.points[0]}
+              road={
+                meetingPoint ?? (leg === 'pickup' ? line?.points.at(-1) : !car && line?.points[0])
+              }
             />
           )}
           {drop && (
@@ -120,7 +125,7 @@ export const TripMap = unlessCovered(function TripMap({
               kind="drop"
               lat={drop.lat}
               lng={drop.lng}
-              road={leg === 'drop' && line?.points.at(-1)}
+              road={dropPoint ?? (leg === 'drop' && line?.points.at(-1))}
             />
           )}
         </MapSurface>

@@ -7,4 +7,4 @@ export const AREA_STROKE = `${colors.route}99`;
 export const CAMERA_MOVE_MS = 600;
 
 /** Which marker lies on top of which. */
-export const LAYER = { me: 2, place: 3, car: 4 };
+export const LAYER = { stop: 1, me: 2, place: 3, car: 4 };

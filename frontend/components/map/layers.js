@@ -1,9 +1,10 @@
 import { memo, useMemo, useState } from 'react';
 import { metresBetween, pointsAfter } from '../../../common/routeLine.js';
+import { SHOWN_WALK_METRES } from '../../../common/rules.js';
 import { colors } from '../../theme';
 import { LAYER } from './appearance';
 import { MapLine, MapMarker } from './MapSurface';
-import { CarSymbol, PlaceSymbol } from './symbols';
+import { CarSymbol, PlaceSymbol, StopSymbol } from './symbols';
 import { useCarPose } from './useCar';
 
 /** The line is cut in steps small enough to hide under the car, and not redrawn in every frame. */
@@ -15,13 +16,18 @@ export const RouteLine = memo(function RouteLine({ line, color, from = 0 }) {
   return points.length > 1 && <MapLine points={points} color={color} />;
 });
 
-/** A pickup or drop-off, with a dotted link to where the route meets the road. */
+/** A pickup or drop-off, with a dotted link to where the car stops. */
 export const Place = memo(function Place({ kind, lat, lng, road }) {
   const link = useMemo(() => road && [road, { lat, lng }], [road, lat, lng]);
   return (
     <>
       {link && metresBetween(...link) > SHORTEST_LINK_METRES && (
         <MapLine points={link} color={colors.muted} dotted />
+      )}
+      {road?.walkM > SHOWN_WALK_METRES && (
+        <MapMarker point={road} layer={LAYER.stop}>
+          <StopSymbol kind={kind} />
+        </MapMarker>
       )}
       <MapMarker point={{ lat, lng }} layer={LAYER.place}>
         <PlaceSymbol kind={kind} />

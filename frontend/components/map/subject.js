@@ -8,8 +8,9 @@ function corners([west, south, east, north]) {
 }
 
 /** The points that the camera should keep in view. `line` is a measured line. */
-export function subjectOf({ frame, car, line, leg, pickup, drop, center, me, bounds }) {
+export function subjectOf({ frame, picking, car, line, leg, pickup, drop, center, me, bounds }) {
   if (frame) return corners(frame);
+  if (picking && center) return [center];
   if (car) {
     const ahead = line ? pointsAfter(line, locate(line, car).along) : [];
     return [car, ...ahead, leg === 'pickup' ? pickup : drop].filter(Boolean);

@@ -3,6 +3,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { colors, radius } from '../../theme';
 
 const DOT = 22;
+const RING = 16;
 const HALO = 44;
 const PIN_HEAD = 30;
 const PIN_STEM = 20;
@@ -12,6 +13,12 @@ const picture = (label) => ({ accessible: true, role: 'img', 'aria-label': label
 export function PlaceSymbol({ kind }) {
   const label = kind === 'pickup' ? 'Pickup point' : 'Drop-off point';
   return <View {...picture(label)} style={[styles.dot, { backgroundColor: colors[kind] }]} />;
+}
+
+/** Where the car stops, when that is a walk away from the place. */
+export function StopSymbol({ kind }) {
+  const label = kind === 'pickup' ? 'Meeting point' : 'Where the car stops';
+  return <View {...picture(label)} style={[styles.ring, { borderColor: colors[kind] }]} />;
 }
 
 export function MyDot() {
@@ -62,6 +69,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: 3,
     borderColor: colors.surface,
+  },
+  ring: {
+    width: RING,
+    height: RING,
+    borderRadius: radius.round,
+    borderWidth: 4,
+    backgroundColor: colors.surface,
   },
   halo: {
     width: HALO,

@@ -5,6 +5,7 @@ import {
   FareLines,
   Icon,
   Row,
+  Stack,
   Text,
   Touchable,
   useShortScreen,
@@ -12,12 +13,16 @@ import {
 import { formatCard } from '../../../utils/format';
 import { FareTerms, QuoteHeadline } from './QuoteParts';
 
-export function QuoteDetails({ quote }) {
+/** `children` go under the headline, where they are seen without scrolling. */
+export function QuoteDetails({ quote, children }) {
   // The headline has the total, and the terms must be read without scrolling.
   const short = useShortScreen();
   return (
     <>
-      <QuoteHeadline quote={quote} />
+      <Stack gap={0}>
+        <QuoteHeadline quote={quote} />
+        {children}
+      </Stack>
       {!short && <Divider />}
       <FareLines lines={quote.lines} currency={quote.currency} total={short ? null : quote.fare} />
       <FareTerms quote={quote} />

@@ -23,6 +23,11 @@ export function QuoteHeadline({ quote, note = nearestDriver(quote) }) {
         <Text variant="title">{formatMoney(quote.fare, quote.currency)}</Text>
       </Row>
       <Text variant="small">{note}</Text>
+      {quote.hasToll && (
+        <Text variant="small" tone="warning">
+          Takes a toll road. The toll is not added to your fare.
+        </Text>
+      )}
     </Stack>
   );
 }

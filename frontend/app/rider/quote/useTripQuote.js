@@ -19,14 +19,15 @@ export function usePlaceHere(position) {
   return useMemo(() => (point && label ? { ...point, label } : null), [point, label]);
 }
 
-/** Quotes a trip whenever one of its ends changes. */
-export function useTripQuote(pickup, drop) {
+/** Quotes a trip whenever one of its ends changes, or one of the `stops` that the rider chose. */
+export function useTripQuote(pickup, drop, stops) {
   const online = useSelector(selectOnline);
   const [createQuote, { data, error, originalArgs }] = useCreateQuoteMutation();
 
+  const trip = useMemo(() => ({ pickup, drop, ...stops }), [pickup, drop, stops]);
   const refresh = useCallback(() => {
-    if (pickup && drop) createQuote({ pickup, drop });
-  }, [createQuote, pickup, drop]);
+    if (trip.pickup && trip.drop) createQuote(trip);
+  }, [createQuote, trip]);
   useEffect(refresh, [refresh]);
 
   const resume = useEffectEvent(() => error?.code === OFFLINE.code && refresh());
@@ -34,6 +35,5 @@ export function useTripQuote(pickup, drop) {
     if (online) resume();
   }, [online]);
 
-  const isForThisTrip = originalArgs?.pickup === pickup && originalArgs?.drop === drop;
-  return isForThisTrip ? { quote: data, error, refresh } : { refresh };
+  return originalArgs === trip ? { quote: data, error, refresh } : { refresh };
 }

@@ -33,6 +33,9 @@ export function useRequestAgain(ride, note) {
     const { data: quote, error } = await createQuote({
       pickup: pickupOf(ride),
       drop: dropOf(ride),
+      // The rider may have walked there already.
+      meetingPoint: ride.meetingPoint,
+      dropPoint: ride.dropPoint,
     });
     if (error) return toast.error(error.message);
     if (!samePrice(ride, quote) && !(await confirm(newPriceQuestion(ride, quote)))) return;
