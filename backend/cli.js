@@ -16,6 +16,13 @@ const AREA = [
 const MAP = ['--map <file>', 'an OpenStreetMap extract (.osm.pbf) that includes the area'];
 const REACH = ['--reach <km>', 'how far past the area the map is kept; at first 80'];
 const CONTACT = ['<contact>', 'the e-mail or phone number that they sign in with'];
+const NAME = ['--name <name>', 'what riders see'];
+/** Options of both `coop create` and `coop set`. Each is a field of `changeableDetails`. */
+const DETAILS = [
+  ['--contact <text>', 'how riders reach the co-op; shown on trips and receipts'],
+  ['--taxi-lanes [yes|no]', 'whether its cars may use taxi and bus lanes; at first no'],
+  ['--no-taxi-lanes', 'the same as --taxi-lanes no'],
+];
 
 const program = new Command('coop-rideshare')
   .description('The ride service that a drivers’ co-operative runs for itself.')
@@ -36,10 +43,10 @@ program
 program.command('serve').description('run the real service').action(run('serve', 'serve'));
 
 const coop = program.command('coop').description('found co-ops and keep them up to date');
-coop
+const create = coop
   .command('create')
   .description('found a co-op with its map and first admin, all or nothing')
-  .requiredOption('--name <name>', 'what riders see')
+  .requiredOption(...NAME)
   .requiredOption(...AREA)
   .requiredOption(...MAP)
   .option(...REACH)
@@ -52,8 +59,14 @@ coop
   .requiredOption('--per-min <amount>', 'such as 0.15')
   .requiredOption('--min-fare <amount>', 'such as 5')
   .requiredOption('--cancel-fee <amount>', 'such as 3')
-  .option('--contact <text>', 'how riders reach the co-op; shown on trips and receipts')
   .action(run('coop', 'create'));
+const set = coop
+  .command('set')
+  .description('change a co-op’s details; those left out stay as they are')
+  .option(...COOP)
+  .option(...NAME)
+  .action(run('coop', 'set'));
+for (const command of [create, set]) DETAILS.forEach((option) => command.option(...option));
 coop.command('list').description('show each co-op and its admins').action(run('coop', 'list'));
 coop
   .command('set-area')

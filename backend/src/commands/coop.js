@@ -3,11 +3,11 @@ import { join } from 'node:path';
 import { RATE_NAMES, minorUnits } from '../../../common/fields.js';
 import { formatMoney, parseAmount } from '../../../common/money.js';
 import { Refusal, parseOrRefuse } from '../refusal.js';
-import { currencyCode } from '../services/coops/details.js';
+import { changeableDetails, currencyCode } from '../services/coops/details.js';
 import { describeDamage } from '../services/coops/openMaps.js';
 import { describeCoops } from '../services/flows/coopList.js';
 import { foundCoop, foundingDetails } from '../services/flows/founding.js';
-import { changeArea, changeMap, chooseCoop } from '../services/coops/upkeep.js';
+import { changeArea, changeDetails, changeMap, chooseCoop } from '../services/coops/upkeep.js';
 import { readArea, readReach } from './mapOptions.js';
 import { contactOf, say, withContext, withProgress } from './terminal.js';
 
@@ -40,6 +40,11 @@ function describeRates(rates, currency) {
   );
   return `${base} + ${km} a km + ${minute} a minute, at least ${minimum}; late cancelling ${fee}`;
 }
+
+const describeDetails = ({ contact, taxiLanes }) => [
+  `  contact  ${contact ?? 'none'}`,
+  `  routes   ${taxiLanes ? 'may use' : 'keep off'} taxi lanes`,
+];
 
 export async function create(options) {
   const currency = parseOrRefuse(currencyCode, options.currency);
@@ -83,11 +88,24 @@ export const list = () =>
         `  admins   ${admins.map(contactOf).join(', ') || 'none'}`,
         `  members  ${members.approved ?? 0} approved, ${members.pending ?? 0} waiting`,
         `  fares    ${describeRates(fareTable, coop.currency)}`,
+        ...describeDetails(coop),
         `  map      ${join(ctx.settings.mapsDir, coop.mapId)}`,
         mapDamage && `  STOPPED  ${describeDamage(ctx.settings, coop, mapDamage)}`,
       );
     }
   });
+
+export async function set(options) {
+  const details = parseOrRefuse(changeableDetails, options);
+  if (Object.keys(details).length === 0) {
+    const flags = Object.keys(changeableDetails.shape).map(flagOf);
+    throw new Refusal(400, 'invalid', `Give what to change: ${flags.join(', ')}.`);
+  }
+  await withContext(async (ctx) => {
+    const coop = await changeDetails(ctx, await chooseCoop(ctx, options.coop), details);
+    say(`Saved ${coop.name}.`, ...describeDetails(coop));
+  });
+}
 
 async function importAgain(options, { area, description } = {}) {
   const reachKm = readReach(options.reach);

@@ -46,10 +46,22 @@ const timezone = z
   })
   .transform(spellZone);
 
+const yesOrNo = (what) =>
+  z.union([z.boolean(), z.string().trim().pipe(z.stringbool())], `For ${what}, say yes or no.`);
+
 export const coopDetails = z.object({
   name: text({ what: 'the co-op’s name', max: 60 }),
   country: countryCode,
   currency: currencyCode,
   timezone,
   contact: text({ what: 'the co-op’s contact', max: 120 }).optional(),
+  taxiLanes: yesOrNo('taxi lanes').optional(),
 });
+
+/** The details that may change after founding. An empty contact removes it. */
+export const changeableDetails = coopDetails
+  .pick({ name: true, taxiLanes: true })
+  .extend({
+    contact: z.preprocess((typed) => typed.trim() || null, coopDetails.shape.contact.nullable()),
+  })
+  .partial();

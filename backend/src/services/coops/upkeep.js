@@ -25,6 +25,20 @@ export async function chooseCoop(ctx, typed) {
 const revise = (tx, id, data) =>
   tx.coop.update({ where: { id }, data: { ...data, revision: { increment: 1 } } });
 
+export async function assertNameFree(db, { id, name }) {
+  const others = await db.coop.findMany({ where: { id: { not: id } }, select: { name: true } });
+  if (others.some((other) => other.name.toLowerCase() === name.toLowerCase())) {
+    throw new Refusal(409, 'name_taken', `There is already a co-op named ${name}.`);
+  }
+}
+
+/** Takes parsed `changeableDetails`, and returns the co-op as it is then. */
+export const changeDetails = (ctx, { id }, details) =>
+  withCoopsLocked(ctx, async (tx) => {
+    if (details.name) await assertNameFree(tx, { id, name: details.name });
+    return revise(tx, id, details);
+  });
+
 const folderOf = ({ settings }, { mapId }) => join(settings.mapsDir, mapId);
 
 /** Keeps the co-op's map. Returns what `fitAreaToMap` does. */

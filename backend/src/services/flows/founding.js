@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { text } from '../../../../common/fields.js';
-import { Refusal, parseOrRefuse } from '../../refusal.js';
+import { parseOrRefuse } from '../../refusal.js';
 import { parseContact } from '../accounts/contacts.js';
 import { appointAdmin, assertMayAdminister } from '../coops/admins.js';
 import { fitAreaToMap, withImportedMap } from '../coops/coopMaps.js';
 import { coopDetails } from '../coops/details.js';
 import { assertNoOverlap } from '../coops/overlap.js';
+import { assertNameFree } from '../coops/upkeep.js';
 import { payableRates } from '../fares/tables.js';
 import { assertProcessorServes } from './readiness.js';
 
@@ -16,10 +17,7 @@ export const foundingDetails = coopDetails.extend({
 
 async function assertRoomFor(db, coop, adminContact) {
   await assertNoOverlap(db, coop.areaPolygon);
-  const names = await db.coop.findMany({ select: { name: true } });
-  if (names.some(({ name }) => name.toLowerCase() === coop.name.toLowerCase())) {
-    throw new Refusal(409, 'name_taken', `There is already a co-op named ${coop.name}.`);
-  }
+  await assertNameFree(db, coop);
   await assertMayAdminister(db, coop.id, adminContact);
 }
 

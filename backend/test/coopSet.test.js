@@ -1,0 +1,37 @@
+import { writeFile } from 'node:fs/promises';
+import { beforeAll, expect, test } from 'vitest';
+import { creation, useOperator } from './support/operator.js';
+import { TOWN, writeTinyTown } from './support/tinyTown.js';
+
+const { path, run, succeed } = useOperator();
+const set = (...options) => ['coop', 'set', '--coop', 'West', ...options];
+
+beforeAll(async () => {
+  await writeTinyTown(path('town.osm.pbf'));
+  await writeFile(path('west.geojson'), JSON.stringify(TOWN.area(0, 0, 15_000, 4000)));
+  await writeFile(path('east.geojson'), JSON.stringify(TOWN.area(15_000, 0, 20_000, 4000)));
+  await succeed(...creation({ name: 'West', contact: 'Mill Street 1' }));
+  const east = { name: 'East', area: 'east.geojson', admin: 'eva@example.org' };
+  await succeed(...creation(east), '--taxi-lanes');
+}, 240_000);
+
+test('taxi lanes are off unless asked for, and a change leaves the other details alone', async () => {
+  expect(await succeed('coop', 'list')).toMatch(/West.*keep off taxi.*East.*may use taxi/s);
+  expect(await succeed(...set('--taxi-lanes', 'Yes'))).toMatch(/Mill Street 1.*may use taxi/s);
+  expect(await succeed(...set('--name', 'WEST', '--contact', ''))).toMatch(
+    /Saved WEST.*contact +none.*may use taxi/s,
+  );
+  expect(await succeed(...set('--no-taxi-lanes'))).toMatch(/keep off taxi/);
+});
+
+test.each([
+  [[], /^Give what to change: --name/],
+  [['--taxi-lanes', 'perhaps'], /For taxi lanes, say yes or no/],
+  [['--name', ' '], /Enter the co-op’s name/],
+  [['--name', 'east'], /already a co-op named east/],
+])('coop set %j is refused with its cause', async (options, message) => {
+  expect(await run(...set(...options))).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(message),
+  });
+});
