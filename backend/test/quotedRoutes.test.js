@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { decodePoints, metresBetween } from '../../common/routeLine.js';
+import { decodeLine, decodePoints, metresBetween, pointAt } from '../../common/routeLine.js';
+import { TRIP_PING_MS } from '../../common/rules.js';
 import { importMap } from '../src/services/maps/index.js';
 import { writeAwkwardTown } from './support/awkwardTown.js';
 import { TOWN } from './support/tinyTown.js';
@@ -85,7 +86,7 @@ describe('the car stops', () => {
     const out = await rider.post('/quote', {
       pickup: place,
       drop: at(7500, 0),
-      meetingPoint: kerb,
+      meetingPoint: { ...kerb, walkM: 7 },
     });
     expectKerb(out.meetingPoint, at(6000, -600), 10);
     expect(out.km).toBeCloseTo(4.1, 1);
@@ -153,6 +154,21 @@ describe('the route that is priced', () => {
     await reviseCoop({ taxiLanes: true });
     expect(await km()).toBeCloseTo(1.91, 1);
   });
+});
+
+test('a trip along a taxi lane is metered along it, not by the road beside it', async () => {
+  await reviseCoop({ taxiLanes: true });
+  const quote = await rider.quote(at(13_750, 2000), at(15_250, 3000));
+  const { driver, path } = await accept(quote, quote.meetingPoint);
+  await driver.post(`${path}/arrive`);
+  await driver.post(`${path}/start`);
+  const [line, start] = [decodeLine(quote.polyline), world.clock.now()];
+  const pings = Array.from({ length: 61 }, (_, i) =>
+    driver.fix(pointAt(line, (line.length * i) / 60), start + i * TRIP_PING_MS),
+  );
+  world.tick(60 * TRIP_PING_MS);
+  await driver.post('/driver/pings', { pings });
+  expect((await driver.post(`${path}/complete`)).actualKm).toBeCloseTo(quote.km, 1);
 });
 
 describe('the driver is guided', () => {

@@ -19,7 +19,8 @@ async function meter(ctx, ride, trace, until, car) {
   const places = { pickup: meetingPointOf(ride), drop: dropPointOf(ride), car };
   const ends = { startedAt: +ride.startedAt, completedAt: until, ...places };
   try {
-    const map = await ctx.coops.mapOf(await ctx.coops.get(ride.coopId));
+    const coop = await ctx.coops.get(ride.coopId);
+    const map = { ...(await ctx.coops.mapOf(coop)), taxiLanes: coop.taxiLanes };
     return await meterTrip(map, drivenPart(trace, ride, until), ends);
   } catch (err) {
     ctx.log.error({ err, rideId: ride.id }, 'trip not metered');

@@ -1,4 +1,5 @@
 import { decodeLine, locate, pointAt } from '../../../../../common/routeLine.js';
+import { costingOf } from '../../maps/routing/engine.js';
 
 const ATTRIBUTES = [
   'shape',
@@ -28,7 +29,7 @@ export async function matchToRoads(map, points, noise) {
   const answer = await map
     .valhalla('trace_attributes', {
       shape: points.map(({ lat, lng }) => ({ lat, lon: lng })),
-      costing: 'auto',
+      costing: costingOf(map),
       shape_match: 'map_snap',
       trace_options: {
         search_radius: Math.min(MAX_SEARCH_METRES, 20 + 3 * noise),
@@ -65,7 +66,7 @@ export const facing = (spot, side) => ({
 export async function quickestWay(map, from, to) {
   const locations = [from, to].map(({ lat, lng, heading }) => ({ lat, lon: lng, heading }));
   const answer = await map
-    .valhalla('route', { locations, costing: 'auto', directions_type: 'none' })
+    .valhalla('route', { locations, costing: costingOf(map), directions_type: 'none' })
     .catch(nothingFound);
   return answer && { metres: answer.trip.summary.length * 1000, seconds: answer.trip.summary.time };
 }
