@@ -33,10 +33,14 @@ async function sensibleRoutes({ map, driving, secondsPerKm, costOf }, from, to, 
     }));
     routes.push(...(await find(...compromises)));
   }
-  return routes.filter(isSensible);
+  const quickestSeconds = min(routes, (it) => it.seconds);
+  return routes.filter(isSensible).map((route) => ({ ...route, quickestSeconds }));
 }
 
-/** The cheapest sensible route between two points. `options` are those of `map.route`. */
+/**
+ * The cheapest sensible route between two points, with the `quickestSeconds` that it was held
+ * against. `options` are those of `map.route`.
+ */
 export async function cheapestRoute(search, from, to, options) {
   const best = (routes) => least(routes, (route) => weigh(search, route));
   const routes = await sensibleRoutes(search, from, to, options);

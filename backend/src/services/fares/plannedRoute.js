@@ -15,7 +15,10 @@ async function roadsOf(ctx, coop, underWay) {
     map,
     driving: drivingOf(coop, ctx.clock.now()),
     minutesOf,
-    withMinutes: (route) => ({ ...route, minutes: minutesOf(route) }),
+    // On real trips, the quickest route's time foretells the minutes better than the cheapest's.
+    withMinutes({ quickestSeconds: seconds, ...route }) {
+      return { ...route, seconds, minutes: minutesOf({ ...route, seconds }) };
+    },
   };
 }
 
@@ -44,8 +47,9 @@ export async function planTrip(ctx, coop, rates, trip, { car, heading } = {}) {
 }
 
 /** A ride's own route with its turns, or null if the map no longer has its roads. */
-export async function quotedRoute(ctx, coop, { polyline, routeSeconds: seconds }) {
+export async function quotedRoute(ctx, coop, { polyline, routeSeconds }) {
   const { map, driving, withMinutes } = await roadsOf(ctx, coop, true);
   const turns = await map.turnsAlong(polyline, driving);
-  return turns && withMinutes({ polyline, km: decodeLine(polyline).length / 1000, seconds, turns });
+  const km = decodeLine(polyline).length / 1000;
+  return turns && withMinutes({ polyline, km, quickestSeconds: routeSeconds, turns });
 }
