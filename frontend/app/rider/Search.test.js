@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { bodiesOf, moveMapTo, searchFor, standInServedTown } from '../../test/booking';
 import { PLACES } from '../../test/fixtures';
 import { phone } from '../../test/phone';
