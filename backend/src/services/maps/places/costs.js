@@ -2,6 +2,7 @@
 export const COST = {
   // Within a name.
   abbreviation: 0.02,
+  otherName: 0.03,
   unfinishedLastWord: 0.08,
   unfinishedWord: 0.15,
   unfinishedNumber: 0.6,
@@ -24,6 +25,7 @@ export const COST = {
   postalWords: 0.01,
   note: 0.04,
   nameBeforeMore: 0.05,
+  notStreet: 0.04,
   // Unknown words right beside a name may be the rest of another name.
   wordBesideName: 0.25,
   neighbouringTown: 0.12,

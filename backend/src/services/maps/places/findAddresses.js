@@ -100,6 +100,7 @@ class AddressReading {
     const mapped = [];
     const shortest = this.#ownNumberEnd();
     for (const { key, end } of this.numbers.filter((number) => number.end >= shortest)) {
+      if (!byKey.has(key) && !shared.has(key)) continue;
       const isNew = (house) => mapped.every((it) => metresApart(it, house) > ON_STREET_METRES);
       const own = (byKey.get(key) ?? []).filter(isNew);
       const sharing = (shared.get(key) ?? []).filter(isNew);
@@ -162,6 +163,7 @@ class AddressReading {
     for (const [rank, { street, cost: nameCost }] of likely.entries()) {
       const cost = this.cost + nameCost;
       if (cost >= ranking.budget()) return;
+      if (rank >= MAX_STREETS_ESTIMATED && street.houses.byKey.size === 0) continue;
       this.#isDoubtful = nameCost > COST.onlyTheStart;
       const mapped = this.#offerMapped(street.houses, cost);
       if (rank >= MAX_STREETS_ESTIMATED) continue;

@@ -37,10 +37,15 @@ export function findNamesInAddress(query, ranking) {
     if (end === 1 && isNumber(tokens[0].word)) continue;
     const remainder = new Remainder(query, 0, end);
     const extra = COST.nameBeforeMore + remainder.unexplainedNumbers * COST.extraWord;
-    const budget = () => Math.min(ranking.budget() - extra, COST.typo + COST.notTheStart);
+    // Names that match much worse than the best are not worth placing in their towns.
+    let worst = COST.typo + COST.notTheStart;
+    const budget = () => Math.min(ranking.budget() - extra - remainder.cost, worst);
     index.placeNames.match(query.phraseOf(tokens.slice(0, end)), budget, (found, cost) => {
+      worst = Math.min(worst, cost + COST.addedEnding);
       const place = cost < WHOLE_NAME ? inTypedTown(found, remainder, query) : found;
-      ranking.offer(place, cost + extra + remainder.costFor(place), { note: remainder.note });
+      // A stop or a café is often named after its street.
+      const total = cost + extra + remainder.costFor(place) + (place.lines ? 0 : COST.notStreet);
+      ranking.offer(place, total, { note: remainder.note });
     });
   }
 }

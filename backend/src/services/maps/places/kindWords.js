@@ -11,12 +11,15 @@ const SOUGHT = new Set(
   railway highway`.split(/\s+/),
 );
 
+// In some languages the everyday word for a station is found only with its building.
+const TRAIN_STATIONS = ['railway/station', 'building/train_station'];
+
 const readJson = async (...names) =>
   JSON.parse(await readFile(path.join(SCHEMA, ...names), 'utf8'));
 
 /** A preset's tags as the `types` that places have. */
 function typesOf(id, tags) {
-  if (id === 'railway/station') return ['station', 'train'];
+  if (TRAIN_STATIONS.includes(id)) return ['station', 'train'];
   return Object.entries(tags).map(([key, value]) => (['yes', '*'].includes(value) ? key : value));
 }
 
@@ -24,7 +27,7 @@ async function readKinds() {
   const kinds = new Map();
   for (const [id, { tags, geometry }] of Object.entries(await readJson('presets.min.json'))) {
     const isSpot = geometry.includes('point') || geometry.includes('vertex');
-    if (isSpot && SOUGHT.has(id.split('/')[0]))
+    if (TRAIN_STATIONS.includes(id) || (isSpot && SOUGHT.has(id.split('/')[0])))
       kinds.set(id, { types: typesOf(id, tags), wordings: [] });
   }
   const files = await readdir(path.join(SCHEMA, 'translations'));

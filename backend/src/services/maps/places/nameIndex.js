@@ -1,12 +1,14 @@
 import { least } from 'd3-array';
 import { compassOfAll } from './compass.js';
+import { COST } from './costs.js';
 import { costByEnding, costByLetters, costByWords } from './matching.js';
+import { SortedKeys } from './sortedKeys.js';
 import { wordsOfName } from './tokens.js';
-import { couldBeTypo, inLatin, letterBits, spellOut, wordsOf } from './words.js';
+import { inLatin, spellOut, wordsOf } from './words.js';
 
 // A name's words are ticked off in the bits of one integer.
 const MAX_NAME_WORDS = 30;
-const START_LETTERS = 6;
+const NO_HIT = 255;
 
 /** Finds things by their names. A thing has a `label`, and may have `aliases` and `keywords`. */
 export class NameIndex {
@@ -14,8 +16,10 @@ export class NameIndex {
   #names = [];
   #withWord = [];
   #besideWord = [];
-  #startBits = [];
-  #allBits = [];
+  #wordCounts;
+  #sorted;
+  // A query tries many stretches of its words, and each word is looked up only once.
+  #hits = new WeakMap();
 
   constructor(vocabulary) {
     this.#vocabulary = vocabulary;
@@ -41,24 +45,73 @@ export class NameIndex {
         words: words.map(idOf),
         surroundings: surroundingIds,
         compass: compassOfAll(words),
+        cost: [label, latin, spellOut(label)].includes(spelling) ? 0 : COST.otherName,
       };
       const id = this.#names.push(name) - 1;
       for (const word of name.words) (this.#withWord[word] ??= []).push(id);
       for (const word of surroundingIds) (this.#besideWord[word] ??= []).push(id);
-      this.#startBits.push(letterBits(key.slice(0, START_LETTERS + 1)));
-      this.#allBits.push(letterBits(key));
     }
   }
 
-  /** Lists of names, among which is every name that has all the typed words. The shortest will do. */
-  #listsToRead(terms) {
-    const listsOf = ({ ids }, byWord) => ids.map((word) => byWord[word]).filter(Boolean);
-    const withAnyWord = terms.flatMap((term) => listsOf(term, this.#withWord));
-    const withOneWord = terms
-      .filter(({ optional }) => !optional)
-      .map((term) => [...listsOf(term, this.#withWord), ...listsOf(term, this.#besideWord)]);
-    const sizeOf = (lists) => lists.reduce((size, list) => size + list.length, 0);
-    return least([withAnyWord, ...withOneWord], sizeOf);
+  /** Call it once all is added. */
+  finish() {
+    this.#sorted = new SortedKeys(this.#names);
+    this.#wordCounts = Uint8Array.from(this.#names, ({ words }) => words.length);
+  }
+
+  /** The `ids` of the names that have a typed word, and the least it `costs` in each, by id. */
+  #hitsOf({ ids: words, costs: wordCosts }) {
+    if (this.#hits.has(wordCosts)) return this.#hits.get(wordCosts);
+    const costs = new Uint8Array(this.#names.length).fill(NO_HIT);
+    const ids = [];
+    const mark = (list = [], cost) => {
+      const hundredths = Math.floor(100 * cost);
+      for (const id of list) {
+        if (costs[id] === NO_HIT) ids.push(id);
+        if (hundredths < costs[id]) costs[id] = hundredths;
+      }
+    };
+    for (const word of words) {
+      mark(this.#withWord[word], wordCosts[word]);
+      mark(this.#besideWord[word], wordCosts[word] + COST.surroundings);
+    }
+    this.#hits.set(wordCosts, { ids, costs });
+    return { ids, costs };
+  }
+
+  /** Most names are ruled out by these few numbers, without a look at their words. */
+  #matchByWords(phrase, budget, offer) {
+    const { terms } = phrase;
+    const required = terms.filter(({ optional }) => !optional);
+    const hits = (required.length > 0 ? required : terms).map((term) => this.#hitsOf(term));
+    const [names, wordCounts] = [this.#names, this.#wordCounts];
+    let limit = budget();
+    for (const id of least(hits, ({ ids }) => ids.length).ids) {
+      let hundredths = 0;
+      for (let i = 0; i < hits.length; i++) hundredths += hits[i].costs[id];
+      const untyped = Math.min(wordCounts[id] - terms.length, 4);
+      const atLeast =
+        hundredths / 100 + (untyped > 0 ? COST.onlyTheStart + untyped * COST.untypedWord : 0);
+      if (hundredths >= NO_HIT || atLeast >= limit) continue;
+      offer(names[id], costByWords(phrase, names[id], limit));
+      limit = budget();
+    }
+  }
+
+  #matchByLetters(phrase, budget, offer) {
+    const { key, terms, endsInNumber } = phrase;
+    if (key.length < 3 || budget() <= COST.spacing) return;
+    const mustBeWhole = (cost) =>
+      endsInNumber || key.length < 5 || budget() <= cost + COST.unfinishedWord + COST.onlyTheStart;
+    const visit = (name) => offer(name, costByLetters(phrase, name, budget()));
+    this.#sorted.visit(key, mustBeWhole(COST.spacing), visit);
+    if (budget() <= COST.typo) return;
+    this.#sorted.visitTypos(key, mustBeWhole(COST.typo), visit);
+    for (const ending of terms.length === 1 ? [1, 2, 3] : []) {
+      this.#sorted.visit(key.slice(0, -ending), true, (name) =>
+        offer(name, costByEnding(phrase, name)),
+      );
+    }
   }
 
   /**
@@ -66,27 +119,8 @@ export class NameIndex {
    * `budget()` is the cost from which a match is of no use.
    */
   match(phrase, budget, visit) {
-    const names = this.#names;
-    const offer = (name, cost) => cost < budget() && visit(name.thing, cost, name);
-
-    const seen = new Uint8Array(names.length);
-    for (const list of this.#listsToRead(phrase.terms)) {
-      for (const id of list) {
-        if (seen[id]) continue;
-        seen[id] = 1;
-        offer(names[id], costByWords(phrase, names[id], budget()));
-      }
-    }
-
-    const { key, terms } = phrase;
-    if (key.length < 3) return;
-    const [startBits, allBits] = [this.#startBits, this.#allBits];
-    const [start, all] = [letterBits(key.slice(0, START_LETTERS)), letterBits(key)];
-    for (let id = 0; id < names.length; id++) {
-      if (!couldBeTypo(start, startBits[id])) continue;
-      const name = names[id];
-      if (couldBeTypo(all, allBits[id])) offer(name, costByLetters(phrase, name, budget()));
-      if (terms.length === 1) offer(name, costByEnding(phrase, name));
-    }
+    const offer = (name, cost) => cost < budget() && visit(name.thing, cost + name.cost, name);
+    this.#matchByWords(phrase, budget, offer);
+    this.#matchByLetters(phrase, budget, offer);
   }
 }

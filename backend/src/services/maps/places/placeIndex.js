@@ -54,6 +54,8 @@ export async function indexPlaces(stored, roadIndex) {
   await inTurns(named, (place) => placeNames.add(place));
   const streets = await streetsByName(places, houses);
   await inTurns(streets, (street) => streetNames.add(street));
+  placeNames.finish();
+  streetNames.finish();
   regionKeys();
 
   const localityOf = localityFinder(places);

@@ -1,5 +1,6 @@
 import { OFTEN_UNMAPPED } from './abbreviations.js';
 import { compassOfAll } from './compass.js';
+import { COST } from './costs.js';
 import { keyOfTokens, tokensOf } from './tokens.js';
 import { isNumber } from './words.js';
 
@@ -53,12 +54,13 @@ export class Query {
 
   #matchStreets(from, to) {
     const tokens = this.tokens.slice(from, to);
-    if (tokens.length === 0 || tokens[0].part !== tokens.at(-1).part) return [];
     const found = new Map();
+    let budget = STREET_BUDGET;
     const visit = (street, cost, { compass }) => {
+      budget = Math.min(budget, cost + COST.typo + COST.onlyTheStart);
       if (!(found.get(street)?.cost <= cost)) found.set(street, { street, cost, compass });
     };
-    this.index.streetNames.match(this.phraseOf(tokens), () => STREET_BUDGET, visit);
+    this.index.streetNames.match(this.phraseOf(tokens), () => budget, visit);
     return [...found.values()].sort((a, b) => a.cost - b.cost);
   }
 }

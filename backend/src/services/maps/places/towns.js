@@ -1,7 +1,12 @@
 import { groupBy } from './streets.js';
 import { inLatin, keyOf, leftAfterTypo, spellOut, wordsOf } from './words.js';
 
-const spaced = (text = '') => ` ${wordsOf(text).join(' ')} `;
+// Many places share a second line, and each is compared with every town that is typed.
+const spacedTexts = new Map();
+function spaced(text = '') {
+  if (!spacedTexts.has(text)) spacedTexts.set(text, ` ${wordsOf(text).join(' ')} `);
+  return spacedTexts.get(text);
+}
 
 /** Whether a text, such as a place's second line, has a town's name or a postcode in it. */
 export const mentions = (text, { words }) => spaced(text).includes(words);

@@ -16,15 +16,19 @@ function plainDigit(digit) {
   return zero ? `${code - zero}` : digit;
 }
 
-/** The words of a name or query without case or accents. "12b" is two words, like "12 B". */
-export const wordsOf = (text) =>
+const folded = (text) =>
   text
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(SPECIAL, (letter) => PLAIN[letter])
-    .replace(/(?![0-9])\p{Nd}/gu, plainDigit)
-    .match(/\d+|[\p{L}\p{M}]+/gu) ?? [];
+    .replace(/(?![0-9])\p{Nd}/gu, plainDigit);
+
+/** The words of a name or query without case or accents. "12b" is two words, like "12 B". */
+export const wordsOf = (text) =>
+  (/[^ -~]/.test(text)
+    ? folded(text).match(/\d+|[\p{L}\p{M}]+/gu)
+    : text.toLowerCase().match(/\d+|[a-z]+/g)) ?? [];
 
 /** Equal for two spellings of one name. */
 export const keyOf = (text) => wordsOf(text).join('');
