@@ -32,13 +32,20 @@ function answerTo({ line, ...call }) {
   return typeof answer === 'function' ? answer({ ...call, params: match(pattern, line) }) : answer;
 }
 
+function privateQueryIn(headers) {
+  const pairs = [...new URLSearchParams(headers['X-Private-Query'])];
+  return Object.fromEntries(
+    pairs.map(([name, text]) => [name, name === 'q' ? text : Number(text)]),
+  );
+}
+
 const aborted = (signal) =>
   new Promise((resolve) => signal.addEventListener('abort', () => resolve(NO_CONNECTION)));
 
 client.defaults.adapter = async ({ method, url, params, data, headers, signal }) => {
   const call = {
     line: `${method.toUpperCase()} ${url}`,
-    query: params ?? {},
+    query: { ...params, ...privateQueryIn(headers) },
     body: typeof data === 'string' ? JSON.parse(data) : data,
     headers,
   };

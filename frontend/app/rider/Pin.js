@@ -3,12 +3,13 @@ import { endIn, usePlanning } from './places/usePlanning';
 
 export function Pin({ route }) {
   const end = endIn(route);
-  const { plan, ...planned } = usePlanning();
+  const { plan, pinDraft, ...planned } = usePlanning();
   return (
     <PinPicker
       end={end}
       near={planned[end] ?? planned.pickup ?? planned.position ?? planned.drop}
-      typed={route.params?.label}
+      draft={pinDraft}
+      current={planned[end]}
       onPick={(place) => plan({ [end]: place })}
     />
   );

@@ -17,13 +17,13 @@ function OtherEnd({ end, name, label, onPress }) {
 
 export function Search({ navigation, route }) {
   const end = endIn(route);
-  const { pickup, drop, position, canLocate, plan } = usePlanning();
+  const { pickup, drop, position, canLocate, plan, openPin } = usePlanning();
   const switchTo = (field) => () => navigation.setParams({ field });
   const shared = {
     end,
     title: 'Plan your ride',
     onPick: (place) => plan({ [end]: place }),
-    onPin: (label) => navigation.navigate('Pin', { field: end, ...(label && { label }) }),
+    onPin: (draft) => openPin(end, draft),
   };
 
   if (end === 'drop') {

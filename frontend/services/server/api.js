@@ -40,8 +40,16 @@ async function send(config) {
   }
 }
 
+/** Proxies log URLs, so positions and what the rider searches for travel in a header. */
+function asPrivateQuery(params) {
+  const pairs = Object.entries(params)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  return { 'X-Private-Query': pairs.join('&') };
+}
+
 /** Resolves to the resource, or throws a plain `{ status?, code, message }` fit for a toast. */
-export async function request({ url, method = 'GET', body, params, token: given }) {
+export async function request({ url, method = 'GET', body, params, privateParams, token: given }) {
   const token = given ?? (await readToken());
   const authorization = token ? { Authorization: `Bearer ${token}` } : {};
   const { status, data, headers } = await send({
@@ -49,7 +57,7 @@ export async function request({ url, method = 'GET', body, params, token: given 
     method,
     params,
     data: body,
-    headers: authorization,
+    headers: { ...authorization, ...(privateParams && asPrivateQuery(privateParams)) },
   });
   noteAnswerTime(Number(headers['x-server-time']));
   if (status < 300) return data === '' ? null : data;

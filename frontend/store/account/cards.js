@@ -7,7 +7,9 @@ const changingCards = (build, query) => build.mutation({ query, invalidatesTags:
 
 /** The co-op that serves the phone's position, else the person's own, else the first. */
 async function fetchLikelyCoopId(position, { getState }, _options, get) {
-  const here = position && (await get({ url: '/coverage', params: position }));
+  const here =
+    position &&
+    (await get({ url: '/coverage', privateParams: { lat: position.lat, lng: position.lng } }));
   if (here?.error) return here;
   const known = here?.data.coop?.id ?? selectUser(getState())?.coopId;
   if (known) return { data: known };

@@ -5,11 +5,11 @@ export const { useSearchPlacesQuery, usePlaceAtQuery, useRecentPlacesQuery } = a
     searchPlaces: build.query({
       query: ({ text, near }) => ({
         url: '/places',
-        params: { q: text, lat: near?.lat, lng: near?.lng },
+        privateParams: { q: text, lat: near?.lat, lng: near?.lng },
       }),
     }),
     placeAt: build.query({
-      query: ({ lat, lng }) => ({ url: '/places/at', params: { lat, lng } }),
+      query: ({ lat, lng }) => ({ url: '/places/at', privateParams: { lat, lng } }),
     }),
     recentPlaces: build.query({ query: () => '/places/recent', providesTags: ['RecentPlaces'] }),
   }),

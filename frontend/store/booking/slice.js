@@ -3,9 +3,9 @@ import { isActive } from '../../../common/rides.js';
 import { rideReceived } from '../ride/slice';
 
 /** A `pickup` of null means wherever the rider is. A `note` of null is the pickup's own, if any. */
-const NOTHING_PLANNED = { pickup: null, drop: null, note: null };
+const NOTHING_PLANNED = { pickup: null, drop: null, note: null, pinDraft: {} };
 
-const bare = (place) => place && { lat: place.lat, lng: place.lng, label: place.label };
+const bare = ({ lat, lng, label, note }) => ({ lat, lng, label, ...(note && { note }) });
 
 const slice = createSlice({
   name: 'booking',
@@ -13,9 +13,13 @@ const slice = createSlice({
   reducers: {
     /** Sets `pickup`, `drop` or both. */
     tripPlanned(state, { payload: ends }) {
-      for (const [end, place] of Object.entries(ends)) state[end] = bare(place);
+      for (const [end, place] of Object.entries(ends)) state[end] = place && bare(place);
       // A flat that was typed with the new pickup must not be hidden by an earlier note.
       if (ends.pickup?.note) state.note = null;
+    },
+    /** What search hands to the pin's screen. A route's parameters would show in a browser's URL. */
+    pinDrafted(state, { payload: draft }) {
+      state.pinDraft = draft;
     },
     noteWritten(state, { payload: note }) {
       state.note = note;
@@ -28,7 +32,7 @@ const slice = createSlice({
 });
 
 export const bookingReducer = slice.reducer;
-export const { tripPlanned, noteWritten } = slice.actions;
+export const { tripPlanned, pinDrafted, noteWritten } = slice.actions;
 
 export const selectBooking = (state) => state.booking;
 export const selectNote = ({ booking }) => booking.note ?? booking.pickup?.note ?? '';

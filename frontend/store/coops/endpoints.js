@@ -29,7 +29,7 @@ export const { useCoopsQuery, useCoopQuery, useCoverageQuery, useNearbyCoopsQuer
       coop: build.query({ query: (id) => `/coops/${id}`, providesTags: ['Coops'] }),
       nearbyCoops: build.query({ queryFn: fetchNearbyCoops }),
       coverage: build.query({
-        query: ({ lat, lng }) => ({ url: '/coverage', params: { lat, lng } }),
+        query: ({ lat, lng }) => ({ url: '/coverage', privateParams: { lat, lng } }),
       }),
     }),
   });

@@ -6,15 +6,6 @@ import { PlaceSearch } from './PlaceSearch';
 export function PlacePicker({ title, near, pinAt, onPick, onClose }) {
   const [pin, setPin] = useState(null);
   const shared = { end: 'drop', onPick };
-  if (pin)
-    return <PinPicker {...shared} near={pinAt} typed={pin.typed} onClose={() => setPin(null)} />;
-  return (
-    <PlaceSearch
-      {...shared}
-      near={near}
-      title={title}
-      onPin={(typed) => setPin({ typed })}
-      onClose={onClose}
-    />
-  );
+  if (pin) return <PinPicker {...shared} near={pinAt} draft={pin} onClose={() => setPin(null)} />;
+  return <PlaceSearch {...shared} near={near} title={title} onPin={setPin} onClose={onClose} />;
 }

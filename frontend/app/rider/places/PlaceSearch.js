@@ -13,10 +13,12 @@ import {
   useEdges,
 } from '../../../components/kit';
 import { useSteadyPoint } from '../../../hooks/useSteadyPoint';
+import { isRefusal } from '../../../services/server/api';
 import { useRecentPlacesQuery } from '../../../store/booking/places';
 import { space } from '../../../theme';
+import { pinFor, placeFor } from './chosenPlace';
 import { PlaceRows } from './PlaceRows';
-import { usePlaceSearch } from './usePlaceSearch';
+import { useFirstResult, usePlaceSearch } from './usePlaceSearch';
 
 const FIELDS = {
   pickup: { label: 'Search for a pickup', placeholder: 'Pick up where?' },
@@ -36,16 +38,28 @@ function RecentPlaces({ near, onPick }) {
   );
 }
 
+function SearchTrouble({ error, onRetry }) {
+  if (isRefusal(error)) {
+    return (
+      <Notice tone="neutral" title="That cannot be searched for">
+        {error.message}
+      </Notice>
+    );
+  }
+  return (
+    <Notice tone="warning" title={error.message} action={{ title: 'Retry', onPress: onRetry }}>
+      Search is not answering. You can still set the place on the map.
+    </Notice>
+  );
+}
+
 function Matches({ text, search, near, onPick, onPin }) {
   const { places, searching, error, retry } = search;
   const nothingFound = !searching && places.length === 0;
+  const pin = pinFor(text, places);
   return (
     <>
-      {error && (
-        <Notice tone="warning" title={error.message} action={{ title: 'Retry', onPress: retry }}>
-          Search is not answering. You can still set the place on the map.
-        </Notice>
-      )}
+      {error && <SearchTrouble error={error} onRetry={retry} />}
       {nothingFound && !error && (
         <Notice tone="neutral" title="No place found">
           Check the spelling, or set the place on the map.
@@ -54,8 +68,8 @@ function Matches({ text, search, near, onPick, onPin }) {
       <PlaceRows places={places} near={near} icon="location-outline" onPick={onPick} />
       <ListRow
         icon="map-outline"
-        title={nothingFound ? `Set “${text}” on the map` : 'Set on the map'}
-        onPress={() => onPin(nothingFound ? text : undefined)}
+        title={nothingFound && pin.label ? `Set “${text}” on the map` : 'Set on the map'}
+        onPress={() => onPin(pin)}
       />
     </>
   );
@@ -63,19 +77,23 @@ function Matches({ text, search, near, onPick, onPin }) {
 
 /**
  * Type-ahead for one `end` of a trip. `above` and `below` go round the field, `shortcuts` first in
- * the list. `onPin` gets the typed text when that found nothing, to label the pin with.
+ * the list. `onPin` gets a draft for `PinPicker`, also for a house whose position is an estimate.
  */
 export function PlaceSearch({ end, title, near: origin, above, below, shortcuts, ...handlers }) {
-  const { onPick, onPin, onClose } = handlers;
+  const { onPin, onClose } = handlers;
   const [typed, setTyped] = useState('');
   const text = typed.trim();
   const near = useSteadyPoint(origin);
   const search = usePlaceSearch(text, near);
   const { bottom } = useEdges();
 
-  function pickFirst() {
-    if (!search.searching && search.places.length > 0) onPick(search.places[0]);
+  function onPick(found) {
+    const { lat, lng, ...words } = placeFor(end, found);
+    if (found.approximate) onPin({ ...words, at: { lat, lng }, approximate: true });
+    else handlers.onPick({ ...words, lat, lng });
   }
+
+  const pickFirst = useFirstResult(text, search, onPick);
 
   const clear = (
     <IconButton
@@ -118,7 +136,7 @@ export function PlaceSearch({ end, title, near: origin, above, below, shortcuts,
         ) : (
           <>
             {shortcuts}
-            <ListRow icon="map-outline" title="Set on the map" onPress={() => onPin()} />
+            <ListRow icon="map-outline" title="Set on the map" onPress={() => onPin({})} />
             <RecentPlaces near={near} onPick={onPick} />
           </>
         )}

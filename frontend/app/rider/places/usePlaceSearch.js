@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useRef } from 'react';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useSearchPlacesQuery } from '../../../store/booking/places';
 
@@ -18,5 +19,23 @@ export function usePlaceSearch(text, near) {
     searching,
     error,
     retry: () => query.refetch(),
+  };
+}
+
+/** Returns what the keyboard's search key does: it picks the first result, once that has come. */
+export function useFirstResult(text, { places, searching }, onPick) {
+  const awaited = useRef(null);
+
+  function settle() {
+    if (awaited.current === text && searching) return;
+    const stillWanted = awaited.current === text;
+    awaited.current = null;
+    if (stillWanted && places.length > 0) onPick(places[0]);
+  }
+  useEffect(settle);
+
+  return () => {
+    awaited.current = text;
+    settle();
   };
 }

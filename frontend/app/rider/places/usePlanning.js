@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocationState, useMyPosition } from '../../../hooks/useMyPosition';
 import { getLocationState, pickupTroubleOf } from '../../../services/location';
-import { selectBooking, tripPlanned } from '../../../store/booking/slice';
+import { pinDrafted, selectBooking, tripPlanned } from '../../../store/booking/slice';
 
 const OFF = 'Location is off';
 const NOT_ALLOWED = { reason: OFF, remedy: 'Allow it in your settings, or type your pickup.' };
@@ -48,5 +48,10 @@ export function usePlanning() {
     else open('Quote');
   }
 
-  return { ...booking, position, canLocate, trouble, requestLocation, plan };
+  function openPin(end, draft) {
+    dispatch(pinDrafted(draft));
+    navigation.navigate('Pin', { field: end });
+  }
+
+  return { ...booking, position, canLocate, trouble, requestLocation, plan, openPin };
 }
