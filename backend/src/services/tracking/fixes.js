@@ -6,7 +6,7 @@ const LEAP_ALLOWANCE_METRES = 1000;
 /** After this many leaps in a row, it was the position before them that was wrong. */
 const MAX_LEAPS = 4;
 
-/** A ping on the server's clock. The phone's is off by its sending time less our arrival time. */
+/** Puts a ping on the server's clock, by comparing when the phone sent it with when it arrived. */
 export function toFix(ping, batchSentAt, now) {
   const sentAt = batchSentAt ?? ping.sentAt;
   return {
@@ -20,7 +20,7 @@ export function toFix(ping, batchSentAt, now) {
   };
 }
 
-/** What a receiver reports before it has found itself. */
+/** Some GPS receivers report 0, 0 until they know where they are. */
 export const isNullIsland = ({ lat, lng }) => lat === 0 && lng === 0;
 
 /** Whether the fix should become the driver's position. It counts leaps on `driver`. */

@@ -10,7 +10,7 @@ import { readDriver } from './readDriver.js';
 
 const DRIVER_CHANGED = 'driver-changed';
 const FORGET_AFTER_MS = 5 * MINUTE;
-/** Ignored pings reach no write that would notice a change, so their driver is read again. */
+/** While a driver's pings are being ignored, we check this often whether they have come online. */
 const RECHECK_IGNORED_MS = 2 * SECOND;
 const REPLAN_AFTER_FAILURE_MS = 15 * SECOND;
 const REPLAN_AFTER_MS = 3 * SECOND;
@@ -40,7 +40,7 @@ export function createTracker(ctx, { onIdleMoved }) {
     if (stored && !(driver.last?.ts >= stored.ts)) driver.last = stored;
     if (liveRoute?.id !== driver.leg?.routeId) driver.leg = liveRoute ? openLeg(liveRoute) : null;
     driver.ride = ride;
-    driver.counts = Boolean(ride || (profile?.online && profile.status === 'approved'));
+    driver.isWorking = Boolean(ride || (profile?.online && profile.status === 'approved'));
     driver.readAt = ctx.clock.now();
     driver.replanAt = 0;
   }
@@ -48,7 +48,7 @@ export function createTracker(ctx, { onIdleMoved }) {
   function remembered(id, now) {
     if (!drivers.has(id)) drivers.set(id, { id, leaps: 0, leg: null });
     const driver = drivers.get(id);
-    if (!driver.counts && now - driver.readAt > RECHECK_IGNORED_MS) driver.isCurrent = false;
+    if (!driver.isWorking && now - driver.readAt > RECHECK_IGNORED_MS) driver.isCurrent = false;
     driver.usedAt = now;
     return driver;
   }
@@ -102,7 +102,7 @@ export function createTracker(ctx, { onIdleMoved }) {
   }
 
   function take(driver, pings, sentAt, now) {
-    if (!driver.counts) return undefined;
+    if (!driver.isWorking) return undefined;
 
     const before = driver.last;
     const fixes = pings.map((ping) => toFix(ping, sentAt, now)).sort((a, b) => a.ts - b.ts);
