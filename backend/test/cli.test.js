@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { existsSync, watch } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { DEMO_AREA, writeDemoMap } from '../src/seeds/demoMap.js';
 import { apply } from './support/coops.js';
@@ -25,7 +26,9 @@ const EAST = {
 const { launch, path, run, serve, succeed } = useOperator();
 
 beforeAll(async () => {
-  await writeTinyTown(path('town.osm.pbf'));
+  await writeTinyTown(path('town.osm.pbf'), ({ addWay }) =>
+    addWay(TOWN.corners(0, 0, 7000, 4000), { boundary: 'administrative', name: 'West End' }),
+  );
   await writeDemoMap(path('city.osm.pbf'));
   const areas = {
     west: TOWN.area(0, 0, 15_000, 4000),
@@ -43,6 +46,9 @@ describe('before anything is opened', () => {
     [creation({ 'per-km': '1.205' }), /^--per-km 1.205: .*Type 1205 or 1.2\d\.\n$/],
     [creation({ 'min-fare': '999999999' }), /^--min-fare 999999999: That amount is too large.\n$/],
     [creation({ area: 'nowhere.geojson' }), /^The area nowhere.geojson does not exist\. .*\n$/],
+    [creation({ area: 'West Ned' }), /“West Ned” is neither a file nor .*\n {2}West End\n$/],
+    [creation({ reach: 'far' }), /^--reach far: Give kilometres.*\n$/],
+    [['demo', '--area', 'West End'], /give both --map and --area/],
     [['coop', 'create', '--name', 'Half'], /required option '--area <file-or-name>'/],
     [['serve'], /^Set TLS_CERT.*\nSet SMTP_URL.*\nSet PAYMENT_PROCESSOR.*\n$/],
   ])('mistake %# ends with its cause alone', async (args, message) => {
@@ -154,3 +160,24 @@ test.runIf(onPostgres)(
     await bo.heard('account', ({ driver }) => driver.status === 'approved');
   },
 );
+
+test('set-area takes a boundary by name, and says how much of the map it kept', async () => {
+  const options = ['--coop', 'Tiny Town', '--area', 'west end', '--map', 'town.osm.pbf'];
+  expect(await succeed('coop', 'set-area', ...options, '--reach', '3 km')).toMatch(
+    /Area: West End, 28 km²[^]*Kept the area and 3 km around it/,
+  );
+});
+
+test('a damaged map is named by coop list and by serve, which starts, and set-map mends it', async () => {
+  const [, folder] = /map +(.*)/.exec(await succeed('coop', 'list'));
+  await rm(resolve(path(), folder, 'graph'), { recursive: true });
+  expect(await succeed('coop', 'list')).toMatch(/STOPPED .*graph is missing.*set-map/);
+  const { child, ended } = await serve();
+  child.kill('SIGTERM');
+  expect((await ended).stdout).toMatch(/Not serving Tiny Town\. .*graph is missing/);
+
+  expect(await succeed('coop', 'set-map', '--coop', 'Tiny Town', '--map', 'town.osm.pbf')).toMatch(
+    /replaced, because graph is missing\.\nImported/,
+  );
+  expect(existsSync(resolve(path(), folder, 'graph'))).toBe(true);
+});

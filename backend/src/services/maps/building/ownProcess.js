@@ -22,7 +22,8 @@ function killGroup({ pid }) {
   try {
     process.kill(-pid, 'SIGKILL');
   } catch (error) {
-    if (error.code !== 'ESRCH') throw error;
+    // It has ended already, which macOS may report as EPERM.
+    if (!['ESRCH', 'EPERM'].includes(error.code)) throw error;
   }
 }
 
