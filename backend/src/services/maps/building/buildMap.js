@@ -13,6 +13,9 @@ import { prepareGraph } from '../routing/buildGraph.js';
 import { writeTiles } from '../tiles.js';
 import { MemoryBudget } from './memoryBudget.js';
 
+/** Building the graph beside the rest is quicker, but on a large map their memory would add up. */
+const MOST_ROADS_SIDE_BY_SIDE = 150_000;
+
 const NO_ROADS =
   'has no roads for cars. It may be a filtered or unfinished download: get a complete extract.';
 
@@ -26,7 +29,7 @@ async function writePlacesAndTiles(folder, extract, roads, report) {
   await writeTiles(folder, extract, roads, places, (share) =>
     report('Drawing the map', 0.65 + 0.2 * share),
   );
-  report('Building routes', 0.85);
+  report('Finishing', 0.85);
 
   const count = (...kinds) => places.filter(({ kind }) => kinds.includes(kind)).length;
   return {
@@ -56,8 +59,13 @@ export async function buildMap({ file, folder, area, reachKm, isWhole, heapMb },
   report('Preparing roads', 0.35);
   await mkdir(folder, { recursive: true });
   const buildGraph = await prepareGraph(extract, folder);
+  const buildingGraph = buildGraph();
+  if (roads.length > MOST_ROADS_SIDE_BY_SIDE) {
+    report('Building routes', 0.4);
+    await buildingGraph;
+  }
   const [, summary] = await Promise.all([
-    buildGraph(),
+    buildingGraph,
     writePlacesAndTiles(folder, extract, roads, report),
   ]);
   const bounds = boundsOf(roads.flatMap(({ line }) => line));
