@@ -17,3 +17,16 @@ test.each(LANDMARKS)(
     }
   },
 );
+
+test.each([
+  ['centralstationen', 'Central Station'],
+  ['Nya Ullevi', 'Ullevi'],
+  ['2:a långgatan', 'Andra Långgatan'],
+  ['Mölndalsvägen 3', 'Mölndalsvägen 3'],
+])('"%s" finds %s', async (text, label) => {
+  expect((await map.search(text, { near: LANDMARKS[0] }))[0].label).toBe(label);
+});
+
+test('a pin above the Göta tunnel is not named after it', async () => {
+  expect((await map.nameAt({ lat: 57.7108, lng: 11.966 })).label).not.toMatch(/tunnel|Götaleden/i);
+});

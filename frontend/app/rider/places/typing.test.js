@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { bodiesOf, searchFor, standInServedTown } from '../../../test/booking';
+import { bodiesOf, moveMapTo, searchFor, standInServedTown } from '../../../test/booking';
 import { PLACES } from '../../../test/fixtures';
 import { advance, press } from '../../../test/render';
 import { renderApp } from '../../../test/renderApp';
@@ -25,12 +25,6 @@ async function searchPickup(text) {
   await press(/City Park/);
   await press(/^Pickup:/);
   await searchFor(text);
-}
-
-async function moveMapTo({ lat, lng }) {
-  const region = { latitude: lat, longitude: lng, latitudeDelta: 0.01, longitudeDelta: 0.01 };
-  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', region, { isGesture: true });
-  await advance(100);
 }
 
 async function quotedTrip() {

@@ -27,7 +27,7 @@ export const COST = {
   nameBeforeMore: 0.05,
   notStreet: 0.04,
   // Unknown words right beside a name may be the rest of another name.
-  wordBesideName: 0.25,
+  wordBesideName: 0.5,
   neighbouringTown: 0.12,
   otherTown: 0.6,
   otherPostcode: 0.15,
@@ -41,6 +41,7 @@ export const COST = {
   anywhereOnStreet: 0.07,
   estimateOnDoubtfulStreet: 0.1,
   unlikelyStretch: 0.2,
+  sameDigits: 0.1,
   otherLetter: 0.2,
   longerNumber: 0.35,
 

@@ -13,13 +13,15 @@ import { isNumber, wordSet } from './words.js';
 const NUMBER_WORDS = wordSet('no nr nro n num number numero д дом');
 const SUFFIX_WORDS = wordSet('bis ter quater hs корп корпус стр строение');
 const MAX_NUMBER_WORDS = 7;
+const MAX_NUMBERS_TRIED = 5;
 const MAX_STREETS_ESTIMATED = 3;
 const ON_STREET_METRES = 300;
 const SAME_TOWN_METRES = 3000;
 
+const digitsOf = (number) => number.replace(/\D/g, '');
 const isLetter = (token) => token && !isNumber(token.word) && token.word.length === 1;
 const isSuffix = (token) =>
-  token && (isLetter(token) || isNumber(token.word) || SUFFIX_WORDS.has(token.word));
+  token && (token.word.length <= 2 || isNumber(token.word) || SUFFIX_WORDS.has(token.word));
 
 /**
  * Each way to find a street's name beside the number at `at`. The name is the tokens from `from` up
@@ -89,7 +91,9 @@ class AddressReading {
     const { tokens, at, numberEnd } = this;
     const suffix = at + 1 < numberEnd && tokens[at + 1];
     const hasFlat =
-      at + 2 < numberEnd && tokens[at + 2].part === suffix.part && tokens[at + 2].word.length < 4;
+      at + 2 < numberEnd &&
+      tokens[at + 2].part === suffix.part &&
+      /^\d{1,3}$/.test(tokens[at + 2].word);
     const isOwn =
       suffix &&
       ((isLetter(suffix) && !suffix.before && !hasFlat) || /^(bis|ter)$/.test(suffix.word));
@@ -117,8 +121,10 @@ class AddressReading {
     const isUnfinished = end === this.tokens.length;
     for (const { value, house } of numbered) {
       const isLonger = isUnfinished && house.number.startsWith(key);
-      if (value === this.value) this.#offer(house, cost + COST.otherLetter, this.at + 1);
-      else if (isLonger) this.#offer(house, cost + COST.longerNumber, end);
+      if (value === this.value) {
+        const isAlike = digitsOf(house.number) === digitsOf(key);
+        this.#offer(house, cost + (isAlike ? COST.sameDigits : COST.otherLetter), this.at + 1);
+      } else if (isLonger) this.#offer(house, cost + COST.longerNumber, end);
     }
   }
 
@@ -187,9 +193,12 @@ export function spotOn(stretch, remainder, { near, index }) {
 export function findAddresses(query, ranking) {
   const { tokens } = query;
   const readings = [];
-  for (const [at, { word, ordinal }] of tokens.entries()) {
-    const isFlat = FLAT_WORDS.has(tokens[at - 1]?.word) && tokens[at - 1].part === tokens[at].part;
-    if (!isNumber(word) || ordinal || word.length > 5 || isFlat) continue;
+  const mayBeHouse = (at) => {
+    const { word, ordinal, part } = tokens[at];
+    const isFlat = FLAT_WORDS.has(tokens[at - 1]?.word) && tokens[at - 1].part === part;
+    return isNumber(word) && !ordinal && word.length <= 5 && !isFlat;
+  };
+  for (const at of [...tokens.keys()].filter(mayBeHouse).slice(0, MAX_NUMBERS_TRIED)) {
     for (const layout of layoutsAround(tokens, at)) {
       const streets = query.streetsAt(layout.from, layout.to);
       if (streets.length > 0) readings.push({ layout, streets });

@@ -67,6 +67,8 @@ export function findCorners(query, ranking, { unjoined = false } = {}) {
         const remainder = new Remainder(query, 0, to);
         const total = cost + (remainder.looseAfter ? COST.wordBesideName : 0);
         offerCorners(query, ranking, [firsts, seconds], remainder, total);
+        // Two whole names that do not meet are no reason to try the start of one.
+        if (seconds[0].cost < COST.notAsWritten) break;
       }
     }
   }

@@ -36,7 +36,8 @@ export function findNamesInAddress(query, ranking) {
   for (const end of ends.slice(0, 3)) {
     if (end === 1 && isNumber(tokens[0].word)) continue;
     const remainder = new Remainder(query, 0, end);
-    const extra = COST.nameBeforeMore + remainder.unexplainedNumbers * COST.extraWord;
+    const extra =
+      COST.nameBeforeMore + (remainder.unexplainedNumbers + remainder.looseAfter) * COST.extraWord;
     // Names that match much worse than the best are not worth placing in their towns.
     let worst = COST.typo + COST.notTheStart;
     const budget = () => Math.min(ranking.budget() - extra - remainder.cost, worst);

@@ -4,7 +4,8 @@ import { COST } from './costs.js';
 import { keyOfTokens, tokensOf } from './tokens.js';
 import { isNumber } from './words.js';
 
-const MAX_TOKENS = 32;
+// As many as fit in the longest search.
+const MAX_TOKENS = 100;
 export const MAX_STREET_WORDS = 7;
 // A street that matches worse than this has more than a typo wrong with it.
 const STREET_BUDGET = 0.8;

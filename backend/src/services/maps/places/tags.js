@@ -80,6 +80,8 @@ function typesOf(tags, type) {
     type,
     ...REFINING_KEYS.flatMap((key) => tags[key]?.split(';') ?? []),
     ...VEHICLES.filter((vehicle) => tags[vehicle] === 'yes'),
+    // Some maps have a metro's platforms but not the stations around them.
+    ...(tags.subway === 'yes' ? ['station'] : []),
     ...(isTrain ? ['station', 'train'] : []),
   ];
   return [...new Set(types)].filter((it) => it !== 'yes' && it !== 'no');
