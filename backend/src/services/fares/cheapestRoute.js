@@ -1,7 +1,8 @@
 import { least, min } from 'd3-array';
 
 // A `search` is `{ map, driving, costOf(route), secondsPerKm }`: the co-op's rules of the road, what
-// a route costs, and how many seconds of driving cost as much as a km.
+// a route costs, and how many seconds of driving cost as much as a km. With `allowedSeconds`, no
+// route within that time is too slow.
 
 /** A sensible route takes at most a quarter longer than the quickest, or two minutes if that is more. */
 const MUCH_SLOWER = { share: 1.25, seconds: 120 };
@@ -17,7 +18,8 @@ export const weigh = ({ costOf }, route) => costOf(route) * (route.hasToll ? TOL
 export const nullIfNoRoute = (error) => (error.code === 'no_route' ? null : Promise.reject(error));
 
 /** Valhalla's quickest route and its thriftiest, and if that is too slow, some in between. */
-async function sensibleRoutes({ map, driving, secondsPerKm, costOf }, from, to, options) {
+async function sensibleRoutes(search, from, to, options) {
+  const { map, driving, secondsPerKm, costOf, allowedSeconds = 0 } = search;
   const find = async (...wishes) =>
     (
       await Promise.all(
@@ -25,7 +27,8 @@ async function sensibleRoutes({ map, driving, secondsPerKm, costOf }, from, to, 
       )
     ).flat();
   const routes = await (secondsPerKm > 0 ? find({}, { secondsPerKm }) : find({}));
-  const isSensible = ({ seconds }) => seconds <= sensibleSeconds(min(routes, (it) => it.seconds));
+  const isSensible = ({ seconds }) =>
+    seconds <= Math.max(allowedSeconds, sensibleSeconds(min(routes, (it) => it.seconds)));
   if (!isSensible(least(routes, costOf))) {
     const compromises = [3, 6, 12, 24].map((part) => ({
       secondsPerKm: secondsPerKm / part,
@@ -44,7 +47,8 @@ async function sensibleRoutes({ map, driving, secondsPerKm, costOf }, from, to, 
 export async function cheapestRoute(search, from, to, options) {
   const best = (routes) => least(routes, (route) => weigh(search, route));
   const routes = await sensibleRoutes(search, from, to, options);
-  if (!best(routes).hasToll) return best(routes);
+  // A route with no toll need not keep up with one that has.
+  if (!routes.some(({ hasToll }) => hasToll)) return best(routes);
   const avoiding = { ...options, avoidTolls: true };
   const tollFree = await sensibleRoutes(search, from, to, avoiding).catch(nullIfNoRoute);
   return best([...(tollFree ?? []), ...routes]);

@@ -1,6 +1,6 @@
 import { least } from 'd3-array';
 import { decodeLine, pointAt } from '../../../../common/routeLine.js';
-import { cheapestRoute, nullIfNoRoute, weigh } from './cheapestRoute.js';
+import { cheapestRoute, nullIfNoRoute, sensibleSeconds, weigh } from './cheapestRoute.js';
 
 // One-way and divided roads can make the nearest kerb a costly one. Routing from each kerb in turn
 // would be slow, so one search scouts from all the roads around both places at once. It knows
@@ -54,6 +54,7 @@ export async function cheapestTrip(search, start, end, options) {
   ]);
   const scouted = anyWay?.hasToll && !fromDoor.hasToll ? await scout(true) : anyWay;
 
+  const onFoot = { ...search, allowedSeconds: sensibleSeconds(fromDoor.quickestSeconds) };
   let best = fromDoor;
   for (const stretch of STRETCHES_METRES) {
     if (!scouted || !(shareSaved(search, best, scouted) > WORTH.aLook)) break;
@@ -62,7 +63,7 @@ export async function cheapestTrip(search, start, end, options) {
       bestKerb(search, scouted, end, { atStart: false, stretch }),
     ]);
     if (from === start.door && to === end.door) continue;
-    const walked = await cheapestRoute(search, from, to, options).catch(nullIfNoRoute);
+    const walked = await cheapestRoute(onFoot, from, to, options).catch(nullIfNoRoute);
     if (walked) best = least([best, walked], (route) => weigh(search, route));
   }
   return shareSaved(search, fromDoor, best) > WORTH.aWalk ? best : fromDoor;
