@@ -24,8 +24,8 @@ async function expectQuoteAt(page, { baseFare, perKm, perMin, minFare }) {
 }
 
 test('acceptance check 1: the quote is the formula applied to the fare table', async ({ town }) => {
-  const rider = await town.signIn('rider');
-  await chooseDestination(rider, place('Botanical Garden'));
+  const rider = await town.signIn('rider', place('Chalmers University'));
+  await chooseDestination(rider, place('Mariaplan'));
 
   expect(await expectQuoteAt(rider, RATES)).toBeCloseTo(5, 0);
   await expectAmount(rider, 'Base', RATES.baseFare);

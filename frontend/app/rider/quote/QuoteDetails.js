@@ -23,9 +23,9 @@ export function QuoteDetails({ quote, children }) {
         <QuoteHeadline quote={quote} />
         {children}
       </Stack>
-      {!short && <Divider />}
+      {short ? <FareTerms quote={quote} /> : <Divider />}
       <FareLines lines={quote.lines} currency={quote.currency} total={short ? null : quote.fare} />
-      <FareTerms quote={quote} />
+      {!short && <FareTerms quote={quote} />}
     </>
   );
 }

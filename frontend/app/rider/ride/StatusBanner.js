@@ -8,10 +8,13 @@ import { useWaitedMs } from '../../../hooks/useWaitedMs';
 import { selectEta } from '../../../store/ride/tracking';
 import { colors, shadow } from '../../../theme';
 import { formatCountdown, formatEta } from '../../../utils/format';
+import { hasWalk } from '../quote/Walks';
+
+const atPickup = (ride) => `${hasWalk(ride, 'pickup') ? 'near' : 'at'} ${ride.pickupLabel}`;
 
 const WORDING = {
-  [RIDE.accepted]: (ride) => ['Your driver is arriving', `Meet at ${ride.pickupLabel}`],
-  [RIDE.arrived]: (ride) => ['Your driver has arrived', `Waiting at ${ride.pickupLabel}`],
+  [RIDE.accepted]: (ride) => ['Your driver is arriving', `Meet ${atPickup(ride)}`],
+  [RIDE.arrived]: (ride) => ['Your driver has arrived', `Waiting ${atPickup(ride)}`],
   [RIDE.inProgress]: (ride) => ['On trip', `Heading to ${ride.dropLabel}`],
 };
 
