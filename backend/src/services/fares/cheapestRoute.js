@@ -51,5 +51,5 @@ export async function cheapestRoute(search, from, to, options) {
   if (!routes.some(({ hasToll }) => hasToll)) return best(routes);
   const avoiding = { ...options, avoidTolls: true };
   const tollFree = await sensibleRoutes(search, from, to, avoiding).catch(nullIfNoRoute);
-  return best([...(tollFree ?? []), ...routes]);
+  return best([...routes, ...(tollFree ?? [])]);
 }
