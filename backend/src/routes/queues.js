@@ -11,7 +11,8 @@ function createQueue(atOnce) {
     inTurn(() => (res.closed ? undefined : handle(ctx, input, res)));
 }
 
-export const inCatchUpQueue = createQueue(4);
+/** With more at once, these reads finish sooner but keep sockets waiting to be accepted. */
+export const inCatchUpQueue = createQueue(2);
 
 /** A queue of their own, since a phone in a pocket has no other way to move its car. */
 export const inPingQueue = createQueue(4);

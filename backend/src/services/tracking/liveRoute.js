@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { greatest } from 'd3-array';
 import { EVENT } from '../../../../common/events.js';
 import { dropPointOf, isTracked, legOf, meetingPointOf } from '../../../../common/rides.js';
 import { decodeLine, locate, metresBetween, pointAt } from '../../../../common/routeLine.js';
@@ -67,14 +66,14 @@ export async function planLeg(ctx, ride, fix) {
 
 /** Where the driver is and which way they are going, for an app that is catching up. */
 export async function showLive(ctx, userId, rideId) {
+  await ctx.tracker.flush();
   const ride = await ctx.db.ride.findFirst({
     where: { id: rideId, OR: [{ riderId: userId }, { driverId: userId }] },
     include: { driver: { select: { driver: true } } },
   });
   if (!ride) throw notFound('ride');
   if (!isTracked(ride)) throw new Refusal(409, 'wrong_state', 'No driver is on this ride now.');
-  const known = [ctx.tracker.latestFix(ride.driverId), lastFixOf(ride.driver.driver)];
-  const fix = greatest(known.filter(Boolean), ({ ts }) => ts) ?? null;
+  const fix = lastFixOf(ride.driver.driver);
   const leg = ride.liveRoute && openLeg(ride.liveRoute);
   if (leg && fix) followLeg(leg, fix);
   return { route: ride.liveRoute, location: fix && viewLocation(ride, leg, fix, ctx.clock.now()) };

@@ -147,8 +147,6 @@ export function createTracker(ctx, { onIdleMoved }) {
       await bringUpToDate(remembered(id, ctx.clock.now()));
       await Promise.all([receive(id, pings, sentAt), flush()]);
     },
-    /** The driver's latest position that this process knows of, which may not be stored yet. */
-    latestFix: (id) => drivers.get(id)?.last,
     refresh(id) {
       outdate(id);
       ctx.realtime.toPeers(DRIVER_CHANGED, id);
