@@ -27,6 +27,9 @@ function placesCalled({ kinds }, tokens) {
   return { places, cost: COST.kind + best?.cost, meanings };
 }
 
+// A letter or two start thousands of names, and are some kind of place in some language.
+const isTelling = (tokens) => !/^[a-z]{0,2}$/.test(keyOfTokens(tokens));
+
 const withoutNearness = (tokens) => {
   const isMeant = ({ word }) => !NEARNESS.has(word);
   return tokens.slice(Math.max(0, tokens.findIndex(isMeant)), tokens.findLastIndex(isMeant) + 1);
@@ -72,8 +75,9 @@ function offerAround(query, ranking, { places, cost }, whereTokens) {
   const anchors = new Ranking({ near: query.near, limit: 1 });
   query.index.placeNames.match(
     query.phraseOf(whereTokens),
-    () => COST.addedEnding,
+    () => Math.min(COST.addedEnding, anchors.budget()),
     (place, it) => anchors.offer(place, it),
+    anchors.handicapAt,
   );
   for (const { place: anchor } of anchors.matches()) {
     for (const place of places) {
@@ -94,7 +98,7 @@ export function findKindsBeside(query, ranking) {
     for (const [kindTokens, others] of splits) {
       const kind = placesCalled(index, kindTokens);
       const name = withoutNearness(others);
-      if (kind.places.size === 0 || name.length === 0) continue;
+      if (kind.places.size === 0 || !isTelling(name) || !isTelling(kindTokens)) continue;
       offerAround(query, ranking, kind, name);
       index.placeNames.match(query.phraseOf(others), ranking.budget, (place, cost) => {
         const meaning = kind.meanings.find(({ places }) => places.has(place));

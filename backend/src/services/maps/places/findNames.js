@@ -18,9 +18,12 @@ function inTypedTown(place, remainder, query) {
 
 export function findWholeNames(query, ranking, extraCostOf) {
   if (query.tokens.length > MAX_NAME_WORDS) return;
-  query.index.placeNames.match(query.phraseOf(query.tokens), ranking.budget, (place, cost) => {
-    ranking.offer(place, cost + extraCostOf(place));
-  });
+  query.index.placeNames.match(
+    query.phraseOf(query.tokens),
+    ranking.budget,
+    (place, cost) => ranking.offer(place, cost + extraCostOf(place)),
+    ranking.handicapAt,
+  );
 }
 
 /** A name, and then a town, a postcode or a country, or anything at all after a comma. */
@@ -38,8 +41,10 @@ export function findNamesInAddress(query, ranking) {
     const remainder = new Remainder(query, 0, end);
     const extra =
       COST.nameBeforeMore + (remainder.unexplainedNumbers + remainder.looseAfter) * COST.extraWord;
+    // Part of a name will do only before a comma, or if a town of this map follows some words.
+    const isClearEnd = tokens[end].part > 0 || (end > 1 && remainder.towns.length > 0);
     // Names that match much worse than the best are not worth placing in their towns.
-    let worst = COST.typo + COST.notTheStart;
+    let worst = isClearEnd ? COST.typo + COST.notTheStart : WHOLE_NAME;
     const budget = () => Math.min(ranking.budget() - extra - remainder.cost, worst);
     index.placeNames.match(query.phraseOf(tokens.slice(0, end)), budget, (found, cost) => {
       worst = Math.min(worst, cost + COST.addedEnding);

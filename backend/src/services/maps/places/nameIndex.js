@@ -17,9 +17,11 @@ export class NameIndex {
   #withWord = [];
   #besideWord = [];
   #wordCounts;
+  #spots;
   #sorted;
   // A query tries many stretches of its words, and each word is looked up only once.
   #hits = new WeakMap();
+  #hitsAlone = new WeakMap();
 
   constructor(vocabulary) {
     this.#vocabulary = vocabulary;
@@ -56,12 +58,16 @@ export class NameIndex {
   /** Call it once all is added. */
   finish() {
     this.#sorted = new SortedKeys(this.#names);
+    this.#spots = Float32Array.from(
+      this.#names.flatMap(({ thing }) => [thing.lat, thing.lng, thing.prominent ? 1 : 0]),
+    );
     this.#wordCounts = Uint8Array.from(this.#names, ({ words }) => words.length);
   }
 
   /** The `ids` of the names that have a typed word, and the least it `costs` in each, by id. */
-  #hitsOf({ ids: words, costs: wordCosts }) {
-    if (this.#hits.has(wordCosts)) return this.#hits.get(wordCosts);
+  #hitsOf({ ids: words, costs: wordCosts }, isAlone) {
+    const known = isAlone ? this.#hitsAlone : this.#hits;
+    if (known.has(wordCosts)) return known.get(wordCosts);
     const costs = new Uint8Array(this.#names.length).fill(NO_HIT);
     const ids = [];
     const mark = (list = [], cost) => {
@@ -73,18 +79,21 @@ export class NameIndex {
     };
     for (const word of words) {
       mark(this.#withWord[word], wordCosts[word]);
-      mark(this.#besideWord[word], wordCosts[word] + COST.surroundings);
+      // One word at least must be in the name itself.
+      if (!isAlone) mark(this.#besideWord[word], wordCosts[word] + COST.surroundings);
     }
-    this.#hits.set(wordCosts, { ids, costs });
+    known.set(wordCosts, { ids, costs });
     return { ids, costs };
   }
 
   /** Most names are ruled out by these few numbers, without a look at their words. */
-  #matchByWords(phrase, budget, offer) {
+  #matchByWords(phrase, budget, offer, handicapAt) {
     const { terms } = phrase;
     const required = terms.filter(({ optional }) => !optional);
-    const hits = (required.length > 0 ? required : terms).map((term) => this.#hitsOf(term));
-    const [names, wordCounts] = [this.#names, this.#wordCounts];
+    const hits = (required.length > 0 ? required : terms).map((term) =>
+      this.#hitsOf(term, terms.length === 1),
+    );
+    const [names, wordCounts, spots] = [this.#names, this.#wordCounts, this.#spots];
     let limit = budget();
     for (const id of least(hits, ({ ids }) => ids.length).ids) {
       let hundredths = 0;
@@ -93,7 +102,9 @@ export class NameIndex {
       const atLeast =
         hundredths / 100 + (untyped > 0 ? COST.onlyTheStart + untyped * COST.untypedWord : 0);
       if (hundredths >= NO_HIT || atLeast >= limit) continue;
-      offer(names[id], costByWords(phrase, names[id], limit));
+      const handicap = handicapAt?.(spots[3 * id], spots[3 * id + 1], spots[3 * id + 2]) ?? 0;
+      if (atLeast + handicap >= limit) continue;
+      offer(names[id], costByWords(phrase, names[id], limit - handicap));
       limit = budget();
     }
   }
@@ -116,11 +127,11 @@ export class NameIndex {
 
   /**
    * Calls `visit(thing, cost, name)` for the names that match a phrase, some more than once.
-   * `budget()` is the cost from which a match is of no use.
+   * `budget()` is the cost from which a match is of no use, and `handicapAt` is a `Ranking`'s.
    */
-  match(phrase, budget, visit) {
+  match(phrase, budget, visit, handicapAt) {
     const offer = (name, cost) => cost < budget() && visit(name.thing, cost + name.cost, name);
-    this.#matchByWords(phrase, budget, offer);
+    this.#matchByWords(phrase, budget, offer, handicapAt);
     this.#matchByLetters(phrase, budget, offer);
   }
 }

@@ -1,6 +1,8 @@
 import { isSamePlace, metresApart } from './nearby.js';
 
 const PROMINENCE = 0.05;
+// A little under the true length, so that a quick distance is never too long.
+const SHORT_DEGREE_METRES = 108_000;
 // A match this much worse than the best is noise. A name with one typo is just within it.
 const FAR_BEHIND = 0.45;
 
@@ -11,13 +13,25 @@ const distanceCost = (metres) => 0.03 * Math.log1p(metres / 500);
 export class Ranking {
   #best = [];
   #toBeat = -Infinity;
+  #eastScale;
 
   constructor({ near, limit }) {
     Object.assign(this, { near, limit });
+    this.#eastScale = near && Math.cos((near.lat * Math.PI) / 180);
   }
 
   /** The cost from which no place can make the list. */
   budget = () => 1 + PROMINENCE - this.#toBeat;
+
+  /** The least that a place loses of the budget by where it is and by being no landmark. */
+  handicapAt = (lat, lng, prominent) => {
+    const { near } = this;
+    const lead = prominent ? 0 : PROMINENCE;
+    // The earth is flat enough only within a degree.
+    if (!near || Math.abs(lng - near.lng) > 1 || Math.abs(lat - near.lat) > 1) return lead;
+    const [east, north] = [(lng - near.lng) * this.#eastScale, lat - near.lat];
+    return lead + distanceCost(SHORT_DEGREE_METRES * Math.sqrt(east * east + north * north));
+  };
 
   /** Whether a place has matched at about this cost or less. */
   hasWithin = (cost) => this.#best.some((match) => match.cost <= cost);
