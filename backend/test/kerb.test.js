@@ -85,6 +85,7 @@ describe('messages', () => {
     const id = randomUUID();
     await Promise.all([send(rider, 'Hello', id), send(rider, 'Hello', id)]);
     expect(await textsOf(driver, path)).toEqual(['Hello']);
+    expect((await send(rider, 'Hello', id)).body.draftId).toBe(id);
     expect((await send(rider, '🙂'.repeat(200))).status).toBe(200);
     expect((await send(rider, 'a'.repeat(201))).body.message).toMatch('200 characters');
     expect((await send(rider, '  ')).status).toBe(400);

@@ -19,7 +19,10 @@ const newUuid = () => `${hex(8)}-${hex(4)}-4${hex(3)}-8${hex(3)}-${hex(12)}`;
 /** Takes messages from the server, oldest first, and sounds if the other person's are new. */
 export const receiveMessages = (messages) => (dispatch, getState) => {
   const ride = selectRide(getState());
-  const ours = messages.filter(({ rideId }) => assignmentOf(ride) && rideId === ride.id);
+  const ours = messages
+    .filter(({ rideId }) => assignmentOf(ride) && rideId === ride.id)
+    // A message keeps the id that it was sent with, so that it replaces its own unsent copy.
+    .map(({ draftId, ...message }) => ({ ...message, id: draftId ?? message.id }));
   if (ours.length === 0) return;
   const known = new Set(selectMessages(getState()).map(({ id }) => id));
   dispatch(messagesReceived(ours));

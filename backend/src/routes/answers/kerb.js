@@ -4,7 +4,14 @@ import { id, time } from './basics.js';
 export const role = z.enum(['rider', 'driver']);
 
 export const message = z
-  .object({ id, rideId: id, from: role, text: z.string(), createdAt: time })
+  .object({
+    id,
+    draftId: id.nullable().describe('The `id` that its sender posted it with'),
+    rideId: id,
+    from: role,
+    text: z.string(),
+    createdAt: time,
+  })
   .meta({ id: 'Message' });
 
 export const rideAtKerb = z.object({

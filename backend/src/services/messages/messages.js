@@ -9,7 +9,8 @@ import { roleOn } from '../rides/roles.js';
 
 const MESSAGES_A_MINUTE = 15;
 
-const viewMessage = (message) => pick(message, ['id', 'rideId', 'from', 'text', 'createdAt']);
+const viewMessage = (message) =>
+  pick(message, ['id', 'draftId', 'rideId', 'from', 'text', 'createdAt']);
 
 /** It runs under the ride's lock, so that no message can be stored after the others are erased. */
 export async function postMessage({ tx, ride, now, afterCommit }, userId, { id: draftId, text }) {

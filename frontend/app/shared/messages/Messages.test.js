@@ -18,10 +18,12 @@ const POST = 'POST /rides/:id/messages';
 /** The server's messages, oldest first, for an app that is signed in as `part`. */
 function serveMessages(part) {
   const stored = [];
-  function write(from, text, id = `message-${stored.length}`) {
-    const message = { id, rideId: 'ride-1', from, text, createdAt: new Date().toISOString() };
-    if (stored.every((other) => other.id !== id)) stored.push(message);
-    return message;
+  function write(from, text, draftId = null) {
+    const repeated = draftId && stored.find((other) => other.draftId === draftId);
+    if (repeated) return repeated;
+    const [id, createdAt] = [`message-${stored.length}`, new Date().toISOString()];
+    stored.push({ id, draftId, rideId: 'ride-1', from, text, createdAt });
+    return stored.at(-1);
   }
   const accept = () => server.on(POST, ({ body }) => write(part, body.text, body.id));
   accept();
@@ -49,7 +51,7 @@ test('a usual message takes one tap, and its echo is neither doubled nor sounded
   await press('On my way down');
   await serverSends('message', stored[0]);
 
-  expect(z.uuid().safeParse(stored[0].id).success).toBe(true);
+  expect(z.uuid().safeParse(stored[0].draftId).success).toBe(true);
   expect(screen.getAllByLabelText('You: On my way down')).toHaveLength(1);
   expect(phone.sounds).toEqual([]);
 });
