@@ -58,7 +58,7 @@ function Waiting({ ride }) {
     <MapBanner
       icon="person"
       title={`Waiting for ${firstName(ride.rider.name)}`}
-      detail="Start once they are in the car."
+      detail="Start once they are in."
       right={
         waited !== null && (
           <Text variant="heading" role="timer" color={colors.onInk} style={FIGURE}>
