@@ -113,8 +113,10 @@ program
   .argument('<module>', 'its path')
   .requiredOption('--country <code>', 'such as LI')
   .requiredOption('--currency <code>', 'such as CHF')
-  .requiredOption('--token <token>', 'a fresh token for a test card that pays')
-  .requiredOption('--declined-token <token>', 'a fresh token for a test card that is declined')
+  .option('--token <token>', 'a fresh token for a test card that pays; else the card page is used')
+  .option('--declined-token <token>', 'a fresh token for a test card that is declined')
+  .option('--bank-token <token>', 'a fresh token for a test card that needs a bank check')
+  .option('--webhook-port <port>', 'a port of this machine to which webhooks are forwarded')
   .option('--coop-id <id>', 'the id that the module is given', 'trial')
   .action(run('processor', 'check'));
 

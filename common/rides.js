@@ -19,6 +19,9 @@ export const isTracked = (ride) => TRACKED_STATUSES.includes(ride?.status);
 export const hasArrivedFarOff = (ride) =>
   ride.status === RIDE.arrived && ride.waitingSince === null;
 
+/** The `endReason` of a request that asked no driver, because no hold was placed on the card. */
+export const NO_HOLD_REASONS = ['card_declined', 'bank_unconfirmed', 'processor_down'];
+
 /** The stop that the car is heading for, or last headed for. */
 export const legOf = (ride) =>
   [RIDE.inProgress, RIDE.completed].includes(ride?.status) ? 'drop' : 'pickup';

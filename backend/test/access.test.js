@@ -28,6 +28,12 @@ async function newDestination({ rider, path }) {
   return { body: { quoteId: (await rider.post(`${path}/destination/quote`, { drop })).id } };
 }
 
+async function finishedCardSetup({ rider }) {
+  const setup = { status: 'failed', ref: 'setup', wayBack: {}, createdAt: world.clock.date() };
+  const data = { ...setup, userId: rider.id, coopId: world.coop.id };
+  return { id: (await world.db.cardSetup.create({ data })).id };
+}
+
 function afterFiveMinutes() {
   world.tick(5 * MINUTE);
   return {};
@@ -79,6 +85,11 @@ const ROWS = {
   'post /payment-methods': [SIGNED_IN, { body: { providerToken: 'fake_ok' } }],
   'post /payment-methods/:id/default': [ITS_RIDER, card],
   'delete /payment-methods/:id': [ITS_RIDER, card],
+  // The fake processor has neither a card page nor webhooks; paymentPages.test.js has one that does.
+  'post /card-setups': [[401, 409, 409, 409, 409, 409, 409], { body: { returnTo: 'browser' } }],
+  'post /card-setups/:id/finish': [ITS_RIDER, finishedCardSetup],
+  'get /payments/return/:id': [ANYONE, card],
+  'post /payments/webhook': [CALLERS.map(() => 404)],
   'post /quote': [SIGNED_IN, { body: { pickup: PICKUP, drop: DROP } }],
   'post /rides': [
     ITS_RIDER,

@@ -1,6 +1,8 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { HOUR, MINUTE, SECOND } from '../../common/rules.js';
 import { createDeadlinePoll } from '../src/services/flows/deadlines.js';
+import { changeRide } from '../src/services/flows/changeRide.js';
+import { searchGoesOn } from '../src/services/flows/ride.js';
 import { requestRide } from '../src/services/flows/rideActions/request.js';
 import { auditRides } from './support/audit.js';
 import { addNeighbour, ids } from './support/coops.js';
@@ -20,13 +22,17 @@ function during(method, meanwhile) {
   });
 }
 
-test('a hold granted just after the search ran out is voided, even if the first void fails', async () => {
+test('a hold granted just after the request ran out is voided, even if the first void fails', async () => {
   const rider = await world.rider();
   world.fault = () => 'timeout';
   await rider.request();
   world.fault = (method) => method === 'void' && 'timeout';
-  during('authorize', () => world.tick(6 * SECOND));
-  await world.advance(175 * SECOND);
+  during('authorize', async ({ rideId }) => {
+    world.tick(6 * SECOND);
+    await changeRide(world.ctx, rideId, searchGoesOn);
+  });
+  await world.advance(25 * SECOND);
+  expect(await rider.get('/rides/active')).toBeNull();
   world.fault = undefined;
   await world.advance(HOUR);
   expect(await auditRides(world.db)).toEqual([]);

@@ -98,6 +98,7 @@ test.each(['UPDATE "BookEntry" SET amount = 1', 'DELETE FROM "BookEntry"', 'TRUN
 test('a trial’s entries can be set aside, and later ones count', async () => {
   const [admin, driver] = [await world.admin(), await world.driver()];
   await world.rideAt('completed', { driver });
+  await world.db.ride.updateMany({ data: { isTrial: true } });
   await setTrialAside(world.db);
   const { ride } = await world.rideAt('completed', { driver });
   expect(await totalsOf(admin, FIRST_WEEK)).toMatchObject([{ trips: 1, collected: 1000 }]);

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../common/rules.js';
 import { changeRide } from '../src/services/flows/changeRide.js';
 import { searchGoesOn } from '../src/services/flows/ride.js';
-import { checkProcessor } from '../src/services/payments/contract.js';
+import { checkProcessor } from '../src/services/payments/contract/index.js';
 import { RATES, useWorld } from './support/world.js';
 
 const world = useWorld();
@@ -169,7 +169,8 @@ describe('cards', () => {
 
   test('the first is the default, and removing the default promotes the newest', async () => {
     const rider = await world.rider();
-    const [second, third] = [await addCard(rider), await addCard(rider)];
+    const second = await addCard(rider, 'fake_declined');
+    const third = await addCard(rider, 'fake_capture_fails');
     expect(rider.card).toEqual({
       id: expect.any(String),
       brand: 'Visa',
@@ -185,7 +186,8 @@ describe('cards', () => {
 
   test('cards added at once leave one default', async () => {
     const rider = await world.rider({ card: null });
-    await Promise.all([1, 2, 3].map(() => addCard(rider)));
+    const tokens = ['fake_ok', 'fake_declined', 'fake_capture_fails'];
+    await Promise.all(tokens.map((token) => addCard(rider, token)));
     expect(await defaults(rider)).toHaveLength(1);
   });
 
@@ -227,6 +229,23 @@ describe('the processor contract', () => {
 
   test('the fake keeps it', async () => {
     expect(await failuresOf(world.ctx.processor)).toEqual([]);
+  });
+
+  test('a processor that counts in other units breaks it', async () => {
+    const { processor } = world.ctx;
+    const charge = async (call) => ({
+      ...(await processor.charge(call)),
+      amount: call.amount / 100,
+    });
+    expect(await failuresOf({ ...processor, charge })).toMatchObject([
+      { failure: 'It was asked for 1000 and reports 10' },
+    ]);
+  });
+
+  test('a processor that believes any webhook breaks it', async () => {
+    expect(await failuresOf({ ...world.ctx.processor, readWebhook: () => [] })).toMatchObject([
+      { clause: 'believes no forged webhook' },
+    ]);
   });
 
   test('a processor that ignores keys breaks it', async () => {

@@ -1,9 +1,14 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
+import { startStandIn } from '../../examples/standIn/server.js';
+import { freePort } from '../../scripts/postgres.js';
+import { CARD_NUMBERS, submitPage } from './support/standInPages.js';
 
 const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 const source = (path) => JSON.stringify(new URL(`../src/${path}.js`, import.meta.url).href);
@@ -42,4 +47,29 @@ test('a module that lacks methods is told which', () => {
     1,
     expect.stringContaining('Check the module: bank.mjs lacks saveCard, removeCard, authorize'),
   ]);
+});
+
+test('the example keeps every clause, with cards from its page and outcomes that come later', async () => {
+  const port = await freePort();
+  const standIn = await startStandIn({
+    deliver: (message) =>
+      fetch(`http://127.0.0.1:${port}`, { method: 'POST', ...message }).catch(() => {}),
+    fault: (type) => type === 'capture' && 'later',
+  });
+  onTestFinished(standIn.stop);
+  const example = fileURLToPath(new URL('../../examples/processor.js', import.meta.url));
+  const options = `--country li --currency chf --webhook-port ${port}`.split(' ');
+  const child = spawn(process.execPath, [CLI, 'processor', 'check', example, ...options], {
+    env: { ...process.env, ...standIn.env },
+  });
+  const exit = once(child, 'exit');
+  const verdicts = [];
+  for await (const line of createInterface(child.stdout)) {
+    const [, kind, url] = /^Enter .*(pays|declined|bank).* at (.*)/.exec(line) ?? [];
+    if (url) await submitPage(url, { number: CARD_NUMBERS[kind] });
+    else verdicts.push(line);
+  }
+  expect(verdicts.filter((line) => !line.startsWith('✓'))).toEqual([]);
+  expect(verdicts).toContain('✓ reads the webhook of a charge');
+  expect(await exit).toEqual([0, null]);
 });

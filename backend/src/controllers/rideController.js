@@ -15,6 +15,7 @@ import { listMessages } from '../services/messages/messages.js';
 import { listRides, showActiveRide, showRide } from '../services/rides/history.js';
 import { loadRide, viewRide } from '../services/rides/views.js';
 import { showLive } from '../services/tracking/liveRoute.js';
+import { withWayBack } from './paymentController.js';
 
 /** Runs `action(ctx, userId, rideId, body)`, which checks who may, and answers with the ride. */
 const thenRide =
@@ -26,8 +27,8 @@ const thenRide =
 
 export const quote = (ctx, { user, body }) => quoteTrip(ctx, user.id, body);
 
-export const request = async (ctx, { user, body }) =>
-  showRide(ctx, user, await requestRide(ctx, user.id, body));
+export const request = async (ctx, input) =>
+  showRide(ctx, input.user, await requestRide(ctx, input.user.id, withWayBack(input)));
 
 export const list = (ctx, { user, query }) => listRides(ctx, user, query);
 
@@ -57,7 +58,7 @@ export const end = thenRide(endAsRider);
 
 export const problem = thenRide(reportProblem);
 
-export const pay = thenRide(payDebt);
+export const pay = (ctx, input) => thenRide(payDebt)(ctx, { ...input, body: withWayBack(input) });
 
 export const quoteDestination = (ctx, { user, params, body }) =>
   quoteNewDestination(ctx, user.id, params.id, body.drop);

@@ -7,9 +7,13 @@ import { quote, tripQuote } from './answers/quotes.js';
 import { rideOrLeftRide, wholeRide } from './answers/rides.js';
 import { live } from './answers/tracking.js';
 import { inCatchUpQueue } from './queues.js';
+import { returnTo } from './paymentRoutes.js';
 import { idParam, noFields, page, phoneTime } from './schemas.js';
 
-const withCard = z.strictObject({ paymentMethodId: z.uuid().nullish() });
+const withCard = z.strictObject({
+  paymentMethodId: z.uuid().nullish(),
+  returnTo: returnTo.nullish(),
+});
 const withQuote = z.strictObject({ quoteId: z.uuid() });
 
 const onRide = (path, route) => ({

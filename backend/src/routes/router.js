@@ -16,6 +16,7 @@ function readInput(route, req) {
     user: req.user,
     sessionId: req.sessionId,
     address: req.ip,
+    origin: `${req.protocol}://${req.host}`,
     file: req.file,
     params: params?.data,
     query: route.query && parseOrRefuse(route.query, queryOf(req)),

@@ -1,3 +1,6 @@
+/** The server may decline these itself, without asking the processor. */
+const UNSENT = ['not_sent', 'amount_too_small'];
+
 const sum = (entries) => entries.reduce((total, { amount }) => total + amount, 0);
 const describe = ({ kind, amount }, ok) => `${kind} ${amount} ${ok ? 'ok' : 'declined'}`;
 
@@ -18,9 +21,12 @@ function faultsOfRide(ride, entries) {
     entries.filter(({ kind, declineCode }) => kinds.includes(kind) && !declineCode);
   const collected = sum(done('capture', 'charge'));
   const isOwed = collected + ride.amountWrittenOff < ride.amountDue;
-  const inLedger = ride.operations.map((operation) =>
-    describe(operation, operation.status === 'succeeded'),
-  );
+  const inLedger = ride.operations
+    .filter(
+      ({ id, declineCode }) =>
+        !UNSENT.includes(declineCode) || entries.some(({ key }) => key === id),
+    )
+    .map((operation) => describe(operation, operation.status === 'succeeded'));
   const atProcessor = entries.map((entry) => describe(entry, !entry.declineCode));
   const faults = {
     stuck: !ride.endedAt || ride.operations.some(({ status }) => status === 'pending'),
@@ -50,14 +56,24 @@ function gapsInBooks(rides) {
   });
 }
 
-/** All that is wrong with the rides and their money once everything should have settled. */
-export async function auditRides(db, processorDb = db) {
+/** The stand-in processor's payments, in the form of the fake's entries. */
+export const entriesOfStandIn = ({ accounts }) =>
+  [...accounts.payments.values()].map(({ key, type, amount, status, error }) => ({
+    key,
+    kind: type,
+    amount,
+    declineCode: status === 'succeeded' ? null : (error ?? status),
+  }));
+
+/**
+ * All that is wrong with the rides and their money once everything should have settled. `entries`
+ * is what the processor did, unless that is the fake.
+ */
+export async function auditRides(db, entries) {
   const rides = await db.ride.findMany({
     include: { operations: true, offers: true, entries: true },
   });
-  const entries = await processorDb.fakeProcessorEntry.findMany({
-    where: { kind: { not: 'card' } },
-  });
+  entries ??= await db.fakeProcessorEntry.findMany({ where: { kind: { not: 'card' } } });
   const unclaimed = new Map(entries.map((entry) => [entry.key, entry]));
   const faults = rides.flatMap((ride) => {
     const own = ride.operations.map(({ id }) => unclaimed.get(id)).filter(Boolean);

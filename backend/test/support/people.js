@@ -7,6 +7,8 @@ import { TOWN } from './tinyTown.js';
 export const PICKUP = { ...TOWN.at(1000, 1000), label: 'Central Station' };
 export const DROP = { ...TOWN.at(6000, 1000), label: 'General Hospital' };
 
+const RIDE_ENDINGS = /\/(complete|cancel|no-show|end)$/;
+
 /** The people of a test world and their usual doings, all through the public API. */
 export function peopleOf(world) {
   let count = 0;
@@ -14,6 +16,18 @@ export function peopleOf(world) {
   function client(token) {
     const made = createClient(() => world.server.url, token, world.connection);
     world.clients.push(made);
+    return world.ctx ? awaitingSettlement(made) : made;
+  }
+
+  /** Ending a ride does not wait for the processor, but `post` does. Use `call` to see the former. */
+  function awaitingSettlement(made) {
+    const { post } = made;
+    made.post = async (url, data) => {
+      const answer = await post(url, data);
+      if (!answer?.endedAt || !RIDE_ENDINGS.test(url)) return answer;
+      await world.ctx.background.idle();
+      return made.get(`/rides/${answer.id}`);
+    };
     return made;
   }
 

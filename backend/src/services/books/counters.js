@@ -23,6 +23,8 @@ export async function closeBooksUntil(db, coopId, until) {
   return closed;
 }
 
-/** From now on, no total counts the entries that were made so far. */
-export const setTrialAside = (tx) =>
-  tx.$executeRaw`UPDATE "Books" SET "trialEntries" = "lastEntry"`;
+/** From now on, no total counts the entries that come before the first of a real ride. */
+export const setTrialAside = (tx) => tx.$executeRaw`
+  UPDATE "Books" b SET "trialEntries" = coalesce((
+    SELECT min(e.number) - 1 FROM "BookEntry" e JOIN "Ride" r ON r.id = e."rideId"
+    WHERE e."coopId" = b."coopId" AND NOT r."isTrial"), "lastEntry")`;

@@ -20,7 +20,7 @@ async function owedSince({ tx, ride }, from) {
  * it first has something due. It is a transaction's last step, as it locks the co-op's books.
  */
 export async function recordTakings(change, before) {
-  if (movementsBetween(before, change.ride).length === 0) return;
+  if (change.ride.isTrial || movementsBetween(before, change.ride).length === 0) return;
   const { tx, ride } = change;
   const { id: rideId, coopId, driverId } = ride;
   const { timezone, ...receiptIssuer } = await tx.coop.findUniqueOrThrow({

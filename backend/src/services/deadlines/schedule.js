@@ -1,6 +1,9 @@
 export const DEADLINE = Object.freeze({
   search: 'search',
   payment: 'payment',
+  stuckPayment: 'stuck-payment',
+  reversal: 'reversal',
+  cardSetup: 'card-setup',
   abandonment: 'abandonment',
   carWatch: 'car-watch',
   undecided: 'undecided',

@@ -1,10 +1,12 @@
 import { DEADLINE } from '../deadlines/schedule.js';
 import { startDueWork } from '../deadlines/worker.js';
+import { watchCardSetup } from '../payments/cardSetups.js';
 import { waitForPhones } from '../rides/abandonment.js';
 import { announceAccount } from './account.js';
 import { changeRide } from './changeRide.js';
 import { carryOutDeletion } from './deletion.js';
-import { carWatched, decisionOverdue, searchGoesOn, settleRide } from './ride.js';
+import { enterReversal } from './paymentNews.js';
+import { carWatched, decisionOverdue, paymentOverdue, searchGoesOn, settleRide } from './ride.js';
 import { endIfAbandoned } from './rideActions/stuckRides.js';
 import { sweep } from './sweep.js';
 
@@ -16,6 +18,9 @@ const HANDLERS = {
   [DEADLINE.carWatch]: onRide(carWatched),
   [DEADLINE.undecided]: onRide(decisionOverdue),
   [DEADLINE.payment]: settleRide,
+  [DEADLINE.stuckPayment]: onRide(paymentOverdue),
+  [DEADLINE.reversal]: enterReversal,
+  [DEADLINE.cardSetup]: watchCardSetup,
   [DEADLINE.abandonment]: endIfAbandoned,
   [DEADLINE.accountNews]: announceAccount,
   [DEADLINE.deletion]: carryOutDeletion,

@@ -7,7 +7,7 @@ import { recentTakings } from '../books/memberTotals.js';
 import { isOnlyAdmin } from '../coops/admins.js';
 import { DEADLINE, schedule, unschedule } from '../deadlines/schedule.js';
 import { newestFirst } from '../paging.js';
-import { discardCard } from '../payments/cards.js';
+import { forgetCardholder } from '../payments/forgetting.js';
 import { pick } from '../pick.js';
 import { amountOwed } from '../rides/debt.js';
 import { assertNoActiveRide } from '../rides/history.js';
@@ -94,9 +94,7 @@ export async function carryOutDeletion(ctx, id) {
     await assertNoRide(tx, userId, 'This person has a ride under way. End it first.');
     await erasePerson(tx, userId, ctx.clock.date());
   });
-  for (const card of await ctx.db.paymentMethod.findMany({ where: { userId } })) {
-    await discardCard(ctx, card);
-  }
+  await forgetCardholder(ctx, userId);
   await ctx.db.deletionRequest.update({ where: { id }, data: { status: 'done' } });
   await unschedule(ctx.db, [DEADLINE.deletion], id);
 }

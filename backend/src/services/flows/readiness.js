@@ -1,5 +1,7 @@
 import { Refusal } from '../../refusal.js';
+import { setTrialAside } from '../books/counters.js';
 import { inTime } from '../payments/processor.js';
+import { assertMayTry, endTrial } from '../payments/trial.js';
 
 /** Refuses a co-op that the processor does not serve, and a processor that will not say. */
 export async function assertProcessorServes(ctx, { id: coopId, name, country, currency }) {
@@ -19,6 +21,12 @@ export async function assertProcessorServes(ctx, { id: coopId, name, country, cu
   );
 }
 
+/** The first start with a real processor ends a trial, and there is no way back to the fake. */
+export async function keepTrialApart({ db, settings }) {
+  if (settings.paymentProcessor === 'fake') return assertMayTry(db);
+  await db.$transaction(async (tx) => (await endTrial(tx)) && setTrialAside(tx));
+}
+
 /** Checked at each start. Returns the co-ops. */
 export async function assertCoopsReady(ctx) {
   const coops = await ctx.coops.all();
@@ -30,5 +38,6 @@ export async function assertCoopsReady(ctx) {
     }),
   );
   await Promise.all(checks);
+  await keepTrialApart(ctx);
   return coops;
 }

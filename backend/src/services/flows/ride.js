@@ -4,10 +4,18 @@ import { markIdle, noteAnswer, noteMissedOffer, reserveDriver } from '../dispatc
 import { closeLapsedOffer, closeOpenOffer, timesAsked } from '../dispatch/offers.js';
 import { continueSearch, stopSearch } from '../dispatch/search.js';
 import { eraseMessages } from '../messages/messages.js';
-import { orderRefund, withdrawRefunds, writeOffDebt } from '../payments/adjustments.js';
+import {
+  orderRefund,
+  withdrawRefunds,
+  writeOffDebt,
+  writeOffIfTooSmall,
+} from '../payments/adjustments.js';
+import * as attempts from '../payments/attempts.js';
+import { awaitHold } from '../payments/hold.js';
 import { orderConfirmedCharge } from '../payments/laterCharge.js';
 import * as ledger from '../payments/ledger.js';
-import { askProcessor } from '../payments/processor.js';
+import { applyReversal } from '../payments/reversals.js';
+import { askProcessor } from '../payments/sending.js';
 import { orderDebtPayment } from '../payments/settlement.js';
 import { stopWatchingForAbandonment, watchForAbandonment } from '../rides/abandonment.js';
 import { isAtMeetingPoint, wasFarOff } from '../rides/arrival.js';
@@ -29,15 +37,22 @@ import { offerWaitingRides } from './waitingRides.js';
 // Requesting and searching
 
 /** The search starts once the hold is in place; see `paymentStateChanged`. */
-export async function rideRequested(change, card) {
-  await ledger.orderHold(change, card);
+export async function rideRequested(change, payer) {
+  await ledger.orderHold(change, payer);
   await ledger.scheduleSettlement(change);
-  await continueSearch(change);
+  await holdAwaited(change);
+}
+
+/** A request ends if neither the card service nor the rider's bank says yes in time. */
+async function holdAwaited(change) {
+  const endReason = await awaitHold(change);
+  if (endReason) await rideCancelled(change, { cancelledBy: 'system', endReason });
 }
 
 /** The search takes its next step, from wherever it stands. Offers are made in order of request. */
 export async function searchGoesOn(change) {
   if (change.ride.status !== RIDE.requested) return;
+  if (change.ride.paymentStatus === 'pending') return holdAwaited(change);
   const lapsed = await closeLapsedOffer(change);
   if (lapsed) await offerLapsed(change, lapsed.driverId);
   const { isOver } = await continueSearch(change);
@@ -194,7 +209,7 @@ export async function chargeConfirmed(change, reply) {
   await confirmUndecided(change);
   await closeReview(change, 'charged', reply);
   await orderConfirmedCharge(change);
-  await paymentNeeded(change);
+  await paymentAwaited(change);
 }
 
 export async function chargeWaived(change, reply) {
@@ -212,9 +227,9 @@ export async function decisionOverdue(change) {
 // Paying
 
 /** Pay now. Returns the operation whose outcome the rider waits for. */
-export async function riderPaysDebt(change, paymentMethodId) {
-  await paymentNeeded(change);
-  return orderDebtPayment(change, paymentMethodId);
+export async function riderPaysDebt(change, order) {
+  await paymentAwaited(change);
+  return orderDebtPayment(change, order);
 }
 
 /** A refund is the admin's answer to a review, so it closes that too. */
@@ -223,23 +238,33 @@ export async function adminRefunded(change, order) {
   if (isInFull) await waiveUndecided(change);
   await orderRefund(change, order);
   await closeReview(change, 'refunded');
-  await paymentNeeded(change);
+  await paymentAwaited(change);
 }
 
 export async function adminWroteOff(change, order) {
   await writeOffDebt(change, order);
   await closeReview(change, 'written_off');
-  await paymentNeeded(change);
+  await paymentAwaited(change);
 }
 
-const CALLER_PATIENCE_MS = 5 * SECOND;
-
-/** The ledger is worked through after the commit. The caller waits, unless the processor is slow. */
+/** The ledger is worked through after the commit, and nobody waits for that. */
 async function paymentNeeded(change) {
+  const { id } = change.ride;
   await ledger.scheduleSettlement(change);
-  change.afterCommit((ctx) =>
-    ctx.background.runAndWait('payment', () => settleRide(ctx, change.ride.id), CALLER_PATIENCE_MS),
-  );
+  change.afterCommit((ctx) => void ctx.background.run('payment', () => settleRide(ctx, id)));
+}
+
+/** The same for a caller who asked for the payment, and wants its outcome. */
+async function paymentAwaited(change) {
+  await ledger.scheduleSettlement(change);
+  change.afterCommit((ctx) => settleAndWait(ctx, change.ride.id));
+}
+
+/** If the processor is slow, it goes on alone. */
+export async function settleAndWait(ctx, rideId, patienceMs = 5 * SECOND) {
+  const patience = AbortSignal.timeout(patienceMs);
+  await ctx.background.runAndWait('payment', () => settleRide(ctx, rideId), patienceMs);
+  await attempts.untilNoCallRuns(ctx, rideId, patience);
 }
 
 /**
@@ -247,26 +272,59 @@ async function paymentNeeded(change) {
  * then runs it again with the same key. The processor is called between the transactions.
  */
 export async function settleRide(ctx, rideId) {
-  let operation = await changeRide(ctx, rideId, nextPaymentStep);
+  const onRide = (step, ...details) =>
+    changeRide(ctx, rideId, (change) => step(change, ...details));
+  let operation = await onRide(nextPaymentStep);
   while (operation) {
     const sent = operation;
-    const outcome = await askProcessor(ctx.processor, sent);
-    operation = await changeRide(ctx, rideId, (change) => processorAnswered(change, sent, outcome));
+    const heardLate = (late) => ctx.background.run('payment', () => onRide(newsHeard, sent, late));
+    const outcome = await askProcessor(ctx.processor, sent, heardLate).catch(async (error) => {
+      await onRide(attempts.endAttempt, sent);
+      throw error;
+    });
+    operation = await onRide(
+      outcome.pending ? processorDeferred : processorAnswered,
+      sent,
+      outcome,
+    );
   }
 }
 
+/** The outcome will come later, perhaps once the rider has confirmed with their bank. */
+async function processorDeferred(change, operation, outcome) {
+  await attempts.notePending(change, operation, outcome);
+  if (operation.kind === 'authorize') await searchGoesOn(change);
+}
+
 async function processorAnswered(change, operation, outcome) {
-  const isNews = await ledger.recordOutcome(change, operation, outcome);
-  if (isNews && !outcome.ok && operation.kind === 'authorize') await holdDeclined(change);
-  if (isNews && !outcome.ok && operation.kind === 'refund') await refundDeclined(change);
+  await outcomeKnown(change, operation, outcome);
   return nextPaymentStep(change);
 }
 
-async function holdDeclined(change) {
+/** A webhook, or a call that answered after its time. Without an outcome, the processor is asked. */
+export async function newsHeard(change, operation, outcome) {
+  if (outcome && !outcome.pending) await outcomeKnown(change, operation, outcome);
+  await replan(change);
+  await paymentNeeded(change);
+}
+
+async function outcomeKnown(change, operation, outcome) {
+  if (!(await ledger.recordOutcome(change, operation, outcome))) {
+    const isAstray = outcome.ok && (await ledger.overturnDecline(change, operation, outcome));
+    if (isAstray) await flagForReview(change, 'payment_astray');
+  } else if (!outcome.ok) {
+    if (operation.kind === 'authorize') await holdDeclined(change, operation);
+    if (operation.kind === 'refund') await refundDeclined(change);
+    await writeOffIfTooSmall(change, operation, outcome);
+  }
+}
+
+async function holdDeclined(change, { bankUrl }) {
+  if (!isActive(change.ride)) return;
   // Nothing came of the quote, so the rider may use it with another card.
   await moves.updateRide(change, { quoteId: null });
-  if (!isActive(change.ride)) return;
-  await rideCancelled(change, { cancelledBy: 'system', endReason: 'card_declined' });
+  const endReason = bankUrl ? 'bank_unconfirmed' : 'card_declined';
+  await rideCancelled(change, { cancelledBy: 'system', endReason });
 }
 
 async function refundDeclined(change) {
@@ -274,19 +332,37 @@ async function refundDeclined(change) {
   await flagForReview(change, 'refund_declined');
 }
 
-/** Returns the operation to send, which is committed first, or nothing when all is settled. */
+export async function paymentReversed(change, reversalId, operation) {
+  if (!(await applyReversal(change, reversalId, operation))) return;
+  await (operation.kind === 'refund'
+    ? refundDeclined(change)
+    : flagForReview(change, 'chargeback'));
+  await newsHeard(change);
+}
+
+export async function paymentOverdue(change) {
+  if (await attempts.hasStuckOperation(change)) await flagForReview(change, 'payment_stuck');
+}
+
+/** Returns the operation to send, which is committed first, or nothing if there is none to send. */
 async function nextPaymentStep(change) {
+  const operation = await replan(change);
+  if (operation) return attempts.beginAttempt(change, operation);
+  await ledger.stopSettlement(change);
+}
+
+async function replan(change) {
   const before = change.ride;
   const operation = await ledger.planOperation(change);
   if (change.ride !== before) await paymentStateChanged(change, before);
-  if (operation) return ledger.beginAttempt(change, operation);
-  // The search may have just given up, which leaves a hold to void.
-  if (change.ride.status !== before.status) return nextPaymentStep(change);
-  await ledger.stopSettlement(change);
+  return operation;
 }
 
 async function paymentStateChanged(change, before) {
   const debtChanged = [before, change.ride].some(({ paymentStatus }) => paymentStatus === 'failed');
   if (debtChanged) change.afterCommit((ctx) => announceAccount(ctx, before.riderId));
+  if (change.ride.status !== RIDE.requested || before.paymentStatus !== 'pending') return;
+  // The hold is in place. However long that took, the search gets its whole time.
+  await moves.resumeSearch(change);
   await searchGoesOn(change);
 }

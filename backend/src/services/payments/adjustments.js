@@ -3,6 +3,7 @@ import { MINUTE } from '../../../../common/rules.js';
 import { Refusal } from '../../refusal.js';
 import { amountOwed, amountRefundable } from '../rides/debt.js';
 import { updateRide } from '../rides/moves.js';
+import { DECLINE } from './declines.js';
 
 // Refunds and write-offs. An order is `{ reason, byUserId, amount?, key? }`.
 
@@ -25,6 +26,13 @@ export async function writeOffDebt(change, { reason, byUserId }) {
   if (amount === 0) return;
   await noteAdjustment(change, { kind: 'write_off', amount, reason, byUserId });
   await updateRide(change, { amountWrittenOff: ride.amountWrittenOff + amount });
+}
+
+/** No processor takes it, so owing it would keep the rider from riding for good. */
+export async function writeOffIfTooSmall(change, { kind, amount }, { code }) {
+  const isPayment = ['capture', 'charge'].includes(kind);
+  if (code !== DECLINE.tooSmall || !isPayment || amountOwed(change.ride) > amount) return;
+  await writeOffDebt(change, { reason: 'Under the card service’s minimum charge.' });
 }
 
 async function isRepeat({ tx, ride, now }, { amount, reason, key }) {

@@ -1,25 +1,42 @@
+import { DAY } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { withUserLocked } from '../accounts/locks.js';
 import { newestFirst } from '../paging.js';
 import { pick } from '../pick.js';
-import { inTime } from './processor.js';
+import { rememberCustomer } from './customers.js';
+import { callProcessor, savedCardSchema } from './processor.js';
 
 const MAX_CARDS = 20;
+const DECLINE_SHOWN_MS = DAY;
+const CARD_DETAILS = ['brand', 'last4', 'fingerprint'];
 
-const viewCard = (card) => pick(card, ['id', 'brand', 'last4', 'isDefault']);
-
-async function callProcessor(ctx, method, call) {
-  try {
-    return await inTime(ctx.processor[method](call));
-  } catch (err) {
-    ctx.log.error({ err, method }, 'processor did not answer');
-    throw new Refusal(424, 'processor_down', 'The card service is not answering. Try again soon.');
-  }
+export function viewCard({ clock }, card) {
+  const wasDeclined = card.declinedAt && clock.now() - card.declinedAt < DECLINE_SHOWN_MS;
+  return {
+    ...pick(card, ['id', 'brand', 'last4', 'isDefault']),
+    ...(wasDeclined && { wasDeclined }),
+  };
 }
 
-export async function listCards(ctx, userId, page) {
-  const cards = await ctx.db.paymentMethod.findMany(newestFirst({ userId }, page));
-  return cards.map(viewCard);
+/** The co-ops whose saved cards can pay at `coopId`: itself, and those that the module names. */
+async function coopsPayingAt(ctx, { userId, coopId }) {
+  const others = await ctx.db.paymentMethod.groupBy({
+    by: ['coopId'],
+    where: { userId, coopId: { not: coopId } },
+  });
+  const paying = [coopId];
+  for (const { coopId: cardCoopId } of ctx.processor.sharesCards ? others : []) {
+    const call = { coopId, cardCoopId };
+    if (await callProcessor(ctx, 'sharesCards', call).catch(() => false)) paying.push(cardCoopId);
+  }
+  return paying;
+}
+
+/** With a `coopId`, only the cards that can pay there. */
+export async function listCards(ctx, userId, { coopId, ...page }) {
+  const where = { userId, coopId: coopId && { in: await coopsPayingAt(ctx, { userId, coopId }) } };
+  const cards = await ctx.db.paymentMethod.findMany(newestFirst(where, page));
+  return cards.map((card) => viewCard(ctx, card));
 }
 
 /** The named card, else the default, as the fields that a ledger operation keeps of it. */
@@ -40,29 +57,78 @@ async function likelyCoopId(ctx, user) {
   return quote?.coopId ?? user.coopId ?? (await ctx.coops.all())[0]?.id;
 }
 
-export async function addCard(ctx, user, { providerToken, coopId }) {
-  const userId = user.id;
+export async function coopForNewCard(ctx, user, coopId) {
   const coop = await ctx.coops.get(coopId ?? (await likelyCoopId(ctx, user)));
-  if ((await ctx.db.paymentMethod.count({ where: { userId } })) >= MAX_CARDS) {
+  if ((await ctx.db.paymentMethod.count({ where: { userId: user.id } })) >= MAX_CARDS) {
     throw new Refusal(409, 'too_many_cards', `You can save ${MAX_CARDS} cards. Remove one first.`);
   }
-  const saved = await callProcessor(ctx, 'saveCard', {
-    coopId: coop.id,
-    userId,
-    token: providerToken,
-  });
-  if (!saved.ok)
+  return coop;
+}
+
+const isInUse = async (tx, cardId) =>
+  (await tx.paymentOperation.count({
+    where: {
+      cardId,
+      OR: [{ status: 'pending' }, { ride: { paymentStatus: { in: ['pending', 'authorized'] } } }],
+    },
+  })) > 0;
+
+const dropToken = (ctx, { coopId, providerToken }) =>
+  callProcessor(ctx, 'removeCard', { coopId, token: providerToken });
+
+/** Without a fingerprint, two cards that the person could not tell apart count as one. */
+function isSameCard(one, other) {
+  if (one.providerToken === other.providerToken) return true;
+  if (one.fingerprint && other.fingerprint) return one.fingerprint === other.fingerprint;
+  return one.brand === other.brand && one.last4 === other.last4;
+}
+
+/** Returns the card, and the `spare` token if the person had that card already. */
+async function storeCard(tx, fresh, payingCoops) {
+  const { userId } = fresh;
+  await rememberCustomer(tx, fresh);
+  const cards = await tx.paymentMethod.findMany({ where: { userId } });
+  const known = cards
+    .filter((card) => !card.isLeaving)
+    .filter(
+      (card) => payingCoops.includes(card.coopId) || card.providerToken === fresh.providerToken,
+    )
+    .find((card) => isSameCard(card, fresh));
+  if (!known) {
+    return {
+      card: await tx.paymentMethod.create({ data: { ...fresh, isDefault: !cards.length } }),
+    };
+  }
+  if (known.providerToken === fresh.providerToken) return { card: known };
+  if (await isInUse(tx, known.id)) return { card: known, spare: fresh };
+  // The newer token wins, since a renewed card keeps its number.
+  const data = { ...fresh, declinedAt: null };
+  return { card: await tx.paymentMethod.update({ where: { id: known.id }, data }), spare: known };
+}
+
+/**
+ * Stores a card that the processor has `saved`, unless the person has it already. `around(tx, keep)`
+ * runs in the transaction, and may decide not to call `keep`.
+ */
+export async function keepCard(ctx, owner, saved, around = (tx, keep) => keep()) {
+  const fresh = { ...owner, providerToken: saved.token, ...pick(saved, CARD_DETAILS) };
+  const payingCoops = await coopsPayingAt(ctx, owner);
+  let stored;
+  await withUserLocked(ctx, owner.userId, (tx) =>
+    around(tx, async () => (stored = await storeCard(tx, fresh, payingCoops)).card),
+  );
+  if (stored?.spare) await ctx.background.run('spare card', () => dropToken(ctx, stored.spare));
+  return stored?.card;
+}
+
+export async function addCard(ctx, user, { providerToken, coopId: givenCoopId }) {
+  const owner = { userId: user.id, coopId: (await coopForNewCard(ctx, user, givenCoopId)).id };
+  const call = { ...owner, token: providerToken };
+  const saved =
+    ctx.processor.saveCard && (await callProcessor(ctx, 'saveCard', call, savedCardSchema));
+  if (!saved?.ok)
     throw new Refusal(402, 'card_refused', 'That card could not be saved. Try another.');
-  return withUserLocked(ctx, userId, async (tx) => {
-    const { token, brand, last4 } = saved;
-    const cards = await tx.paymentMethod.findMany({ where: { userId } });
-    // Removing a second row of one token would take away the card that the first relies on.
-    const repeated = cards.find((card) => card.providerToken === token && !card.isLeaving);
-    if (repeated) return viewCard(repeated);
-    const isDefault = cards.length === 0;
-    const data = { userId, coopId: coop.id, providerToken: token, brand, last4, isDefault };
-    return viewCard(await tx.paymentMethod.create({ data }));
-  });
+  return viewCard(ctx, await keepCard(ctx, owner, saved));
 }
 
 async function ownCard(db, userId, id) {
@@ -75,12 +141,14 @@ export const makeDefault = (ctx, userId, id) =>
   withUserLocked(ctx, userId, async (tx) => {
     await ownCard(tx, userId, id);
     await tx.paymentMethod.updateMany({ where: { userId }, data: { isDefault: false } });
-    return viewCard(await tx.paymentMethod.update({ where: { id }, data: { isDefault: true } }));
+    const data = { isDefault: true, declinedAt: null };
+    return viewCard(ctx, await tx.paymentMethod.update({ where: { id }, data }));
   });
 
 /** Removes the card at the processor first, so that a failure leaves no card we have lost track of. */
-export async function discardCard(ctx, { id, userId, coopId, providerToken }) {
-  await callProcessor(ctx, 'removeCard', { coopId, token: providerToken });
+export async function discardCard(ctx, card) {
+  const { id, userId } = card;
+  await dropToken(ctx, card);
   await withUserLocked(ctx, userId, async (tx) => {
     await tx.paymentMethod.deleteMany({ where: { id } });
     const heir = await tx.paymentMethod.findFirst({
@@ -93,13 +161,7 @@ export async function discardCard(ctx, { id, userId, coopId, providerToken }) {
 
 async function retireCard(tx, userId, id) {
   await ownCard(tx, userId, id);
-  const inUse = await tx.paymentOperation.count({
-    where: {
-      cardId: id,
-      OR: [{ status: 'pending' }, { ride: { paymentStatus: { in: ['pending', 'authorized'] } } }],
-    },
-  });
-  if (inUse) {
+  if (await isInUse(tx, id)) {
     throw new Refusal(409, 'card_in_use', 'This card is paying for a ride. Remove it afterwards.');
   }
   return tx.paymentMethod.update({ where: { id }, data: { isLeaving: true } });

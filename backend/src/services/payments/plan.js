@@ -1,4 +1,5 @@
 import { amountOwed } from '../rides/debt.js';
+import { DECLINE } from './declines.js';
 
 // Pure rules: given a ride and its ledger, what to ask of the processor next, and where it stands.
 
@@ -14,8 +15,8 @@ const sameCard = ({ cardId, brand, last4 }) => ({ cardId, brand, last4 });
 function nextRefund(ride, operations) {
   const refunds = succeeded(operations, 'refund');
   const ordered = ride.refundOrdered - total(refunds);
-  const leftOf = ({ amount, ref }) =>
-    amount - total(refunds.filter(({ targetRef }) => targetRef === ref));
+  const leftOf = ({ amount, amountReversed, ref }) =>
+    amount - amountReversed - total(refunds.filter(({ targetRef }) => targetRef === ref));
   const payment = ordered > 0 && payments(operations).find((paid) => leftOf(paid) > 0);
   if (!payment) return undefined;
   const amount = Math.min(ordered, leftOf(payment));
@@ -29,6 +30,7 @@ function amountsOf(ride, operations) {
   return {
     amountCollected,
     amountRefunded: total(succeeded(operations, 'refund')),
+    amountChargedBack: operations.reduce((sum, { amountReversed }) => sum + amountReversed, 0),
     amountWrittenOff: ride.amountWrittenOff - overpaid,
     refundOrdered: ride.refundOrdered + overpaid,
   };
@@ -60,7 +62,9 @@ function statusOf(ride, operations) {
   const working = operations.some(({ status }) => status === 'pending');
   if (!ride.endedAt) return 'authorized';
   if (amountOwed(ride) > 0) {
-    const declined = operations.some(({ status }) => status === 'declined');
+    const declined = operations.some(
+      ({ status, declineCode }) => status === 'declined' && declineCode !== DECLINE.tooSmall,
+    );
     return declined || !working ? 'failed' : 'authorized';
   }
   if (ride.amountCollected > ride.amountRefunded) return 'captured';

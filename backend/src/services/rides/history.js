@@ -1,3 +1,4 @@
+import { NO_HOLD_REASONS } from '../../../../common/rides.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { isSamePlace } from '../maps/index.js';
 import { newestFirst } from '../paging.js';
@@ -5,8 +6,10 @@ import { administers, loadRide, loadRides, viewRide } from './views.js';
 
 const RECENT_PLACES = 5;
 
-/** A request whose card was declined never became a trip. */
-export const REAL_RIDES = { OR: [{ endReason: null }, { endReason: { not: 'card_declined' } }] };
+/** A request that got no hold never became a trip. It is listed only while its payment is in doubt. */
+export const REAL_RIDES = {
+  OR: [{ endReason: null }, { endReason: { notIn: NO_HOLD_REASONS } }, { needsReview: true }],
+};
 
 const activeRideOf = (userId) => ({
   endedAt: null,

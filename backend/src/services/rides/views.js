@@ -5,6 +5,7 @@ import { publicPerson } from '../accounts/users.js';
 import { briefCoop } from '../coops/directory.js';
 import { priceFinishedTrip, priceTrip, rangeOfRide } from '../fares/pricing.js';
 import { pick } from '../pick.js';
+import { openBankCheck } from './bankCheck.js';
 import { amountOwed } from './debt.js';
 import { viewAdjustments, viewReceipt } from './receipt.js';
 import { viewReview } from './reviewView.js';
@@ -16,7 +17,7 @@ const SHOWN_FIELDS = `
   cancelledBy endReason redispatched awaitingRider destinationChanged destinationLapsedAt
   waitingSince pricedAtStop amountUndecided decideBy
   requestedAt searchStartedAt acceptedAt arrivedAt startedAt completedAt endedAt
-  paymentStatus amountDue amountCollected amountRefunded amountWrittenOff`
+  paymentStatus amountDue amountCollected amountRefunded amountWrittenOff amountChargedBack isTrial`
   .trim()
   .split(/\s+/);
 
@@ -116,6 +117,7 @@ export function viewRide(ctx, ride, viewer) {
     ...(isAdmin && viewAdjustments(ride)),
     ...viewReceipt(ride),
     ...viewReview(ride, viewer, isAdmin),
+    bankCheck: isRider ? openBankCheck(ride, serverTime) : null,
     note: isRider || viewer.id === ride.driverId ? ride.note : null,
     offlineTrip: ride.offlineTrip && pick(ride.offlineTrip, ['km', 'minutes', 'fare']),
     serverTime,

@@ -1,18 +1,32 @@
 import { Refusal } from '../../../refusal.js';
-import { cardDeclined } from '../../payments/settlement.js';
+import { DECLINE, cardDeclined } from '../../payments/declines.js';
+import { leaveBankCheck } from '../../payments/settlement.js';
+import { openBankCheck } from '../../rides/bankCheck.js';
 import { assertRole } from '../../rides/roles.js';
 import { changeRide } from '../changeRide.js';
-import { riderPaysDebt } from '../ride.js';
+import { riderPaysDebt, settleAndWait } from '../ride.js';
 
-export async function payDebt(ctx, riderId, rideId, { paymentMethodId }) {
-  const charge = await changeRide(ctx, rideId, (change) => {
-    assertRole(change.ride, riderId, 'rider');
-    return change.ride.paymentStatus === 'failed' && riderPaysDebt(change, paymentMethodId);
+/** Returns once the debt is settled, or once the ride has a `bankCheck` for the rider to pass. */
+export async function payDebt(ctx, riderId, rideId, order) {
+  const ifOwed = (step, details) =>
+    changeRide(ctx, rideId, (change) => {
+      assertRole(change.ride, riderId, 'rider');
+      return change.ride.paymentStatus === 'failed' && step(change, details);
+    });
+  if (await ifOwed(leaveBankCheck, order.paymentMethodId)) await settleAndWait(ctx, rideId);
+  const ordered = await ifOwed(riderPaysDebt, order);
+  if (!ordered) return;
+
+  const where = { id: ordered.id };
+  const { ride, ...charge } = await ctx.db.paymentOperation.findUnique({
+    where,
+    include: { ride: true },
   });
-  if (!charge) return;
-  const { kind, status } = await ctx.db.paymentOperation.findUnique({ where: { id: charge.id } });
-  if (kind === 'charge' && status === 'declined') throw cardDeclined();
-  if (kind !== 'charge' || status === 'pending') {
+  if (openBankCheck({ ...ride, operations: [charge] }, ctx.clock.now())) return;
+  if (charge.kind !== 'charge' || charge.status === 'pending') {
     throw new Refusal(409, 'payment_pending', 'The card service is slow. Check again in a minute.');
+  }
+  if (charge.status === 'declined' && charge.declineCode !== DECLINE.tooSmall) {
+    throw cardDeclined(charge);
   }
 }

@@ -5,12 +5,11 @@ import { firstRequestOf } from '../../dispatch/placeInLine.js';
 import { liveQuote } from '../../fares/quotes.js';
 import { lockDriver } from '../../members/profile.js';
 import { chooseCard } from '../../payments/cards.js';
-import { operationsOf } from '../../payments/ledger.js';
-import { cardDeclined } from '../../payments/settlement.js';
+import { cardDeclined } from '../../payments/declines.js';
 import { findUnpaidRide } from '../../rides/debt.js';
 import { assertNoActiveRide } from '../../rides/history.js';
 import { createRide } from '../../rides/moves.js';
-import { rideRequested, settleRide } from '../ride.js';
+import { rideRequested, settleAndWait } from '../ride.js';
 
 const HOLD_PATIENCE_MS = 8000;
 
@@ -28,7 +27,7 @@ async function assertMayRequest(tx, riderId) {
 }
 
 /** The ride, its hold and its deadlines are stored together or not at all. */
-async function storeRequest(tx, now, riderId, { quoteId, paymentMethodId, note }) {
+async function storeRequest(tx, now, riderId, { quoteId, paymentMethodId, note, wayBack }) {
   const repeated = await tx.ride.findFirst({ where: { quoteId, riderId } });
   if (repeated) return repeated;
   await assertMayRequest(tx, riderId);
@@ -38,7 +37,7 @@ async function storeRequest(tx, now, riderId, { quoteId, paymentMethodId, note }
     note: note || null,
     firstRequestedAt: await firstRequestOf(tx, quote, now),
   });
-  await rideRequested({ tx, ride, now }, card);
+  await rideRequested({ tx, ride, now }, { ...card, wayBack });
   return ride;
 }
 
@@ -50,8 +49,10 @@ export async function requestRide(ctx, riderId, order) {
   if (ride.paymentStatus !== 'pending') return ride.id;
   // So that the search sees drivers where they are now, not where they were a second ago.
   await ctx.tracker.flush();
-  await ctx.background.runAndWait('payment', () => settleRide(ctx, ride.id), HOLD_PATIENCE_MS);
-  const [hold] = await operationsOf(ctx.db, ride.id);
-  if (hold.status === 'declined') throw cardDeclined();
+  await settleAndWait(ctx, ride.id, HOLD_PATIENCE_MS);
+  const declinedHold = await ctx.db.paymentOperation.findFirst({
+    where: { rideId: ride.id, step: 0, ride: { endReason: 'card_declined' } },
+  });
+  if (declinedHold) throw cardDeclined(declinedHold);
   return ride.id;
 }

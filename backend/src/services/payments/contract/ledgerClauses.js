@@ -1,20 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { outcomeSchema } from './processor.js';
+import { AMOUNT, declines, notTried, succeeds } from './expectations.js';
 
-const AMOUNT = 1000;
-
-const asLedgerReads = (outcome) => outcomeSchema.safeParse(outcome).data?.ok;
-
-function succeeds(outcome, what) {
-  assert.ok(asLedgerReads(outcome) === true, `${what} must answer { ok: true, ref }`);
-  return outcome;
-}
-
-const declines = (outcome, what) =>
-  assert.ok(asLedgerReads(outcome) === false, `${what} must answer { ok: false }`);
-
-const CLAUSES = {
+export const LEDGER_CLAUSES = {
   'serves the country and currency': async ({ processor, coopId, country, currency }) =>
     assert.ok(
       (await processor.serves({ coopId, country, currency })) === true,
@@ -24,11 +12,13 @@ const CLAUSES = {
   'saves a card with its brand and last four digits': ({ card }) =>
     assert.ok(
       card.token && card.brand && /^\d{4}$/.test(card.last4),
-      'saveCard must answer { ok: true, token, brand, last4 }',
+      'A saved card must be { ok: true, token, brand, last4 }',
     ),
 
-  'refuses to save an unknown token': async ({ save }) =>
-    declines(await save('not-a-real-token'), 'saveCard'),
+  'refuses to save an unknown token': async ({ processor, save }) =>
+    processor.saveCard
+      ? declines(await save('not-a-real-token'), 'saveCard')
+      : notTried('the module has no saveCard'),
 
   'captures less than the hold, once': async ({ call, hold }) => {
     const { ref } = await hold();
@@ -59,7 +49,7 @@ const CLAUSES = {
 
   'answers a repeated key with the first outcome, and finds it by lookup': async ({
     processor,
-    coopId,
+    operation,
     call,
     card,
   }) => {
@@ -71,10 +61,9 @@ const CLAUSES = {
         (await call(method, repeated))?.ref === ref,
         `A repeated ${method} must give the same ref`,
       );
-      assert.ok(
-        (await processor.lookup({ coopId, key }))?.ref === ref,
-        `lookup must find a ${method}`,
-      );
+      const found = await processor.lookup(operation(method, repeated));
+      // A processor that cannot be searched tells by webhook instead.
+      assert.ok(found ? found.ref === ref : processor.readWebhook, `lookup must find a ${method}`);
       return { ref };
     }
     const onCard = { token: card.token };
@@ -93,55 +82,31 @@ const CLAUSES = {
     assert.ok(new Set(refs).size === 1, 'Both must give the same ref');
   },
 
-  'finds nothing for a key that it never saw': async ({ processor, coopId }) =>
+  'finds nothing for a key that it never saw': async ({ processor, operation, card }) =>
     assert.ok(
-      (await processor.lookup({ coopId, key: randomUUID() })) === null,
+      (await processor.lookup(operation('authorize', { token: card.token }))) === null,
       'lookup must answer null',
     ),
 
-  'declines a bad card without throwing': async ({ call, save, declinedToken }) => {
-    const bad = await save(declinedToken);
+  'declines a bad card without throwing': async ({ call, takeCard }) => {
+    const bad = await takeCard('declined');
     if (!bad.ok) return;
     declines(await call('authorize', { token: bad.token }), 'authorize');
     declines(await call('charge', { token: bad.token }), 'charge');
   },
+};
 
+/** These come late, since the other clauses need the card and its owner. */
+export const REMOVAL_CLAUSES = {
   'removes a card, also twice, and then declines it': async ({ processor, coopId, call, card }) => {
     await processor.removeCard({ coopId, token: card.token });
     await processor.removeCard({ coopId, token: card.token });
     declines(await call('charge', { token: card.token }), 'A charge to a removed card');
   },
+
+  async 'forgets a customer, also twice'({ processor, coopId, userId, customer }) {
+    if (!processor.forgetCustomer) return notTried('the module has no forgetCustomer');
+    await processor.forgetCustomer({ coopId, userId, customer: customer() });
+    await processor.forgetCustomer({ coopId, userId, customer: customer() });
+  },
 };
-
-/**
- * Tries all that the ledger relies on, with test cards: `token` pays and `declinedToken` does not.
- * Returns `{ clause, failure }` for each clause, where `failure` is undefined if it holds.
- */
-export async function checkProcessor(processor, trial) {
-  const { coopId, currency } = trial;
-  const userId = randomUUID();
-  const save = (token) => processor.saveCard({ coopId, userId, token });
-  const call = (method, fields) =>
-    processor[method]({
-      coopId,
-      cardCoopId: coopId,
-      currency,
-      key: randomUUID(),
-      rideId: randomUUID(),
-      amount: AMOUNT,
-      ...fields,
-    });
-  const card = await save(trial.token);
-  const hold = async () => succeeds(await call('authorize', { token: card.token }), 'authorize');
-
-  const results = [];
-  for (const [clause, check] of Object.entries(CLAUSES)) {
-    try {
-      await check({ ...trial, processor, save, call, card, hold });
-      results.push({ clause });
-    } catch (error) {
-      results.push({ clause, failure: error.message });
-    }
-  }
-  return results;
-}
