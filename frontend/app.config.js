@@ -48,6 +48,8 @@ module.exports = () => {
   return {
     name: 'Co Op Rideshare',
     slug: 'coop-rideshare',
+    // The card processor's pages lead back here. The id keeps two co-ops' apps apart.
+    scheme: appId.toLowerCase().replaceAll('_', '-'),
     version,
     orientation: 'portrait',
     userInterfaceStyle: 'light',

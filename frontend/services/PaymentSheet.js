@@ -5,7 +5,8 @@
  *   present({ coopId }) resolves to { providerToken, brand, last4 }, or to null when the person
  *   backs out. It rejects with an error whose message is fit to show.
  *
- * A co-op wraps its processor's SDK in one, and passes it to `installPaymentSheet` in index.js.
+ * Most co-ops need none, as the app opens their processor's card page. One that prefers the
+ * processor's SDK wraps it in a sheet, and passes that to `installPaymentSheet` in index.js.
  */
 let installed = null;
 
@@ -25,13 +26,10 @@ const TEST_CARDS = [
   },
 ];
 
-const missingSheet = {
-  async present() {
-    throw new Error('This app was built without a payment sheet. Ask your co-op for an update.');
-  },
-};
-
-/** With the fake processor the sheet is a fake too: `choose(cards)` lets the person pick one. */
+/**
+ * With the fake processor the sheet is a fake too: `choose(cards)` lets the person pick one.
+ * Returns null if the processor's own card page is to be used.
+ */
 export function paymentSheetFor({ testCards }, choose) {
-  return testCards ? { present: () => choose(TEST_CARDS) } : (installed ?? missingSheet);
+  return testCards ? { present: () => choose(TEST_CARDS) } : installed;
 }

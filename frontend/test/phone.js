@@ -16,6 +16,8 @@ const fresh = () => ({
   scheduled: [],
   /** The names of the sounds that the app has played. */
   sounds: [],
+  /** The outside pages that were opened. Each stays open until its `close(result)`. */
+  pages: [],
 });
 
 /** What the mocks of expo-location, expo-task-manager and expo-notifications answer from. */

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createElement, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { dropOf, pickupOf, RIDE } from '../../../common/rides.js';
 import { MINUTE, SEARCH_MS, SECOND } from '../../../common/rules.js';
@@ -22,8 +22,10 @@ import { selectOnline } from '../../store/connection/slice';
 import { useSearchAgainMutation } from '../../store/ride/endpoints';
 import { rideDismissed } from '../../store/ride/slice';
 import { colors } from '../../theme';
-import { formatCard, formatCountdown } from '../../utils/format';
+import { formatCountdown } from '../../utils/format';
 import { StayAwake } from '../driver/StayAwake';
+import { AwaitingHold, OpenBankPage } from './matching/AwaitingHold';
+import { Unmatched } from './matching/Unmatched';
 import { NotCancelled } from './ride/NotCancelled';
 import { TripSummary } from './ride/TripSummary';
 import { useCancelRide } from './ride/useCancelRide';
@@ -87,6 +89,7 @@ function SearchActions({ ride }) {
   const [searchAgain, { isLoading }] = useSearchAgainMutation();
   return (
     <>
+      {ride.bankCheck && <OpenBankPage bankCheck={ride.bankCheck} />}
       {ride.awaitingRider && (
         <Button
           title="Find another driver"
@@ -99,29 +102,12 @@ function SearchActions({ ride }) {
   );
 }
 
-const wasDeclined = (ride) => ride.endReason === 'card_declined';
-
-function Unmatched({ ride }) {
-  const card = ride.card ? formatCard(ride.card) : 'Your card';
-  return (
-    <Stack gap="xs">
-      <Text variant="title">
-        {wasDeclined(ride) ? 'Your card was declined' : 'No drivers nearby'}
-      </Text>
-      <Text color={colors.muted}>
-        {wasDeclined(ride)
-          ? `${card} was refused by its bank, so no driver was asked. You were not charged.`
-          : 'Nobody could take this ride just now. You were not charged, and the hold on your card is released.'}
-      </Text>
-    </Stack>
-  );
-}
-
 function TryAgain({ ride, note }) {
   const dispatch = useDispatch();
-  const { data: cards } = useCardsQuery();
+  const { data: cards } = useCardsQuery(ride.coopId);
   const { requestAgain, busy, needsCard } = useRequestAgain(ride, note);
   const [choosingCard, setChoosingCard] = useState(false);
+  const canRetry = !needsCard && ride.endReason !== 'card_declined';
   const sameCard = cards?.find(
     ({ brand, last4 }) => brand === ride.card?.brand && last4 === ride.card.last4,
   );
@@ -133,10 +119,15 @@ function TryAgain({ ride, note }) {
 
   return (
     <>
-      {needsCard || wasDeclined(ride) ? (
-        <Button title="Try another card" loading={busy} onPress={() => setChoosingCard(true)} />
-      ) : (
-        <Button title="Retry" loading={busy} onPress={() => requestAgain(sameCard)} />
+      {canRetry && <Button title="Retry" loading={busy} onPress={() => requestAgain(sameCard)} />}
+      {(!canRetry || ride.endReason === 'bank_unconfirmed') && (
+        <Button
+          title="Try another card"
+          variant={canRetry ? 'secondary' : 'primary'}
+          loading={busy && !canRetry}
+          disabled={busy}
+          onPress={() => setChoosingCard(true)}
+        />
       )}
       <Button title="Back to Home" variant="secondary" onPress={() => dispatch(rideDismissed())} />
       <CardPicker
@@ -150,12 +141,16 @@ function TryAgain({ ride, note }) {
   );
 }
 
-/** The search for a driver, and the two ways in which it can fail. */
+function stageOf(ride) {
+  if (ride.paymentStatus === 'pending') return AwaitingHold;
+  return ride.awaitingRider ? StillWanted : Searching;
+}
+
+/** The hold on the card and the search for a driver, and the ways in which they can fail. */
 export function Matching({ ride }) {
   const searching = ride.status === RIDE.requested;
   // The server erases the note when the search fails, but a retry needs it.
   const [note] = useState(ride.note ?? undefined);
-  const Search = ride.awaitingRider ? StillWanted : Searching;
   return (
     <MapScreen
       map={(insets) => (
@@ -173,7 +168,7 @@ export function Matching({ ride }) {
     >
       {searching && <StayAwake />}
       {searching && <NotCancelled ride={ride} />}
-      {searching ? <Search ride={ride} /> : <Unmatched ride={ride} />}
+      {searching ? createElement(stageOf(ride), { ride }) : <Unmatched ride={ride} />}
     </MapScreen>
   );
 }

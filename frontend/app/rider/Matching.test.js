@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { returnTo } from '../../services/outsidePage';
 import { selectRide } from '../../store/ride/slice';
 import { aCard, aQuote, aRide, PLACES } from '../../test/fixtures';
 import { anAcceptedRide } from '../../test/liveRide';
@@ -58,6 +59,7 @@ test('retries the same trip on the same card when the price has not changed', as
   expect(server.calls('POST /rides')[0].body).toEqual({
     quoteId: 'quote-2',
     paymentMethodId: 'card-2',
+    returnTo: returnTo(),
   });
   expect(screen.getByText('Finding your driver')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LOCATION_STALE_MS, MINUTE, QUOTE_VALID_MS, SECOND } from '../../../common/rules.js';
 import { DOUBLE_TAP_MS } from '../../components/kit/Button';
 import { refreshAccess } from '../../services/location';
+import { returnTo } from '../../services/outsidePage';
 import { REQUEST_TIMEOUT_MS } from '../../services/server/api';
 import { noteServerTime } from '../../services/server/clock';
 import { bodiesOf, standInServedTown } from '../../test/booking';
@@ -28,7 +29,9 @@ test('a returning rider gets from Home to Matching in two taps', async () => {
   await press('Request');
 
   expect(bodiesOf('POST /quote')).toEqual([{ pickup: PLACES.square, drop: PLACES.park }]);
-  expect(bodiesOf('POST /rides')).toEqual([{ quoteId: 'quote-1', paymentMethodId: 'card-1' }]);
+  expect(bodiesOf('POST /rides')).toEqual([
+    { quoteId: 'quote-1', paymentMethodId: 'card-1', returnTo: returnTo() },
+  ]);
   expect(screen.getByRole('button', { name: /Cancel/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Request' })).toBeNull();
   expect(store.getState().booking).toEqual({ pickup: null, drop: null, note: null });
@@ -155,7 +158,9 @@ test('with no card, Request opens Payment Methods, and adding one returns to the
   await press(/4242/);
   expect(bodiesOf('POST /payment-methods')[0].providerToken).toBe('fake_ok');
   await press('Request');
-  expect(bodiesOf('POST /rides')).toEqual([{ quoteId: 'quote-1', paymentMethodId: 'card-1' }]);
+  expect(bodiesOf('POST /rides')).toEqual([
+    { quoteId: 'quote-1', paymentMethodId: 'card-1', returnTo: returnTo() },
+  ]);
 });
 
 test('a declined card says why and offers another', async () => {

@@ -1,6 +1,6 @@
 import { createElement } from 'react';
 import { useSelector } from 'react-redux';
-import { isActive, isTracked, RIDE } from '../../../common/rides.js';
+import { isActive, isTracked, NO_HOLD_REASONS, RIDE } from '../../../common/rides.js';
 import { useLeaveWarning } from '../../hooks/useLeaveWarning';
 import { selectUser } from '../../store/account/slice';
 import { partIn, selectRide } from '../../store/ride/slice';
@@ -10,7 +10,7 @@ import { Matching } from '../rider/Matching';
 import { RideEnded } from './Receipt';
 
 const neverMatched = ({ status, endReason }) =>
-  status === RIDE.requested || status === RIDE.noDriver || endReason === 'card_declined';
+  status === RIDE.requested || status === RIDE.noDriver || NO_HOLD_REASONS.includes(endReason);
 
 function screenFor(ride, part) {
   if (isTracked(ride)) return part === 'driver' ? DriverTrip : LiveTrip;

@@ -46,6 +46,7 @@ function SavedCard({ card, isLast }) {
       <ListRow
         icon="card-outline"
         title={name}
+        detail={card.wasDeclined && 'Recently declined'}
         right={
           <IconButton
             icon="trash-outline"
@@ -73,7 +74,7 @@ function SavedCard({ card, isLast }) {
 }
 
 function CardsScreen({ back, coopId, onAdded }) {
-  const cards = useCardsQuery();
+  const cards = useCardsQuery(coopId);
   const { addCard, adding } = useAddCard(coopId);
 
   async function add() {

@@ -6,12 +6,12 @@ import { useAddCard } from './useAddCard';
 const asOption = (card) => ({
   value: card.id,
   title: formatCard(card),
-  detail: card.isDefault && 'Default',
+  detail: card.wasDeclined ? 'Recently declined' : card.isDefault && 'Default',
   icon: 'card-outline',
 });
 
 function OpenCardPicker({ title = 'Pay with', coopId, selectedId, onPick, onClose, children }) {
-  const cards = useCardsQuery();
+  const cards = useCardsQuery(coopId);
   const { addCard, adding } = useAddCard(coopId);
 
   async function addAndPick() {

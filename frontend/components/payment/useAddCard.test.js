@@ -4,7 +4,7 @@ import { installPaymentSheet } from '../../services/PaymentSheet';
 import { aCard, aUser, PLACES } from '../../test/fixtures';
 import { phone } from '../../test/phone';
 import { press, renderScreen } from '../../test/render';
-import { NO_ANSWER, server } from '../../test/server';
+import { NO_ANSWER, refusal, server } from '../../test/server';
 import { Button } from '../kit';
 import { useAddCard } from './useAddCard';
 
@@ -47,7 +47,11 @@ test('with a real processor, the installed sheet takes the card', async () => {
   expect(saved()).toEqual([{ providerToken: 'token-for-coop-1', coopId: 'coop-1' }]);
 });
 
-test('with a real processor and no sheet built in, the app says so', async () => {
+test('with a real processor and no sheet or card page, the app says so', async () => {
+  server.on(
+    'POST /card-setups',
+    refusal(409, 'no_card_page', 'It was built without a payment sheet.'),
+  );
   await startAdding({ testCards: false });
   expect(screen.getByText(/built without a payment sheet/)).toBeOnTheScreen();
   expect(saved()).toEqual([]);

@@ -26,7 +26,11 @@ export const {
   useRemoveCardMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    cards: build.query({ query: () => '/payment-methods', providesTags: ['Cards'] }),
+    // With a co-op's id, only those that can pay there.
+    cards: build.query({
+      query: (coopId) => ({ url: '/payment-methods', params: { coopId } }),
+      providesTags: ['Cards'],
+    }),
     likelyCoopId: build.query({ queryFn: fetchLikelyCoopId }),
     addCard: changingCards(build, (body) => ({ url: '/payment-methods', method: 'POST', body })),
     setDefaultCard: changingCards(build, (id) => ({
@@ -37,4 +41,9 @@ export const {
   }),
 });
 
-export const defaultCard = (cards) => cards?.find((card) => card.isDefault) ?? cards?.[0];
+/** The card to offer: the default, unless it was just declined and there is another. */
+export function defaultCard(cards = []) {
+  const working = cards.filter((card) => !card.wasDeclined);
+  const offered = working.length > 0 ? working : cards;
+  return offered.find((card) => card.isDefault) ?? offered[0];
+}

@@ -1,5 +1,8 @@
+import { returnTo } from '../../services/outsidePage';
 import { api, dispatchResult } from '../api';
 import { rideReceived } from '../ride/slice';
+
+const CARD_TROUBLE = ['no_card', 'card_declined'];
 
 const quotesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -8,10 +11,13 @@ const quotesApi = api.injectEndpoints({
       extraOptions: { noToast: true },
     }),
     requestRide: build.mutation({
-      query: (body) => ({ url: '/rides', method: 'POST', body }),
-      extraOptions: { noToast: ['no_card', 'card_declined'] },
+      query: (body) => ({ url: '/rides', method: 'POST', body: { ...body, returnTo: returnTo() } }),
+      extraOptions: { noToast: CARD_TROUBLE },
       onQueryStarted: dispatchResult(rideReceived),
-      invalidatesTags: (ride) => (ride ? ['Rides', 'RecentPlaces'] : []),
+      invalidatesTags(ride, error) {
+        if (ride) return ['Rides', 'RecentPlaces'];
+        return CARD_TROUBLE.includes(error?.code) ? ['Cards'] : [];
+      },
     }),
   }),
 });

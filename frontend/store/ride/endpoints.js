@@ -1,4 +1,5 @@
 import { OFFLINE } from '../../services/server/api';
+import { returnTo } from '../../services/outsidePage';
 import { api, dispatchResult } from '../api';
 import { rideReceived } from './slice';
 
@@ -46,7 +47,7 @@ export const {
       invalidatesTags: theRide,
     }),
     payRide: build.mutation({
-      query: post('pay'),
+      query: (order) => post('pay')({ ...order, returnTo: returnTo() }),
       onQueryStarted: keepRide,
       invalidatesTags: theRide,
     }),

@@ -15,6 +15,10 @@ const REASONS = {
   rider_problem: 'The rider reported a problem.',
   driver_problem: 'The driver reported a problem.',
   refund_declined: 'The card service declined a refund.',
+  payment_stuck: 'The card service gave no outcome for 15 minutes. It is asked until it does.',
+  payment_astray:
+    'The card service reports a payment or refund that it had declined. It is not in the books: put it right in the card service’s dashboard.',
+  chargeback: 'The rider’s bank or the card service took a payment back, or returned it.',
   system_ended: 'The driver did not end this ride, so it was ended for them.',
 };
 

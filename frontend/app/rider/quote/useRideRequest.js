@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isActive } from '../../../../common/rides.js';
@@ -14,20 +15,28 @@ export function useRideRequest(quote, refreshQuote) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const note = useSelector(selectNote) || undefined;
-  const cards = useCardsQuery();
+  const cards = useCardsQuery(quote?.coopId ?? skipToken);
   const [pickedCard, setPickedCard] = useState(null);
   const [picker, setPicker] = useState(null);
   const [requestRide, { isLoading }] = useRequestRideMutation();
-  const card = pickedCard ?? defaultCard(cards.data);
-  const hasNoCard = Boolean(cards.data) && !card;
+  const saved = cards.currentData;
+  // A card that was added a moment ago is not in the list yet, and one that was removed no longer.
+  const isPickSaved = cards.isFetching || saved?.some(({ id }) => id === pickedCard?.id);
+  const card = (isPickSaved && pickedCard) || defaultCard(saved);
+  const hasNoCard = Boolean(saved) && !card;
 
   const addFirstCard = () =>
     navigation.navigate('PaymentMethods', { returnToQuote: true, coopId: quote.coopId });
   const changeCard = () => (hasNoCard ? addFirstCard() : setPicker({}));
 
   const remedies = {
-    no_card: addFirstCard,
+    no_card() {
+      setPickedCard(null);
+      if (saved?.some(({ id }) => id !== card.id)) setPicker({});
+      else addFirstCard();
+    },
     card_declined({ message }) {
+      setPickedCard(null);
       setPicker({ declined: message });
       refreshQuote();
     },

@@ -7,7 +7,7 @@ const KINDS = {
   authorize: 'Hold',
   capture: 'Taken from the hold',
   charge: 'Separate charge',
-  void: 'Hold released',
+  void: 'Release of the hold',
   refund: 'Refund',
 };
 

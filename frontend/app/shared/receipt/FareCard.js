@@ -24,6 +24,7 @@ function fareNotes(ride) {
       ride.amountOwed < ride.amountDue &&
       `${money(ride.amountDue - ride.amountOwed)} is paid and ${money(ride.amountOwed)} is owed`,
     ride.amountRefunded > 0 && `${money(ride.amountRefunded)} was refunded`,
+    ride.amountChargedBack > 0 && `${money(ride.amountChargedBack)} was taken back by the bank`,
     ride.amountWrittenOff > 0 &&
       !isWrittenOff(ride) &&
       `${money(ride.amountWrittenOff)} was written off`,

@@ -9,6 +9,8 @@ export function endingTitle(ride, part) {
 
 const SYSTEM_REASONS = {
   card_declined: 'The card was declined, so no driver was asked.',
+  bank_unconfirmed: 'The bank did not confirm the hold, so no driver was asked.',
+  processor_down: 'The card service was not answering, so no driver was asked.',
   abandoned: 'Nothing was heard from the car for two hours, so the ride was ended.',
   admin: 'The co-op ended this ride.',
   rider: 'The rider ended this trip, as the driver’s phone had long been silent.',

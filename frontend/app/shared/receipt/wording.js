@@ -19,6 +19,7 @@ export function paymentOutcome(ride) {
   const { amountDue, amountWrittenOff, paymentStatus } = ride;
   if (isActive(ride)) return { tone: 'neutral', label: 'Quoted', amount: ride.quotedFare };
   if (!amountDue) return { tone: 'neutral', label: 'Not charged', amount: 0 };
+  if (ride.isTrial) return { tone: 'neutral', label: 'Trial: no money moved', amount: amountDue };
   if (isWrittenOff(ride)) return { tone: 'neutral', label: 'Written off', amount: amountDue };
   const charged = amountDue - amountWrittenOff;
   const outcomes = {

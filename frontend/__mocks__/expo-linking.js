@@ -1,0 +1,1 @@
+export const createURL = (path) => `coop.rideshare.app://${path}`;
