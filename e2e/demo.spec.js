@@ -71,7 +71,7 @@ test('a browser that does not tell where it is can be put in town, and stays the
 }) => {
   const page = await openApp();
   await signInToDemo(page, 'rider');
-  await tap(page, 'Not now');
+  await tap(page, 'Continue');
   await tap(page, 'Put me there');
   await page.reload();
   await expect(page.getByRole('button', { name: /Göteborg Ride Co-op/ })).toBeVisible();

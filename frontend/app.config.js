@@ -1,4 +1,4 @@
-const { version } = require('./package.json');
+const project = require('./package.json');
 
 const INK = '#111111';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
@@ -41,21 +41,31 @@ function refusePlainHttp({ NODE_ENV, EXPO_PUBLIC_SERVER_URL: address }) {
   }
 }
 
+/** `pattern` is what both stores accept. */
+function setting(name, pattern, example) {
+  const value = process.env[name]?.trim();
+  if (!value || pattern.test(value)) return value || undefined;
+  throw new Error(`${name} is ${value}, but the stores need one like ${example}.`);
+}
+
 module.exports = () => {
   refusePlainHttp(process.env);
   const appId = process.env.APP_ID ?? 'coop.rideshare.app';
+  const buildNumber = setting('APP_BUILD_NUMBER', /^[1-9]\d{0,8}$/, '12') ?? '1';
 
   return {
-    name: 'Co Op Rideshare',
+    name: setting('APP_NAME', /^.{1,30}$/u, 'Town Rides, of up to 30 letters') ?? 'Co Op Rideshare',
     slug: 'coop-rideshare',
     // The card processor's pages lead back here. The id keeps two co-ops' apps apart.
     scheme: appId.toLowerCase().replaceAll('_', '-'),
-    version,
+    version: setting('APP_VERSION', /^\d+(\.\d+){0,2}$/, '1.4.0') ?? project.version,
     orientation: 'portrait',
     userInterfaceStyle: 'light',
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: appId,
+      buildNumber,
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         // Local networking is how a development build reaches the developer's computer.
@@ -64,6 +74,7 @@ module.exports = () => {
     },
     android: {
       package: appId,
+      versionCode: Number(buildNumber),
       // A backup would copy trip positions and addresses to a third party.
       allowBackup: false,
       adaptiveIcon: {
@@ -71,14 +82,20 @@ module.exports = () => {
         monochromeImage: './assets/monochrome-icon.png',
         backgroundColor: INK,
       },
-      // Without RECEIVE_BOOT_COMPLETED, the first background fix crashes the app.
-      permissions: android(['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED']),
+      // Without RECEIVE_BOOT_COMPLETED, the first background fix crashes the app. Without
+      // SCHEDULE_EXACT_ALARM, a notice that is set for later may come minutes late.
+      permissions: android([
+        'POST_NOTIFICATIONS',
+        'RECEIVE_BOOT_COMPLETED',
+        'SCHEDULE_EXACT_ALARM',
+      ]),
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     web: { output: 'single', favicon: './assets/favicon.png' },
     plugins: [
       './plugins/withoutUnusedCapabilities',
       './plugins/withMapKeysRequired',
+      './plugins/withOwnSigningKey',
       // Without scenes, a build from Xcode 27 crashes at launch. Expo SDK 58 has them by default.
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [

@@ -1,7 +1,9 @@
 import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { Platform } from 'react-native';
 import appConfig from './app.config';
+import withOwnSigningKey from './plugins/withOwnSigningKey';
 
 const android = (names) => names.map((name) => `android.permission.${name}`);
 
@@ -38,6 +40,7 @@ const NATIVE_CHECKS = {
         'MODIFY_AUDIO_SETTINGS',
         'POST_NOTIFICATIONS',
         'RECEIVE_BOOT_COMPLETED',
+        'SCHEDULE_EXACT_ALARM',
         'VIBRATE',
       ]),
     );
@@ -73,7 +76,7 @@ const NATIVE_CHECKS = {
       'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
-    expect(entitlements).toEqual({});
+    expect(entitlements).toEqual({ 'com.apple.developer.usernotifications.time-sensitive': true });
     expect(infoPlist).toMatchObject({
       UIBackgroundModes: ['location'],
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
@@ -97,9 +100,46 @@ test('a native project is not generated without its map key', () => {
   expect(() => introspect({ [setting]: '' })).toThrow(`Set ${setting}`);
 });
 
-describe('the server address', () => {
-  afterEach(() => jest.restoreAllMocks());
+test('the Android project takes its release key from our script, once', async () => {
+  const { appBuildGradle } = withOwnSigningKey({}).mods.android;
+  const generate = async (contents) =>
+    (await appBuildGradle({ modResults: { contents }, modRequest: {} })).modResults.contents;
+  const script = await generate(await generate('android {}'));
 
+  const applied = [...script.matchAll(/^apply from: "(.+)"$/gm)].map((match) => match[1]);
+  expect(applied).toHaveLength(1);
+  const appFolder = path.join(path.dirname(require.resolve('./package.json')), 'android/app');
+  expect(existsSync(path.join(appFolder, applied[0]))).toBe(true);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the name, version and build number', () => {
+  function configure(env) {
+    jest.replaceProperty(process, 'env', env);
+    return appConfig();
+  }
+
+  test('come from the settings', () => {
+    const env = { APP_NAME: ' Taxi Kåren ', APP_VERSION: '1.4.0', APP_BUILD_NUMBER: '12' };
+    expect(configure(env)).toMatchObject({
+      name: 'Taxi Kåren',
+      version: '1.4.0',
+      ios: { buildNumber: '12' },
+      android: { versionCode: 12 },
+    });
+  });
+
+  test.each([
+    ['APP_NAME', 'The Drivers’ Co-operative of the Upper Valley'],
+    ['APP_VERSION', '1.4-beta'],
+    ['APP_BUILD_NUMBER', '1.2'],
+  ])('stop the build when %s is %s', (name, value) => {
+    expect(() => configure({ [name]: value })).toThrow(`${name} is ${value}, but`);
+  });
+});
+
+describe('the server address', () => {
   function configure(NODE_ENV, EXPO_PUBLIC_SERVER_URL) {
     jest.replaceProperty(process, 'env', { NODE_ENV, EXPO_PUBLIC_SERVER_URL });
     return appConfig();

@@ -57,7 +57,7 @@ test('going online explains why it asks for location, pings at once and keeps th
   expectText('Share your location to drive');
   expect(phone.permission).toBe('undetermined');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Allow location' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
   await advance(50);
   expectText('You are online');
   expect(shift.pings).toHaveLength(1);

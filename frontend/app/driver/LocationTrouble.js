@@ -3,9 +3,9 @@ import { useLocationState } from '../../hooks/useMyPosition';
 import { LOCATION_TROUBLES } from '../../services/alerts/driverAlerts';
 import { openLocationSettings, requestPermission, troubleOf } from '../../services/location';
 
-const ALLOW = { title: 'Allow location', onPress: requestPermission };
+const ASK = { title: 'Set up location', onPress: requestPermission };
 const SETTINGS = openLocationSettings && { title: 'Open settings', onPress: openLocationSettings };
-const REMEDIES = { unknown: ALLOW, denied: SETTINGS, approximate: SETTINGS };
+const REMEDIES = { unknown: ASK, denied: SETTINGS, approximate: SETTINGS };
 
 /** Says why the driver's position is not getting through, if it is not. */
 export function LocationTrouble() {

@@ -16,7 +16,7 @@ const WHY_LOCATION = {
   title: 'Share your location to drive',
   message:
     'It brings you the nearest rides, lets your rider follow the car and meters the fare. It is shared with the screen locked too, and stops when you go offline.',
-  confirmLabel: 'Allow location',
+  confirmLabel: 'Continue',
   cancelLabel: 'Stay offline',
 };
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Icon, ListRow, Screen, Stack, Text } from '../../components/kit';
@@ -13,14 +12,14 @@ import { colors, radius, space } from '../../theme';
 
 const PRIVACY = {
   icon: 'lock-closed-outline',
-  title: 'It stays with your co-op',
+  title: 'It is for your rides only',
   detail: 'It never goes to advertisers or data brokers.',
 };
 
 const WORDING = {
   rider: {
     title: 'Be picked up where you stand',
-    without: 'Without location, you can still type a pickup address.',
+    without: 'Your phone asks you next. Without location, you can still type a pickup address.',
     reasons: [
       {
         icon: 'locate-outline',
@@ -32,7 +31,7 @@ const WORDING = {
   },
   driver: {
     title: 'Get the rides nearest to you',
-    without: 'Without location, you cannot go online.',
+    without: 'Your phone asks you next. Without location, you cannot go online.',
     reasons: [
       {
         icon: 'car-outline',
@@ -59,12 +58,11 @@ export function useLocationPromptDue() {
 export function LocationPrompt() {
   const dispatch = useDispatch();
   const { title, reasons, without } = WORDING[useSelector(selectMode)];
-  const [asking, setAsking] = useState(false);
-  const moveOn = () => dispatch(locationPromptAnswered());
 
-  function allow() {
-    setAsking(true);
-    requestPermission().finally(moveOn);
+  // The stores want one neutral button here. The choice is made in the system's own question.
+  function moveOn() {
+    requestPermission();
+    dispatch(locationPromptAnswered());
   }
 
   return (
@@ -76,8 +74,7 @@ export function LocationPrompt() {
           <Text variant="small" center>
             {without}
           </Text>
-          <Button title="Allow location" loading={asking} onPress={allow} />
-          <Button title="Not now" variant="text" onPress={moveOn} />
+          <Button title="Continue" onPress={moveOn} />
         </>
       }
     >

@@ -24,7 +24,7 @@ export const Notifier = {
 
   /**
    * A `quiet` message gets no toast, because the screen already shows it. `sound` is 'good',
-   * 'warning' or 'message'. An `id` allows `withdraw`.
+   * 'warning' or 'message'. An `urgent` one gets through an iPhone's Focus. An `id` allows `withdraw`.
    */
   async notify({ tone = 'info', sound, ...message }) {
     if (!device.isInFront()) return device.showAlert(message).catch(carryOn);

@@ -32,10 +32,10 @@ export function buzz(tone) {
 /** Stronger than `buzz`: it can be felt through a car's phone mount. */
 export const vibrate = () => Vibration.vibrate();
 
-const schedule = ({ id, title, body }, trigger) =>
+const schedule = ({ id, title, body, urgent }, trigger) =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true },
+    content: { title, body, sound: true, interruptionLevel: urgent ? 'timeSensitive' : 'active' },
     trigger: { ...trigger, channelId: CHANNEL },
   });
 

@@ -47,6 +47,7 @@ export function announceOffer(offer) {
     id,
     title: `Ride offer: ${formatMoney(fare, currency)}`,
     body: `Pickup at ${pickup.label}, ${formatDistance(pickupKm * 1000)} away, ${wayToPickup(offer)}.`,
+    urgent: true,
     quiet: true,
   });
 }
@@ -68,12 +69,19 @@ function endingOf({ cancelledBy, endReason, amountDue, currency }, wasDriven) {
 }
 
 export const announceRideEnded = (ride = {}, { wasDriven } = {}) =>
-  Notifier.notify({ ...endingOf(ride, wasDriven), tone: 'warning', sound: 'warning', quiet: true });
+  Notifier.notify({
+    ...endingOf(ride, wasDriven),
+    tone: 'warning',
+    sound: 'warning',
+    quiet: true,
+    urgent: true,
+  });
 
 export const announceDestination = ({ label }) =>
   Notifier.notify({
     title: 'The rider changed the destination',
     body: `Drive to ${label}.`,
+    urgent: true,
     sound: 'message',
     quiet: true,
   });
@@ -97,5 +105,20 @@ export const announceTakenOver = () =>
     quiet: true,
   });
 
+/** The location warnings share an id, so that each replaces the one before. */
+const LOCATION_WARNING = { id: 'location', tone: 'warning', quiet: true, urgent: true };
+
 export const announceTrouble = (trouble) =>
-  Notifier.notify({ ...LOCATION_TROUBLES[trouble], id: 'location', tone: 'warning', quiet: true });
+  Notifier.notify({ ...LOCATION_WARNING, ...LOCATION_TROUBLES[trouble] });
+
+export const warnOfSilenceIn = (milliseconds) =>
+  Notifier.notifyLater(
+    {
+      ...LOCATION_WARNING,
+      title: 'Your position has stopped updating',
+      body: 'You get no offers, and your rider cannot see you. Open the app, and keep the phone charging.',
+    },
+    milliseconds,
+  );
+
+export const withdrawLocationWarning = () => Notifier.withdraw(LOCATION_WARNING.id);

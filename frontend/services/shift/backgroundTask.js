@@ -7,6 +7,7 @@ import { fixesOf } from '../location/gpsClock';
 import { PRECISE } from '../location/gpsPrecision';
 import { reportFromBackground } from './backgroundReport';
 import { readShift } from './savedShift';
+import { cancelSilenceAlarm, putOffSilenceAlarm } from './silenceAlarm';
 
 const TASK = 'share-driver-location';
 
@@ -24,19 +25,23 @@ export const startLocationTask = () =>
       notificationColor: colors.ink,
     },
   }).then(
-    () => true,
+    () => putOffSilenceAlarm().then(() => true),
     () => false,
   );
 
+export const isLocationTaskRunning = () => Location.hasStartedLocationUpdatesAsync(TASK);
+
 export async function stopLocationTask() {
-  if (await Location.hasStartedLocationUpdatesAsync(TASK)) {
-    await Location.stopLocationUpdatesAsync(TASK);
-  }
+  if (await isLocationTaskRunning()) await Location.stopLocationUpdatesAsync(TASK);
+  await cancelSilenceAlarm();
 }
 
 // At module scope, because the system may start the app for this alone, with no views or socket.
 TaskManager.defineTask(TASK, async ({ data, error }) => {
   if (error) await refreshAccess();
-  else if (data.locations.length > 0) await reportFromBackground(fixesOf(data.locations));
+  else if (data.locations.length > 0) {
+    putOffSilenceAlarm();
+    await reportFromBackground(fixesOf(data.locations));
+  }
   if (!(await readShift())) await stopLocationTask();
 });

@@ -42,6 +42,48 @@ test('the task is registered so that neither system pauses or silences a parked 
   expect(phone.task.timeInterval).toBeLessThanOrEqual(4 * SECOND);
 });
 
+test('a task that the system has dropped is started again while the app is open', async () => {
+  await goOnline();
+  phone.task = null;
+  await advance(10 * SECOND);
+  expect(phone.task).toMatchObject({ showsBackgroundLocationIndicator: true });
+});
+
+describe('the warning that the system shows if the task falls silent', () => {
+  const WARNING = {
+    title: 'Your position has stopped updating',
+    seconds: 60,
+    interruptionLevel: 'timeSensitive',
+  };
+
+  test('is put off again and again while fixes come', async () => {
+    await pocketed();
+    for (let round = 0; round < 3; round++) {
+      phone.scheduled = [];
+      await drive(16, { speed: 0 });
+      expect(phone.scheduled).toMatchObject([WARNING]);
+    }
+  });
+
+  test('is taken off the screen when fixes come back', async () => {
+    await pocketed();
+    await drive(2);
+    await advance(60 * SECOND);
+    phone.notifications = phone.scheduled.splice(0);
+    await drive(2);
+    expect(titles()).toEqual([]);
+    expect(phone.scheduled).toMatchObject([WARNING]);
+  });
+
+  test('is ready before the first fix, and goes with the shift', async () => {
+    const { store } = await goOnline();
+    expect(phone.scheduled).toMatchObject([WARNING]);
+    store.dispatch(userUpdated(aDriver({ online: false })));
+    await advance(50);
+    expect(phone.scheduled).toEqual([]);
+  });
+});
+
 test('with no store or socket it posts a ping every 15 s, with the token and the time', async () => {
   const shift = await pocketed();
   await drive(46, { speed: 0 });

@@ -1,3 +1,5 @@
+import { SECOND } from '../../../common/rules.js';
+import { isInFront } from '../alerts/deviceAlerts';
 import { announceTrouble } from '../alerts/driverAlerts';
 import {
   getLocationState,
@@ -6,9 +8,11 @@ import {
   troubleOf,
   watchPosition,
 } from '../location';
-import { startLocationTask, stopLocationTask } from './backgroundTask';
+import { isLocationTaskRunning, startLocationTask, stopLocationTask } from './backgroundTask';
 import { reportFromScreen } from './pings';
 import { writeShift } from './savedShift';
+
+const TASK_CHECK_MS = 10 * SECOND;
 
 let stopFollowing = null;
 let taskChanges = Promise.resolve();
@@ -30,6 +34,12 @@ export function updateTask() {
     .catch((error) => console.warn('Could not stop background location:', error.message));
 }
 
+/** On iOS, Expo drops its tasks if a launch in the background fails, and tells nobody. */
+async function restoreLostTask() {
+  if (isInFront() && !getLocationState().frontOnly && !(await isLocationTaskRunning()))
+    updateTask();
+}
+
 function followLocation() {
   let before = getLocationState();
   const unsubscribe = subscribeToLocation((state) => {
@@ -39,7 +49,9 @@ function followLocation() {
     before = state;
   });
   const unwatch = watchPosition(reportFromScreen);
+  const taskCheck = setInterval(restoreLostTask, TASK_CHECK_MS);
   return () => {
+    clearInterval(taskCheck);
     unwatch();
     unsubscribe();
   };

@@ -25,6 +25,7 @@ function carDueAt(state) {
 
 const reminderFor = ({ driver }) => ({
   id: ID,
+  urgent: true,
   title: `${firstName(driver.name)} should be there in about a minute`,
   body: `This is an estimate. Open the app to see the ${formatCar(driver)} · ${driver.plate}.`,
 });

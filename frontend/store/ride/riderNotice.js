@@ -26,6 +26,7 @@ const NOTICES = {
   [RIDE.arrived]: (ride) => ({
     title: `${firstName(ride.driver.name)} is here`,
     body: `Look for ${vehicleOf(ride)}`,
+    urgent: true,
     tone: 'good',
     sound: 'good',
     quiet: true,
