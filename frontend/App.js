@@ -8,9 +8,17 @@ import { Navigation } from './app/navigation/Navigation';
 import { DeviceFrame } from './components/DeviceFrame';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { OfflineBanner } from './components/OfflineBanner';
+import { UnderBars } from './components/UnderBars';
 import { watchForeground, watchLeaving } from './services/foreground';
 import { watchConnection } from './services/server/connection';
 import { appForegrounded, appLeft, connectionChanged } from './store/connection/slice';
+
+const BARS = (
+  <>
+    <OfflineBanner />
+    <DemoBar />
+  </>
+);
 
 export function App({ store, persistor }) {
   useEffect(() => watchConnection((online) => store.dispatch(connectionChanged(online))), [store]);
@@ -22,16 +30,13 @@ export function App({ store, persistor }) {
       <StatusBar style="dark" />
       <DeviceFrame>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <OfflineBanner />
-          <DemoBar />
-          {/* Measures again under the banner, which takes the status bar's room while it shows. */}
-          <SafeAreaProvider>
+          <UnderBars bars={BARS}>
             <ErrorBoundary>
               <PersistGate persistor={persistor}>
                 <Navigation />
               </PersistGate>
             </ErrorBoundary>
-          </SafeAreaProvider>
+          </UnderBars>
         </SafeAreaProvider>
       </DeviceFrame>
     </Provider>

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { KitProvider } from '../../components/kit';
+import { KitProvider, useRaiseShield } from '../../components/kit';
 import { selectIsAdmin, selectUser } from '../../store/account/slice';
 import { selectRide } from '../../store/ride/slice';
 import { colors } from '../../theme';
@@ -41,22 +41,33 @@ function screensOver(root, isAdmin) {
   return { ...STACK_SCREENS, ...(isAdmin && ADMIN_SCREENS) };
 }
 
+function Screens({ root }) {
+  const isAdmin = useSelector(selectIsAdmin);
+  // The second half of a double tap would press whatever the next screen has in that place.
+  const raiseShield = useRaiseShield();
+  const screens = { [root]: ROOTS[root], ...screensOver(root, isAdmin) };
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenListeners={{ focus: () => raiseShield() }}
+    >
+      {/* A new root also closes whatever was open over the old one. */}
+      <Stack.Group navigationKey={root}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
+
 export function Navigation() {
   const root = useRoot();
-  const isAdmin = useSelector(selectIsAdmin);
-  const [linking] = useState(() => linkingFrom(root));
-  const screens = { [root]: ROOTS[root], ...screensOver(root, isAdmin) };
+  const linking = useMemo(() => linkingFrom(root), [root]);
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <KitProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {/* A new root also closes whatever was open over the old one. */}
-          <Stack.Group navigationKey={root}>
-            {Object.entries(screens).map(([name, component]) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Group>
-        </Stack.Navigator>
+        <Screens root={root} />
         {root !== 'Welcome' && OVERLAYS.map((Overlay, index) => <Overlay key={index} />)}
       </KitProvider>
     </NavigationContainer>

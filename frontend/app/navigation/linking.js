@@ -1,3 +1,4 @@
+import { getStateFromPath } from '@react-navigation/native';
 import {
   ADMIN_SCREENS,
   ADMIN_TABS,
@@ -14,9 +15,18 @@ const pathsOf = (names) => Object.fromEntries(names.map((name) => [name, pathOf(
 
 const tabNames = [...RIDER_TABS, ...DRIVER_TABS, ...ADMIN_TABS].map(({ name }) => name);
 
+/** An admin's screen is opened from the Admin tab, so that tab lies under it. */
+function stateAt(path, config) {
+  const state = getStateFromPath(path, config);
+  const [under, top] = state?.routes ?? [];
+  if (under?.name !== 'Tabs' || !(top?.name in ADMIN_SCREENS)) return state;
+  return { ...state, routes: [{ ...under, params: { screen: 'Admin' } }, top] };
+}
+
 /** Gives each screen an address. After a reload, `root` lies under it for Back to return to. */
 export const linkingFrom = (root) => ({
   prefixes: [],
+  getStateFromPath: stateAt,
   config: {
     initialRouteName: root,
     screens: {

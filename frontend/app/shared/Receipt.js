@@ -21,7 +21,7 @@ import { endingReason, endingTitle } from './receipt/ending';
 import { FareCard } from './receipt/FareCard';
 import { Issued } from './receipt/Issued';
 import { PayNow } from './receipt/PayNow';
-import { canRate, GivenRating, RatingForm, useRating } from './receipt/Rating';
+import { canRate, GivenRating, CommentField, StarsField, useRating } from './receipt/Rating';
 import { ReportProblem, ReviewStatus } from './receipt/Review';
 import { vehicleOf } from './receipt/wording';
 import { placeName } from './TripCard';
@@ -65,6 +65,17 @@ function ReceiptScreen({ ride, onDone }) {
     if (!hasDraft || (await confirm(DISCARD_COMMENT))) onDone();
   }
 
+  const stars = <StarsField form={form} person={companion} />;
+  const submitButton = <Button title="Submit" loading={submitting} onPress={() => submit()} />;
+  const lastStep = rateable ? (
+    <>
+      {stars}
+      {submitButton}
+    </>
+  ) : (
+    <Button title="Done" onPress={onDone} />
+  );
+
   return (
     <Screen
       title={justEnded ? endingTitle(ride, part) : 'Receipt'}
@@ -81,15 +92,20 @@ function ReceiptScreen({ ride, onDone }) {
           />
         )
       }
-      footer={justEnded && !rateable && <Button title="Done" onPress={onDone} />}
+      footer={justEnded && lastStep}
     >
       {part === 'rider' && ride.paymentStatus === 'failed' && <PayNow ride={ride} />}
       {reason && <Notice icon="information-circle-outline">{reason}</Notice>}
       <ReviewStatus ride={ride} />
       <RouteCard pickup={placeName(ride.pickupLabel)} drop={placeName(ride.dropLabel)} />
       <FareCard ride={ride} />
-      {rateable && <RatingForm form={form} person={companion} until={ride.rateUntil} />}
-      {rateable && <Button title="Submit" loading={submitting} onPress={() => submit()} />}
+      {rateable && (
+        <Card>
+          {!justEnded && stars}
+          <CommentField form={form} until={ride.rateUntil} />
+          {!justEnded && submitButton}
+        </Card>
+      )}
       {ride.myRating && <GivenRating rating={ride.myRating} />}
       <Issued ride={ride} canKeep={part === 'rider'} />
       <ChargesCard ride={ride} />

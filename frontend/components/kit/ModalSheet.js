@@ -8,6 +8,7 @@ import { Row } from './layout';
 import { Sheet } from './Sheet';
 import { useTapShield } from './TapShield';
 import { Text } from './Text';
+import { useBrowserBack } from './useBrowserBack';
 import { useEdges } from './useEdges';
 import { useFocusTrap } from './useFocusTrap';
 import { useHeight } from './useHeight';
@@ -19,6 +20,7 @@ export function ModalSheet({ visible, onClose, title, label = title, footer, chi
   const maxHeight = (room || height) - useEdges().top - space.xxl;
   const focusTrap = useFocusTrap(onClose);
   useTapShield(visible);
+  useBrowserBack(visible, onClose);
   // It makes room only for a keyboard that opens later, as one does for a field of its own.
   useLayoutEffect(() => {
     if (visible) Keyboard.dismiss();

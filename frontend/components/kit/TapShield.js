@@ -21,12 +21,15 @@ export function TapShieldProvider({ children }) {
   );
 }
 
+/** Returns a function that has the next moment's taps ignored. */
+export const useRaiseShield = () => use(RaiseContext);
+
 /**
  * Takes the second half of a double tap. As a sheet opens, that would answer it unread. As it
  * closes, that would press whatever lay under its button.
  */
 export function useTapShield(open) {
-  const raise = use(RaiseContext);
+  const raise = useRaiseShield();
   useLayoutEffect(() => {
     if (!open) return undefined;
     raise();

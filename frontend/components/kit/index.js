@@ -15,6 +15,7 @@ export { Avatar, RatingBadge, Stars } from './people';
 export { PagedList, QueryView } from './QueryView';
 export { PlaceDot, RouteCard } from './RouteCard';
 export { BackButton, Screen } from './Screen';
+export { useRaiseShield } from './TapShield';
 export { useEdges } from './useEdges';
 export { useShortScreen } from './useShortScreen';
 export { Text } from './Text';

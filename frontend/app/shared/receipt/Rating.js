@@ -1,6 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 import { characterCount, MAX_COMMENT_LENGTH } from '../../../../common/fields.js';
-import { Card, FormField, Stars, Text, toast } from '../../../components/kit';
+import { Card, FormField, Stack, Stars, Text, toast } from '../../../components/kit';
 import { serverNow } from '../../../services/server/clock';
 import { useRateRideMutation } from '../../../store/ride/endpoints';
 import { firstName, formatDate } from '../../../utils/format';
@@ -25,12 +25,11 @@ export function useRating(ride, onRated) {
   return { form, submit, submitting: isLoading };
 }
 
-export function RatingForm({ form, person, until }) {
+export function StarsField({ form, person }) {
   const { field, fieldState } = useController({ control: form.control, name: 'stars' });
-  const comment = useWatch({ control: form.control, name: 'comment' });
   return (
-    <Card>
-      <Text variant="section" center>
+    <Stack gap={0}>
+      <Text variant="strong" center>
         Rate your ride{person?.name ? ` with ${firstName(person.name)}` : ''}
       </Text>
       <Stars value={field.value} onChange={field.onChange} />
@@ -39,17 +38,23 @@ export function RatingForm({ form, person, until }) {
           {fieldState.error.message}
         </Text>
       )}
-      <FormField
-        form={form}
-        name="comment"
-        label="Comment"
-        hideLabel
-        placeholder="Add a comment"
-        multiline
-        suffix={`${characterCount(comment)}/${MAX_COMMENT_LENGTH}`}
-        hint={`You can rate until ${formatDate(until)}.`}
-      />
-    </Card>
+    </Stack>
+  );
+}
+
+export function CommentField({ form, until }) {
+  const comment = useWatch({ control: form.control, name: 'comment' });
+  return (
+    <FormField
+      form={form}
+      name="comment"
+      label="Comment"
+      hideLabel
+      placeholder="Add a comment to your rating"
+      multiline
+      suffix={`${characterCount(comment)}/${MAX_COMMENT_LENGTH}`}
+      hint={`You can rate until ${formatDate(until)}.`}
+    />
   );
 }
 

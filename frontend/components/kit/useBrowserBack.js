@@ -1,0 +1,2 @@
+/** On Android, Paper's Modal takes the Back button itself, and an iPhone has none. */
+export function useBrowserBack() {}
