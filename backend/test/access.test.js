@@ -62,6 +62,8 @@ const ROWS = {
   'get /openapi.json': [ANYONE],
   'get /health': [ANYONE],
   'get /config': [ANYONE],
+  'get /privacy': [ANYONE],
+  'get /deletion': [ANYONE],
   'post /auth/code': [ANYONE, { body: { contact: 'new@example.org' } }],
   'post /auth/verify': [ANYONE, code],
   'post /auth/sign-out': [SIGNED_IN],
