@@ -37,7 +37,7 @@ function Person({ person, part }) {
     <ListRow
       left={<Avatar name={person.name} photoUrl={person.photoUrl} size={40} />}
       title={person.name}
-      detail={[part, vehicleOf(person)].filter(Boolean).join(' · ')}
+      detail={[part, vehicleOf(person)].filter(Boolean).join('\n')}
       right={<RatingBadge ratingAvg={person.ratingAvg} ratingCount={person.ratingCount} />}
     />
   );

@@ -30,7 +30,7 @@ export function CoopRides() {
   return (
     <Screen
       title="Rides"
-      subtitle="Those marked for review come first"
+      subtitle={searching ? 'Find one by' : 'Marked rides come first'}
       back
       scroll={false}
       action={

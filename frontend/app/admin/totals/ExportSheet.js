@@ -35,7 +35,7 @@ export function ExportSheet({ monday, onAnswer }) {
   return (
     <ModalSheet
       visible
-      title="Export for a spreadsheet"
+      title="Export the books"
       onClose={() => onAnswer(false)}
       footer={<Button title="Export CSV" loading={busy} onPress={send} />}
     >

@@ -2,12 +2,12 @@ import { formatMoney } from '../../../../common/money.js';
 import { Card, ListRow } from '../../../components/kit';
 import { formatCoopTime } from '../../../utils/coopTime';
 
-/** `sign` says how the amount is shown: money in, money out, or no money moved. */
+/** `sign` is −1 for money that went back to the rider. */
 const KINDS = {
   fare: { name: 'Fare added', undone: 'Fare lowered', sign: 1 },
   payment: { name: 'Paid late', sign: 1 },
   refund: { name: 'Refunded', sign: -1 },
-  write_off: { name: 'Written off', undone: 'Write-off undone', sign: 1 },
+  write_off: { name: 'Debt written off', undone: 'Write-off undone', sign: 1 },
   chargeback: { name: 'Taken back by the bank', undone: 'Returned by the bank', sign: -1 },
 };
 

@@ -48,6 +48,7 @@ function moneyRows(ride) {
       arithmetic ? `${name}, ${arithmetic}` : name,
       amount,
     ]),
+    ['Awaits the co-op’s decision', ride.amountUndecided > 0 && money(-ride.amountUndecided)],
     ['Total', money(ride.amountDue), 'total'],
     ['Payment', paymentOutcome(ride).label],
     ['Still to pay', ifAny(ride.amountOwed)],
