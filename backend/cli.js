@@ -20,6 +20,8 @@ const NAME = ['--name <name>', 'what riders see'];
 /** Options of both `coop create` and `coop set`. Each is a field of `changeableDetails`. */
 const DETAILS = [
   ['--contact <text>', 'how riders reach the co-op; shown on trips and receipts'],
+  ['--legal-line <text>', 'the registered name, address and tax number, for receipts'],
+  ['--tax-percent <rate>', 'the tax that fares include, such as 8.1, for receipts'],
   ['--taxi-lanes [yes|no]', 'whether its cars may use taxi and bus lanes; at first no'],
   ['--no-taxi-lanes', 'the same as --taxi-lanes no'],
 ];

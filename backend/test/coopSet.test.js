@@ -12,11 +12,13 @@ beforeAll(async () => {
   await writeFile(path('east.geojson'), JSON.stringify(TOWN.area(15_000, 0, 20_000, 4000)));
   await succeed(...creation({ name: 'West', contact: 'Mill Street 1' }));
   const east = { name: 'East', area: 'east.geojson', admin: 'eva@example.org' };
-  await succeed(...creation(east), '--taxi-lanes');
+  await succeed(...creation(east), '--taxi-lanes', '--tax-percent', '20');
 }, 240_000);
 
 test('taxi lanes are off unless asked for, and a change leaves the other details alone', async () => {
-  expect(await succeed('coop', 'list')).toMatch(/West.*keep off taxi.*East.*may use taxi/s);
+  expect(await succeed('coop', 'list')).toMatch(
+    /West.*keep off taxi.*East.*may use taxi.*20% tax/s,
+  );
   expect(await succeed(...set('--taxi-lanes', 'Yes'))).toMatch(/Mill Street 1.*may use taxi/s);
   expect(await succeed(...set('--name', 'WEST', '--contact', ''))).toMatch(
     /Saved WEST.*contact +none.*may use taxi/s,
@@ -24,7 +26,15 @@ test('taxi lanes are off unless asked for, and a change leaves the other details
   expect(await succeed(...set('--no-taxi-lanes'))).toMatch(/keep off taxi/);
 });
 
+test('receipts get a legal line and a tax, as people type it, and can lose them', async () => {
+  expect(await succeed(...set('--legal-line', 'West eG', '--tax-percent', '8,1 %'))).toMatch(
+    /receipts West eG; 8.1% tax/,
+  );
+  expect(await succeed(...set('--tax-percent', ''))).toMatch(/receipts West eG; no tax/);
+});
+
 test.each([
+  [['--tax-percent', '810'], /percentage from 0 to 99/],
   [[], /^Give what to change: --name/],
   [['--taxi-lanes', 'perhaps'], /For taxi lanes, say yes or no/],
   [['--name', ' '], /Enter the co-op’s name/],

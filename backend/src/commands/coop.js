@@ -41,9 +41,10 @@ function describeRates(rates, currency) {
   return `${base} + ${km} a km + ${minute} a minute, at least ${minimum}; late cancelling ${fee}`;
 }
 
-const describeDetails = ({ contact, taxiLanes }) => [
+const describeDetails = ({ contact, taxiLanes, legalLine, taxPercent }) => [
   `  contact  ${contact ?? 'none'}`,
   `  routes   ${taxiLanes ? 'may use' : 'keep off'} taxi lanes`,
+  `  receipts ${legalLine ?? 'no legal line'}; ${taxPercent === null ? 'no' : `${taxPercent}%`} tax shown`,
 ];
 
 export async function create(options) {

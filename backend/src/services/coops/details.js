@@ -49,19 +49,33 @@ const timezone = z
 const yesOrNo = (what) =>
   z.union([z.boolean(), z.string().trim().pipe(z.stringbool())], `For ${what}, say yes or no.`);
 
+const TAX_MESSAGE = 'Give the tax as a percentage from 0 to 99, such as 8.1.';
+
+const taxPercent = z
+  .union([z.string(), z.number()], TAX_MESSAGE)
+  .transform((typed) => String(typed).trim().replace(/\s*%$/, '').replace(',', '.'))
+  .pipe(z.string().regex(/^\d{1,2}(\.\d{1,3})?$/, TAX_MESSAGE))
+  .transform(Number);
+
 export const coopDetails = z.object({
   name: text({ what: 'the co-op’s name', max: 60 }),
   country: countryCode,
   currency: currencyCode,
   timezone,
   contact: text({ what: 'the co-op’s contact', max: 120 }).optional(),
+  legalLine: text({ what: 'the legal line', max: 200 }).optional(),
+  taxPercent: taxPercent.optional(),
   taxiLanes: yesOrNo('taxi lanes').optional(),
 });
 
-/** The details that may change after founding. An empty contact removes it. */
+const removable = (rule) => z.preprocess((typed) => typed.trim() || null, rule.nullable());
+
+/** The details that may change after founding. An empty value removes one that is optional. */
 export const changeableDetails = coopDetails
   .pick({ name: true, taxiLanes: true })
   .extend({
-    contact: z.preprocess((typed) => typed.trim() || null, coopDetails.shape.contact.nullable()),
+    contact: removable(coopDetails.shape.contact),
+    legalLine: removable(coopDetails.shape.legalLine),
+    taxPercent: removable(taxPercent),
   })
   .partial();
