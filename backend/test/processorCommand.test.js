@@ -13,13 +13,15 @@ import { CARD_NUMBERS, submitPage } from './support/standInPages.js';
 const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 const source = (path) => JSON.stringify(new URL(`../src/${path}.js`, import.meta.url).href);
 
-function check(moduleText) {
+/** Runs the check in a folder like the one that `npm init` makes. */
+function check(moduleText, name = 'bank.mjs') {
   const folder = mkdtempSync(join(tmpdir(), 'coop-processor-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
-  writeFileSync(join(folder, 'bank.mjs'), moduleText);
+  writeFileSync(join(folder, 'package.json'), '{ "type": "commonjs" }');
+  writeFileSync(join(folder, name), moduleText);
   const options =
     '--country li --currency chf --token fake_ok --declined-token fake_declined'.split(' ');
-  return spawnSync(process.execPath, [CLI, 'processor', 'check', 'bank.mjs', ...options], {
+  return spawnSync(process.execPath, [CLI, 'processor', 'check', name, ...options], {
     cwd: folder,
     encoding: 'utf8',
   });
@@ -48,6 +50,14 @@ test('a module that lacks methods is told which', () => {
     expect.stringContaining('Check the module: bank.mjs lacks saveCard, removeCard, authorize'),
   ]);
 });
+
+test.each(['export default {};', "import 'node:crypto';"])(
+  'a module that Node reads as CommonJS is told to take another name: %s',
+  (moduleText) => {
+    const { status, stderr } = check(moduleText, 'bank.js');
+    expect([status, stderr]).toEqual([1, expect.stringContaining('Rename it to end in .mjs.')]);
+  },
+);
 
 test('the example keeps every clause, with cards from its page and outcomes that come later', async () => {
   const port = await freePort();

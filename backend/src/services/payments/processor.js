@@ -78,11 +78,15 @@ function missingMethods(processor) {
   return ['serves', ...saving, 'removeCard', ...LEDGER_METHODS].filter((name) => !has(name));
 }
 
+// `npm init` marks a folder as CommonJS, and Node then says this of an ES module named *.js in it.
+const READ_AS_COMMONJS = /import statement outside a module|Unexpected token 'export'/;
+
 /** Imports a module whose default export is a processor, or a function that makes one. */
 export async function importProcessor(path, tools, namedBy) {
   const refuse = (cause) => new Refusal(400, 'bad_settings', `Check ${namedBy}: ${path} ${cause}.`);
   const module = await import(pathToFileURL(resolve(path))).catch((error) => {
-    throw refuse(`could not be loaded (${error.message})`);
+    const remedy = READ_AS_COMMONJS.test(error.message) ? '. Rename it to end in .mjs' : '';
+    throw refuse(`could not be loaded (${error.message})${remedy}`);
   });
   const processor =
     typeof module.default === 'function' ? await module.default(tools) : module.default;
