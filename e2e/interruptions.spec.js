@@ -62,12 +62,9 @@ test('a trip driven without signal, with the app closed halfway, is charged in f
   expect(ride.actualKm / ride.quotedKm).toBeCloseTo(1, 1);
   expect(ride.actualMin).toBeCloseTo(minutes, 1);
   expect(ride.reviewReasons).toEqual([]);
-  const { baseFare, perKm, perMin } = ride.rates;
-  await expectAmount(
-    driver,
-    'Paid',
-    Math.round(baseFare + perKm * ride.actualKm + perMin * ride.actualMin),
-  );
+  const { baseFare, perKm, perMin, minFare } = ride.rates;
+  const metered = Math.round(baseFare + perKm * ride.actualKm + perMin * ride.actualMin);
+  await expectAmount(driver, 'Paid', Math.max(minFare, metered));
 });
 
 test('a reload at each status lands both people on the right screen', async ({ town }) => {
