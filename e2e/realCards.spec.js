@@ -61,7 +61,8 @@ test('a rider adds a card on its page, fails and passes the bank check, and ride
   await expectText(rider, 'Your bank did not confirm');
 
   const driver = await apiDriver(town);
-  await driver.serve(() => outside(rider, 'Retry', submit('Confirm payment')));
+  // Quicker than quoted, so that the hold covers the fare.
+  await driver.serve(() => outside(rider, 'Retry', submit('Confirm payment')), 3);
   const { finalFare } = await town.expectRide({ paymentStatus: 'captured' });
   await expectAmount(rider, 'Paid · Visa ···· 3220', finalFare);
 });
