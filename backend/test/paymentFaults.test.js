@@ -31,6 +31,22 @@ async function withMethods(methods, work) {
   await work().finally(() => (world.ctx.processor = processor));
 }
 
+test('Pay now goes through while the failed hold is still being released', async () => {
+  const { rider, driver, path } = await world.rideAt('in_progress', { card: 'fake_capture_fails' });
+  const { id: paymentMethodId } = await addCard(rider, 'fake_ok');
+  const { spy, release } = hang('void');
+  const completing = driver.call('post', `${path}/complete`);
+  await vi.waitFor(() => expect(spy).toHaveBeenCalled());
+
+  const waits = vi.spyOn(world.ctx.background, 'runAndWait');
+  const paying = rider.post(`${path}/pay`, { paymentMethodId });
+  await vi.waitFor(() => expect(waits).toHaveBeenCalled());
+  release();
+  await completing;
+  expect(await paying).toMatchObject({ paymentStatus: 'captured', amountOwed: 0 });
+  expect(await auditRides(world.db)).toEqual([]);
+});
+
 describe('a processor that does not answer', () => {
   test('ends a request after 30 s, says why, and gets no hold once it is back', async () => {
     const [rider, driver] = [await world.rider(), await world.driver()];

@@ -14,7 +14,9 @@ export async function payDebt(ctx, riderId, rideId, order) {
       return change.ride.paymentStatus === 'failed' && step(change, details);
     });
   if (await ifOwed(leaveBankCheck, order.paymentMethodId)) await settleAndWait(ctx, rideId);
-  const ordered = await ifOwed(riderPaysDebt, order);
+  const first = await ifOwed(riderPaysDebt, order);
+  // The failed hold may have been in the middle of its release, which has now had time to finish.
+  const ordered = first?.kind === 'void' ? await ifOwed(riderPaysDebt, order) : first;
   if (!ordered) return;
 
   const where = { id: ordered.id };
