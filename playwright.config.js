@@ -32,6 +32,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     // Maps are drawn in software. This leaves a quarter of the pixels, and the layout as it is.
     deviceScaleFactor: 0.5,
+    // Each new browser would download the whole app for later. offline.spec.js allows them.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -2,8 +2,13 @@
 import './services/shift';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
+import { followReleases } from './services/releases';
 import { createStore } from './store';
-import { startPersisting } from './store/persistence';
+import { selectOffer } from './store/driver/offer';
+import { selectRestored, startPersisting } from './store/persistence';
+import { selectRide } from './store/ride/slice';
+
+const isIdle = (state) => selectRestored(state) && !selectRide(state) && !selectOffer(state);
 
 let running;
 
@@ -12,6 +17,7 @@ function startOnce() {
   if (!running) {
     const store = createStore();
     running = { store, persistor: startPersisting(store) };
+    followReleases(() => isIdle(store.getState()));
   }
   return running;
 }

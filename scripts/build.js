@@ -3,18 +3,23 @@ import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import { ROOT, run } from './run.js';
 
-const NOT_SOURCE = /^(\.|node_modules$|dist$|android$|ios$|test$)|\.test\.js$/;
+const NOT_SOURCE = /^(\.|node_modules$|dist$|generated$|android$|ios$|test$)|\.test\.js$/;
 
-function hashInto(hash, path) {
-  const file = join(ROOT, path);
-  if (statSync(file).isFile()) return hash.update(path).update(readFileSync(file));
-  const names = readdirSync(file).filter((name) => !NOT_SOURCE.test(name));
-  return names.sort().reduce((sum, name) => hashInto(sum, join(path, name)), hash);
+/** The source files at or under a path, named from the project's root. */
+export function sourceFiles(path) {
+  if (statSync(join(ROOT, path)).isFile()) return [path];
+  const names = readdirSync(join(ROOT, path)).filter((name) => !NOT_SOURCE.test(name));
+  return names.sort().flatMap((name) => sourceFiles(join(path, name)));
 }
+
+const hashInto = (hash, path) => hash.update(path).update(readFileSync(join(ROOT, path)));
 
 /** Changes whenever one of these files or folders does, or an installed package. */
 export const hashOfSources = (sources) =>
-  [...sources, 'package-lock.json'].reduce(hashInto, createHash('sha256')).digest('hex');
+  [...sources, 'package-lock.json']
+    .flatMap(sourceFiles)
+    .reduce(hashInto, createHash('sha256'))
+    .digest('hex');
 
 function buildIfChanged({ sources, output }, build) {
   const stamp = join(ROOT, output, '.built-from');
@@ -38,13 +43,22 @@ export function buildDatabaseClient() {
   );
 }
 
+const ICON_FONT_DIR = join(ROOT, 'frontend/assets/generated');
+
+const step = (title, script, folder) =>
+  run(title, [process.execPath, `scripts/browserApp/${script}.js`, folder]);
+
 export function buildBrowserApp() {
-  buildIfChanged({ sources: ['frontend', 'common'], output: 'frontend/dist' }, () => {
+  const output = 'frontend/dist';
+  buildIfChanged({ sources: ['frontend', 'common', 'scripts/browserApp'], output }, () => {
+    step('Picking the icons in use', 'cutIconFont', ICON_FONT_DIR);
     run(
       'Building the browser app (about a minute, once)',
       ['expo', 'export', '--platform', 'web'],
-      { cwd: 'frontend' },
+      { cwd: 'frontend', env: { ICON_FONT_DIR } },
     );
-    run('Adding the map’s worker', [process.execPath, 'scripts/copyMapWorker.js', 'frontend/dist']);
+    step('Adding the map’s worker', 'copyMapWorker', output);
+    step('Adding the service worker', 'writeServiceWorker', output);
+    step('Compressing the browser app', 'compress', output);
   });
 }

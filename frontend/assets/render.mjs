@@ -17,6 +17,10 @@ const IMAGES = [
   { name: 'notification-icon', side: 96, share: 0.875, mark: white },
   { name: 'favicon', side: 64, share: 0.75, backdrop: INK },
   { name: 'splash-icon', side: 512, share: 0.875 },
+  // A browser may crop these to a circle of 80% of their width.
+  { name: '../public/icons/180', side: 180, share: 0.62, backdrop: INK },
+  { name: '../public/icons/192', side: 192, share: 0.58, backdrop: INK },
+  { name: '../public/icons/512', side: 512, share: 0.58, backdrop: INK },
 ];
 
 for (const { name, side, share, backdrop, mark = coloured } of IMAGES) {

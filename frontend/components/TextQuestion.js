@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FormSheet } from './FormSheet';
-import { FormField, useZodForm } from './kit';
+import { FormField, useZodForm } from './kit/form';
 
 /** A `FormSheet` that takes one text, and hands it to `save(text)`. */
 export function TextQuestion({ rule, initial = '', field, save, ...sheet }) {

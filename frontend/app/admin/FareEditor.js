@@ -5,7 +5,6 @@ import { formatAmount } from '../../../common/money.js';
 import {
   Button,
   Card,
-  FormField,
   Notice,
   QueryView,
   Row,
@@ -14,6 +13,7 @@ import {
   useConfirm,
   useShortScreen,
 } from '../../components/kit';
+import { FormField } from '../../components/kit/form';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { selectUser } from '../../store/account/slice';
 import { useWithdrawFaresMutation } from '../../store/admin/endpoints';

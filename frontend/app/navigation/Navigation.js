@@ -6,13 +6,18 @@ import { KitProvider, useRaiseShield } from '../../components/kit';
 import { selectIsAdmin, selectUser } from '../../store/account/slice';
 import { selectRide } from '../../store/ride/slice';
 import { colors } from '../../theme';
-import { Code } from '../auth/Code';
-import { SignUp } from '../auth/SignUp';
 import { Welcome } from '../auth/Welcome';
-import { CurrentRide } from '../shared/CurrentRide';
 import { LocationPrompt, useLocationPromptDue } from '../shared/LocationPrompt';
 import { linkingFrom } from './linking';
-import { ADMIN_SCREENS, OVERLAYS, RIDE_SCREENS, STACK_SCREENS } from './screens';
+import {
+  ADMIN_SCREENS,
+  Code,
+  CurrentRide,
+  OVERLAYS,
+  RIDE_SCREENS,
+  SignUp,
+  STACK_SCREENS,
+} from './screens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();

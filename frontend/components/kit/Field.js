@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, radius, size, space, tones } from '../../theme';
 import { Row, Stack } from './layout';
@@ -42,24 +40,6 @@ export function Field(props) {
       )}
       {!error && Boolean(hint) && <Text variant="small">{hint}</Text>}
     </Stack>
-  );
-}
-
-export const useZodForm = (schema, defaultValues) =>
-  useForm({ resolver: zodResolver(schema), defaultValues });
-
-export function FormField({ form, name, ...props }) {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const { ref, value, onChange, onBlur } = field;
-  return (
-    <Field
-      ref={ref}
-      value={String(value ?? '')}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...props}
-    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { MD3LightTheme, Portal, ThemeProvider } from 'react-native-paper';
+import { Portal, ThemeProvider, useTheme } from 'react-native-paper';
 import Toast from 'react-native-toast-message';
 import { colors, radius, shadow, space, tones } from '../../theme';
 import { AskProvider } from './confirm';
@@ -7,11 +7,10 @@ import { TapShieldProvider } from './TapShield';
 import { Text } from './Text';
 import { useEdges } from './useEdges';
 
-const paperTheme = {
-  ...MD3LightTheme,
-  fonts: { ...MD3LightTheme.fonts, default: { fontFamily: 'System', letterSpacing: 0 } },
+// Laid over Paper's default. Importing `MD3LightTheme` would ship all of Paper's components.
+const THEME_CHANGES = {
+  fonts: { default: { fontFamily: 'System', letterSpacing: 0 } },
   colors: {
-    ...MD3LightTheme.colors,
     primary: colors.ink,
     onPrimary: colors.onInk,
     background: colors.page,
@@ -52,6 +51,7 @@ const TOASTS = {
 /** What the kit needs above it: the theme, and a place for sheets, questions and toasts. */
 export function KitProvider({ children }) {
   const { top } = useEdges();
+  const paperTheme = useTheme(THEME_CHANGES);
   return (
     <ThemeProvider theme={paperTheme}>
       <TapShieldProvider>

@@ -4,7 +4,7 @@ export { Card, ListRow, StatTile } from './Card';
 export { Choice, Segments, Switch } from './choices';
 export { useAsk, useConfirm } from './confirm';
 export { FareLines } from './FareLines';
-export { Field, FormField, useZodForm } from './Field';
+export { Field } from './Field';
 export { Icon, Spinner } from './Icon';
 export { KitProvider } from './KitProvider';
 export { Divider, Row, Stack } from './layout';

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { reason } from '../../../../common/fields.js';
 import { editableAmount, formatMoney, parseAmount } from '../../../../common/money.js';
 import { FormSheet } from '../../../components/FormSheet';
-import { FormField, useZodForm } from '../../../components/kit';
+import { FormField, useZodForm } from '../../../components/kit/form';
 import { useRefundRideMutation } from '../../../store/admin/endpoints';
 import { typedAmount } from '../../../utils/typedAmount';
 

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Icon, Pill, Row, Text, Touchable, useZodForm } from '../../../components/kit';
+import { Icon, Pill, Row, Text, Touchable } from '../../../components/kit';
+import { useZodForm } from '../../../components/kit/form';
 import { selectMessages, selectUnreadCount } from '../../../store/messages/slice';
 import { colors, radius, space, tones } from '../../../theme';
 import { firstName } from '../../../utils/format';

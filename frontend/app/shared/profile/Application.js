@@ -5,15 +5,14 @@ import {
   Button,
   Card,
   EmptyState,
-  FormField,
   Notice,
   QueryView,
   Row,
   Screen,
   Text,
   toast,
-  useZodForm,
 } from '../../../components/kit';
+import { FormField, useZodForm } from '../../../components/kit/form';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useApplyToDriveMutation } from '../../../store/account/profile';
 import { modeChosen, selectUser, userUpdated } from '../../../store/account/slice';

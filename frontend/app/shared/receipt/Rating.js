@@ -1,6 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { characterCount, MAX_COMMENT_LENGTH } from '../../../../common/fields.js';
-import { Card, FormField, Stack, Stars, Text, toast } from '../../../components/kit';
+import { Card, Stack, Stars, Text, toast } from '../../../components/kit';
+import { FormField } from '../../../components/kit/form';
 import { serverNow } from '../../../services/server/clock';
 import { useRateRideMutation } from '../../../store/ride/endpoints';
 import { firstName, formatDate } from '../../../utils/format';

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { rating } from '../../../../common/fields.js';
-import { toast, useZodForm } from '../../../components/kit';
+import { toast } from '../../../components/kit';
+import { useZodForm } from '../../../components/kit/form';
 import { serverNow } from '../../../services/server/clock';
 import { selectDrivenRide } from '../../../store/driver/endpoints';
 import {

@@ -6,10 +6,5 @@ import path from 'node:path';
 const WORKER = 'maplibre-gl-worker.mjs';
 const [outDir] = process.argv.slice(2);
 
-if (!outDir) {
-  console.error('Usage: node scripts/copyMapWorker.js OUT_DIR');
-  process.exit(2);
-}
-
-const fromApp = createRequire(new URL('../frontend/package.json', import.meta.url));
+const fromApp = createRequire(new URL('../../frontend/package.json', import.meta.url));
 await cp(fromApp.resolve(`maplibre-gl/dist/${WORKER}`), path.join(outDir, 'maplibre', WORKER));

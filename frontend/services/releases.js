@@ -1,0 +1,2 @@
+/** A phone gets its releases from its store. */
+export function followReleases() {}
