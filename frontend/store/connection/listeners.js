@@ -19,6 +19,15 @@ import { appForegrounded, isBackOnline, selectOnline } from './slice';
 const RESYNC_RETRY_MS = 5000;
 /** An event is lost for good if a server dies between storing a change and announcing it. */
 const RIDE_CHECK_MS = 30_000;
+const PAYMENT_CHECK_MS = 5000;
+
+/** How often to read the ride again, while there is news of it still to come. */
+function checkIntervalOf(ride) {
+  if (isActive(ride)) return RIDE_CHECK_MS;
+  const isBeingCharged =
+    ride?.amountDue > 0 && ['pending', 'authorized'].includes(ride.paymentStatus);
+  return isBeingCharged && PAYMENT_CHECK_MS;
+}
 
 function socketHandlers(dispatch) {
   const relay = (action) => (payload) => {
@@ -63,10 +72,10 @@ export function listenToConnection({ listen, watch, dispatch, getState }) {
     },
   );
   watch(
-    (state) => isActive(selectRide(state)) && selectOnline(state),
-    (checking) => {
+    (state) => selectOnline(state) && checkIntervalOf(selectRide(state)),
+    (interval) => {
       clearInterval(checkTimer);
-      if (checking) checkTimer = setInterval(() => dispatch(fetchRide()), RIDE_CHECK_MS);
+      if (interval) checkTimer = setInterval(() => dispatch(fetchRide()), interval);
     },
   );
 

@@ -118,6 +118,16 @@ describe('re-syncing', () => {
     expect(server.calls('GET /rides/active')).toHaveLength(asked);
   });
 
+  test('learns how a payment went, even if that event is lost', async () => {
+    const store = await connectedWith(anAcceptedRide());
+    const ride = aCompletedRide();
+    store.dispatch(rideReceived({ ...ride, paymentStatus: 'authorized' }));
+    server.on('GET /rides/active', null);
+    server.on('GET /rides/ride-1', { ...ride, version: ride.version + 1 });
+    await advance(5000);
+    expect(store.read(selectRide).paymentStatus).toBe('captured');
+  });
+
   test('lets go of a ride that the server no longer shows us', async () => {
     const store = await connectedWith(anAcceptedRide());
     server.on('GET /rides/active', null);
