@@ -29,3 +29,11 @@ test.each(pages)('every link in %s leads to a file and a heading that exist', (n
   const links = [...proseOf(page).matchAll(/\]\((?!https?:)([^)\s]+)\)/g)].map(([, link]) => link);
   expect(links.filter((link) => !resolves(page, link))).toEqual([]);
 });
+
+test.each(['package.json', 'frontend/package.json'])(
+  '%s has the version of the changelog’s newest release',
+  (name) => {
+    const [, newest] = /^## (.+)$/m.exec(proseOf(join(ROOT, 'CHANGELOG.md')));
+    expect(JSON.parse(readFileSync(join(ROOT, name), 'utf8')).version).toBe(newest);
+  },
+);
