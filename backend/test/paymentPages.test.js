@@ -250,4 +250,26 @@ describe('webhooks', () => {
       reviewReasons: ['refund_declined'],
     });
   });
+
+  test('take back only the part refund that failed, and leave the others as ordered', async () => {
+    const admin = await world.admin();
+    const { path } = await world.rideAt('completed', { card: 'tok_pays' });
+    const refund = (amount) => admin.post(`/admin${path}/refund`, { reason: 'Goodwill', amount });
+    await refund(100);
+    const failed = paymentOf('refund');
+    await refund(200);
+    const send = world.ctx.processor.refund;
+    world.ctx.processor.refund = () => Promise.reject(new Error('down'));
+    await refund(300);
+    dispute('dispute_opened', failed, 100);
+    await bank.deliverAll();
+    world.ctx.processor.refund = send;
+    await world.advance(MINUTE);
+    expect(await admin.get(path)).toMatchObject({
+      amountRefunded: 500,
+      amountRefundable: 500,
+      adjustments: [{ isDeclined: true }, { isDeclined: false }, { isDeclined: false }],
+    });
+    expect((await refund(100)).amountRefunded).toBe(600);
+  });
 });

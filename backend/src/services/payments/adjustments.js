@@ -94,3 +94,22 @@ export async function withdrawRefunds(change) {
   });
   await updateRide(change, { refundOrdered: amountRefunded });
 }
+
+/** A refund failed after it was confirmed. Its order is withdrawn, and all others stand. */
+export async function withdrawFailedRefund(change, { step, amount }) {
+  const { tx, ride } = change;
+  const { _sum: before } = await tx.paymentOperation.aggregate({
+    where: { rideId: ride.id, kind: 'refund', status: 'succeeded', step: { lt: step } },
+    _sum: { amount: true },
+  });
+  const from = before.amount ?? 0;
+  const orders = await tx.adjustment.findMany({
+    where: { rideId: ride.id, isDeclined: false, refundGoal: { gt: from } },
+  });
+  for (const order of orders) {
+    const isLater = order.refundGoal - order.amount >= from + amount;
+    const data = isLater ? { refundGoal: order.refundGoal - amount } : { isDeclined: true };
+    await tx.adjustment.update({ where: { id: order.id }, data });
+  }
+  await updateRide(change, { refundOrdered: ride.refundOrdered - amount });
+}

@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '../../../../common/rules.js';
 import { DEADLINE, schedule } from '../deadlines/schedule.js';
-import { updateRide } from '../rides/moves.js';
+import { withdrawFailedRefund } from './adjustments.js';
 import { DECLINE } from './declines.js';
 
 // Chargebacks, and payments or refunds that the processor undoes after it has confirmed them.
@@ -36,12 +36,12 @@ export async function matchReversal({ db, clock }, id) {
   else await schedule(db, DEADLINE.reversal, id, clock.now() + Math.max(age, MINUTE));
 }
 
-async function undoRefund(change, { id, amount }) {
+async function undoRefund(change, operation) {
   const { count } = await change.tx.paymentOperation.updateMany({
-    where: { id, status: 'succeeded' },
+    where: { id: operation.id, status: 'succeeded' },
     data: { status: 'declined', declineCode: DECLINE.reversed },
   });
-  await updateRide(change, { amountRefunded: change.ride.amountRefunded - count * amount });
+  if (count > 0) await withdrawFailedRefund(change, operation);
 }
 
 /** Summing all of a payment's reversals makes their order of arrival unimportant. */
