@@ -60,6 +60,25 @@ describe.runIf(onPostgres)('two servers on one PostgreSQL', () => {
     ).toHaveLength(1);
   });
 
+  test('waiting rides are served first come, first served, whichever server hears of a driver', async () => {
+    const sideOf = (n) => (n % 2 ? world : other);
+    const [line, drivers] = [[], []];
+    for (let n = 0; n < 8; n++) {
+      line.push((await (await sideOf(n).rider({ contact: `r${n}@example.org` })).request()).id);
+      drivers.push(await sideOf(n).driver({ contact: `d${n}@example.org`, online: false }));
+      world.tick(SECOND);
+    }
+
+    for (const count of [4, 6]) {
+      const working = drivers.slice(0, count);
+      await Promise.all(working.map((driver) => driver.put('/driver/online', { online: true })));
+      await Promise.all(working.map((driver) => driver.pingFrom(PICKUP)));
+      const offers = await Promise.all(working.map((driver) => driver.heard('offer')));
+      expect(offers.map(({ rideId }) => rideId).sort()).toEqual(line.slice(0, count).sort());
+      expect(await world.db.offer.count()).toBe(count);
+    }
+  });
+
   test('signing out on one closes the socket on the other, and throttles hold across both', async () => {
     const person = await world.person();
     await other.client(person.token).post('/auth/sign-out');

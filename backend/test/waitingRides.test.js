@@ -76,6 +76,18 @@ test.each([
   expect(await offeredRide(await comeOnline())).toBe(keeps ? retry.id : other.id);
 });
 
+test('a declined card does not cost a retrying rider their place', async () => {
+  const rider = await world.rider();
+  await rider.request();
+  await world.advance(160 * SECOND + 1);
+  await waitInLine(1);
+  const card = await rider.post('/payment-methods', { providerToken: 'fake_declined' });
+  const quoteId = (await rider.quote()).id;
+  await rider.refused('post', '/rides', { quoteId, paymentMethodId: card.id });
+  const retry = await rider.post('/rides', { quoteId });
+  expect(await offeredRide(await comeOnline())).toBe(retry.id);
+});
+
 test('waiting rides cost no work while nothing changes', async () => {
   await waitInLine(3);
   const transactions = vi.spyOn(world.db, '$transaction');
