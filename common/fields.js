@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const MAX_COMMENT_LENGTH = 300;
 export const MAX_LABEL_LENGTH = 200;
 export const MAX_MESSAGE_LENGTH = 200;
-export const MAX_PROBLEM_LENGTH = 500;
+const MAX_PROBLEM_LENGTH = 500;
 /** Room for a map's link. What is not a link may be as long as a label. */
 export const MAX_SEARCH_LENGTH = 1000;
 /** Far above any real rate, and well inside a 32-bit column. */

@@ -143,6 +143,59 @@ describe('an uncapped fare far above its new quote', () => {
     expect(late.code).toBe('nothing_to_decide');
   });
 
+  test('closing a review that showed no excess does not charge one unseen', async () => {
+    const { admin, cap, path } = await overrun();
+    const refusal = await admin.refused('post', `/admin${path}/reviewed`, { amount: 0 });
+    expect([refusal.code, (await admin.get(path)).amountCollected]).toEqual([
+      'amount_changed',
+      cap,
+    ]);
+  });
+
+  test.each([
+    ['a reported problem', ({ driver, path }) => driver.post(`${path}/problem`, { text: 'Mud' })],
+    [
+      'a declined refund',
+      async ({ admin, path }) => {
+        const { refund } = world.ctx.processor;
+        world.ctx.processor.refund = async () => ({ ok: false });
+        await admin.refused('post', `/admin${path}/refund`, { reason: 'Detour', amount: 100 });
+        world.ctx.processor.refund = refund;
+      },
+    ],
+  ])('when it lapses, the rider is told, and %s still waits for the admin', async (_, happen) => {
+    const trip = await overrun();
+    await world.advance(0);
+    await happen(trip);
+    await world.advance(14 * DAY);
+    expect(await trip.admin.get(trip.path)).toMatchObject({
+      needsReview: true,
+      amountUndecided: 0,
+    });
+    expect((await trip.rider.get(trip.path)).review).toMatchObject({ outcome: 'waived' });
+  });
+
+  test('a later report neither reopens the charge for the other person nor hides its outcome', async () => {
+    const { rider, driver, admin, path } = await overrun();
+    const { review } = await admin.post(`/admin${path}/waive`);
+    await driver.post(`${path}/problem`, { text: 'Mud on the seat' });
+    expect((await rider.get(path)).review).toEqual(review);
+    await admin.post(`/admin${path}/reviewed`);
+    expect((await rider.get(path)).review).toEqual(review);
+  });
+
+  test('charged in a later week, it leaves the member’s ended week as it was', async () => {
+    const { driver, admin, ride, path } = await overrun();
+    await world.advance(7 * DAY);
+    const endedWeek = async () => {
+      const { week, trips } = await driver.get('/driver/earnings?week=2026-06-10');
+      return [week.total, trips.map(({ amount }) => amount)];
+    };
+    const before = await endedWeek();
+    await admin.post(`/admin${path}/charge`, { amount: ride.amountUndecided });
+    expect(await endedWeek()).toEqual(before);
+  });
+
   test('no admin confirms it on a ride that they drove', async () => {
     const { driver, ride, cap, path } = await overrun();
     await world.db.user.update({ where: { id: driver.id }, data: { role: 'admin' } });
@@ -252,6 +305,22 @@ describe('a trip that is driven without signal while the rider cancels', () => {
     expect(await admin.get(path)).toMatchObject({ needsReview: true, amountUndecided: 700 });
   });
 
+  test('its pings are kept although the driver’s ride before it was requested later', async () => {
+    const { rider, driver: first, path } = await world.rideAt('accepted');
+    const { driver } = await world.rideAt('completed');
+    await first.post(`${path}/cancel`);
+    await driver.answer(true);
+    await driver.post(`${path}/arrive`);
+    const tappedAt = world.clock.now();
+    const pings = await driver.drive({ toMetres: 6200, send: false });
+    await rider.post(`${path}/cancel`);
+    world.tick(MINUTE);
+    await driver.post(`${path}/start`, { tappedAt });
+    await driver.post('/driver/pings', { pings });
+    const ride = await driver.post(`${path}/complete`, { tappedAt: pings.at(-1).ts });
+    expect(ride.offlineTrip.km).toBe(5.2);
+  });
+
   test('a driver who has signal is told of the cancel, and no position of theirs is kept', async () => {
     const { rider, driver, path } = await world.rideAt('arrived');
     await rider.post(`${path}/cancel`);
@@ -349,5 +418,15 @@ describe('reporting a problem', () => {
     await admin.post(`/admin${path}/reviewed`, { reply: 'We have spoken to Maja' });
     await admin.post(`/admin/deletions/${(await rider.post('/me/deletion')).id}/done`);
     expect(JSON.stringify([await admin.get(path), await driver.get(path)])).not.toMatch('Maja');
+  });
+
+  test('they go too with the data of a driver who gave the ride up', async () => {
+    const { rider, driver, path } = await world.rideAt('accepted');
+    const admin = await world.admin();
+    await driver.post(`${path}/problem`, { text: 'This is Noah, and I feel ill' });
+    await rider.post(`${path}/problem`, { text: 'Noah was rude' });
+    await driver.post(`${path}/cancel`);
+    await admin.post(`/admin/deletions/${(await driver.post('/me/deletion')).id}/done`);
+    expect(JSON.stringify(await admin.get(path))).not.toMatch('Noah');
   });
 });

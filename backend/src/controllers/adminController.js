@@ -5,6 +5,7 @@ import { decideOnMember } from '../services/flows/membership.js';
 import { listMembers, showMember } from '../services/members/memberList.js';
 import { listCoopRides } from '../services/rides/coopRides.js';
 import { showRide } from '../services/rides/history.js';
+import { refundAsAdmin, writeOffAsAdmin } from '../services/flows/rideActions/adjust.js';
 import * as review from '../services/flows/rideActions/review.js';
 import { endAsAdmin } from '../services/flows/rideActions/stuckRides.js';
 import { listFlaggedRatings, markRatingHandled } from '../services/ratings/flagged.js';
@@ -40,6 +41,10 @@ export const reviewed = onOwnRide(review.letChargesStand);
 export const charge = onOwnRide(review.confirmCharge);
 
 export const waive = onOwnRide(review.waiveCharge);
+
+export const refund = onOwnRide(refundAsAdmin);
+
+export const writeOff = onOwnRide(writeOffAsAdmin);
 
 export const flagged = (ctx, { user, query }) => listFlaggedRatings(ctx, user.coopId, query);
 

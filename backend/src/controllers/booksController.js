@@ -3,8 +3,6 @@ import { toCsv } from '../services/books/csv.js';
 import { showEarnings } from '../services/books/earnings.js';
 import { memberTotals } from '../services/books/memberTotals.js';
 import { openTable } from '../services/books/statements.js';
-import { refundAsAdmin, writeOffAsAdmin } from '../services/flows/rideActions/adjust.js';
-import { showRide } from '../services/rides/history.js';
 
 export const earnings = (ctx, { user, query }) => showEarnings(ctx, user.driver, query);
 
@@ -20,13 +18,3 @@ export const download =
       if (err.code !== 'ERR_STREAM_PREMATURE_CLOSE') ctx.log.error({ err }, 'export failed');
     });
   };
-
-export async function refund(ctx, { user, params, body }) {
-  await refundAsAdmin(ctx, user, params.id, body);
-  return showRide(ctx, user, params.id);
-}
-
-export async function writeOff(ctx, { user, params, body }) {
-  await writeOffAsAdmin(ctx, user, params.id, body);
-  return showRide(ctx, user, params.id);
-}

@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { typedNumber } from '../../../common/books.js';
 import {
   MAX_COMMENT_LENGTH,
   MAX_SEARCH_LENGTH,
   handlingNote,
   plate,
+  reason,
   text,
 } from '../../../common/fields.js';
 import * as admin from '../controllers/adminController.js';
@@ -13,8 +15,7 @@ import { farePreview, fareTable } from './answers/fares.js';
 import { member } from './answers/members.js';
 import { flaggedRating } from './answers/ratings.js';
 import { wholeRide } from './answers/rides.js';
-import { rideSearch } from './booksRoutes.js';
-import { idParam, noFields, page, strictBesides } from './schemas.js';
+import { date, idParam, noFields, page, strictBesides } from './schemas.js';
 
 const DECISIONS = ['approved', 'rejected', 'suspended'];
 
@@ -41,6 +42,27 @@ const newFares = payableRates.safeExtend({
     .union([z.iso.datetime({ offset: true }), z.iso.date()], START_MESSAGE)
     .nullish()
     .describe('A later time, or a day in the co-op’s time zone; at once if absent'),
+});
+
+const rideSearch = z
+  .object({
+    receipt: z.preprocess(
+      (typed) => typedNumber(String(typed)),
+      z.number('Give the receipt’s number in digits.'),
+    ),
+    member: text({ what: 'a member’s name or number', max: MAX_SEARCH_LENGTH }),
+    day: date('Give the day as YYYY-MM-DD.').describe('On which the ride ended, in the co-op'),
+  })
+  .partial();
+
+const AMOUNT_MESSAGE = 'Give the amount as a whole number of minor units, above zero.';
+
+const refund = z.strictObject({
+  reason,
+  amount: z.int32(AMOUNT_MESSAGE).positive(AMOUNT_MESSAGE).optional(),
+  key: text({ what: 'the key', max: 100 })
+    .optional()
+    .describe('Your own name for this refund; a repeat with the same key is made once'),
 });
 
 const withReply = z.strictObject({
@@ -123,7 +145,9 @@ export const adminRoutes = [
   onRide('end', { summary: 'End a ride that is stuck', body: noFields, handle: admin.end }),
   onRide('reviewed', {
     summary: 'Close a review, and let the ride’s `finalFare` or fee stand as it is shown',
-    body: withReply,
+    body: withReply.extend({
+      amount: z.int().min(0).optional().describe('The `amountUndecided` that you saw, even if 0'),
+    }),
     handle: admin.reviewed,
   }),
   onRide('charge', {
@@ -135,6 +159,16 @@ export const adminRoutes = [
     summary: 'Waive the ride’s `amountUndecided`',
     body: withReply,
     handle: admin.waive,
+  }),
+  onRide('refund', {
+    summary: 'Refund an amount; without one, refund all that was paid and write off the rest',
+    body: refund,
+    handle: admin.refund,
+  }),
+  onRide('write-off', {
+    summary: 'Forgive what the rider still owes',
+    body: z.strictObject({ reason }),
+    handle: admin.writeOff,
   }),
   {
     method: 'get',

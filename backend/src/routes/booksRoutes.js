@@ -1,25 +1,10 @@
 import { z } from 'zod';
-import { typedNumber } from '../../../common/books.js';
-import { MAX_SEARCH_LENGTH, reason, text } from '../../../common/fields.js';
 import * as books from '../controllers/booksController.js';
 import { earnings, memberTotals } from './answers/earnings.js';
-import { wholeRide } from './answers/rides.js';
-import { idParam, page } from './schemas.js';
+import { date, page } from './schemas.js';
 
-const date = (message) => z.iso.date(message).regex(/^2/, message);
 const dayInWeek = date('Give a day of the week as YYYY-MM-DD.');
 const inWeek = z.object({ week: dayInWeek.optional() });
-
-export const rideSearch = z
-  .object({
-    receipt: z.preprocess(
-      (typed) => typedNumber(String(typed)),
-      z.number('Give the receipt’s number in digits.'),
-    ),
-    member: text({ what: 'a member’s name or number', max: MAX_SEARCH_LENGTH }),
-    day: date('Give the day as YYYY-MM-DD.').describe('On which the ride ended, in the co-op'),
-  })
-  .partial();
 
 function isLocale(tag) {
   try {
@@ -48,25 +33,6 @@ const csv = (name, summary) => ({
   handle: books.download(name),
 });
 
-const AMOUNT_MESSAGE = 'Give the amount as a whole number of minor units, above zero.';
-
-const refund = z.strictObject({
-  reason,
-  amount: z.int32(AMOUNT_MESSAGE).positive(AMOUNT_MESSAGE).optional(),
-  key: text({ what: 'the key', max: 100 })
-    .optional()
-    .describe('Your own name for this refund; a repeat with the same key is made once'),
-});
-
-const onRide = (action, route) => ({
-  method: 'post',
-  path: `/admin/rides/:id/${action}`,
-  access: 'admin',
-  params: idParam,
-  answer: wholeRide,
-  ...route,
-});
-
 export const booksRoutes = [
   {
     method: 'get',
@@ -88,14 +54,4 @@ export const booksRoutes = [
   },
   csv('statement', 'The entries of a week, or of a span of weeks'),
   csv('member-totals', 'Each member’s totals for a week, or for each week of a span'),
-  onRide('refund', {
-    summary: 'Refund an amount; without one, refund all that was paid and write off the rest',
-    body: refund,
-    handle: books.refund,
-  }),
-  onRide('write-off', {
-    summary: 'Forgive what the rider still owes',
-    body: z.strictObject({ reason }),
-    handle: books.writeOff,
-  }),
 ];

@@ -3,6 +3,8 @@ import { position } from '../../../common/fields.js';
 
 export const idParam = z.object({ id: z.uuid() });
 
+export const date = (message) => z.iso.date(message).regex(/^2/, message);
+
 export const page = z.object({
   limit: z.coerce.number().int().min(1).max(100).default(20),
   before: z.uuid().optional(),

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { dayOf, localDate, weekOf } from '../coops/calendar.js';
 import { memberNumberOf } from '../members/numbers.js';
 import { newestFirst } from '../paging.js';
@@ -10,17 +11,23 @@ const TRIP_FIELDS = `id endedAt status pickupLabel dropLabel receiptNumber
 /** A member's total is what the admin sees as collected, plus what is unpaid. */
 const withTotal = (totals) => ({ ...totals, total: totals.collected + totals.unpaid });
 
-/** With a week, the rides that were first entered in it. Without, all of them. */
+/** With a week, the rides that were first entered in it, at what they cost by its end. Without, all. */
 async function tripsOf(books, driverId, week, page) {
   const { db, coopId, trialEntries } = books;
-  const entered = week
-    ? { ...entriesIn(books, week, driverId), kind: { in: ['fare', 'fee'] }, isCorrection: false }
-    : { number: { gt: trialEntries } };
+  const charges = {
+    ...(week ? entriesIn(books, week, driverId) : { number: { gt: trialEntries } }),
+    kind: { in: ['fare', 'fee'] },
+  };
+  const entered = week ? { ...charges, isCorrection: false } : charges;
   const rides = await db.ride.findMany({
     ...newestFirst({ driverId, coopId, entries: { some: entered } }, page),
     omit: { polyline: true },
+    include: { entries: { where: charges } },
   });
-  return rides.map((ride) => ({ ...pick(ride, TRIP_FIELDS), amount: ride.amountDue }));
+  return rides.map((ride) => ({
+    ...pick(ride, TRIP_FIELDS),
+    amount: sum(ride.entries, ({ amount }) => amount),
+  }));
 }
 
 async function correctionsOf(books, driverId, week) {

@@ -53,12 +53,13 @@ export async function erasePerson(tx, userId, deletedAt) {
     where: { ride: { riderId: userId } },
     data: { brand: 'Card', last4: '····' },
   });
+  // A driver who cancelled is no longer on the ride, but its reports may be by or about them.
+  const accepted = { offers: { some: { driverId: userId, response: 'accepted' } } };
+  for (const ride of [{ riderId: userId }, accepted]) {
+    await tx.problem.updateMany({ where: { ride }, data: { text: DELETED_WORDS, reply: null } });
+  }
   for (const theirs of [{ riderId: userId }, { driverId: userId }]) {
     await dropUnpricedTraces(tx, theirs);
-    await tx.problem.updateMany({
-      where: { ride: theirs },
-      data: { text: DELETED_WORDS, reply: null },
-    });
     await tx.rating.updateMany({
       where: { ride: theirs },
       data: { comment: null, handledNote: null },

@@ -22,7 +22,7 @@ import { isAtMeetingPoint, wasFarOff } from '../rides/arrival.js';
 import * as destination from '../rides/destination.js';
 import { allowLateTaps, recordLateStart, recordOfflineTrip } from '../rides/lateTaps.js';
 import * as moves from '../rides/moves.js';
-import { closeReview, flagForReview, isReportedProblem } from '../rides/review.js';
+import { closeReview, flagForReview, lapseReview } from '../rides/review.js';
 import { awaitDecision, confirmUndecided, waiveUndecided } from '../rides/undecided.js';
 import { fixesSince, lastFixOfCar, watchCar } from '../tracking/car.js';
 import { dropTrace } from '../tracking/trace.js';
@@ -217,11 +217,10 @@ export async function chargeWaived(change, reply) {
   await closeReview(change, 'waived', reply);
 }
 
-/** No admin decided in time. A problem that someone reported still waits for its answer. */
 export async function decisionOverdue(change) {
-  const isReported = change.ride.reviewReasons.some(isReportedProblem);
   if (change.ride.amountUndecided === 0) return;
-  await (isReported ? waiveUndecided(change) : chargeWaived(change));
+  await waiveUndecided(change);
+  await lapseReview(change);
 }
 
 // Paying
@@ -334,9 +333,7 @@ async function refundDeclined(change) {
 
 export async function paymentReversed(change, reversalId, operation) {
   if (!(await applyReversal(change, reversalId, operation))) return;
-  await (operation.kind === 'refund'
-    ? refundDeclined(change)
-    : flagForReview(change, 'chargeback'));
+  await flagForReview(change, operation.kind === 'refund' ? 'refund_declined' : 'chargeback');
   await newsHeard(change);
 }
 

@@ -7,6 +7,7 @@ import { updateRide } from './moves.js';
 // The charges apply as written, but these cases are put before the co-op's admin.
 
 const LATE_MS = 5 * MINUTE;
+const PAYMENT_TROUBLES = ['refund_declined', 'chargeback', 'payment_stuck', 'payment_astray'];
 
 /** The ride's columns after adding each reason whose value is true. */
 export function markForReview(ride, reasons) {
@@ -14,26 +15,45 @@ export function markForReview(ride, reasons) {
     (name) => reasons[name] && !ride.reviewReasons.includes(name),
   );
   return added.length > 0
-    ? { reviewReasons: [...ride.reviewReasons, ...added], needsReview: true }
+    ? { reviewReasons: [...ride.reviewReasons, ...added], needsReview: true, reviewOutcome: null }
     : {};
 }
 
 export const isReportedProblem = (reason) => reason.endsWith('_problem');
 
-/** Puts the ride before the admin, also if they have seen it for this reason before. */
+/**
+ * Puts the ride before the admin, also if they have seen it for this reason before. A reported
+ * problem does not reopen what was decided about the charge.
+ */
 export const flagForReview = (change, reason) =>
-  updateRide(change, { ...markForReview(change.ride, { [reason]: true }), needsReview: true });
+  updateRide(change, {
+    ...markForReview(change.ride, { [reason]: true }),
+    needsReview: true,
+    reviewOutcome: isReportedProblem(reason) ? change.ride.reviewOutcome : null,
+  });
 
 /** The rider and the driver are shown the `outcome`, and whoever reported a problem the `reply`. */
-export async function closeReview(change, reviewOutcome, reply) {
+export async function closeReview(change, outcome, reply) {
   const { tx, ride } = change;
   if (!ride.needsReview) return;
   await tx.problem.updateMany({
     where: { rideId: ride.id, isOpen: true },
     data: { isOpen: false, reply: reply || null },
   });
-  // A review stays open for as long as a charge awaits its decision.
-  await updateRide(change, { needsReview: ride.amountUndecided > 0, reviewOutcome });
+  await updateRide(change, {
+    // A review stays open for as long as a charge awaits its decision.
+    needsReview: ride.amountUndecided > 0,
+    reviewOutcome: (outcome === 'stands' && ride.reviewOutcome) || outcome,
+  });
+}
+
+/** No admin decided on the charge in time. Anything else that is wrong still waits for one. */
+export async function lapseReview(change) {
+  const { tx, ride } = change;
+  const needsReview =
+    ride.reviewReasons.some((reason) => PAYMENT_TROUBLES.includes(reason)) ||
+    (await tx.problem.count({ where: { rideId: ride.id, isOpen: true } })) > 0;
+  await updateRide(change, { needsReview, reviewOutcome: 'waived' });
 }
 
 /** `car` is the driver's last fix, if there is one. */

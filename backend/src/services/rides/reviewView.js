@@ -11,13 +11,14 @@ function viewProblem(ride, problem, isAdmin) {
 /** What a viewer may know of a ride's review. Nobody is told that the other reported a problem. */
 export function viewReview(ride, viewer, isAdmin) {
   const problems = ride.problems.filter(({ userId }) => isAdmin || userId === viewer.id);
-  const isChargeInDoubt = !ride.reviewReasons.every(isReportedProblem);
-  const isOpen = (isChargeInDoubt && ride.needsReview) || problems.some((one) => one.isOpen);
+  const wasChargeDoubted = !ride.reviewReasons.every(isReportedProblem);
+  const isDecided = !ride.needsReview || (ride.reviewOutcome && ride.amountUndecided === 0);
+  const isOpen = (wasChargeDoubted && !isDecided) || problems.some((one) => one.isOpen);
   const review = isOpen
     ? { status: 'open', outcome: null, reply: null }
     : { status: 'closed', outcome: ride.reviewOutcome, reply: problems.at(-1)?.reply ?? null };
   return {
-    review: isChargeInDoubt || problems.length > 0 ? review : null,
+    review: wasChargeDoubted || problems.length > 0 ? review : null,
     problems: problems.map((problem) => viewProblem(ride, problem, isAdmin)),
   };
 }

@@ -1,7 +1,6 @@
 import { dropPointOf, meetingPointOf } from '../../../../common/rides.js';
 import { LOCATION_STALE_MS, TRIP_PING_MS } from '../../../../common/rules.js';
 import { meterTrip } from '../fares/meter/index.js';
-import { newestFirst } from '../paging.js';
 import { termsAt } from '../rides/destination.js';
 import { takesLateTaps } from '../rides/lateTaps.js';
 import { isNullIsland, toFix } from './fixes.js';
@@ -57,8 +56,10 @@ export async function measureTrip(ctx, stored, tappedAt, car) {
 /** Keeps a backlog for the driver's last ride, if that ended while they were out of signal. */
 export async function keepLatePings(ctx, driverId, pings, sentAt) {
   const now = ctx.clock.now();
-  const [ride] = await ctx.db.ride.findMany({
-    ...newestFirst({ driverId }, { limit: 1 }),
+  const ride = await ctx.db.ride.findFirst({
+    where: { driverId },
+    // Not by id, since a ride that lost its first driver may be older than the one driven before it.
+    orderBy: [{ endedAt: 'desc' }, { id: 'desc' }],
     select: { id: true, acceptedAt: true, startedAt: true, lateTapsUntil: true },
   });
   if (!ride || !takesLateTaps(ride, now)) return;

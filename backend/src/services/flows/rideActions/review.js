@@ -14,6 +14,11 @@ const asItsAdmin = (decide) => (ctx, admin, rideId, body) =>
     return decide(change, admin, body);
   });
 
+function assertAsSeen({ amountUndecided }, { amount = amountUndecided }) {
+  if (amount === amountUndecided) return;
+  throw new Refusal(409, 'amount_changed', 'The amount has changed. Check it and decide again.');
+}
+
 function confirm(change, admin, { reply }) {
   if (change.ride.driverId !== admin.id) return chargeConfirmed(change, reply);
   throw new Refusal(
@@ -28,9 +33,7 @@ export const confirmCharge = asItsAdmin((change, admin, body) => {
   const { amountUndecided, reviewOutcome } = change.ride;
   if (amountUndecided === 0 && reviewOutcome === 'charged') return undefined;
   if (amountUndecided === 0) throw nothingToDecide();
-  if (body.amount !== amountUndecided) {
-    throw new Refusal(409, 'amount_changed', 'The amount has changed. Check it and decide again.');
-  }
+  assertAsSeen(change.ride, body);
   return confirm(change, admin, body);
 });
 
@@ -45,5 +48,6 @@ export const waiveCharge = asItsAdmin((change, admin, { reply }) => {
 export const letChargesStand = asItsAdmin((change, admin, body) => {
   const { amountUndecided, offlineTrip } = change.ride;
   if (amountUndecided === 0) return closeReview(change, 'stands', body.reply);
+  assertAsSeen(change.ride, body);
   return offlineTrip ? chargeWaived(change, body.reply) : confirm(change, admin, body);
 });
