@@ -1,6 +1,7 @@
 import { tap } from './support/demo.js';
 import { chooseDestination, prepareRequest, request } from './support/riding.js';
 import { button, expectHeading, expectText, openTab, shown } from './support/screen.js';
+import { riderWhoseDriverDid } from './support/together.js';
 import { DROP, expect, test } from './support/town.js';
 
 test('the smallest phone shows the fare and its terms without scrolling', async ({ town }) => {
@@ -10,6 +11,26 @@ test('the smallest phone shows the fare and its terms without scrolling', async 
   for (const text of ['Base', 'You pay between', 'Free to cancel until', 'Price held for']) {
     await expect(shown(rider, text)).toBeInViewport({ ratio: 1 });
   }
+});
+
+test('a repeat ride is two taps from Home, without scrolling on the smallest phone', async ({
+  town,
+}) => {
+  const { rider } = await riderWhoseDriverDid(town, 'serve');
+  const first = await town.latestRide();
+  await tap(rider, 'Skip rating');
+  await rider.setViewportSize({ width: 320, height: 568 });
+
+  for (const target of [
+    rider.getByRole('button', { name: DROP.label }),
+    button(rider, 'Request'),
+  ]) {
+    await expect(target).toBeInViewport({ ratio: 1 });
+    await target.click();
+  }
+  await expectHeading(rider, 'Finding your driver');
+  const second = await town.expectRide({ status: 'requested', dropLabel: DROP.label });
+  expect(second.id).not.toBe(first.id);
 });
 
 test('a sheet keeps the focus, and Escape gives it back', async ({ town }) => {

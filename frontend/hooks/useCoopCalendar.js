@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { SECOND } from '../../common/rules.js';
 import { serverNow } from '../services/server/clock';
-import { selectUser } from '../store/account/slice';
+import { selectCoopTimezone } from '../store/account/slice';
 import { coopDate } from '../utils/coopTime';
 import { addWeeks, mondayOf } from '../utils/weeks';
 
@@ -10,7 +10,7 @@ const CHECK_EVERY_MS = 5 * SECOND;
 
 /** Today's date in the user's co-op. It turns over at midnight there. */
 export function useCoopToday() {
-  const timezone = useSelector((state) => selectUser(state)?.coop?.timezone);
+  const timezone = useSelector(selectCoopTimezone);
   const [today, setToday] = useState(() => coopDate(serverNow(), timezone));
   useEffect(() => {
     const timer = setInterval(() => setToday(coopDate(serverNow(), timezone)), CHECK_EVERY_MS);

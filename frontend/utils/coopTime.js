@@ -29,3 +29,5 @@ export const coopDate = (time, timeZone) => wallClock(time, timeZone).format('YY
 
 export const formatCoopTime = (time, timeZone) =>
   wallClock(time, timeZone).format('D MMM YYYY, HH:mm');
+
+export const formatCoopDay = (time, timeZone) => wallClock(time, timeZone).format('D MMM YYYY');

@@ -22,7 +22,6 @@ export function formatCountdown(ms) {
 }
 
 export const formatDate = (time) => dayjs(time).format('D MMM YYYY');
-export const formatDateTime = (time) => dayjs(time).format('D MMM YYYY, HH:mm');
 
 export const formatCard = ({ brand, last4 }) => `${brand} ····\u00a0${last4}`;
 export const firstName = (name) => name.split(/\s+/)[0];
@@ -31,3 +30,7 @@ export const plural = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'
 /** Such as "Blue Volvo V60". A vehicle need not have a colour. */
 export const formatCar = ({ vehicleColour, vehicleMake, vehicleModel }) =>
   [vehicleColour, vehicleMake, vehicleModel].filter(Boolean).join(' ');
+
+/** Such as "Blue Volvo V60 · MLB482", or nothing if there is no record of the vehicle. */
+export const formatVehicle = (vehicle) =>
+  vehicle?.plate && `${formatCar(vehicle)} · ${vehicle.plate}`;

@@ -13,10 +13,10 @@ import {
 import { RowGroup } from '../../components/RowGroup';
 import { useGetRideQuery } from '../../store/ride/endpoints';
 import { formatCoopTime } from '../../utils/coopTime';
+import { formatVehicle } from '../../utils/format';
 import { ChargesCard } from '../shared/receipt/ChargesCard';
 import { endingReason } from '../shared/receipt/ending';
 import { FareCard } from '../shared/receipt/FareCard';
-import { vehicleOf } from '../shared/receipt/wording';
 import { placeName, TripStatus } from '../shared/TripCard';
 import { Adjustments } from './rides/Adjust';
 import { Doubts } from './rides/Doubts';
@@ -37,7 +37,7 @@ function Person({ person, part }) {
     <ListRow
       left={<Avatar name={person.name} photoUrl={person.photoUrl} size={40} />}
       title={person.name}
-      detail={[part, vehicleOf(person)].filter(Boolean).join('\n')}
+      detail={[part, formatVehicle(person)].filter(Boolean).join('\n')}
       right={<RatingBadge ratingAvg={person.ratingAvg} ratingCount={person.ratingCount} />}
     />
   );

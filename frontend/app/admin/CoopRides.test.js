@@ -45,9 +45,11 @@ test('an offline trip is shown priced, and is charged only after a question', as
 
 test('a reported problem shows how to reach the rider, and takes a reply', async () => {
   const problem = { from: 'rider', text: 'I left my bag', contact: 'maja@example.org' };
-  serveRide(aCompletedRide({ ...MARKED, problems: [problem] }));
+  serveRide(
+    aCompletedRide({ ...MARKED, problems: [{ ...problem, createdAt: '2026-07-01T22:30Z' }] }),
+  );
   await openRide();
-  expect(screen.getByText(/maja@example.org/)).toBeOnTheScreen();
+  expect(screen.getByText('2 Jul 2026, 00:30 · maja@example.org')).toBeOnTheScreen();
   await press('Mark reviewed');
   fireEvent.changeText(screen.getByLabelText(/^Reply/), 'It is at our office.');
   await press('Close review');

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RATE_NAMES } from '../../../common/fields.js';
 import { formatAmount } from '../../../common/money.js';
@@ -46,6 +46,9 @@ function Editor({ coop }) {
   const { dirtyFields, isSubmitting } = form.formState;
   const preview = { rates, version: table.version, currency };
   const short = useShortScreen();
+  const { fontScale } = useWindowDimensions();
+  // Two fields share a row, unless an amount would no longer fit.
+  const cell = { flexGrow: 1, flexBasis: '40%', minWidth: 140 * Math.min(fontScale, 1.75) };
   useDiscardGuard(changed);
 
   return (
@@ -85,10 +88,10 @@ function Editor({ coop }) {
               hint={dirtyFields[rate] && `Now ${formatAmount(table[rate], currency)}`}
               inputMode="decimal"
               selectTextOnFocus
-              style={styles.cell}
+              style={cell}
             />
           ))}
-          <View style={styles.cell} />
+          <View style={cell} />
         </Row>
         <FormField
           form={form}
@@ -116,8 +119,3 @@ export function FareEditor() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Two fields share a row, unless an amount would no longer fit.
-  cell: { flexGrow: 1, flexBasis: '40%', minWidth: 140 },
-});

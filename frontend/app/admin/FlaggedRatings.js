@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { handlingNote } from '../../../common/fields.js';
 import {
   Button,
@@ -16,11 +17,12 @@ import {
   useAsk,
 } from '../../components/kit';
 import { TextQuestion } from '../../components/TextQuestion';
+import { selectCoopTimezone } from '../../store/account/slice';
 import {
   useFlaggedRatingsInfiniteQuery,
   useHandleRatingMutation,
 } from '../../store/admin/endpoints';
-import { formatDate, formatDateTime } from '../../utils/format';
+import { formatCoopDay, formatCoopTime } from '../../utils/coopTime';
 
 const LISTS = [
   { value: false, title: 'Waiting' },
@@ -28,12 +30,15 @@ const LISTS = [
 ];
 const HALF = { flexGrow: 1, flexBasis: '40%' };
 
-function Handling({ rating: { id, handledAt, handledByName, handledNote } }) {
+function Handling({ rating: { id, handledAt, handledByName, handledNote }, timezone }) {
   const ask = useAsk();
   const [handleRating] = useHandleRatingMutation();
   if (handledAt) {
     return (
-      <Notice tone="neutral" title={`Handled by ${handledByName} on ${formatDate(handledAt)}`}>
+      <Notice
+        tone="neutral"
+        title={`Handled by ${handledByName} on ${formatCoopDay(handledAt, timezone)}`}
+      >
         {handledNote}
       </Notice>
     );
@@ -52,6 +57,7 @@ function Handling({ rating: { id, handledAt, handledByName, handledNote } }) {
 
 function FlaggedRating({ rating }) {
   const navigation = useNavigation();
+  const timezone = useSelector(selectCoopTimezone);
   const { rideId, stars, comment, createdAt, fromName, toName, fromRole } = rating;
   const [toRole, userId] =
     fromRole === 'rider' ? ['driver', rating.toUserId] : ['rider', rating.fromUserId];
@@ -68,7 +74,7 @@ function FlaggedRating({ rating }) {
     <Card>
       <Row between wrap gap="xs">
         <Stars value={stars} />
-        <Text variant="small">{formatDateTime(createdAt)}</Text>
+        <Text variant="small">{formatCoopTime(createdAt, timezone)}</Text>
       </Row>
       {Boolean(comment) && <Text>“{comment}”</Text>}
       <ListRow title={`About ${toName}, ${toRole}`} detail={`From ${fromName}, ${fromRole}`} />
@@ -76,7 +82,7 @@ function FlaggedRating({ rating }) {
         {link('See ride', 'CoopRide', { rideId })}
         {link('See member', 'Member', { userId })}
       </Row>
-      <Handling rating={rating} />
+      <Handling rating={rating} timezone={timezone} />
     </Card>
   );
 }

@@ -14,8 +14,6 @@ import { useMemberQuery, useMembersInfiniteQuery } from '../../store/admin/endpo
 import { MemberCard } from './members/MemberCard';
 import { useFreshWhileShown } from './useFreshWhileShown';
 
-const TYPING_PAUSE_MS = 300;
-
 const LISTS = {
   pending: {
     title: 'Waiting',
@@ -42,7 +40,7 @@ const LISTS = {
 function Drivers({ title, statuses }) {
   const [status, setStatus] = useState(statuses[0]);
   const [typed, setTyped] = useState('');
-  const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
+  const q = useDebounced(typed.trim());
   // A search covers every status, since the admin may not know how the person stands.
   const query = useMembersInfiniteQuery(q ? { q } : { status }, useFreshWhileShown());
   const empty = q ? { none: 'Nobody found', hint: 'Try fewer words.' } : LISTS[status];

@@ -76,7 +76,7 @@ test('a member shows vehicle, rating, and who decided and when', async () => {
   await renderAsAdmin(Members);
   expect(screen.getByText('MLB482 · 4 seats')).toBeOnTheScreen();
   expect(screen.getByLabelText('Rated 4.9 of 5')).toBeOnTheScreen();
-  expect(screen.getByText('Approved by the operator · 2 Mar 2026, 12:00')).toBeOnTheScreen();
+  expect(screen.getByText('Approved by the operator · 2 Mar 2026, 13:00')).toBeOnTheScreen();
   await press('Show 1 earlier decision');
   expect(screen.getByText(/Rejected by Karin Berg/)).toBeOnTheScreen();
   expect(screen.getByText('“No licence”')).toBeOnTheScreen();

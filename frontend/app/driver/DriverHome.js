@@ -23,7 +23,7 @@ import { selectDrivingHere } from '../../store/driver/device';
 import { useEarningsInfiniteQuery } from '../../store/driver/earnings';
 import { selectDriverOnline } from '../../store/driver/endpoints';
 import { colors, space } from '../../theme';
-import { formatCar, plural } from '../../utils/format';
+import { formatVehicle, plural } from '../../utils/format';
 import { LocationTrouble } from './LocationTrouble';
 import { NotSharing } from './NotSharing';
 import { StayAwake } from './StayAwake';
@@ -58,7 +58,7 @@ function Vehicle({ driver }) {
     <Row gap="sm">
       <Icon name="car" size={16} color={colors.muted} />
       <Text variant="small">
-        {formatCar(driver)} · {driver.plate} · {plural(driver.seats, 'seat')}
+        {formatVehicle(driver)} · {plural(driver.seats, 'seat')}
       </Text>
     </Row>
   );

@@ -53,6 +53,8 @@ function OwnCarMap({ ride, route, insets }) {
       line={line}
       pickup={leg === 'pickup' ? pickupOf(ride) : null}
       drop={leg === 'drop' ? dropOf(ride) : null}
+      meetingPoint={ride.meetingPoint}
+      dropPoint={ride.dropPoint}
       car={car}
       carStale={trouble !== null}
     />
@@ -110,11 +112,11 @@ export function DriverTrip() {
           </Notice>
         )}
         <Rider ride={ride} />
+        <NextStop ride={ride} />
         {Boolean(ride.note) && !hasStarted(ride) && (
           <Notice tone="neutral" icon="document-text-outline" title={ride.note} />
         )}
         <Messages ride={ride} part="driver" />
-        <NextStop ride={ride} />
         <CoopContact coop={ride.coop} />
       </MapScreen>
     </GuidanceProvider>

@@ -9,7 +9,7 @@ import {
   RIDE,
   statusForRider,
 } from '../../../common/rides.js';
-import { Button, MapScreen, Stack, Text } from '../../components/kit';
+import { Button, MapScreen, Row, Stack, Text } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
 import { useNow } from '../../hooks/useNow';
 import { selectDriverLocation, selectLegRoute } from '../../store/ride/tracking';
@@ -75,7 +75,20 @@ function FareOutlook({ ride: { fareRange, currency } }) {
 
 function CancelRide({ ride }) {
   const { cancel, cancelling } = useCancelRide(ride);
-  return <Button title="Cancel ride" variant="danger" loading={cancelling} onPress={cancel} />;
+  return (
+    <Row between>
+      <Stack grow>
+        <CancelTerms ride={ride} />
+      </Stack>
+      <Button
+        title="Cancel ride"
+        variant="secondary"
+        compact
+        loading={cancelling}
+        onPress={cancel}
+      />
+    </Row>
+  );
 }
 
 export function LiveTrip({ ride }) {
@@ -109,7 +122,7 @@ export function LiveTrip({ ride }) {
       <Messages ride={ride} part="rider" />
       <Stack gap={6}>
         <TripSummary ride={ride} />
-        {underWay ? <FareOutlook ride={ride} /> : <CancelTerms ride={ride} />}
+        {underWay && <FareOutlook ride={ride} />}
         <CoopContact coop={ride.coop} />
       </Stack>
       {underWay && <NotInTheCar ride={ride} />}

@@ -1,5 +1,5 @@
 import { createElement, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { dropOf, pickupOf, RIDE } from '../../../common/rides.js';
 import { MINUTE, SEARCH_MS, SECOND } from '../../../common/rules.js';
 import {
@@ -15,21 +15,18 @@ import {
   Text,
 } from '../../components/kit';
 import { TripMap } from '../../components/map/TripMap';
-import { CardPicker } from '../../components/payment/CardPicker';
 import { useNow } from '../../hooks/useNow';
-import { useCardsQuery } from '../../store/account/cards';
 import { selectOnline } from '../../store/connection/slice';
 import { useSearchAgainMutation } from '../../store/ride/endpoints';
-import { rideDismissed } from '../../store/ride/slice';
 import { colors } from '../../theme';
 import { formatCountdown } from '../../utils/format';
 import { StayAwake } from '../driver/StayAwake';
 import { AwaitingHold, OpenBankPage } from './matching/AwaitingHold';
+import { TryAgain } from './matching/TryAgain';
 import { Unmatched } from './matching/Unmatched';
 import { NotCancelled } from './ride/NotCancelled';
 import { TripSummary } from './ride/TripSummary';
 import { useCancelRide } from './ride/useCancelRide';
-import { useRequestAgain } from './ride/useRequestAgain';
 
 function Elapsed({ since }) {
   const seconds = Math.floor((useNow() - Date.parse(since)) / SECOND);
@@ -98,45 +95,6 @@ function SearchActions({ ride }) {
         />
       )}
       <GuardedButton title="Cancel" variant="danger" loading={cancelling} onPress={cancel} />
-    </>
-  );
-}
-
-function TryAgain({ ride, note }) {
-  const dispatch = useDispatch();
-  const { data: cards } = useCardsQuery(ride.coopId);
-  const { requestAgain, busy, needsCard } = useRequestAgain(ride, note);
-  const [choosingCard, setChoosingCard] = useState(false);
-  const canRetry = !needsCard && ride.endReason !== 'card_declined';
-  const sameCard = cards?.find(
-    ({ brand, last4 }) => brand === ride.card?.brand && last4 === ride.card.last4,
-  );
-
-  function requestWith(card) {
-    setChoosingCard(false);
-    requestAgain(card);
-  }
-
-  return (
-    <>
-      {canRetry && <Button title="Retry" loading={busy} onPress={() => requestAgain(sameCard)} />}
-      {(!canRetry || ride.endReason === 'bank_unconfirmed') && (
-        <Button
-          title="Try another card"
-          variant={canRetry ? 'secondary' : 'primary'}
-          loading={busy && !canRetry}
-          disabled={busy}
-          onPress={() => setChoosingCard(true)}
-        />
-      )}
-      <Button title="Back to Home" variant="secondary" onPress={() => dispatch(rideDismissed())} />
-      <CardPicker
-        title="Request with"
-        coopId={ride.coopId}
-        visible={choosingCard}
-        onClose={() => setChoosingCard(false)}
-        onPick={requestWith}
-      />
     </>
   );
 }

@@ -30,6 +30,7 @@ test('a car that is far off has not arrived, and the wait shows once it has', as
   await serverSends('ride', anAcceptedRide({ version: 4, status: 'arrived', waitingSince: now() }));
   await advance(90_000);
   shows('Amir is here');
+  expect(screen.getAllByText(/MLB482/)).toHaveLength(1);
   expect(screen.getByLabelText(/^Waited 1:3\d/)).toBeOnTheScreen();
   expect(sounds()).toEqual(['good']);
 });

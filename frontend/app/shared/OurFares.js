@@ -18,7 +18,8 @@ import {
   Text,
 } from '../../components/kit';
 import { useCoopQuery } from '../../store/coops/endpoints';
-import { formatDate, formatDateTime, formatKm, formatMinutes } from '../../utils/format';
+import { formatCoopDay, formatCoopTime } from '../../utils/coopTime';
+import { formatKm, formatMinutes } from '../../utils/format';
 import { ComingFares } from './fares/ComingFares';
 import { changedRates } from './fares/rates';
 import { CoopContact } from './receipt/CoopContact';
@@ -61,7 +62,7 @@ function Example({ example: { km, minutes, lines, fare, fareRange }, currency })
   );
 }
 
-function History({ tables, currency }) {
+function History({ tables, currency, timezone }) {
   return (
     <Card title="Every change">
       {tables.map((table, index) => {
@@ -71,7 +72,7 @@ function History({ tables, currency }) {
           <Stack key={table.version} gap="sm">
             {index > 0 && <Divider />}
             <Stack gap={2}>
-              <Text variant="strong">{formatDateTime(table.effectiveAt)}</Text>
+              <Text variant="strong">{formatCoopTime(table.effectiveAt, timezone)}</Text>
               <Text variant="small">{`${before ? 'Changed' : 'First set'} by ${author}`}</Text>
             </Stack>
             <Rates before={before} table={table} currency={currency} />
@@ -83,10 +84,10 @@ function History({ tables, currency }) {
 }
 
 function Fares({ coop }) {
-  const { fareTable, fareHistory, example, currency } = coop;
+  const { fareTable, fareHistory, example, currency, timezone } = coop;
   return (
     <>
-      <Card title={`Since ${formatDate(fareTable.effectiveAt)}`}>
+      <Card title={`Since ${formatCoopDay(fareTable.effectiveAt, timezone)}`}>
         <Rates table={fareTable} currency={currency} />
         <Text variant="small">The same at every hour. No surge, and no other charges.</Text>
       </Card>
@@ -97,7 +98,7 @@ function Fares({ coop }) {
           <ListRow key={term.title} {...term} />
         ))}
       </Card>
-      <History tables={fareHistory} currency={currency} />
+      <History tables={fareHistory} currency={currency} timezone={timezone} />
       <CoopContact coop={coop} />
     </>
   );

@@ -20,9 +20,9 @@ test('it shows the table, the worked example, the cap and the floor', () => {
 });
 
 test('a past change has its date and author, and names only the rates that moved', () => {
-  expect(screen.getByText('1 Jun 2026, 09:00')).toBeOnTheScreen();
+  expect(screen.getByText('1 Jun 2026, 11:00')).toBeOnTheScreen();
   expect(screen.getByText('Changed by Karin')).toBeOnTheScreen();
   expect(screen.getByLabelText(/: from /)).toHaveAccessibleName('Per km: from 1.20 to €1.50');
-  expect(screen.getByText('2 Mar 2026, 12:00')).toBeOnTheScreen();
+  expect(screen.getByText('2 Mar 2026, 13:00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Per km: €1.20')).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import { selectUser } from '../../store/account/slice';
 import { useGetRideQuery } from '../../store/ride/endpoints';
 import { partIn, rideDismissed } from '../../store/ride/slice';
 import { formatCoopTime } from '../../utils/coopTime';
+import { formatVehicle } from '../../utils/format';
 import { ChargesCard } from './receipt/ChargesCard';
 import { CoopContact } from './receipt/CoopContact';
 import { endingReason, endingTitle } from './receipt/ending';
@@ -23,7 +24,6 @@ import { Issued } from './receipt/Issued';
 import { PayNow } from './receipt/PayNow';
 import { canRate, GivenRating, CommentField, StarsField, useRating } from './receipt/Rating';
 import { ReportProblem, ReviewStatus } from './receipt/Review';
-import { vehicleOf } from './receipt/wording';
 import { placeName } from './TripCard';
 
 const DISCARD_COMMENT = {
@@ -40,7 +40,7 @@ function Companion({ person, part }) {
       <ListRow
         left={<Avatar name={person.name} photoUrl={person.photoUrl} />}
         title={person.name}
-        detail={[part === 'rider' ? 'Your driver' : 'Your rider', vehicleOf(person)]
+        detail={[part === 'rider' ? 'Your driver' : 'Your rider', formatVehicle(person)]
           .filter(Boolean)
           .join('\n')}
       />
@@ -79,7 +79,7 @@ function ReceiptScreen({ ride, onDone }) {
   return (
     <Screen
       title={justEnded ? endingTitle(ride, part) : 'Receipt'}
-      subtitle={`${endedAt} · ${(ride.issuer ?? ride.coop).name}`}
+      subtitle={`${endedAt}\n${(ride.issuer ?? ride.coop).name}`}
       back={!justEnded}
       action={
         justEnded &&

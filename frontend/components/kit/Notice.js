@@ -77,9 +77,10 @@ export function EmptyState({ icon, title, action, style, children }) {
 const styles = StyleSheet.create({
   pill: {
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: radius.round,
+    borderRadius: radius.card,
     borderWidth: 1,
   },
   bold: { fontWeight: '700' },

@@ -25,7 +25,8 @@ export function Avatar({ name, photoUrl, size = 48, style }) {
     <PaperAvatar.Text
       label={initialsOf(name ?? '')}
       color={colors.ink}
-      labelStyle={{ fontSize: size * 0.36, fontWeight: '800' }}
+      maxFontSizeMultiplier={1}
+      labelStyle={{ fontSize: size * 0.36, lineHeight: size, fontWeight: '800' }}
       {...shared}
     />
   );

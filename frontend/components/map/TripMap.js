@@ -55,13 +55,15 @@ export const TripMap = unlessCovered(function TripMap({
   const [layout, setLayout] = useState(null);
   const { width, height } = layout ?? window;
   const room = height - top - bottom;
+  const isStrip = room < ROOM_FOR_LOCATE_BUTTON;
+  const stop = leg === 'pickup' ? meetingPoint : dropPoint;
   const line = useMemo(() => (encodedLine ? decodeLine(encodedLine) : null), [encodedLine]);
   const motion = useCarMotion(latestFix, line);
   const car = believedFix(motion);
   const color = leg === 'pickup' ? colors.approach : colors.route;
 
   const { surface, initialCamera, following, onReady, yieldToUser, follow, visit } = useMapCamera({
-    points: subjectOf({ frame, picking, car, line, leg, pickup, drop, center, me, bounds }),
+    points: subjectOf({ frame, picking, car, line, leg, pickup, drop, stop, center, me, bounds }),
     viewport: { width: car || (me && frame) ? width - BESIDE_LOCATE_BUTTON : width, height: room },
     scene: picking ?? [leg, pickup?.lat, pickup?.lng, drop?.lat, drop?.lng, frame].join(),
   });
@@ -133,7 +135,7 @@ export const TripMap = unlessCovered(function TripMap({
         <View style={[styles.uncovered, { top, bottom }]}>
           {picking && <CenterPin kind={picking} />}
         </View>
-        {room >= ROOM_FOR_LOCATE_BUTTON && Boolean(me || car || onLocate || !following) && (
+        {!isStrip && Boolean(me || car || onLocate || !following) && (
           <View style={[styles.locate, { bottom: bottom + space.xxl }]}>
             <IconButton
               floating
@@ -144,8 +146,12 @@ export const TripMap = unlessCovered(function TripMap({
             />
           </View>
         )}
-        <Text variant="small" style={[styles.credit, { bottom: bottom + space.xs }]}>
-          © OpenStreetMap contributors
+        <Text
+          variant="small"
+          maxFontSizeMultiplier={1}
+          style={[styles.credit, { bottom: bottom + space.xs }]}
+        >
+          {isStrip ? '© OpenStreetMap' : '© OpenStreetMap contributors'}
         </Text>
       </MapBoundary>
     </View>

@@ -109,6 +109,12 @@ test('frames car and target, yields to a pan, and returns with one tap', async (
   expect(metresToGo(lastCamera().center)).toBeCloseTo(300, -1);
 });
 
+test('a car that waits at the door is framed with the meeting point', async () => {
+  const meetingPoint = { ...onRoad(200), walkM: 200 };
+  render(<TripMap {...APPROACH} line={null} car={aLocation(0)} meetingPoint={meetingPoint} />);
+  expect(metresToGo(lastCamera().center)).toBeCloseTo(100, -1);
+});
+
 test('reframes for a taller sheet, but not a map that the user has moved', async () => {
   const under = (bottom) => <TripMap {...APPROACH} insets={{ bottom }} />;
   render(under(200));

@@ -32,7 +32,7 @@ function extent(values) {
 }
 
 function zoomToFit(span, room) {
-  const usable = Math.max(room - 2 * MARGIN, room / 2, MARGIN);
+  const usable = Math.max(room - 2 * MARGIN, room / 2, MARGIN / 2);
   return Math.log2(usable / (span * WORLD_POINTS));
 }
 

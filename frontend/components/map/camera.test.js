@@ -23,6 +23,13 @@ test('stops at street level when the car stands on the pickup', () => {
   expect(cameraFor(points([57.7, 11.95], [57.7, 11.95]), VIEWPORT).zoom).toBe(17);
 });
 
+test('keeps both ends clear of the card and the sheet on a strip of map', () => {
+  const trip = points([57.7, 11.95], [57.72, 11.96]);
+  const camera = cameraFor(trip, { width: 320, height: 56 });
+  const reach = trip.map((point) => Math.abs(offsetFromCenter(camera, point).y));
+  expect(56 / 2 - Math.max(...reach)).toBeGreaterThan(12);
+});
+
 test('has a usable zoom even when sheets cover the whole map', () => {
   const { zoom } = cameraFor(points([57.7, 11.95], [57.71, 11.96]), { width: 320, height: -20 });
   expect(zoom).toBeGreaterThan(8);

@@ -7,13 +7,14 @@ function corners([west, south, east, north]) {
   ];
 }
 
-/** The points that the camera should keep in view. `line` is a measured line. */
-export function subjectOf({ frame, picking, car, line, leg, pickup, drop, center, me, bounds }) {
+/** The points to keep in view. `line` is a measured line, and `stop` is where the car stops next. */
+export function subjectOf(shown) {
+  const { frame, picking, car, line, leg, pickup, drop, stop, center, me, bounds } = shown;
   if (frame) return corners(frame);
   if (picking && center) return [center];
   if (car) {
     const ahead = line ? pointsAfter(line, locate(line, car).along) : [];
-    return [car, ...ahead, leg === 'pickup' ? pickup : drop].filter(Boolean);
+    return [car, ...ahead, stop, leg === 'pickup' ? pickup : drop].filter(Boolean);
   }
   const trip = [pickup, leg === 'pickup' ? null : drop, ...(line?.points ?? [])].filter(Boolean);
   if (trip.length > 0) return trip;

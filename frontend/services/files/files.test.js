@@ -50,6 +50,7 @@ test('a receipt has all that an expense needs, on screen, as a PDF and in print'
       receiptNumber: 42,
       issuer: { name: 'Harbour Co-op', legalLine: 'Harbour eG, VAT DE123' },
       tax: { percent: 7, amount: 65 },
+      amountChargedBack: 200,
       dropLabel: '<b>Park</b> & Ride',
     }),
   );
@@ -62,5 +63,6 @@ test('a receipt has all that an expense needs, on screen, as a PDF and in print'
   await press('Print');
   const [{ html }] = printAsync.mock.calls[0];
   expect(printToFileAsync).toHaveBeenCalledWith({ html });
+  expect(html).toContain('Taken back by the bank</th><td>€2.00');
   [...facts, '&lt;b&gt;Park&lt;/b&gt; &amp; Ride'].forEach((fact) => expect(html).toContain(fact));
 });

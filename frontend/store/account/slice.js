@@ -39,3 +39,5 @@ export const selectSentCode = (state) => state.session.sentCode;
 export const selectMode = ({ session }) =>
   session.mode ?? (session.user?.driver ? 'driver' : 'rider');
 export const selectIsAdmin = (state) => selectUser(state)?.role === 'admin';
+
+export const selectCoopTimezone = (state) => selectUser(state)?.coop?.timezone;

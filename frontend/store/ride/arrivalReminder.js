@@ -3,7 +3,7 @@ import { RIDE, statusForRider } from '../../../common/rides.js';
 import { MINUTE, SECOND } from '../../../common/rules.js';
 import { Notifier } from '../../services/alerts/Notifier';
 import { serverNow } from '../../services/server/clock';
-import { firstName, formatCar } from '../../utils/format';
+import { firstName, formatVehicle } from '../../utils/format';
 import { selectUser } from '../account/slice';
 import { appForegrounded, appLeft } from '../connection/slice';
 import { partIn, rideReceived, selectRide } from './slice';
@@ -27,7 +27,7 @@ const reminderFor = ({ driver }) => ({
   id: ID,
   urgent: true,
   title: `${firstName(driver.name)} should be there in about a minute`,
-  body: `This is an estimate. Open the app to see the ${formatCar(driver)} · ${driver.plate}.`,
+  body: `This is an estimate. Open the app to see the ${formatVehicle(driver)}.`,
 });
 
 /** An app in a pocket may hear nothing more, so it leaves a notice for when the car is nearly due. */

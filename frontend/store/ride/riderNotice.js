@@ -1,8 +1,6 @@
 import { formatMoney } from '../../../common/money.js';
 import { RIDE, statusForRider } from '../../../common/rides.js';
-import { firstName, formatCar } from '../../utils/format';
-
-const vehicleOf = ({ driver }) => `${formatCar(driver)} · ${driver.plate}`;
+import { firstName, formatVehicle } from '../../utils/format';
 
 // A quiet notice is felt and spoken, or shown on a locked phone, but the screen says it itself.
 const NOTICES = {
@@ -17,15 +15,15 @@ const NOTICES = {
   [RIDE.accepted]: (ride) => ({
     title: `${firstName(ride.driver.name)} is on the way`,
     body: ride.redispatched
-      ? `Your first driver cancelled. Your car is now the ${vehicleOf(ride)}`
-      : vehicleOf(ride),
+      ? `Your first driver cancelled. Your car is now the ${formatVehicle(ride.driver)}`
+      : formatVehicle(ride.driver),
     tone: 'good',
     sound: 'good',
     quiet: true,
   }),
   [RIDE.arrived]: (ride) => ({
     title: `${firstName(ride.driver.name)} is here`,
-    body: `Look for ${vehicleOf(ride)}`,
+    body: `Look for ${formatVehicle(ride.driver)}`,
     urgent: true,
     tone: 'good',
     sound: 'good',
@@ -80,7 +78,10 @@ export function riderNotice(before, after) {
 export function standingNotice(ride) {
   const status = statusForRider(ride);
   if (status !== RIDE.inProgress) {
-    return { ...NOTICES[status](ride), key: `${ride.id} ${ride.driverId} ${status}` };
+    const { body, ...notice } = NOTICES[status](ride);
+    // The driver's card below shows the car, which is news only when it has changed.
+    const isNewCar = ride.redispatched && status === RIDE.accepted;
+    return { ...notice, body: isNewCar && body, key: `${ride.id} ${ride.driverId} ${status}` };
   }
   return ride.destinationLapsedAt && { ...changeLapsed(ride), key: ride.destinationLapsedAt };
 }

@@ -5,10 +5,8 @@ import { useDebounced } from '../../../hooks/useDebounced';
 import { useFarePreviewQuery } from '../../../store/admin/endpoints';
 import { formatKm, formatMinutes } from '../../../utils/format';
 
-const TYPING_PAUSE_MS = 300;
-
 function usePreview({ rates, version }) {
-  return useFarePreviewQuery({ rates: useDebounced(rates, TYPING_PAUSE_MS), version });
+  return useFarePreviewQuery({ rates: useDebounced(rates), version });
 }
 
 function Sample({ sample: { km, minutes, before, after }, currency }) {

@@ -15,8 +15,9 @@ import {
   Text,
 } from '../../../components/kit';
 import { serverNow } from '../../../services/server/clock';
-import { selectUser } from '../../../store/account/slice';
-import { formatCar, formatDateTime, plural } from '../../../utils/format';
+import { selectCoopTimezone, selectUser } from '../../../store/account/slice';
+import { formatCoopTime } from '../../../utils/coopTime';
+import { formatCar, plural } from '../../../utils/format';
 import { STANDINGS, vehicleRow } from '../../shared/profile/standing';
 import { Decide } from './Decide';
 import { plateClash } from './decisions';
@@ -25,11 +26,12 @@ const DECIDED = { approved: 'Approved', rejected: 'Rejected', suspended: 'Suspen
 
 function Decision({ decision }) {
   const { status, reason, licenceChecked, changedPlate, byName, createdAt } = decision;
+  const timezone = useSelector(selectCoopTimezone);
   const what = changedPlate ? `Change to ${changedPlate} ${status}` : DECIDED[status];
   return (
     <Stack gap={2} accessible>
       <Text variant="small">
-        {what} by {byName ?? 'the operator'} · {formatDateTime(createdAt)}
+        {what} by {byName ?? 'the operator'} · {formatCoopTime(createdAt, timezone)}
       </Text>
       {licenceChecked && <Text variant="small">Licence and experience checked</Text>}
       {Boolean(reason) && <Text>“{reason}”</Text>}

@@ -2,7 +2,7 @@ import { isActive, RIDE } from '../../../../common/rides.js';
 import { Button, Row, useConfirm } from '../../../components/kit';
 import { useEndRideMutation } from '../../../store/admin/endpoints';
 import { canRefund, canWriteOff, Refund, WriteOff } from './Adjust';
-import { CloseReview } from './Review';
+import { CloseReview } from './CloseReview';
 
 const SHARING_A_ROW = { flexGrow: 1 };
 

@@ -7,8 +7,6 @@ import { useWeekChoice } from '../../../hooks/useCoopCalendar';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { addDays, formatWeekday } from '../../../utils/weeks';
 
-const TYPING_PAUSE_MS = 300;
-
 const WAYS = [
   { value: 'receipt', title: 'Receipt' },
   { value: 'member', title: 'Member' },
@@ -28,7 +26,7 @@ export function useRideSearch() {
   const [typed, setTyped] = useState({ receipt: '', member: '' });
   const [weekday, setWeekday] = useState(null);
   const week = useWeekChoice();
-  const settled = useDebounced(typed, TYPING_PAUSE_MS);
+  const settled = useDebounced(typed);
 
   const days = WEEKDAYS.map((n) => addDays(week.monday, n)).filter((day) => day <= week.today);
   const day = days[weekday] ?? days.at(-1);

@@ -58,8 +58,8 @@ export function AtPickup({ ride }) {
   const waited = useWaitedMs(ride);
   if (waited >= NO_SHOW_AFTER_MS) return <NoShow ride={ride} />;
   return (
-    <Row between>
-      <Text variant="small">
+    <Row wrap style={{ rowGap: 0 }}>
+      <Text variant="small" style={{ flex: 1, minWidth: 140 }}>
         {waited === null
           ? 'Tapped too early?'
           : `If nobody comes, you can leave in ${formatCountdown(NO_SHOW_AFTER_MS - waited)}.`}

@@ -1,10 +1,8 @@
 import { RIDE } from '../../../../common/rides.js';
 import { metresBetween } from '../../../../common/routeLine.js';
-import { Text } from '../../../components/kit';
-import { MapBanner } from '../../../components/MapBanner';
+import { BannerFigure, MapBanner } from '../../../components/MapBanner';
 import { useLocationState } from '../../../hooks/useMyPosition';
 import { useWaitedMs } from '../../../hooks/useWaitedMs';
-import { colors } from '../../../theme';
 import { firstName, formatCountdown, formatDistance, formatEta } from '../../../utils/format';
 import { useGuidance } from './guidance';
 import { arrivedEarly, hasStarted, targetOf } from './steps';
@@ -17,8 +15,6 @@ const TURN_ICONS = {
   roundabout: 'sync',
   arrive: 'flag',
 };
-
-const FIGURE = { flexShrink: 0, fontVariant: ['tabular-nums'] };
 
 function Directions({ ride }) {
   const guidance = useGuidance();
@@ -43,11 +39,7 @@ function Directions({ ride }) {
       icon={TURN_ICONS[turn.kind]}
       title={turn.kind === 'arrive' ? target.label : turn.instruction.replace(/\.$/, '')}
       detail={`${formatEta(minutesLeft)} · ${formatDistance(metresLeft)} to ${goal}`}
-      right={
-        <Text variant="heading" role={undefined} color={colors.onInk} style={FIGURE}>
-          {formatDistance(turn.metres)}
-        </Text>
-      }
+      right={<BannerFigure>{formatDistance(turn.metres)}</BannerFigure>}
     />
   );
 }
@@ -59,13 +51,7 @@ function Waiting({ ride }) {
       icon="person"
       title={`Waiting for ${firstName(ride.rider.name)}`}
       detail="Start once they are in."
-      right={
-        waited !== null && (
-          <Text variant="heading" role="timer" color={colors.onInk} style={FIGURE}>
-            {formatCountdown(waited)}
-          </Text>
-        )
-      }
+      right={waited !== null && <BannerFigure role="timer">{formatCountdown(waited)}</BannerFigure>}
     />
   );
 }

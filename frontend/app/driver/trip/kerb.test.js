@@ -32,6 +32,11 @@ test('the rider’s note shows until the trip starts', async () => {
   expect(screen.queryByText('Flat 4, blue door')).toBeNull();
 });
 
+test('a waiting driver sees the meeting point, apart from the rider’s door', async () => {
+  await open({ status: 'arrived', meetingPoint: { ...onRoad(80), walkM: 80 } }, 80);
+  expect(screen.getByLabelText('Meeting point')).toBeOnTheScreen();
+});
+
 describe.each([
   ['accepted', 'Arrived', 'I have arrived', 'arrive'],
   ['arrived', 'Start trip', 'Start here', 'start'],

@@ -25,7 +25,7 @@ export function QuoteHeadline({ quote, note = nearestDriver(quote) }) {
       <Text variant="small">{note}</Text>
       {quote.hasToll && (
         <Text variant="small" tone="warning">
-          Takes a toll road. The toll is not added to your fare.
+          Toll road, not added to your fare
         </Text>
       )}
     </Stack>

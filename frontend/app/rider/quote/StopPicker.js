@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { metresBetween } from '../../../../common/routeLine.js';
 import { MAX_WALK_METRES } from '../../../../common/rules.js';
 import { BackButton, Button, ListRow, MapScreen, PlaceDot, Text } from '../../../components/kit';
-import { useHardwareBack } from '../../../components/kit/useHardwareBack';
 import { TripMap } from '../../../components/map/TripMap';
 import { formatDistance } from '../../../utils/format';
 import { describeWalk, STOPS } from './Walks';
@@ -14,7 +13,6 @@ export function StopPicker({ quote, end, onPick, onClose }) {
   const [moving, setMoving] = useState(false);
   const metres = metresBetween(quote[end], stop);
   const tooFar = metres > MAX_WALK_METRES;
-  useHardwareBack(onClose);
 
   function settleOn(point) {
     setStop(point);

@@ -1,5 +1,6 @@
 import { SHOWN_WALK_METRES } from '../../../../common/rules.js';
 import { Icon, Row, Text, Touchable } from '../../../components/kit';
+import { space } from '../../../theme';
 import { formatDistance } from '../../../utils/format';
 
 /** For each end of a trip: the field that says where the car stops, and the words for it. */
@@ -25,7 +26,11 @@ export function Walk({ trip, end, onMove }) {
   );
   if (!onMove) return row;
   return (
-    <Touchable label={`${text}. Move the ${STOPS[end].name}`} onPress={onMove}>
+    <Touchable
+      label={`${text}. Move the ${STOPS[end].name}`}
+      onPress={onMove}
+      style={{ paddingVertical: space.xs }}
+    >
       {row}
     </Touchable>
   );

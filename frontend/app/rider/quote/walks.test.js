@@ -34,7 +34,7 @@ test('longer walks and a toll road are shown before Request', async () => {
   expect(screen.getByText('Walk 80 m to meet the car')).toBeOnTheScreen();
   expect(screen.getByText('Walk 40 m from the drop-off')).toBeOnTheScreen();
   expect(screen.getByLabelText('Meeting point')).toBeOnTheScreen();
-  expect(screen.getByText(/toll is not added to your fare/)).toBeOnTheScreen();
+  expect(screen.getByText('Toll road, not added to your fare')).toBeOnTheScreen();
 });
 
 test('moving the meeting point keeps the pickup and gets a new price', async () => {

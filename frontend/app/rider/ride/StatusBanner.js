@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RIDE, statusForRider } from '../../../../common/rides.js';
-import { Notice, Stack, Text } from '../../../components/kit';
-import { MapBanner } from '../../../components/MapBanner';
+import { Notice, Stack } from '../../../components/kit';
+import { BannerFigure, MapBanner } from '../../../components/MapBanner';
 import { useWaitedMs } from '../../../hooks/useWaitedMs';
 import { selectEta } from '../../../store/ride/tracking';
-import { colors, shadow } from '../../../theme';
+import { shadow } from '../../../theme';
 import { formatCountdown, formatEta } from '../../../utils/format';
 import { hasWalk } from '../quote/Walks';
 
@@ -31,9 +31,9 @@ function Eta() {
   const minutes = useSelector(selectEta);
   if (minutes === null) return null;
   return (
-    <Text variant="title" role="timer" color={colors.onInk} style={styles.eta}>
+    <BannerFigure variant="title" role="timer">
       {formatEta(minutes)}
-    </Text>
+    </BannerFigure>
   );
 }
 
@@ -42,15 +42,9 @@ function Waited({ ride }) {
   if (waitedMs === null) return null;
   const waited = formatCountdown(waitedMs);
   return (
-    <Text
-      variant="title"
-      role="timer"
-      aria-label={`Waited ${waited}`}
-      color={colors.onInk}
-      style={styles.eta}
-    >
+    <BannerFigure variant="title" role="timer" aria-label={`Waited ${waited}`}>
       {waited}
-    </Text>
+    </BannerFigure>
   );
 }
 
@@ -81,7 +75,3 @@ export function StatusBanner({ ride, signal }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  eta: { flexShrink: 0, fontVariant: ['tabular-nums'] },
-});

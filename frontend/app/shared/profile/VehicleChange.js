@@ -1,6 +1,6 @@
 import { Notice } from '../../../components/kit';
 import { useApplyToDriveMutation } from '../../../store/account/profile';
-import { formatCar } from '../../../utils/format';
+import { formatVehicle } from '../../../utils/format';
 
 /** How a member's change of vehicle stands, if it waits or was rejected. */
 export function VehicleChange({ driver }) {
@@ -19,7 +19,7 @@ export function VehicleChange({ driver }) {
         title="Your new vehicle awaits approval"
         action={{ title: 'Withdraw the change', loading: isLoading, onPress: withdraw }}
       >
-        {`${formatCar(pendingVehicle)} · ${pendingVehicle.plate}. ${keeping}`}
+        {`${formatVehicle(pendingVehicle)}. ${keeping}`}
       </Notice>
     );
   }

@@ -3,8 +3,9 @@ import { formatMoney } from '../../../../common/money.js';
 import { describeLine } from '../../../components/kit/FareLines';
 import { colors } from '../../../theme';
 import { formatCoopTime } from '../../../utils/coopTime';
+import { formatVehicle } from '../../../utils/format';
 import { placeName } from '../TripCard';
-import { paymentOutcome, taxNote, vehicleOf } from './wording';
+import { paymentOutcome, taxNote } from './wording';
 
 const STYLE = `
   body { max-width: 560px; margin: 48px auto; padding: 0 24px; color: ${colors.ink};
@@ -36,7 +37,7 @@ const tripRows = (ride) => [
   ['To', placeName(ride.dropLabel)],
   ['Rider', ride.rider.name],
   ['Driver', ride.driver.name],
-  ['Vehicle', vehicleOf(ride.driver)],
+  ['Vehicle', formatVehicle(ride.driver)],
 ];
 
 function moneyRows(ride) {
@@ -53,6 +54,7 @@ function moneyRows(ride) {
     ['Payment', paymentOutcome(ride).label],
     ['Still to pay', ifAny(ride.amountOwed)],
     ['Refunded', ifAny(ride.amountRefunded)],
+    ['Taken back by the bank', ifAny(ride.amountChargedBack)],
     ['Written off', ifAny(ride.amountWrittenOff)],
   ];
 }

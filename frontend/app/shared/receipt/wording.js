@@ -1,6 +1,6 @@
 import { formatMoney } from '../../../../common/money.js';
 import { isActive } from '../../../../common/rides.js';
-import { formatCar, formatCard } from '../../../utils/format';
+import { formatCard } from '../../../utils/format';
 
 // What a receipt says, on screen and on paper alike.
 
@@ -34,6 +34,3 @@ export function paymentOutcome(ride) {
 export const taxNote = ({ tax, amountDue, currency }) =>
   tax &&
   `${formatMoney(amountDue, currency)} includes ${formatMoney(tax.amount, currency)} tax at ${tax.percent}%`;
-
-/** Nothing if the ride has no record of it. */
-export const vehicleOf = (driver) => driver?.plate && `${formatCar(driver)} · ${driver.plate}`;
