@@ -122,11 +122,13 @@ test('a search looks through every status', async () => {
 });
 
 test('a flagged rating leads to its member, and leaves the list once it is handled', async () => {
-  let waiting = [{ id: 'r1', stars: 1, fromRole: 'rider', toUserId: 'driver-1', toName: 'Amir' }];
+  const people = { fromRole: 'rider', toUserId: 'driver-1', toName: 'Amir' };
+  let waiting = [{ id: 'r1', stars: 1, createdAt: '2026-07-01T22:30Z', ...people }];
   server.on('GET /admin/flagged-ratings', () => waiting);
   server.on('POST /admin/flagged-ratings/r1/handled', () => (waiting = []));
   server.on('GET /admin/drivers/driver-1', aMember());
   await renderAsAdmin(FlaggedRatings, { screens: { Member } });
+  expect(screen.getByText('2 Jul 2026, 00:30')).toBeOnTheScreen();
   await press('See member');
   expect(screen.getByText('MLB482 · 4 seats')).toBeOnTheScreen();
   await press('Back');
