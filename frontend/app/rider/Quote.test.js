@@ -34,7 +34,7 @@ test('a returning rider gets from Home to Matching in two taps', async () => {
   ]);
   expect(screen.getByRole('button', { name: /Cancel/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Request' })).toBeNull();
-  expect(store.getState().booking).toEqual({ pickup: null, drop: null, note: null });
+  expect(store.getState().booking).toEqual({ pickup: null, drop: null, note: null, pinDraft: {} });
 });
 
 test('a note for the driver goes with the request', async () => {
