@@ -112,10 +112,10 @@ export function DriverTrip() {
           </Notice>
         )}
         <Rider ride={ride} />
-        <NextStop ride={ride} />
         {Boolean(ride.note) && !hasStarted(ride) && (
           <Notice tone="neutral" icon="document-text-outline" title={ride.note} />
         )}
+        <NextStop ride={ride} />
         <Messages ride={ride} part="driver" />
         <CoopContact coop={ride.coop} />
       </MapScreen>
