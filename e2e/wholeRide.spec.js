@@ -1,4 +1,4 @@
-import { metresBetween } from '../common/routeLine.js';
+import { decodeLine, metresBetween, pointAt } from '../common/routeLine.js';
 import { SECOND } from '../common/rules.js';
 import { tap } from './support/demo.js';
 import { acceptOffer, drive, goOnline, guidedLine } from './support/driving.js';
@@ -66,11 +66,13 @@ test('a new driver and a new rider get from sign-up to a paid fare', async ({ to
   });
 
   await test.step('the rider watches the car come', async () => {
-    const pin = { pinAt: PICKUP, pinName: 'Pickup point' };
-    const markerToPickup = await measureMarker(rider, { carAt: STAND, ...pin });
-    await drive(town, driver, await guidedLine(town, 'pickup'), { everySeconds: 15 });
+    const line = await guidedLine(town, 'pickup');
+    const kerb = pointAt(decodeLine(line), Infinity);
+    const pin = { pinAt: kerb, pinName: 'Meeting point' };
+    const markerToKerb = await measureMarker(rider, { carAt: STAND, ...pin });
+    await drive(town, driver, line, { everySeconds: 15 });
     await town.time.pass(5 * SECOND);
-    await expect.poll(markerToPickup).toBeLessThan(metresBetween(STAND, PICKUP) / 3);
+    await expect.poll(markerToKerb).toBeLessThan(metresBetween(STAND, kerb) / 3);
     await button(driver, 'Arrived').click();
     await expectHeading(rider, 'Your driver has arrived');
   });

@@ -54,7 +54,7 @@ test('a reported problem shows how to reach the rider, and takes a reply', async
   fireEvent.changeText(screen.getByLabelText(/^Reply/), 'It is at our office.');
   await press('Close review');
   const [{ body }] = server.calls('POST /admin/rides/:id/reviewed');
-  expect(body).toEqual({ reply: 'It is at our office.' });
+  expect(body).toEqual({ reply: 'It is at our office.', amount: 0 });
 });
 
 test('the next page says whether the last ride was marked when it was seen', async () => {

@@ -32,7 +32,9 @@ export function CloseReview({ ride, style }) {
 
   async function mark() {
     const question = { title: 'Close this review?', confirmLabel: 'Close review' };
-    if (await close(question, markReviewed)) toast.success('Marked as reviewed.');
+    // If a charge has come up since this screen was drawn, the server refuses.
+    const asSeen = (body) => markReviewed({ ...body, amount: 0 });
+    if (await close(question, asSeen)) toast.success('Marked as reviewed.');
   }
 
   if (!amount) {
