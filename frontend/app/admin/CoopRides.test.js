@@ -167,6 +167,7 @@ test('a flagged rating names both people and opens its ride', async () => {
       rideId: 'ride-1',
       stars: 2,
       comment: 'Too fast',
+      createdAt: '2026-07-01T22:30Z',
       fromName: 'Maja',
       fromRole: 'rider',
       toName: 'Amir',
