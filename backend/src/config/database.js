@@ -35,7 +35,8 @@ export function createPool(connectionString, log, max, patienceMs = 2 * MINUTE) 
   const pool = new pg.Pool({
     ...connectionTo(connectionString),
     max,
-    options: '-c timezone=UTC',
+    // PostgreSQL compiles a query that looks costly, which takes far longer than running ours.
+    options: '-c timezone=UTC -c jit=off',
     idle_in_transaction_session_timeout: patienceMs,
     stream: () => socketThatGivesUp(patienceMs),
   });
