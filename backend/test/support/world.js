@@ -63,6 +63,8 @@ export function useWorld({ env = {}, realSenders = false, stored } = {}) {
     setTime: (iso) => (time = Date.parse(iso)),
     /** Moves the clock and does all the work that has become due. */
     async advance(milliseconds) {
+      // Work that is under way, such as an offer after a ping, belongs to the time before.
+      await world.ctx.background.idle();
       time += milliseconds;
       await world.ctx.tracker.flush();
       await finishDueWork(world.ctx);
