@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { SECOND } from '../../common/rules.js';
 import { startServer } from '../index.js';
@@ -83,12 +84,22 @@ describe.runIf(onPostgres)('two servers on one PostgreSQL', () => {
     const person = await world.person();
     await other.client(person.token).post('/auth/sign-out');
     await vi.waitUntil(() => person.socket.disconnected, { timeout: 30_000 });
+    expect(person.received('signed-out')).toHaveLength(1);
 
     const ask = (side) => side.client().call('post', '/auth/code', { contact: 'maja@example.org' });
     const answers = await Promise.all(
       Array.from({ length: 10 }, (_, n) => ask(n % 2 ? world : other)),
     );
     expect(answers.filter(({ status }) => status === 429)).toHaveLength(2);
+  });
+
+  test('a server’s own sockets get its events at once and in order', async () => {
+    const person = await world.person();
+    const offerIds = Array.from({ length: 50 }, () => randomUUID());
+    for (const offerId of offerIds)
+      world.ctx.realtime.toUser(person.id, 'offer:closed', { offerId });
+    await person.caughtUp();
+    expect(person.received('offer:closed').map(({ offerId }) => offerId)).toEqual(offerIds);
   });
 
   test('simultaneous starts migrate once', async () => {

@@ -20,19 +20,34 @@ export function createRealtime() {
 
   // Kept up to date by cluster.js.
   let hasPeers = false;
-  const to = (rooms) => (hasPeers ? io : io.local).to(rooms);
+  const toPeers = (event, ...payload) => void (hasPeers && io.serverSideEmit(event, ...payload));
+
+  /**
+   * Does the action here at once, and has the other processes do it too. The adapter's own
+   * broadcasts would wait for the database first, and so could overtake each other.
+   */
+  function onEveryProcess(name, action) {
+    io.on(name, action);
+    return (...args) => {
+      action(...args);
+      toPeers(name, ...args);
+    };
+  }
 
   return {
     io,
     setHasPeers: (value) => (hasPeers = value),
-    toUser: (userId, event, payload) => void to(userRoom(userId)).emit(event, payload),
-    closeSessions(ids) {
+    toUser: onEveryProcess('to-user', (userId, event, payload) =>
+      io.local.to(userRoom(userId)).emit(event, payload),
+    ),
+    closeSessions: onEveryProcess('close-sessions', (ids) => {
       for (const id of ids) {
-        to(sessionRoom(id)).emit(EVENT.signedOut);
-        to(sessionRoom(id)).disconnectSockets(true);
+        const sockets = io.local.to(sessionRoom(id));
+        sockets.emit(EVENT.signedOut);
+        sockets.disconnectSockets(true);
       }
-    },
-    toPeers: (event, payload) => hasPeers && io.serverSideEmit(event, payload),
+    }),
+    toPeers,
     fromPeers: (event, listener) => io.on(event, listener),
   };
 }
