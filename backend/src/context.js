@@ -4,6 +4,7 @@ import { createClock } from './config/clock.js';
 import { openDatabase } from './config/database.js';
 import { assertDiskHasRoom, createDiskWatch } from './config/diskSpace.js';
 import { createLogger } from './config/logger.js';
+import { createCodeHashes } from './services/accounts/codeHashes.js';
 import { createCodeSenders } from './services/accounts/codeSenders.js';
 import { loadSecret } from './services/accounts/secret.js';
 import { createCoopDirectory } from './services/coops/directory.js';
@@ -55,6 +56,7 @@ export async function openContext(settings, parts = {}) {
   });
   try {
     ctx.secret = await loadSecret(ctx);
+    ctx.codeHashes = createCodeHashes(ctx);
     ctx.processor = parts.processor ?? (await loadProcessor(ctx));
   } catch (error) {
     await ctx.close();

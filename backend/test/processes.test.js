@@ -93,6 +93,15 @@ describe.runIf(onPostgres)('two servers on one PostgreSQL', () => {
     expect(answers.filter(({ status }) => status === 429)).toHaveLength(2);
   });
 
+  test('a code that one has sent signs in on the other', async () => {
+    const contact = 'maja@example.org';
+    const heardOfKey = new Promise((resolve) => other.ctx.realtime.fromPeers('code-key', resolve));
+    await world.client().post('/auth/code', { contact });
+    await heardOfKey;
+    const { user } = await other.client().post('/auth/verify', { contact, code: world.lastCode() });
+    expect(user.email).toBe(contact);
+  });
+
   test('a server’s own sockets get its events at once and in order', async () => {
     const person = await world.person();
     const offerIds = Array.from({ length: 50 }, () => randomUUID());

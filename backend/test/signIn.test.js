@@ -1,6 +1,7 @@
 import jwt from 'jsonwebtoken';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { DAY, MINUTE } from '../../common/rules.js';
+import { fingerprint } from '../src/services/accounts/secret.js';
 import { useWorld } from './support/world.js';
 
 const world = useWorld();
@@ -72,6 +73,31 @@ test('a sign-in lasts 30 days from its last use, and survives a restart', async 
   }
   world.tick(30 * DAY + 1);
   expect(await maja.refused('get', '/me')).toMatchObject({ status: 401, code: 'signed_out' });
+});
+
+test('a code cannot be worked out from the database alone, so a restart ends it', async () => {
+  await askForCode();
+  const [{ value: secret }] = await world.db.secret.findMany({ where: { name: 'session' } });
+  const [{ codeHash }] = await world.db.signInCode.findMany();
+  expect(codeHash).not.toContain(fingerprint({ secret }, contact, world.lastCode()));
+
+  await world.restart();
+  expect((await verify(world.lastCode())).body.code).toBe('code_expired');
+  await askForCode();
+  expect((await verify(world.lastCode())).status).toBe(200);
+});
+
+test('with SESSION_SECRET, a code outlasts a restart', async () => {
+  const usual = world.settings;
+  onTestFinished(async () => {
+    world.settings = usual;
+    await world.restart();
+  });
+  world.settings = { ...usual, sessionSecret: 'the operator’s own, of 32 characters' };
+  await world.restart();
+  await askForCode();
+  await world.restart();
+  expect((await verify(world.lastCode())).status).toBe(200);
 });
 
 test('signing out ends that sign-in only', async () => {

@@ -11,5 +11,5 @@ export async function loadSecret({ settings, db }) {
 }
 
 /** Lets codes, contacts and addresses be recognised again without being stored. */
-export const fingerprint = (ctx, ...parts) =>
-  createHmac('sha256', ctx.secret).update(JSON.stringify(parts)).digest('base64url');
+export const fingerprint = ({ secret }, ...parts) =>
+  createHmac('sha256', secret).update(JSON.stringify(parts)).digest('base64url');

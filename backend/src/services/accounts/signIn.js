@@ -60,13 +60,10 @@ export async function sendCode(ctx, { address, ...typed }) {
   if (isAbroad) await limitTextsAbroad(ctx);
 
   const code = String(randomInt(1e6)).padStart(6, '0');
+  const codeHash = ctx.codeHashes.forNewCode(contact.value, code);
   // Sent first, so that a sender that is down leaves the earlier code working.
   await deliver(ctx, contact, code);
-  const stored = {
-    codeHash: fingerprint(ctx, contact.value, code),
-    tries: 0,
-    expiresAt: new Date(ctx.clock.now() + CODE_VALID_MS),
-  };
+  const stored = { codeHash, tries: 0, expiresAt: new Date(ctx.clock.now() + CODE_VALID_MS) };
   await ctx.db.signInCode.upsert({
     where: { contactHash: contact.hash },
     create: { contactHash: contact.hash, ...stored },
@@ -86,9 +83,11 @@ async function spendCode(ctx, contact, code) {
     },
     data: { tries: { increment: 1 } },
   });
-  if (!live) throw new Refusal(400, 'code_expired', 'That code has expired. Ask for a new one.');
+  const codeHash = live && ctx.codeHashes.forGuess(live.codeHash, contact.value, code);
+  if (!codeHash)
+    throw new Refusal(400, 'code_expired', 'That code has expired. Ask for a new one.');
   const { count } = await ctx.db.signInCode.deleteMany({
-    where: { contactHash: contact.hash, codeHash: fingerprint(ctx, contact.value, code) },
+    where: { contactHash: contact.hash, codeHash },
   });
   if (count === 1) return;
   const advice = live.tries < MAX_TRIES ? 'Check it and try again.' : 'Ask for a new one.';
