@@ -108,6 +108,15 @@ test('a batch of old fixes shows only the newest, at its true age, and makes no 
   expect((await rider.quote()).nearestDriverMin).toBeNull();
 });
 
+test('an app that catches up is shown a ping that is not stored yet', async () => {
+  const { rider, driver, path } = await world.rideAt('in_progress');
+  world.tick(4 * SECOND);
+  driver.socket.emit('ping', driver.fix(TOWN.at(1040, 1000)));
+  await driver.caughtUp();
+  await rider.heard('driver:location', ({ ts }) => ts === world.clock.now());
+  expect((await rider.get(`${path}/live`)).location).toMatchObject(TOWN.at(1040, 1000));
+});
+
 test('a ping costs no query', async () => {
   const { driver } = await world.rideAt('in_progress');
   await ping(driver, TOWN.at(1010, 1000));

@@ -59,7 +59,8 @@ async function migratePostgres(databaseUrl, log) {
 async function openPostgres({ databaseUrl }, log) {
   await migratePostgres(databaseUrl, log);
   const pool = createPool(databaseUrl, log, 10);
-  return { adapter: new PrismaPg(pool), client: pool, close: () => pool.end() };
+  const query = (text, values, { name } = {}) => pool.query({ text, values, name });
+  return { adapter: new PrismaPg(pool), client: { query }, close: () => pool.end() };
 }
 
 /** Made aside and renamed, so that a first start that is killed leaves no half-made database. */
@@ -89,7 +90,8 @@ async function openEmbedded({ dataDir, inMemory }) {
 
 /**
  * One Prisma client over PostgreSQL or the embedded database, migrated and ready. `bareDb` is the
- * client under it, with `query(sql, values)`.
+ * client under it, with `query(sql, values, { name })`. PostgreSQL keeps the plan of a statement
+ * that has a name.
  */
 export async function openDatabase(settings, log) {
   const { adapter, client, close } = await (settings.databaseUrl ? openPostgres : openEmbedded)(

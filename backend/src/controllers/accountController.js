@@ -1,5 +1,5 @@
 import { renameUser } from '../services/accounts/users.js';
-import { viewUser } from '../services/flows/account.js';
+import { viewAccount, viewUser } from '../services/flows/account.js';
 import * as access from '../services/flows/signIn.js';
 
 export const sendCode = (ctx, { body, address }) => access.askForCode(ctx, body, address);
@@ -8,7 +8,7 @@ export const verify = (ctx, { body, address }) => access.signIn(ctx, body, addre
 
 export const signOut = (ctx, { user, sessionId }) => access.signOut(ctx, user, sessionId);
 
-export const show = (ctx, { user }) => viewUser(ctx, user.id);
+export const show = (ctx, { user }) => viewAccount(ctx, user);
 
 export async function rename(ctx, { user, body }) {
   await renameUser(ctx.db, user.id, body.name);

@@ -12,10 +12,8 @@ export const offer = (ctx, { user }) => showOpenOffer(ctx, user.id);
 
 export async function pings(ctx, { user, body }) {
   await ctx.tracker.receiveAndFlush(user.id, body.pings, body.sentAt);
-  const [openOffer, ride] = await Promise.all([
-    showOpenOffer(ctx, user.id),
-    showActiveRide(ctx, user),
-  ]);
+  const ride = await showActiveRide(ctx, user);
+  const openOffer = ride?.driverId === user.id ? null : await showOpenOffer(ctx, user.id);
   if (!ride) await keepLatePings(ctx, user.id, body.pings, body.sentAt);
   const { online, handovers } = user.driver;
   return { offer: openOffer, ride, online, handovers };

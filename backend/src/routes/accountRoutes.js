@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { personName, signInCode, text } from '../../../common/fields.js';
 import * as account from '../controllers/accountController.js';
 import { codeSent, signedIn, user } from './answers/accounts.js';
-import { inCatchUpQueue } from './queues.js';
 
 const contact = text({ what: 'your phone number or e-mail', max: 254 });
 
@@ -38,7 +37,7 @@ export const accountRoutes = [
     access: 'user',
     summary: 'Your account',
     answer: user,
-    handle: inCatchUpQueue(account.show),
+    handle: account.show,
   },
   {
     method: 'patch',

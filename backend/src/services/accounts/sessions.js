@@ -24,19 +24,36 @@ function sessionIdIn(ctx, token) {
   }
 }
 
+/** Every request and socket starts with this, so it bypasses Prisma and is planned only once. */
+const READ_SESSION = `
+  SELECT s.id, s."lastUsedAt", to_json(u) AS "user", to_json(d) AS driver
+  FROM "Session" s
+  JOIN "User" u ON u.id = s."userId"
+  LEFT JOIN "DriverProfile" d ON d."userId" = u.id
+  WHERE s.id = $1`;
+
+function withDates(row, columns) {
+  for (const column of columns) row[column] &&= new Date(row[column]);
+  return row;
+}
+
+/** As Prisma would give them. JSON has turned their times into text. */
+const userOf = ({ user, driver }) => ({
+  ...withDates(user, ['createdAt', 'deletedAt']),
+  driver: driver && withDates(driver, ['idleSince', 'lastSeenAt']),
+});
+
 /** Returns `{ user, sessionId }`; the user comes with their driver profile. */
 export async function authenticate(ctx, token) {
-  const session = await ctx.db.session.findUnique({
-    where: { id: sessionIdIn(ctx, token) },
-    include: { user: { include: { driver: true } } },
-  });
+  const id = sessionIdIn(ctx, token);
+  const [session] = (await ctx.bareDb.query(READ_SESSION, [id], { name: 'session' })).rows;
   const now = ctx.clock.date();
   if (!session || now - session.lastUsedAt > SESSION_IDLE_MS) throw signedOut();
   // Noting every use would cost a write a request.
   if (now - session.lastUsedAt > HOUR) {
-    await ctx.db.session.updateMany({ where: { id: session.id }, data: { lastUsedAt: now } });
+    await ctx.db.session.updateMany({ where: { id }, data: { lastUsedAt: now } });
   }
-  return { user: session.user, sessionId: session.id };
+  return { user: userOf(session), sessionId: session.id };
 }
 
 /** Returns their ids, for closing their sockets after the commit. */

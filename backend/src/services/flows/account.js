@@ -5,12 +5,9 @@ import { viewDriver } from '../members/profile.js';
 import { pick } from '../pick.js';
 import { amountOwed, findUnpaidRide } from '../rides/debt.js';
 
-/** A user as they see themselves. */
-export async function viewUser(ctx, id) {
-  const [user, unpaid] = await Promise.all([
-    ctx.db.user.findUniqueOrThrow({ where: { id }, include: { driver: true } }),
-    findUnpaidRide(ctx.db, id),
-  ]);
+/** A user, given with their driver profile, as they see themselves. */
+export async function viewAccount(ctx, user) {
+  const unpaid = await findUnpaidRide(ctx.db, user.id);
   const coopId = user.coopId ?? user.driver?.coopId;
   return {
     ...publicPerson(user),
@@ -24,6 +21,13 @@ export async function viewUser(ctx, id) {
     },
   };
 }
+
+/** The same, read afresh. */
+export const viewUser = async (ctx, id) =>
+  viewAccount(
+    ctx,
+    await ctx.db.user.findUniqueOrThrow({ where: { id }, include: { driver: true } }),
+  );
 
 /** Tells a user's apps, and the ping relay, that their account changed. Returns the new view. */
 export async function announceAccount(ctx, id) {

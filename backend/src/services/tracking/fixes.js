@@ -35,5 +35,15 @@ export function advancesPosition(driver, fix) {
   return true;
 }
 
+export const LAST_FIX_COLUMNS = {
+  lastLat: true,
+  lastLng: true,
+  lastHeading: true,
+  lastSeenAt: true,
+};
+
 export const lastFixOf = ({ lastLat: lat, lastLng: lng, lastHeading: heading, lastSeenAt }) =>
   lat === null ? null : { lat, lng, heading, speed: null, ts: +lastSeenAt };
+
+/** Of two fixes that may be missing. A tie goes to the first. */
+export const newerFix = (one, other) => (!other || one?.ts >= other.ts ? one : other) ?? null;

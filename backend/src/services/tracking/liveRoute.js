@@ -5,7 +5,7 @@ import { decodeLine, locate, metresBetween, pointAt } from '../../../../common/r
 import { MINUTE } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { nullIfNoRoute, planRoute, quotedRoute } from '../fares/plannedRoute.js';
-import { lastFixOf } from './fixes.js';
+import { LAST_FIX_COLUMNS, lastFixOf, newerFix } from './fixes.js';
 import { OFF_ROUTE_METRES, followLeg, openLeg, viewLocation } from './leg.js';
 
 /** Below this speed, in metres a second, a phone's heading is noise. */
@@ -66,14 +66,19 @@ export async function planLeg(ctx, ride, fix) {
 
 /** Where the driver is and which way they are going, for an app that is catching up. */
 export async function showLive(ctx, userId, rideId) {
-  await ctx.tracker.flush();
   const ride = await ctx.db.ride.findFirst({
     where: { id: rideId, OR: [{ riderId: userId }, { driverId: userId }] },
-    include: { driver: { select: { driver: true } } },
+    select: {
+      id: true,
+      status: true,
+      driverId: true,
+      liveRoute: true,
+      driver: { select: { driver: { select: LAST_FIX_COLUMNS } } },
+    },
   });
   if (!ride) throw notFound('ride');
   if (!isTracked(ride)) throw new Refusal(409, 'wrong_state', 'No driver is on this ride now.');
-  const fix = lastFixOf(ride.driver.driver);
+  const fix = newerFix(ctx.tracker.lastHeardOf(ride.driverId), lastFixOf(ride.driver.driver));
   const leg = ride.liveRoute && openLeg(ride.liveRoute);
   if (leg && fix) followLeg(leg, fix);
   return { route: ride.liveRoute, location: fix && viewLocation(ride, leg, fix, ctx.clock.now()) };

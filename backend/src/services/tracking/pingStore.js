@@ -37,6 +37,7 @@ const STORE_POSITIONS = `
 export function createPingStore(bareDb, { onOutdated, onIdleMoved }) {
   let batch = newBatch();
   let writing = Promise.resolve();
+  let isWriteWaiting = false;
 
   const store = async (statement, rows) =>
     rows.length > 0 ? (await bareDb.query(statement, [JSON.stringify(rows)])).rows : [];
@@ -44,6 +45,7 @@ export function createPingStore(bareDb, { onOutdated, onIdleMoved }) {
   async function write() {
     const { positions, trace, resolve, reject, stored } = batch;
     batch = newBatch();
+    isWriteWaiting = false;
     try {
       await store(STORE_TRACE, trace);
       const outdated = await store(STORE_POSITIONS, [...positions.values()]);
@@ -74,6 +76,11 @@ export function createPingStore(bareDb, { onOutdated, onIdleMoved }) {
     },
     /** Settles once all that has been added so far is written. */
     stored: () => batch.stored,
-    flush: () => (writing = writing.then(write, write)),
+    /** Those who ask while a batch is being written share the next write. */
+    flush() {
+      if (!isWriteWaiting) writing = writing.then(write, write);
+      isWriteWaiting = true;
+      return writing;
+    },
   };
 }

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { EVENT } from '../../../../common/events.js';
 import { RIDE } from '../../../../common/rides.js';
 import { MINUTE, SECOND } from '../../../../common/rules.js';
-import { advancesPosition, isNullIsland, lastFixOf, toFix } from './fixes.js';
+import { advancesPosition, isNullIsland, lastFixOf, newerFix, toFix } from './fixes.js';
 import { followLeg, openLeg, viewLocation } from './leg.js';
 import { planLeg } from './liveRoute.js';
 import { createPingStore } from './pingStore.js';
@@ -36,8 +36,7 @@ export function createTracker(ctx, { onIdleMoved }) {
     const profile = await readDriver(ctx.db, driver.id);
     const { liveRoute, ...columns } = profile?.user.ridesDriven[0] ?? {};
     const ride = columns.id ? columns : null;
-    const stored = profile && lastFixOf(profile);
-    if (stored && !(driver.last?.ts >= stored.ts)) driver.last = stored;
+    driver.last = newerFix(driver.last, profile && lastFixOf(profile));
     if (liveRoute?.id !== driver.leg?.routeId) driver.leg = liveRoute ? openLeg(liveRoute) : null;
     driver.ride = ride;
     driver.isWorking = Boolean(ride || (profile?.online && profile.status === 'approved'));
@@ -142,6 +141,8 @@ export function createTracker(ctx, { onIdleMoved }) {
   return {
     receive,
     flush,
+    /** The driver's last fix that this process heard of, which may not be stored yet. */
+    lastHeardOf: (id) => drivers.get(id)?.last,
     /** Stores them now rather than with the next batch, for a sender that waits for the answer. */
     async receiveAndFlush(id, pings, sentAt) {
       await bringUpToDate(remembered(id, ctx.clock.now()));
