@@ -1,6 +1,9 @@
+import { connect } from 'node:net';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { SECOND } from '../../common/rules.js';
+import { inCatchUpQueue } from '../src/routes/queues.js';
 import { replacePhoto } from '../src/services/accounts/photos.js';
+import { authenticate } from '../src/services/accounts/sessions.js';
 import { picture } from './support/coops.js';
 import { TOWN } from './support/tinyTown.js';
 import { useWorld } from './support/world.js';
@@ -96,4 +99,30 @@ test('while apps queue to read their rides, sockets connect, pings flow and othe
   reads.release();
   await Promise.all(reading);
   expect(answered).toBe(20);
+});
+
+test('connections that are waiting are accepted before a queued read has its turn', async () => {
+  const server = world.ctx.realtime.io.httpServer;
+  let accepted = 0;
+  const count = () => accepted++;
+  server.on('connection', count);
+  const crowd = Array.from({ length: 30 }, () => connect(server.address().port, '127.0.0.1'));
+  onTestFinished(() => {
+    server.off('connection', count);
+    crowd.forEach((connection) => connection.destroy());
+  });
+  expect(await inCatchUpQueue(() => accepted)(world.ctx, {}, { closed: false })).toBe(30);
+});
+
+test('people who come at the same moment are each known, just as they are stored', async () => {
+  const people = [await world.rider(), await world.driver(), await world.driver()];
+  await world.advance(0);
+  const known = await Promise.all(people.map(({ token }) => authenticate(world.ctx, token)));
+  for (const [n, { id }] of people.entries()) {
+    const { sessions, ...user } = await world.db.user.findUnique({
+      where: { id },
+      include: { driver: true, sessions: true },
+    });
+    expect(known[n]).toEqual({ user, sessionId: sessions[0].id });
+  }
 });
