@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { decodeLine, decodePoints, metresBetween, pointAt } from '../../common/routeLine.js';
 import { TRIP_PING_MS } from '../../common/rules.js';
+import { cheapestRoute } from '../src/services/fares/cheapestRoute.js';
 import { importMap } from '../src/services/maps/index.js';
 import { writeAwkwardTown } from './support/awkwardTown.js';
 import { TOWN } from './support/tinyTown.js';
@@ -135,6 +136,30 @@ describe('the route that is priced', () => {
   test('avoids a toll when that adds under a quarter to the fare', async () => {
     const quote = await rider.quote(at(11_750, 2000), at(13_250, 3000));
     expect(quote).toMatchObject({ hasToll: false, km: expect.closeTo(2.5, 1) });
+  });
+
+  test('takes its minutes from the usual route, unless the way round a toll is much slower', async () => {
+    const [from, to] = [at(11_750, 2000), at(13_250, 3000)];
+    const map = await world.ctx.coops.mapOf(await world.ctx.coops.get(world.coop.id));
+    const search = (slowdown) => ({
+      costOf: ({ km }) => 1000 + km,
+      secondsPerKm: 0,
+      map: {
+        routes: async (...request) =>
+          (await map.routes(...request)).map((route) =>
+            route.hasToll ? route : { ...route, seconds: route.seconds * slowdown },
+          ),
+      },
+    });
+    const usual = await map.route(from, to);
+    expect(usual.hasToll).toBe(true);
+    const { id } = await rider.quote(from, to);
+    const { routeSeconds } = await world.db.quote.findUnique({ where: { id } });
+    expect(routeSeconds).toBeCloseTo(usual.seconds, -1);
+
+    const slow = await cheapestRoute(search(10), from, to);
+    expect(slow.hasToll).toBe(false);
+    expect(slow.typicalSeconds).toBeCloseTo(slow.seconds / 1.25);
   });
 
   test.each([

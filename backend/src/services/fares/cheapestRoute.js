@@ -12,12 +12,16 @@ const TOLL_HANDICAP = 1.25;
 export const sensibleSeconds = (quickest) =>
   Math.max(quickest * MUCH_SLOWER.share, quickest + MUCH_SLOWER.seconds);
 
+/** The least time against which a route of so many seconds is still sensible. */
+const heldAgainst = (seconds) =>
+  Math.min(seconds / MUCH_SLOWER.share, seconds - MUCH_SLOWER.seconds);
+
 /** What routes are compared by. */
 export const weigh = ({ costOf }, route) => costOf(route) * (route.hasToll ? TOLL_HANDICAP : 1);
 
 export const nullIfNoRoute = (error) => (error.code === 'no_route' ? null : Promise.reject(error));
 
-/** Valhalla's quickest route and its thriftiest, and if that is too slow, some in between. */
+/** From Valhalla's `usual` route and its thriftiest, and if that is too slow, some in between. */
 async function sensibleRoutes(search, from, to, options) {
   const { map, driving, secondsPerKm, costOf, allowedSeconds = 0 } = search;
   const find = async (...wishes) =>
@@ -37,19 +41,23 @@ async function sensibleRoutes(search, from, to, options) {
     routes.push(...(await find(...compromises)));
   }
   const quickestSeconds = min(routes, (it) => it.seconds);
-  return routes.filter(isSensible).map((route) => ({ ...route, quickestSeconds }));
+  const sensible = routes.filter(isSensible).map((route) => ({ ...route, quickestSeconds }));
+  return { sensible, usual: routes[0] };
 }
 
 /**
  * The cheapest sensible route between two points, with the `quickestSeconds` that it was held
- * against. `options` are those of `map.route`.
+ * against and the `typicalSeconds` that its minutes follow from. `options` are those of `map.route`.
  */
 export async function cheapestRoute(search, from, to, options) {
-  const best = (routes) => least(routes, (route) => weigh(search, route));
-  const routes = await sensibleRoutes(search, from, to, options);
+  const { sensible, usual } = await sensibleRoutes(search, from, to, options);
   // A route with no toll need not keep up with one that has.
-  if (!routes.some(({ hasToll }) => hasToll)) return best(routes);
-  const avoiding = { ...options, avoidTolls: true };
-  const tollFree = await sensibleRoutes(search, from, to, avoiding).catch(nullIfNoRoute);
-  return best([...routes, ...(tollFree ?? [])]);
+  if (sensible.some(({ hasToll }) => hasToll)) {
+    const avoiding = { ...options, avoidTolls: true };
+    const tollFree = await sensibleRoutes(search, from, to, avoiding).catch(nullIfNoRoute);
+    sensible.push(...(tollFree?.sensible ?? []));
+  }
+  const best = least(sensible, (route) => weigh(search, route));
+  // The usual route foretells real trips best, unless the way round a toll is much slower.
+  return { ...best, typicalSeconds: Math.max(usual.seconds, heldAgainst(best.seconds)) };
 }

@@ -15,8 +15,7 @@ async function roadsOf(ctx, coop, underWay) {
     map,
     driving: drivingOf(coop, ctx.clock.now()),
     minutesOf,
-    // On real trips, the quickest route's time foretells the minutes better than the cheapest's.
-    withMinutes({ quickestSeconds: seconds, ...route }) {
+    withMinutes({ typicalSeconds: seconds, ...route }) {
       return { ...route, seconds, minutes: minutesOf({ ...route, seconds }) };
     },
   };
@@ -51,5 +50,5 @@ export async function quotedRoute(ctx, coop, { polyline, routeSeconds }) {
   const { map, driving, withMinutes } = await roadsOf(ctx, coop, true);
   const turns = await map.turnsAlong(polyline, driving);
   const km = decodeLine(polyline).length / 1000;
-  return turns && withMinutes({ polyline, km, quickestSeconds: routeSeconds, turns });
+  return turns && withMinutes({ polyline, km, typicalSeconds: routeSeconds, turns });
 }
