@@ -165,14 +165,16 @@ class AddressReading {
     const beside =
       compassOf(tokens[this.numberFirst ? from - 1 : to]?.word) |
       compassOf(tokens[this.numberFirst ? to : from - 1]?.word);
-    const likely = streets.filter(({ compass }) => !pointElsewhere(beside, compass));
-    for (const [rank, { street, cost: nameCost }] of likely.entries()) {
+    let estimated = 0;
+    for (const { street, compass, cost: nameCost } of streets) {
       const cost = this.cost + nameCost;
       if (cost >= ranking.budget()) return;
-      if (rank >= MAX_STREETS_ESTIMATED && street.houses.byKey.size === 0) continue;
+      const mayEstimate = estimated < MAX_STREETS_ESTIMATED;
+      if (pointElsewhere(beside, compass) || !(mayEstimate || street.hasHouses)) continue;
       this.#isDoubtful = nameCost > COST.onlyTheStart;
       const mapped = this.#offerMapped(street.houses, cost);
-      if (rank >= MAX_STREETS_ESTIMATED) continue;
+      if (!mayEstimate) continue;
+      estimated++;
       const doubt = this.#isDoubtful ? COST.estimateOnDoubtfulStreet : 0;
       this.#offerSimilar(street.houses, cost + doubt);
       this.#offerEstimates(street, cost + doubt, mapped);

@@ -39,7 +39,10 @@ async function streetsByName(places, houses) {
     street.houses = street.houses.concat(itsHouses);
   }
   const all = [...streets.values()];
-  await inTurns(all, (street) => (street.houses = sortHouses(street.houses)));
+  await inTurns(all, (street) => {
+    street.hasHouses = street.houses.length > 0;
+    street.houses = sortHouses(street.houses);
+  });
   return all;
 }
 

@@ -1,6 +1,9 @@
-import { bisectLeft } from 'd3-array';
+import { bisector } from 'd3-array';
 
 const AFTER_ALL = '\uffff';
+
+// The usual order would compare two texts three times at each step.
+const bisectLeft = bisector((key, text) => (key < text ? -1 : 0)).left;
 
 /** Names in the order of their letters, to find those that start with a text or nearly do. */
 export class SortedKeys {
