@@ -7,16 +7,16 @@ const { at } = TOWN;
 const { mapFrom } = await useScratch();
 const townWith = (extend) => mapFrom((file) => writeTinyTown(file, extend));
 
-const map = await townWith((draft) => {
-  draft.addWay([at(0, 0), at(0, -3000)], { route: 'ferry', motor_vehicle: 'yes' });
-  draft.addWay([at(0, -3000), at(1000, -3000)], { highway: 'residential' });
-  draft.addWay([at(8000, 0), at(8120, 120), at(8250, 250)], { highway: 'primary', tunnel: 'yes' });
-  draft.addWay([at(9000, 4000), at(9000, 6000)], { highway: 'motorway', oneway: 'no' });
+const street = { highway: 'residential' };
+const RUSH_HOUR = 'Mo-Sa 07:30-09:00; PH off';
+const ONE_WAY_AT_RUSH_HOUR = { ...street, 'oneway:conditional': `yes @ (${RUSH_HOUR})` };
 
-  const junction = at(12_000, -1000);
-  const from = draft.addWay([at(12_000, 0), junction], { highway: 'residential' });
-  const to = draft.addWay([junction, at(13_000, -1000)], { highway: 'residential' });
-  draft.addWay([at(13_000, -1000), at(13_000, 0)], { highway: 'residential' });
+/** A loop south of town, on which the left turn at its south-west corner is forbidden. */
+function addNoLeftTurn(draft, west, tags) {
+  const junction = at(west, -1000);
+  const from = draft.addWay([junction, at(west, 0)], tags);
+  const to = draft.addWay([at(west + 1000, -1000), junction], tags);
+  draft.addWay([at(west + 1000, -1000), at(west + 1000, 0)], street);
   draft.addRelation(
     [
       { type: 'way', ref: from, role: 'from' },
@@ -25,6 +25,26 @@ const map = await townWith((draft) => {
     ],
     { type: 'restriction', restriction: 'no_left_turn' },
   );
+}
+
+/** Short cuts to the north-east, by their western end, and when each way is closed. */
+const TIMED_ROADS = [
+  [2000, ONE_WAY_AT_RUSH_HOUR, { back: true }],
+  [4000, { ...street, 'oneway:conditional': '-1 @ 07:30-09:00' }, { there: true }],
+  [6000, { ...street, 'access:forward:conditional': `no @(${RUSH_HOUR})` }, { there: true }],
+  [10_000, { ...street, 'motor_vehicle:backward:conditional': 'no @ (8:00-9:00)' }, { back: true }],
+];
+
+const map = await townWith((draft) => {
+  draft.addWay([at(0, 0), at(0, -3000)], { route: 'ferry', motor_vehicle: 'yes' });
+  draft.addWay([at(0, -3000), at(1000, -3000)], street);
+  draft.addWay([at(8000, 0), at(8120, 120), at(8250, 250)], { highway: 'primary', tunnel: 'yes' });
+  draft.addWay([at(9000, 4000), at(9000, 6000)], { highway: 'motorway', oneway: 'no' });
+  addNoLeftTurn(draft, 12_000, street);
+  addNoLeftTurn(draft, 13_500, ONE_WAY_AT_RUSH_HOUR);
+  for (const [west, tags] of TIMED_ROADS) {
+    draft.addWay([at(west, 2500), at(west + 1000, 3500)], { ...tags, maxspeed: '50' });
+  }
 });
 
 const clockwise = [at(0, 0), at(0, -20), at(-20, -20), at(-20, 0), at(0, 0)];
@@ -56,11 +76,26 @@ describe('a route', () => {
     expect(await kmHeading(270)).toBeGreaterThan(1.05);
   });
 
-  test('obeys turn restrictions', async () => {
-    const [west, south] = [at(12_000, -900), at(12_100, -1000)];
+  test.each([12_000, 13_500])('obeys the turn restriction at %i m east', async (east) => {
+    const [west, south] = [at(east, -900), at(east + 100, -1000)];
     expect((await map.route(south, west)).km).toBeCloseTo(0.2, 1);
     expect((await map.route(west, south)).km).toBeGreaterThan(3);
   });
+
+  test.each(TIMED_ROADS)(
+    'obeys the hours of one direction: %i m east, %j',
+    async (west, _, closed) => {
+      const ends = [at(west - 250, 2500), at(west + 1250, 3500)];
+      async function closedAt(time) {
+        const isAvoided = async (stops) =>
+          (await map.route(...stops, { localTime: `2026-06-10T${time}` })).km > 2.2;
+        return { there: await isAvoided(ends), back: await isAvoided(ends.toReversed()) };
+      }
+      const open = { there: false, back: false };
+      expect(await closedAt('12:00')).toEqual(open);
+      expect(await closedAt('08:15')).toEqual({ ...open, ...closed });
+    },
+  );
 
   test('does not end in the tunnel under a place', async () => {
     const { polyline } = await map.route(at(1000, 1000), at(8110, 100));

@@ -30,18 +30,26 @@ function preferences({ taxiLanes, localTime, secondsPerKm = 0, avoidTolls = fals
   };
 }
 
+/** A road that is one-way at some hours is two roads on one line, and a stop is on both. */
+const SAME_LINE_METRES = 1;
+
 /**
  * A point with a `walkM` is a kerb already, and may well be on a bridge. For one with a `radius`,
  * any road within that is as good as the nearest.
  */
 const atKerb = (point) => ({
   ...locationOf(point),
+  radius: SAME_LINE_METRES,
   ...(point.walkM === undefined && { search_filter: NO_STOPPING }),
   ...(point.radius && { radius: point.radius, minimum_reachability: 0, rank_candidates: false }),
 });
 
 /** Spares the check that the road is connected to the rest. */
-const onRoad = (point) => ({ ...locationOf(point), minimum_reachability: 0 });
+const onRoad = (point) => ({
+  ...locationOf(point),
+  radius: SAME_LINE_METRES,
+  minimum_reachability: 0,
+});
 
 const routeOf = ({ summary, legs: [leg] }) => ({
   polyline: leg.shape,
