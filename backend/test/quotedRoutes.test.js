@@ -133,6 +133,16 @@ describe('the route that is priced', () => {
     expect(atNight.meetingPoint.walkM).toBeCloseTo(100, -1);
   });
 
+  test('is refused, with the cause, to a place behind a closed road', async () => {
+    const trip = { pickup: at(11_250, 3000), drop: at(13_000, 4700) };
+    expect((await rider.post('/quote', trip)).dropPoint.walkM).toBe(0);
+    world.setTime('2026-06-10T21:30:00Z');
+    expect(await rider.refused('post', '/quote', trip)).toMatchObject({
+      code: 'no_route',
+      message: expect.stringContaining('closed at this hour'),
+    });
+  });
+
   test('avoids a toll when that adds under a quarter to the fare', async () => {
     const quote = await rider.quote(at(11_750, 2000), at(13_250, 3000));
     expect(quote).toMatchObject({ hasToll: false, km: expect.closeTo(2.5, 1) });

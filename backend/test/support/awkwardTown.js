@@ -48,6 +48,8 @@ function addChoices(draft) {
 
   const shortCut = (west, tags) => draft.addWay(line(west, 2000, west + 1000, 3000), street(tags));
   shortCut(10_000, CLOSED_AT_NIGHT);
+  draft.addWay(line(13_000, 4000, 13_000, 4300), street(CLOSED_AT_NIGHT));
+  draft.addWay(line(13_000, 4300, 13_000, 4800), street());
   shortCut(12_000, { toll: 'yes' });
   shortCut(14_000, { motor_vehicle: 'no', psv: 'yes' });
 

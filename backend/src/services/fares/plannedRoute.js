@@ -1,4 +1,5 @@
 import { decodeLine } from '../../../../common/routeLine.js';
+import { Refusal } from '../../refusal.js';
 import { cheapestRoute } from './cheapestRoute.js';
 import { cheapestTrip } from './cheapestTrip.js';
 import { drivingOf, searchByFare, searchByTime } from './tripSearch.js';
@@ -34,6 +35,16 @@ export async function kerbsFor(map, driving, place, chosen) {
   return map.kerbsOf(place, { ...driving, street: await map.streetOfHouseAt(place) });
 }
 
+const CLOSED_NOW =
+  'The roads to or from that place are closed at this hour. Choose a spot on a larger road nearby.';
+
+/** Throws the error, or names the cause if there is a way at another hour. */
+async function explainClosure(error, map, { localTime, ...atAnyHour }, from, to) {
+  if (error.code !== 'no_route') throw error;
+  await map.route(from, to, atAnyHour);
+  throw new Refusal(422, 'no_route', CLOSED_NOW);
+}
+
 /** The route to quote, from kerb to kerb. With a `car`, it is the way on for a trip under way. */
 export async function planTrip(ctx, coop, rates, trip, { car, heading } = {}) {
   const { map, driving, minutesOf, withMinutes } = await roadsOf(ctx, coop, Boolean(car));
@@ -42,7 +53,10 @@ export async function planTrip(ctx, coop, rates, trip, { car, heading } = {}) {
     kerbsFor(map, driving, trip.drop, trip.dropPoint),
   ]);
   const search = searchByFare(map, driving, rates, minutesOf);
-  return withMinutes(await cheapestTrip(search, start, end, { heading }));
+  const route = await cheapestTrip(search, start, end, { heading }).catch((error) =>
+    explainClosure(error, map, driving, start.door, end.door),
+  );
+  return withMinutes(route);
 }
 
 /** A ride's own route with its turns, or null if the map no longer has its roads. */
