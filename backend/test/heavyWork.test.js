@@ -1,4 +1,7 @@
 import { connect } from 'node:net';
+import { PassThrough, Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import sharp from 'sharp';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { SECOND } from '../../common/rules.js';
 import { inCatchUpQueue } from '../src/routes/queues.js';
@@ -77,6 +80,31 @@ test('photos are read one at a time, and one too many is refused', async () => {
   await Promise.all(saving);
   expect(refusals).toMatchObject([{ status: 429, code: 'too_many' }]);
   expect(reads.begun).toHaveLength(21);
+});
+
+test('uploads that take turns arrive whole, with or without a length, and past one that hangs', async () => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 40 };
+  const photo = await sharp({ create: { width: 400, height: 400, channels: 3, noise } })
+    .png()
+    .toBuffer();
+  const form = new FormData();
+  form.set('photo', new Blob([photo]), 'me.png');
+  const encoded = new Response(form);
+  const [bytes, headers] = [await buffer(encoded.body), Object.fromEntries(encoded.headers)];
+  const person = await world.person();
+  const upload = (body, signal) => person.call('put', '/me/photo', body, { headers, signal });
+
+  const hanging = new PassThrough();
+  hanging.write(bytes.subarray(0, bytes.length / 2));
+  const hangUp = new AbortController();
+  const abandoned = upload(hanging, hangUp.signal).catch((error) => error);
+  onTestFinished(() => hangUp.abort());
+  const answers = await Promise.all([upload(bytes), upload(Readable.from([bytes]))]);
+  expect(answers.map(({ status }) => status)).toEqual([200, 200]);
+
+  hangUp.abort();
+  await abandoned;
+  expect((await upload(bytes)).status).toBe(200);
 });
 
 test('while apps queue to read their rides, sockets connect, pings flow and other routes answer', async () => {
