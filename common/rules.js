@@ -36,6 +36,8 @@ export const LOCATION_STALE_MS = 30 * SECOND;
 /** A driver whose last ping is older gets no offers. */
 export const PING_FRESH_MS = MINUTE;
 export const MAX_PINGS_PER_BATCH = 1000;
+/** No car goes faster, so a fix that says otherwise is not shown. */
+export const TOP_METRES_PER_SECOND = 70;
 
 export const RATING_WINDOW_MS = 7 * DAY;
 export const DELETION_DAYS = 30;

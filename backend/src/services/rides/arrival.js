@@ -8,9 +8,11 @@ import {
 import { Refusal } from '../../refusal.js';
 import { assertCanMove } from './moves.js';
 
-const TOP_METRES_PER_SECOND = 50;
+/** Kept up in a straight line for half a minute or more, so it is less than a car's top speed. */
+const SUSTAINED_METRES_PER_SECOND = 50;
 
-export const farthestDrivenIn = (milliseconds) => (TOP_METRES_PER_SECOND * milliseconds) / 1000;
+export const farthestDrivenIn = (milliseconds) =>
+  (SUSTAINED_METRES_PER_SECOND * milliseconds) / 1000;
 
 /** Whether the car's last fix proves that it was far from the meeting point at a moment. */
 export function wasFarOff(ride, car, moment) {

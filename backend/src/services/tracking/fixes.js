@@ -1,7 +1,7 @@
 import { knownOrNull } from '../../../../common/fixes.js';
 import { metresBetween } from '../../../../common/routeLine.js';
+import { TOP_METRES_PER_SECOND } from '../../../../common/rules.js';
 
-const FASTEST_METRES_PER_SECOND = 70;
 const LEAP_ALLOWANCE_METRES = 1000;
 /** After this many leaps in a row, it was the position before them that was wrong. */
 const MAX_LEAPS = 4;
@@ -29,7 +29,7 @@ export function advancesPosition(driver, fix) {
   if (!last) return true;
   if (fix.ts < last.ts || fix.phoneTs === last.phoneTs) return false;
   if (!driver.ride) return true;
-  const reach = LEAP_ALLOWANCE_METRES + (FASTEST_METRES_PER_SECOND * (fix.ts - last.ts)) / 1000;
+  const reach = LEAP_ALLOWANCE_METRES + (TOP_METRES_PER_SECOND * (fix.ts - last.ts)) / 1000;
   if (metresBetween(last, fix) > reach && ++driver.leaps <= MAX_LEAPS) return false;
   driver.leaps = 0;
   return true;
