@@ -8,18 +8,19 @@ import { SECOND } from '../../../../common/rules.js';
 export const OFF_ROUTE_METRES = 25;
 const BACKWARDS_METRES = 40;
 const LOOK_AHEAD_METRES = 100;
-const FAST_METRES_PER_SECOND = 45;
+/** How far ahead a car is looked for. If it is beyond that, it only gets a new route. */
+const LOOK_AHEAD_METRES_PER_SECOND = 45;
 /** Only this much of a route is kept decoded, as whole ones for thousands of cars fill the memory. */
 const STRETCH_METRES = 800;
 
-export const openLeg = ({ id, polyline, km, minutes }) => ({
+export const openLeg = ({ id, polyline, minutes }) => ({
   routeId: id,
   polyline,
-  km,
   minutes,
   stretch: null,
   along: null,
   ts: 0,
+  origin: null,
 });
 
 /** A part of a line, which keeps the whole line's length and its metres along. */
@@ -31,17 +32,33 @@ function cutStretch(line, from, to) {
   return { points: part(line.points), along: part(line.along), length, ruler, to };
 }
 
+const stretchFrom = (line, along) =>
+  cutStretch(line, along - BACKWARDS_METRES, along + STRETCH_METRES);
+
+/**
+ * The leg of a route that was just planned from the fix. It is decoded now, while routes take
+ * turns, since the next pings of many cars may come together.
+ */
+export const beginLeg = (route, fix, along) => ({
+  ...openLeg(route),
+  stretch: stretchFrom(decodeLine(route.polyline), along),
+  along,
+  ts: fix.ts,
+  origin: fix,
+});
+
 /** Looks along the whole route at first, and after that only as far as the car could have got. */
 function locateOnLeg(leg, fix) {
   if (leg.along === null) {
     const line = decodeLine(leg.polyline);
     const spot = locate(line, fix);
-    leg.stretch = cutStretch(line, spot.along - BACKWARDS_METRES, spot.along + STRETCH_METRES);
+    leg.stretch = stretchFrom(line, spot.along);
     return spot;
   }
   const from = leg.along - BACKWARDS_METRES;
-  const to = leg.along + LOOK_AHEAD_METRES + (FAST_METRES_PER_SECOND * (fix.ts - leg.ts)) / SECOND;
-  if (!leg.stretch || to > leg.stretch.to) {
+  const to =
+    leg.along + LOOK_AHEAD_METRES + (LOOK_AHEAD_METRES_PER_SECOND * (fix.ts - leg.ts)) / SECOND;
+  if (to > leg.stretch.to) {
     leg.stretch = cutStretch(decodeLine(leg.polyline), from, to + STRETCH_METRES);
   }
   return locate(leg.stretch, fix, { from, to });
@@ -60,9 +77,8 @@ export function followLeg(leg, fix) {
   return Boolean(leg.origin) && metresBetween(leg.origin, fix) <= tolerance;
 }
 
-function minutesLeft({ minutes, km, stretch, along }) {
-  // A car that joined the quoted route part-way is along it before any of it is decoded.
-  const driven = along ? along / (stretch?.length ?? km * 1000) : 0;
+function minutesLeft({ minutes, stretch, along }) {
+  const driven = along ? along / stretch.length : 0;
   return Math.round(10 * minutes * Math.max(0, 1 - driven)) / 10;
 }
 

@@ -6,7 +6,7 @@ import { MINUTE } from '../../../../common/rules.js';
 import { Refusal, notFound } from '../../refusal.js';
 import { nullIfNoRoute, planRoute, quotedRoute } from '../fares/plannedRoute.js';
 import { LAST_FIX_COLUMNS, lastFixOf, newerFix } from './fixes.js';
-import { OFF_ROUTE_METRES, followLeg, openLeg, viewLocation } from './leg.js';
+import { OFF_ROUTE_METRES, beginLeg, followLeg, openLeg, viewLocation } from './leg.js';
 
 /** Below this speed, in metres a second, a phone's heading is noise. */
 const MOVING_SPEED = 2;
@@ -61,7 +61,7 @@ export async function planLeg(ctx, ride, fix) {
   if (count === 0) return null;
   Object.assign(ride, promise);
   for (const id of [ride.riderId, ride.driverId]) ctx.realtime.toUser(id, EVENT.route, route);
-  return { ...openLeg(route), along, ts: fix.ts, origin: fix };
+  return beginLeg(route, fix, along);
 }
 
 /** Where the driver is and which way they are going, for an app that is catching up. */

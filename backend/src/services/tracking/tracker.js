@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { EVENT } from '../../../../common/events.js';
 import { RIDE } from '../../../../common/rides.js';
 import { MINUTE, SECOND } from '../../../../common/rules.js';
-import { advancesPosition, isNullIsland, lastFixOf, newerFix, toFix } from './fixes.js';
+import { advancesPosition, isNullIsland, newerFix, toFix } from './fixes.js';
 import { followLeg, openLeg, viewLocation } from './leg.js';
 import { planLeg } from './liveRoute.js';
 import { createPingStore } from './pingStore.js';
@@ -14,6 +14,8 @@ const FORGET_AFTER_MS = 5 * MINUTE;
 const RECHECK_IGNORED_MS = 2 * SECOND;
 const REPLAN_AFTER_FAILURE_MS = 15 * SECOND;
 const REPLAN_AFTER_MS = 3 * SECOND;
+/** When many cars ping at once, reading them all would take every connection to the database. */
+const READS_AT_ONCE = 2;
 
 const needsRoute = ({ ride, isOffRoute }) => ride && ride.status !== RIDE.arrived && isOffRoute;
 
@@ -25,6 +27,7 @@ const needsRoute = ({ ride, isOffRoute }) => ride && ride.status !== RIDE.arrive
 export function createTracker(ctx, { onIdleMoved }) {
   const drivers = new Map();
   const oneAtATime = pLimit(1);
+  const fewAtATime = pLimit(READS_AT_ONCE);
   const outdate = (id) => {
     if (drivers.has(id)) drivers.get(id).isCurrent = false;
   };
@@ -33,13 +36,12 @@ export function createTracker(ctx, { onIdleMoved }) {
 
   async function read(driver) {
     driver.isCurrent = true;
-    const profile = await readDriver(ctx.db, driver.id);
-    const { liveRoute, ...columns } = profile?.user.ridesDriven[0] ?? {};
-    const ride = columns.id ? columns : null;
-    driver.last = newerFix(driver.last, profile && lastFixOf(profile));
+    const stored = await fewAtATime(readDriver, ctx.bareDb, driver.id);
+    const { isOnDuty, fix, ride = null, liveRoute } = stored;
+    driver.last = newerFix(driver.last, fix);
     if (liveRoute?.id !== driver.leg?.routeId) driver.leg = liveRoute ? openLeg(liveRoute) : null;
     driver.ride = ride;
-    driver.isWorking = Boolean(ride || (profile?.online && profile.status === 'approved'));
+    driver.isWorking = Boolean(ride || isOnDuty);
     driver.readAt = ctx.clock.now();
     driver.replanAt = 0;
   }
