@@ -6,6 +6,7 @@ import {
   simulateDrive,
   simulatePings,
 } from '../../bench/support/drive.js';
+import { reversed } from '../../bench/marker/watch.js';
 import { locate, measureLine, metresBetween } from '../../common/routeLine.js';
 import { advanceCar, carAt } from './carMotion';
 
@@ -20,6 +21,11 @@ const fix = (seconds, east, more) => ({
   ...more,
 });
 const cruise = (count) => Array.from({ length: count }, (_, i) => fix(4 * i, 40 * i));
+
+/** Fixes 4 s apart with no speed or heading, from `east` or `[east, north]`. */
+const positions = (places) =>
+  places.map((place, i) => ({ ...at(...[place].flat()), ts: 4000 * i }));
+const times = (count, place) => Array(count).fill(place);
 
 /** Plays `[now, fix, line]` events and gives the marker at every frame. */
 function play(events, until = events.at(-1)[0] + 4000) {
@@ -42,7 +48,10 @@ const longestStep = (frames) => Math.max(...changes(frames, metresBetween));
 const worstSlideBack = (frames) => Math.max(...changes(frames, (a, b) => a.along - b.along));
 const sharpestTurn = (frames) =>
   Math.max(...changes(frames, (a, b) => Math.abs(((b.heading - a.heading + 540) % 360) - 180)));
-const mean = (values) => values.reduce((sum, value) => sum + value) / values.length;
+const total = (values) => values.reduce((sum, value) => sum + value);
+const reversing = (frames) => total(changes(frames, reversed));
+const wandering = (frames) => total(changes(frames, metresBetween));
+const mean = (values) => total(values) / values.length;
 
 describe.each([
   ['speed and heading', ['speed', 'heading'], 0.5],
@@ -75,14 +84,17 @@ describe.each([
     }
   });
 
+  test('never moves tail first without a route', () => {
+    for (const { pings } of drives) expect(reversing(play(live(pings, null)))).toBeLessThan(0.05);
+  });
+
   test('stays put through five minutes parked', () => {
     const parked = {
       endsAt: DRIVE_START + 300_000,
       at: () => ({ ...at(500), heading: 90, speed: 0 }),
     };
     const frames = play(live(simulatePings(parked, seededRandom(4), { readings })));
-    const wandered = changes(frames, metresBetween).reduce((sum, step) => sum + step);
-    expect(wandered).toBeLessThan(20);
+    expect(wandering(frames)).toBe(0);
   });
 });
 
@@ -225,4 +237,86 @@ test('glides without a route, and without speed or heading', () => {
 test('appears at once where the car is after minutes of silence', () => {
   const frames = play(live([...cruise(3), fix(150, 1500)]), 150_000);
   expect(frames.at(-1).along).toBeCloseTo(1500, -1);
+});
+
+describe('when the car stops', () => {
+  test('stays put while the fixes waver at the edge of the route', () => {
+    const wavering = [14, 16, 14, 16, 9, 11, 9, 11].map((north) => [100, north]);
+    const fixes = positions(wavering).map((one) => ({ ...one, speed: 0 }));
+    expect(wandering(play(live(fixes)))).toBe(0);
+  });
+
+  test('stays put while the fixes wander to another pass of the route', () => {
+    const hairpin = measureLine([at(0), at(30), at(30, 16), at(0, 16), at(0, 500)]);
+    const fixes = positions([2, 4, 6, 8, 10, 12, 14, ...times(30, 16)].map((north) => [10, north]));
+    expect(wandering(play(live(fixes, hairpin)))).toBe(0);
+  });
+
+  test('follows it into a parking place beside the route', () => {
+    const fixes = positions([0, 30, 60, 85, 100, [104, 3], ...times(6, [105, 8])]);
+    const frames = play(live(fixes));
+    expect(metresBetween(frames.at(-1), at(105, 8))).toBeLessThan(2);
+    expect(reversing(frames)).toBeLessThan(0.05);
+  });
+
+  test('stays on the route if it only waits in an outer lane', () => {
+    const fixes = positions([0, 30, 60, 85, 100, ...times(6, 105)].map((east) => [east, 8]));
+    expect(locate(ROAD, play(live(fixes)).at(-1)).offset).toBeLessThan(0.1);
+  });
+
+  test.each([
+    ['after rolling slowly', [0, 20, 40, 60, ...times(4, 60)], 15],
+    ['after its first step, and falls silent', [0, 28], 5],
+  ])('does not run far past it %s', (_, places, metres) => {
+    const last = play(live(positions(places)), 60_000).at(-1);
+    expect(last.along - places.at(-1)).toBeLessThan(metres);
+  });
+
+  test('does not hop back to it after a minute of silence', () => {
+    const frames = play(live([...cruise(3), fix(90, 100, { speed: 0 })]));
+    expect(reversing(frames)).toBe(0);
+  });
+
+  test('is put right when the first fix proves to be far ahead of it', () => {
+    const fixes = [600, 500, 500].map((east, i) => fix(4 * i, east, { speed: 0 }));
+    expect(metresBetween(play(live(fixes, null)).at(-1), at(500))).toBeLessThan(1);
+  });
+});
+
+test('keeps up with a car that creeps in a queue', () => {
+  const queue = Array.from({ length: 20 }, (_, i) => 100 + 5 * i);
+  const frames = play(live(positions([0, 40, 70, 90, ...queue]))).filter(({ now }) => now > 20_000);
+  const errors = frames.map(({ now, along }) => Math.abs(along - 80 - (1.25 * now) / 1000));
+  expect(Math.max(...errors)).toBeLessThan(7);
+});
+
+test('waits on a motorway for a GPS that froze for one ping', () => {
+  const fixes = positions([0, 130, 260, 390, 390, 520, 780]);
+  expect(reversing(play(live(fixes)))).toBe(0);
+});
+
+test.each([
+  ['takes a corner that it ran past', [0, 40, 80, [90, 25], [90, 60], [90, 95]], null],
+  ['turns round', [0, 40, 80, 90, 60, 20], null],
+  ['turns slowly back along its route', [200, 240, 260, 245, 230, 215, 200, 185, 170], ROAD],
+])('turns before it moves when the car %s', (_, places, line) => {
+  const fixes = positions(places);
+  const frames = play(live(fixes, line), fixes.at(-1).ts);
+  expect(reversing(frames)).toBeLessThan(0.05);
+  expect(metresBetween(frames.at(-1), fixes.at(-1))).toBeLessThan(15);
+});
+
+test('does not race round a loop of the route that the car left out', () => {
+  const loop = measureLine([at(0), at(100), at(100, 900), at(140, 900), at(140), at(900)]);
+  const frames = play(live(positions([0, 40, 80, 140, 180, 220]), loop));
+  expect(Math.max(...frames.map((frame) => locate(ROAD, frame).offset))).toBeLessThan(40);
+});
+
+test('believes steady fixes beside the route sooner than noisy ones', () => {
+  const offsetAfter = (wobble) => {
+    const places = Array.from({ length: 16 }, (_, i) => [40 * i, 1.5 * i + (i % 2) * wobble]);
+    return locate(ROAD, play(live(positions(places))).at(-1)).offset;
+  };
+  expect(offsetAfter(0)).toBeGreaterThan(20);
+  expect(offsetAfter(2)).toBeLessThan(0.1);
 });
