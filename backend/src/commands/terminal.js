@@ -1,11 +1,12 @@
 import { SingleBar } from 'cli-progress';
 import { readSettings } from '../config/settings.js';
-import { openContext } from '../context.js';
 
 const EXIT_GRACE_MS = 1000;
 
 /** Runs a command's work with the context open. */
 export async function withContext(work, settings = readSettings(process.env)) {
+  // Loading the server takes a while, which a command that is refused at once need not wait for.
+  const { openContext } = await import('../context.js');
   const ctx = await openContext(settings);
   try {
     return await work(ctx);
