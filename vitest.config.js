@@ -1,6 +1,7 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
+import { WORKER_FLAGS } from './backend/test/support/nodeFlags.js';
 import { ROOT } from './scripts/run.js';
 
 const testFiles = ['backend', 'common'].flatMap((folder) =>
@@ -17,6 +18,7 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 180_000,
+    execArgv: WORKER_FLAGS,
     // Node loads the generated database client much faster by itself.
     server: { deps: { external: [/prisma\/generated/] } },
     projects: [
@@ -28,6 +30,8 @@ export default defineConfig({
           include: ['{backend,common}/**/*.test.js'],
           exclude: mocking,
           isolate: false,
+          // Node runs the server's code as it is, without a pass through Vite.
+          server: { deps: { external: [/\/backend\/(src\/|\w+\.js)/, /\/common\/\w+\.js/] } },
         },
       },
       { extends: true, test: { name: 'alone', include: mocking } },

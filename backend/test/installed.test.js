@@ -50,7 +50,7 @@ describe.runIf(source)(`installed from ${source}`, () => {
   beforeAll(async () => {
     await npm('init', '--yes');
     await npm('install', source === 'git' ? `git+file://${ROOT}` : await pack());
-    operator.program = operator.path('node_modules/.bin/coop-rideshare');
+    operator.command = [operator.path('node_modules/.bin/coop-rideshare')];
   }, 1_200_000);
 
   test('it brings no development dependencies', () => {

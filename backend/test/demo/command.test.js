@@ -4,18 +4,17 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { createClient } from '../support/client.js';
-
-const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
+import { COMMAND_FLAGS } from '../support/nodeFlags.js';
+import { CLI } from '../support/operator.js';
 
 test('the command prints one address once ready, runs once per folder and stops cleanly', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'coop-test-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   function launch() {
     const options = { cwd: folder, env: { DATA_DIR: 'data', PORT: 'overridden' } };
-    const child = spawn(process.execPath, [CLI, 'demo', '--port', '0'], options);
+    const child = spawn(process.execPath, [...COMMAND_FLAGS, CLI, 'demo', '--port', '0'], options);
     onTestFinished(() => child.kill('SIGKILL'));
     return { child, stderr: text(child.stderr), exited: once(child, 'exit') };
   }

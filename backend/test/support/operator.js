@@ -9,6 +9,9 @@ import { fileURLToPath } from 'node:url';
 import { afterAll, afterEach, beforeAll, expect, vi } from 'vitest';
 import { createClient } from './client.js';
 import { createScratchDatabase } from './database.js';
+import { COMMAND_FLAGS } from './nodeFlags.js';
+
+export const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 
 const FOUNDING = {
   name: 'Tiny Town',
@@ -46,9 +49,10 @@ export function useOperator() {
     const env = { PATH: process.env.PATH, DATA_DIR: 'data', DATABASE_URL: database.url, ...more };
     let child;
     const ended = new Promise((resolve) => {
+      const [program, ...firstArgs] = operator.command;
       child = execFile(
-        operator.program,
-        args,
+        program,
+        [...firstArgs, ...args],
         { cwd: operator.folder, env },
         (error, stdout, stderr) =>
           resolve({ code: child.exitCode ?? child.signalCode, stdout, stderr }),
@@ -92,9 +96,8 @@ export function useOperator() {
     return { ...server, signIn };
   }
 
-  const program = fileURLToPath(new URL('../../cli.js', import.meta.url));
   const operator = {
-    program,
+    command: [process.execPath, ...COMMAND_FLAGS, CLI],
     launch,
     run,
     succeed,
