@@ -1,12 +1,15 @@
 import { writeFile } from 'node:fs/promises';
 import { beforeAll, expect, test } from 'vitest';
 import { creation, useOperator } from './support/operator.js';
+import { copyDatabase, copyTinyTown } from './support/templates.js';
 import { TOWN, writeTinyTown } from './support/tinyTown.js';
 
 const { path, run, succeed } = useOperator();
 const set = (...options) => ['coop', 'set', '--coop', 'West', ...options];
 
 beforeAll(async () => {
+  await copyDatabase(path('data'));
+  await copyTinyTown(path('data'));
   await writeTinyTown(path('town.osm.pbf'));
   await writeFile(path('west.geojson'), JSON.stringify(TOWN.area(0, 0, 15_000, 4000)));
   await writeFile(path('east.geojson'), JSON.stringify(TOWN.area(15_000, 0, 20_000, 4000)));

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { PGlite } from '@electric-sql/pglite';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { schemaDiff } from '../../scripts/schemaDiff.js';
 import { migrate } from '../src/config/migrate.js';
 
@@ -12,10 +12,13 @@ const CATALOGUE = `
   UNION ALL SELECT enumtypid::regtype || ' ' || enumlabel FROM pg_enum
   ORDER BY line`;
 
+const empty = await PGlite.create();
+afterAll(() => empty.close());
+
 const runOn = (database) => async (sql) => (await database.exec(sql)).at(-1);
 
 async function catalogueAfter(build) {
-  const database = await PGlite.create();
+  const database = await empty.clone();
   await build(runOn(database));
   const { rows } = await database.query(CATALOGUE);
   await database.close();
@@ -31,7 +34,7 @@ test('the migrations make exactly the Prisma schema', async () => {
 });
 
 test('a database from a newer release is refused, not changed', async () => {
-  const database = await PGlite.create();
+  const database = await empty.clone();
   await migrate(runOn(database));
   await database.exec('INSERT INTO schemaversion (version) VALUES (999)');
   await expect(migrate(runOn(database))).rejects.toMatchObject({ code: 'newer_data' });

@@ -6,7 +6,7 @@ import { GOTHENBURG_LAYOUT } from '../../src/seeds/gothenburg.js';
 import { SCRIPTED_DRIVERS } from '../../src/seeds/people.js';
 import { eventually, place, skipTo, useDemo } from './support.js';
 
-const town = useDemo({ memory: true });
+const town = useDemo();
 
 const freshDrivers = () =>
   town.db.driverProfile.count({

@@ -7,7 +7,7 @@ import { createLogger } from '../../src/config/logger.js';
 import { startDemo } from '../../src/seeds/demo.js';
 import { LANDMARKS } from '../../src/seeds/landmarks.js';
 import { createClient } from '../support/client.js';
-import { copyDatabase, copyDemoTown } from '../support/templates.js';
+import { copyDatabase, copyDemoTown, READY_GOTHENBURG } from '../support/templates.js';
 
 export const START = Date.parse('2026-06-10T10:00:00Z');
 export const place = (name) => LANDMARKS.find(({ label }) => label === name);
@@ -24,6 +24,7 @@ export function useDemo({ env, ...options } = {}) {
         env: { PORT: '0', DATA_DIR: town.folder, ...env },
         clock: createClock(() => START),
         log: createLogger('warn', { write: (line) => logs.push(line) }),
+        town: READY_GOTHENBURG,
         ...options,
         ...changes,
       });

@@ -5,15 +5,17 @@ import { hashOfSources } from '../../../scripts/build.js';
 import { ROOT } from '../../../scripts/run.js';
 import { openDatabase } from '../../src/config/database.js';
 import { writeDemoMap } from '../../src/seeds/demoMap.js';
+import { GOTHENBURG } from '../../src/seeds/gothenburg.js';
 import { createAtomically } from '../../src/services/maps/atomicFolder.js';
 import { importMap } from '../../src/services/maps/index.js';
 import { writeTinyTown } from './tinyTown.js';
 
 const CACHE = join(ROOT, '.cache', 'test-templates');
+const EXTRACT = 'extract.osm.pbf';
 const SERVER_CODE = ['backend/src', 'common'];
 
-/** Copies the folder `part` of what `make(dataDir)` wrote. It is made anew when `sources` change. */
-async function copyTemplate({ name, sources, part, make }, dataDir) {
+/** The folder that `make(dataDir)` has filled. It is made anew when `sources` change. */
+async function folderOf({ name, sources, make }) {
   const [versions, version] = [join(CACHE, name), hashOfSources(sources)];
   if (!existsSync(join(versions, version))) {
     await createAtomically(join(versions, version), (draft) => {
@@ -25,14 +27,27 @@ async function copyTemplate({ name, sources, part, make }, dataDir) {
       .filter((other) => other !== version && !other.startsWith('.'))
       .forEach((old) => rmSync(join(versions, old), { recursive: true, force: true }));
   }
-  cpSync(join(versions, version, part), join(dataDir, part), { recursive: true });
+  return join(versions, version);
+}
+
+async function copyTemplate(template, dataDir) {
+  const { part } = template;
+  cpSync(join(await folderOf(template), part), join(dataDir, part), { recursive: true });
 }
 
 const DATABASE = {
   name: 'database',
-  sources: ['backend/prisma/migrations', 'backend/src/config'],
+  sources: ['backend/prisma/migrations', 'backend/src/config', 'backend/test/support/templates.js'],
   part: 'database',
-  make: async (dataDir) => (await openDatabase({ dataDir })).close(),
+  async make(dataDir) {
+    const { bareDb, close } = await openDatabase({ dataDir });
+    // These are used only by CREATE DATABASE, and hold over half of the files.
+    for (const unused of ['template0', 'template1']) {
+      await bareDb.exec(`ALTER DATABASE ${unused} IS_TEMPLATE false`);
+      await bareDb.exec(`DROP DATABASE ${unused}`);
+    }
+    await close();
+  },
 };
 
 const importedMap = (name, sources, write) => ({
@@ -40,7 +55,7 @@ const importedMap = (name, sources, write) => ({
   sources,
   part: 'maps',
   async make(dataDir) {
-    const file = join(dataDir, 'extract.osm.pbf');
+    const file = join(dataDir, EXTRACT);
     await write(file);
     await importMap({ file, mapsDir: join(dataDir, 'maps') });
   },
@@ -57,6 +72,12 @@ export const copyDatabase = (dataDir) => copyTemplate(DATABASE, dataDir);
 
 /** The demo finds its map already imported. */
 export const copyDemoTown = (dataDir) => copyTemplate(DEMO_TOWN, dataDir);
+
+/** The demo's town, which finds its extract already written. */
+export const READY_GOTHENBURG = {
+  ...GOTHENBURG,
+  withExtract: async (work) => work({ mapFile: join(await folderOf(DEMO_TOWN), EXTRACT) }),
+};
 
 /** Returns the map's id. */
 export async function copyTinyTown(dataDir) {
