@@ -4,7 +4,8 @@ import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { SECOND } from '../../common/rules.js';
-import { inCatchUpQueue } from '../src/routes/queues.js';
+import { pings } from '../src/controllers/driverController.js';
+import { inCatchUpQueue, inPingQueue } from '../src/routes/queues.js';
 import { replacePhoto } from '../src/services/accounts/photos.js';
 import { authenticate } from '../src/services/accounts/sessions.js';
 import { picture } from './support/coops.js';
@@ -140,6 +141,18 @@ test('connections that are waiting are accepted before a queued read has its tur
     crowd.forEach((connection) => connection.destroy());
   });
   expect(await inCatchUpQueue(() => accepted)(world.ctx, {}, { closed: false })).toBe(30);
+});
+
+test('posted pings keep their time however long they wait for their turn', async () => {
+  const { driver, path } = await world.rideAt('in_progress');
+  await world.ctx.background.idle();
+  const sentAt = world.tick(4 * SECOND);
+  const body = { pings: [driver.fix(TOWN.at(1040, 1000))], sentAt };
+  const input = { user: (await authenticate(world.ctx, driver.token)).user, body };
+  const posting = inPingQueue(pings)(world.ctx, input, { closed: false });
+  world.tick(10 * SECOND);
+  await posting;
+  expect((await driver.get(`${path}/live`)).location.ts).toBe(sentAt);
 });
 
 test('people who come at the same moment are each known, just as they are stored', async () => {

@@ -108,6 +108,21 @@ test('a batch of old fixes shows only the newest, at its true age, and makes no 
   expect((await rider.quote()).nearestDriverMin).toBeNull();
 });
 
+test('a post that was held up does not pull the car back, and a clock that was set back does not stop it', async () => {
+  const { rider, driver, path } = await world.rideAt('in_progress');
+  const shown = async () => (await rider.get(`${path}/live`)).location;
+  const sentAt = world.tick(4 * SECOND);
+  const heldUp = { pings: [driver.fix(TOWN.at(1040, 1000))], sentAt };
+  await ping(driver, TOWN.at(1100, 1000));
+  world.tick(SECOND);
+  await driver.post('/driver/pings', heldUp);
+  expect(await shown()).toMatchObject(TOWN.at(1100, 1000));
+
+  const setBack = world.clock.now() - HOUR;
+  await ping(driver, TOWN.at(1160, 1000), { ts: setBack, sentAt: setBack });
+  expect(await shown()).toMatchObject(TOWN.at(1160, 1000));
+});
+
 test('an app that catches up is shown a ping that is not stored yet', async () => {
   const { rider, driver, path } = await world.rideAt('in_progress');
   world.tick(4 * SECOND);

@@ -10,11 +10,11 @@ export const driveHere = (ctx, { user, sessionId }) => takeOver(ctx, user, sessi
 
 export const offer = (ctx, { user }) => showOpenOffer(ctx, user.id);
 
-export async function pings(ctx, { user, body }) {
-  await ctx.tracker.receiveAndFlush(user.id, body.pings, body.sentAt);
+export async function pings(ctx, { user, body, arrivedAt }) {
+  await ctx.tracker.receiveAndFlush(user.id, body.pings, body.sentAt, arrivedAt);
   const ride = await showActiveRide(ctx, user);
   const openOffer = ride?.driverId === user.id ? null : await showOpenOffer(ctx, user.id);
-  if (!ride) await keepLatePings(ctx, user.id, body.pings, body.sentAt);
+  if (!ride) await keepLatePings(ctx, user.id, body.pings, body.sentAt, arrivedAt);
   const { online, handovers } = user.driver;
   return { offer: openOffer, ride, online, handovers };
 }

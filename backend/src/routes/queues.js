@@ -22,14 +22,17 @@ async function giveWayToConnections(server) {
   server.off('connection', count);
 }
 
+/** A handler also gets `arrivedAt`, so that the wait is not taken for a slow clock on the phone. */
 function createQueue(atOnce) {
   const inTurn = pLimit(atOnce);
-  return (handle) => (ctx, input, res) =>
-    inTurn(async () => {
+  return (handle) => (ctx, input, res) => {
+    const arrivedAt = ctx.clock.now();
+    return inTurn(async () => {
       await giveWayToConnections(ctx.realtime.io.httpServer);
       // An app that gave up while it waited will ask again, so its turn is skipped.
-      return res.closed ? undefined : handle(ctx, input, res);
+      return res.closed ? undefined : handle(ctx, { ...input, arrivedAt }, res);
     });
+  };
 }
 
 /** With more at once, these reads finish sooner but keep pings and sockets waiting. */

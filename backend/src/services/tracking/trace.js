@@ -54,8 +54,7 @@ export async function measureTrip(ctx, stored, tappedAt, car) {
 }
 
 /** Keeps a backlog for the driver's last ride, if that ended while they were out of signal. */
-export async function keepLatePings(ctx, driverId, pings, sentAt) {
-  const now = ctx.clock.now();
+export async function keepLatePings(ctx, driverId, pings, sentAt, now) {
   const ride = await ctx.db.ride.findFirst({
     where: { driverId },
     // Not by id, since a ride that lost its first driver may be older than the one driven before it.

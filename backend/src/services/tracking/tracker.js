@@ -121,8 +121,7 @@ export function createTracker(ctx, { onIdleMoved }) {
   }
 
   /** Settles once the pings are stored. */
-  function receive(id, pings, sentAt) {
-    const now = ctx.clock.now();
+  function receive(id, pings, sentAt, now = ctx.clock.now()) {
     const driver = remembered(id, now);
     return driver.reading || !driver.isCurrent
       ? bringUpToDate(driver).then(() => take(driver, pings, sentAt, now))
@@ -146,9 +145,9 @@ export function createTracker(ctx, { onIdleMoved }) {
     /** The driver's last fix that this process heard of, which may not be stored yet. */
     lastHeardOf: (id) => drivers.get(id)?.last,
     /** Stores them now rather than with the next batch, for a sender that waits for the answer. */
-    async receiveAndFlush(id, pings, sentAt) {
-      await bringUpToDate(remembered(id, ctx.clock.now()));
-      await Promise.all([receive(id, pings, sentAt), flush()]);
+    async receiveAndFlush(id, pings, sentAt, now) {
+      await bringUpToDate(remembered(id, now));
+      await Promise.all([receive(id, pings, sentAt, now), flush()]);
     },
     refresh(id) {
       outdate(id);
