@@ -21,12 +21,12 @@ import { selectUser } from '../../store/account/slice';
 import { selectOnline } from '../../store/connection/slice';
 import { selectDrivingHere } from '../../store/driver/device';
 import { useEarningsInfiniteQuery } from '../../store/driver/earnings';
-import { selectDriverOnline } from '../../store/driver/endpoints';
+import { selectDriverOnline } from '../../store/driver/selectors';
 import { colors, space } from '../../theme';
 import { formatVehicle, plural } from '../../utils/format';
 import { LocationTrouble } from './LocationTrouble';
 import { NotSharing } from './NotSharing';
-import { StayAwake } from './StayAwake';
+import { StayAwake } from '../../components/StayAwake';
 import { useAlertsAllowed } from './useAlertsAllowed';
 import { useOnlineSwitch } from './useOnlineSwitch';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { dropOf, legOf, pickupOf, RIDE } from '../../../common/rides.js';
+import { legOf, RIDE } from '../../../common/rides.js';
 import {
   Avatar,
   Button,
@@ -11,6 +11,7 @@ import {
   Stack,
   Text,
 } from '../../components/kit';
+import { legOnMap } from '../../components/map/legOnMap';
 import { TripMap } from '../../components/map/TripMap';
 import { useLocationState } from '../../hooks/useMyPosition';
 import { COMPLETE_REMINDER } from '../../services/alerts/driverAlerts';
@@ -20,10 +21,10 @@ import { selectDrivingHere } from '../../store/driver/device';
 import { selectTappedRide } from '../../store/driver/taps';
 import { selectRoute } from '../../store/ride/tracking';
 import { Messages } from '../shared/messages/Messages';
-import { CoopContact } from '../shared/receipt/CoopContact';
+import { CoopContact } from '../shared/CoopContact';
 import { LocationTrouble } from './LocationTrouble';
 import { NotSharing } from './NotSharing';
-import { StayAwake } from './StayAwake';
+import { StayAwake } from '../../components/StayAwake';
 import { AtPickup } from './trip/AtPickup';
 import { CancelRide } from './trip/CancelRide';
 import { GuidanceProvider, useGuidance } from './trip/guidance';
@@ -42,19 +43,11 @@ function OwnCarMap({ ride, route, insets }) {
   const fix = useLocationState((state) => state.fix);
   const trouble = useLocationState(troubleOf);
   const car = useMemo(() => onServerClock(fix), [fix]);
-  const leg = legOf(ride);
-  // A trip started without signal has no turns yet, but it has the line that was quoted.
-  const line = route?.polyline ?? (leg === 'drop' ? ride.polyline : null);
   return (
     <TripMap
+      {...legOnMap(ride, route)}
       insets={insets}
       frame={guidance?.frame}
-      leg={leg}
-      line={line}
-      pickup={leg === 'pickup' ? pickupOf(ride) : null}
-      drop={leg === 'drop' ? dropOf(ride) : null}
-      meetingPoint={ride.meetingPoint}
-      dropPoint={ride.dropPoint}
       car={car}
       carStale={trouble !== null}
     />

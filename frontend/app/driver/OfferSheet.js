@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatMoney } from '../../../common/money.js';
 import {
@@ -25,7 +24,6 @@ function Offer({ offer }) {
   const dispatch = useDispatch();
   const [accepting, setAccepting] = useState(false);
 
-  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => (accepting ? undefined : Notifier.ring()), [accepting]);
 
   // The sheet closes on time even if the server's closing event is lost.

@@ -1,22 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { formatMoney } from '../../../common/money.js';
-import {
-  cancelFeeAt,
-  dropOf,
-  legOf,
-  pickupOf,
-  RIDE,
-  statusForRider,
-} from '../../../common/rides.js';
+import { cancelFeeAt, legOf, RIDE, statusForRider } from '../../../common/rides.js';
 import { Button, MapScreen, Row, Stack, Text } from '../../components/kit';
+import { legOnMap } from '../../components/map/legOnMap';
 import { TripMap } from '../../components/map/TripMap';
 import { useNow } from '../../hooks/useNow';
 import { selectDriverLocation, selectLegRoute } from '../../store/ride/tracking';
 import { formatCountdown } from '../../utils/format';
-import { StayAwake } from '../driver/StayAwake';
+import { StayAwake } from '../../components/StayAwake';
 import { Messages } from '../shared/messages/Messages';
-import { CoopContact } from '../shared/receipt/CoopContact';
+import { CoopContact } from '../shared/CoopContact';
 import { hasWalk, Walk } from './quote/Walks';
 import { DriverCard } from './ride/DriverCard';
 import { NotCancelled } from './ride/NotCancelled';
@@ -32,19 +26,13 @@ import { useSignal } from './ride/useSignal';
 function LiveMap({ ride, stale, insets }) {
   const car = useSelector(selectDriverLocation);
   const route = useSelector(selectLegRoute);
-  const leg = legOf(ride);
-  const line = route?.polyline ?? (leg === 'drop' ? ride.polyline : null);
   return (
     <TripMap
       // Another driver's car must not glide over from where the last one was.
       key={ride.driverId}
+      {...legOnMap(ride, route)}
+      {...(statusForRider(ride) === RIDE.arrived && { line: null })}
       insets={insets}
-      leg={leg}
-      line={statusForRider(ride) === RIDE.arrived ? null : line}
-      pickup={leg === 'pickup' ? pickupOf(ride) : null}
-      drop={leg === 'drop' ? dropOf(ride) : null}
-      meetingPoint={ride.meetingPoint}
-      dropPoint={ride.dropPoint}
       car={car}
       carStale={stale}
     />

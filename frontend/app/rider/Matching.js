@@ -20,7 +20,7 @@ import { selectOnline } from '../../store/connection/slice';
 import { useSearchAgainMutation } from '../../store/ride/endpoints';
 import { colors } from '../../theme';
 import { formatCountdown } from '../../utils/format';
-import { StayAwake } from '../driver/StayAwake';
+import { StayAwake } from '../../components/StayAwake';
 import { AwaitingHold, OpenBankPage } from './matching/AwaitingHold';
 import { TryAgain } from './matching/TryAgain';
 import { Unmatched } from './matching/Unmatched';

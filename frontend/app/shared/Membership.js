@@ -16,7 +16,7 @@ import { colors, space } from '../../theme';
 import { DriverHome } from '../driver/DriverHome';
 import { Application } from './profile/Application';
 import { STANDINGS, vehicleRow } from './profile/standing';
-import { CoopContact } from './receipt/CoopContact';
+import { CoopContact } from './CoopContact';
 
 const STAGES = {
   pending: {

@@ -5,7 +5,6 @@ import {
   FREE_CANCEL_MS,
   MINUTE,
 } from '../../../common/rules.js';
-import { Figure } from '../../components/Figure';
 import {
   Card,
   Divider,
@@ -21,8 +20,8 @@ import { useCoopQuery } from '../../store/coops/endpoints';
 import { formatCoopDay, formatCoopTime } from '../../utils/coopTime';
 import { formatKm, formatMinutes } from '../../utils/format';
 import { ComingFares } from './fares/ComingFares';
-import { changedRates } from './fares/rates';
-import { CoopContact } from './receipt/CoopContact';
+import { RateList } from './fares/RateList';
+import { CoopContact } from './CoopContact';
 
 const TERMS = [
   {
@@ -41,16 +40,6 @@ const TERMS = [
     detail: 'From when a driver accepts. If the driver cancels, you pay no fee.',
   },
 ];
-
-function Rates({ before, table, currency }) {
-  return (
-    <Stack gap="sm">
-      {changedRates(before, table, currency).map((figure) => (
-        <Figure key={figure.name} {...figure} />
-      ))}
-    </Stack>
-  );
-}
 
 function Example({ example: { km, minutes, lines, fare, fareRange }, currency }) {
   const [least, most] = [fareRange.min, fareRange.max].map((end) => formatMoney(end, currency));
@@ -75,7 +64,7 @@ function History({ tables, currency, timezone }) {
               <Text variant="strong">{formatCoopTime(table.effectiveAt, timezone)}</Text>
               <Text variant="small">{`${before ? 'Changed' : 'First set'} by ${author}`}</Text>
             </Stack>
-            <Rates before={before} table={table} currency={currency} />
+            <RateList before={before} table={table} currency={currency} />
           </Stack>
         );
       })}
@@ -88,7 +77,7 @@ function Fares({ coop }) {
   return (
     <>
       <Card title={`Since ${formatCoopDay(fareTable.effectiveAt, timezone)}`}>
-        <Rates table={fareTable} currency={currency} />
+        <RateList table={fareTable} currency={currency} />
         <Text variant="small">The same at every hour. No surge, and no other charges.</Text>
       </Card>
       <ComingFares coop={coop} />

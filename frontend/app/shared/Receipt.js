@@ -17,7 +17,7 @@ import { partIn, rideDismissed } from '../../store/ride/slice';
 import { formatCoopTime } from '../../utils/coopTime';
 import { formatVehicle } from '../../utils/format';
 import { ChargesCard } from './receipt/ChargesCard';
-import { CoopContact } from './receipt/CoopContact';
+import { CoopContact } from './CoopContact';
 import { endingReason, endingTitle } from './receipt/ending';
 import { FareCard } from './receipt/FareCard';
 import { Issued } from './receipt/Issued';

@@ -2,7 +2,8 @@ import { returnTo } from '../../services/outsidePage';
 import { api, dispatchResult } from '../api';
 import { rideReceived } from '../ride/slice';
 
-const CARD_TROUBLE = ['no_card', 'card_declined'];
+/** The refusals of a request that another card may mend. */
+export const CARD_TROUBLE = ['no_card', 'card_declined'];
 
 const quotesApi = api.injectEndpoints({
   endpoints: (build) => ({

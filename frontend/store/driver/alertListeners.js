@@ -8,7 +8,7 @@ import {
 import { Notifier } from '../../services/alerts/Notifier';
 import { selectUser } from '../account/slice';
 import { rideReceived, selectRide } from '../ride/slice';
-import { selectDriverOnline } from './endpoints';
+import { selectDriverOnline } from './selectors';
 import { selectOffer, timeLeftOf } from './offer';
 import { selectTappedRide } from './taps';
 

@@ -1,20 +1,7 @@
-import { isTracked } from '../../../common/rides.js';
 import { selectUser, userUpdated } from '../account/slice';
 import { api, dispatchResult } from '../api';
-import { partIn, rideReceived, selectRide } from '../ride/slice';
-import { selectSwitchedOff, startedDrivingHere } from './device';
-
-/** The ride that the server last said this user is driving, or null. */
-export function selectDrivenRide(state) {
-  const ride = selectRide(state);
-  return isTracked(ride) && partIn(ride, selectUser(state)?.id) === 'driver' ? ride : null;
-}
-
-export const selectDriverOnline = (state) =>
-  Boolean(selectUser(state)?.driver?.online) && !selectSwitchedOff(state);
-
-export const selectOnShift = (state) =>
-  selectDriverOnline(state) || Boolean(selectDrivenRide(state));
+import { rideReceived } from '../ride/slice';
+import { startedDrivingHere } from './device';
 
 const wentOnline = (driver) => (dispatch, getState) => {
   dispatch(userUpdated({ ...selectUser(getState()), driver }));

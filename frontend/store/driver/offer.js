@@ -7,7 +7,7 @@ import { emitWithAck } from '../../services/server/socket';
 import { offerClosed, offerReceived } from '../connection/events';
 import { resync } from '../ride/resync';
 import { selectSwitchedOff, startedDrivingHere } from './device';
-import { selectDrivenRide } from './endpoints';
+import { selectDrivenRide } from './selectors';
 
 const slice = createSlice({
   name: 'offer',

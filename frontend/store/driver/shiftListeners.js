@@ -16,7 +16,7 @@ import {
   startedDrivingHere,
   stoppedDrivingHere,
 } from './device';
-import { selectDrivenRide, selectDriverOnline, selectOnShift } from './endpoints';
+import { selectDrivenRide, selectDriverOnline, selectOnShift } from './selectors';
 import { fetchOffer } from './offer';
 import {
   queueTap,

@@ -3,7 +3,7 @@ import { DRIVER_TAPS } from '../../../common/rides.js';
 import { markTap } from '../../services/shift';
 import { selectUser } from '../account/slice';
 import { startedDrivingHere } from './device';
-import { selectDrivenRide } from './endpoints';
+import { selectDrivenRide } from './selectors';
 
 /** Taps that the server has not confirmed: `{ userId, rideId, name, tappedAt }`, oldest first. */
 const slice = createSlice({

@@ -4,7 +4,7 @@ import { Button } from '../../../components/kit';
 import { CardPicker } from '../../../components/payment/CardPicker';
 import { useCardsQuery } from '../../../store/account/cards';
 import { rideDismissed } from '../../../store/ride/slice';
-import { useRequestAgain } from '../ride/useRequestAgain';
+import { useRequestAgain } from './useRequestAgain';
 
 /** The ways on from a request that found no driver. */
 export function TryAgain({ ride, note }) {

@@ -18,7 +18,7 @@ import { useMyPosition } from '../../../hooks/useMyPosition';
 import { useSteadyPoint } from '../../../hooks/useSteadyPoint';
 import { usePlaceAtQuery } from '../../../store/booking/places';
 import { size } from '../../../theme';
-import { useCoverage } from '../NotServed';
+import { useCoverage } from './useCoverage';
 import { useHomeBounds } from './useHomeBounds';
 
 export const UNNAMED_PLACE = 'Pin on the map';

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ListRow, useConfirm } from '../../../components/kit';
 import { RowGroup } from '../../../components/RowGroup';
 import { modeChosen, selectMode } from '../../../store/account/slice';
-import { selectDriverOnline } from '../../../store/driver/endpoints';
+import { selectDriverOnline } from '../../../store/driver/selectors';
 import { goOffline } from '../../../store/driver/goingOffline';
 import { STANDINGS, vehicleRow } from './standing';
 

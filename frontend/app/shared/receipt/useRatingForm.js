@@ -4,7 +4,7 @@ import { rating } from '../../../../common/fields.js';
 import { toast } from '../../../components/kit';
 import { useZodForm } from '../../../components/kit/form';
 import { serverNow } from '../../../services/server/clock';
-import { selectDrivenRide } from '../../../store/driver/endpoints';
+import { selectDrivenRide } from '../../../store/driver/selectors';
 import {
   ratingDraftDropped,
   ratingDraftKept,

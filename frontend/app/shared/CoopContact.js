@@ -1,4 +1,4 @@
-import { Text } from '../../../components/kit';
+import { Text } from '../../components/kit';
 
 export function CoopContact({ coop }) {
   if (!coop.contact) return null;

@@ -1,9 +1,11 @@
 import { formatMoney } from '../../../../common/money.js';
 import { dropOf, pickupOf } from '../../../../common/rides.js';
 import { toast, useConfirm } from '../../../components/kit';
-import { useCreateQuoteMutation, useRequestRideMutation } from '../../../store/booking/quotes';
-
-const CARD_TROUBLE = ['no_card', 'card_declined'];
+import {
+  CARD_TROUBLE,
+  useCreateQuoteMutation,
+  useRequestRideMutation,
+} from '../../../store/booking/quotes';
 
 const samePrice = (ride, quote) =>
   quote.currency === ride.currency &&
