@@ -10,17 +10,20 @@ import {
 import { riderWhoseDriverDid } from './support/together.js';
 import { expect, test } from './support/town.js';
 
+/** A Back that the page takes over never loads, so `goBack` would wait for ever. */
+async function pressBrowserBack(page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
 test('the browser’s Back closes an open sheet, and leaves the tab beneath it', async ({ town }) => {
   const rider = await town.signIn('rider');
   await openTab(rider, 'Profile');
   await tap(rider, 'Edit name');
   await expect(rider.getByRole('dialog')).toBeVisible();
 
-  // A Back that the page takes over never loads, so `goBack` would wait for ever.
-  const browser = await rider.context().newCDPSession(rider);
-  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
-  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
-
+  await pressBrowserBack(rider);
   await expect(rider.getByRole('dialog')).toBeHidden();
   await expect(rider).toHaveURL(/\/app\/profile$/);
   await rider.goBack();
@@ -42,18 +45,27 @@ test('a double click opens the applications, and Back after a reload leads to Ad
   await expect(applications).toBeVisible();
 });
 
-test('Back after reloading New destination leads to the trip', async ({ town }) => {
+test('Back leads from New destination’s pin to its search, and after a reload to the trip', async ({
+  town,
+}) => {
   const { rider, driver } = await riderWhoseDriverDid(town, 'accept');
   await driver.tap('arrive');
   await driver.tap('start');
-  for (const goBack of [() => button(rider, 'Back').click(), () => rider.goBack()]) {
-    await button(rider, 'Change destination').click();
+  await button(rider, 'Change destination').click();
+  await tap(rider, 'Set on the map');
+  await expectHeading(rider, 'Move the map');
+  await pressBrowserBack(rider);
+
+  async function reloadAndLeave(goBack) {
     await expectHeading(rider, 'New destination');
     await rider.reload();
     await expectHeading(rider, 'New destination');
     await goBack();
     await expectHeading(rider, 'On trip');
   }
+  await reloadAndLeave(() => button(rider, 'Back').click());
+  await button(rider, 'Change destination').click();
+  await reloadAndLeave(() => rider.goBack());
 });
 
 test('a banner takes the room of the status bar, and gives it back', async ({ town }) => {

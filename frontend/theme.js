@@ -51,6 +51,19 @@ export const type = {
   },
 };
 
+/**
+ * How far text follows the phone's setting. What is large already grows less, so that the order of
+ * sizes holds. From `large` on, screens rearrange themselves.
+ */
+export const textScale = {
+  amount: 1.15,
+  title: 1.4,
+  heading: 1.7,
+  body: 2,
+  pinned: 1.4,
+  large: 1.3,
+};
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 export const radius = { small: 10, card: 16, sheet: 28, round: 999 };
 export const size = { control: 56, touch: 44, phoneWidth: 430, shortScreen: 700 };

@@ -1,4 +1,4 @@
-import { AppState, Platform } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 
 const fresh = () => ({
   /** 'granted', 'denied' or 'undetermined', and what the user says when asked. */
@@ -29,6 +29,12 @@ export const phone = {
   reset() {
     Object.assign(phone, fresh());
     AppState.currentState = 'active';
+    phone.setScreen();
+  },
+
+  /** Call it before rendering. Jest's own phone has its text at twice the usual size. */
+  setScreen({ width = 390, height = 844, fontScale = 1 } = {}) {
+    Dimensions.set({ window: { width, height, fontScale, scale: 2 } });
   },
 
   lock() {

@@ -156,7 +156,7 @@ test('the apology for a second cancellation is for the rider alone', async () =>
   const ending = { status: 'cancelled', cancelledBy: 'driver', redispatched: true, amountDue: 0 };
   serveRide(anAcceptedRide(ending));
   await openRide();
-  expect(screen.getByText('The second driver had to cancel too.')).toBeOnTheScreen();
+  expect(screen.getByText('The second driver had to cancel.')).toBeOnTheScreen();
 });
 
 test('a flagged rating names both people and opens its ride', async () => {

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RATE_NAMES } from '../../../common/fields.js';
 import { formatAmount } from '../../../common/money.js';
@@ -12,6 +12,7 @@ import {
   Text,
   useConfirm,
   useShortScreen,
+  useHalfRow,
 } from '../../components/kit';
 import { FormField } from '../../components/kit/form';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -46,9 +47,7 @@ function Editor({ coop }) {
   const { dirtyFields, isSubmitting } = form.formState;
   const preview = { rates, version: table.version, currency };
   const short = useShortScreen();
-  const { fontScale } = useWindowDimensions();
-  // Two fields share a row, unless an amount would no longer fit.
-  const cell = { flexGrow: 1, flexBasis: '40%', minWidth: 140 * Math.min(fontScale, 1.75) };
+  const cell = useHalfRow(125);
   useDiscardGuard(changed);
 
   return (
@@ -98,7 +97,7 @@ function Editor({ coop }) {
           name="startsOn"
           label="Start on a later day"
           placeholder="YYYY-MM-DD"
-          hint="From the midnight before that day. Leave it empty to start at once."
+          hint="The new fares apply from 00:00 on that day. Leave it empty to start at once."
           autoCorrect={false}
         />
       </Card>

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { SECOND } from '../../../common/rules.js';
 import { aFareTable, aWholeCoop, fill, renderAsAdmin } from '../../test/coop';
 import { RATES } from '../../test/fixtures';
+import { phone } from '../../test/phone';
 import { advance, currentRoute, press, SETTLE_MS } from '../../test/render';
 import { NO_CONNECTION, refusal, server } from '../../test/server';
 import { FareEditor } from './FareEditor';
@@ -66,16 +66,12 @@ test('the server’s preview shows old against new, and publishing settles the f
 });
 
 test('on a short screen, a sample trip stays in sight beside Publish', async () => {
-  const window = Dimensions.get('window');
-  Dimensions.set({ window: { ...window, width: 320, height: 568 } });
+  phone.setScreen({ width: 320, height: 568 });
   await openEditor();
   await fill('Per km', '1,5');
   await advance(SECOND);
   await advance(SETTLE_MS);
   const samples = screen.getAllByLabelText('5 km, 10 min: from 10.00 to €11.50');
-  screen.unmount();
-  Dimensions.set({ window });
-
   expect(samples).toHaveLength(2);
 });
 

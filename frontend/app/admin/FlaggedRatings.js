@@ -15,6 +15,7 @@ import {
   Stars,
   Text,
   useAsk,
+  useHalfRow,
 } from '../../components/kit';
 import { TextQuestion } from '../../components/TextQuestion';
 import { selectCoopTimezone } from '../../store/account/slice';
@@ -28,7 +29,6 @@ const LISTS = [
   { value: false, title: 'Waiting' },
   { value: true, title: 'Handled' },
 ];
-const HALF = { flexGrow: 1, flexBasis: '40%' };
 
 function Handling({ rating: { id, handledAt, handledByName, handledNote }, timezone }) {
   const ask = useAsk();
@@ -58,6 +58,7 @@ function Handling({ rating: { id, handledAt, handledByName, handledNote }, timez
 function FlaggedRating({ rating }) {
   const navigation = useNavigation();
   const timezone = useSelector(selectCoopTimezone);
+  const half = useHalfRow(110);
   const { rideId, stars, comment, createdAt, fromName, toName, fromRole } = rating;
   const [toRole, userId] =
     fromRole === 'rider' ? ['driver', rating.toUserId] : ['rider', rating.fromUserId];
@@ -66,7 +67,7 @@ function FlaggedRating({ rating }) {
       compact
       variant="secondary"
       title={title}
-      style={HALF}
+      style={half}
       onPress={() => navigation.navigate(...route)}
     />
   );

@@ -10,6 +10,7 @@ import {
   Row,
   Stack,
   Text,
+  useLargeText,
 } from '../../components/kit';
 import { legOnMap } from '../../components/map/legOnMap';
 import { TripMap } from '../../components/map/TripMap';
@@ -54,8 +55,7 @@ function OwnCarMap({ ride, route, insets }) {
   );
 }
 
-function Rider({ ride }) {
-  const { name, photoUrl, ratingAvg, ratingCount } = ride.rider;
+function Rider({ rider: { name, photoUrl, ratingAvg, ratingCount }, action }) {
   return (
     <Row>
       <Avatar name={name} photoUrl={photoUrl} />
@@ -65,7 +65,7 @@ function Rider({ ride }) {
         </Text>
         <RatingBadge ratingAvg={ratingAvg} ratingCount={ratingCount} />
       </Stack>
-      {!hasStarted(ride) && <CancelRide ride={ride} />}
+      {action}
     </Row>
   );
 }
@@ -75,10 +75,13 @@ export function DriverTrip() {
   const latestRoute = useSelector(selectRoute);
   const drivingHere = useSelector(selectDrivingHere);
   const pulledAway = usePulledAway(ride);
+  const large = useLargeText();
   if (!ride) return null;
 
   const driving = [RIDE.accepted, RIDE.inProgress].includes(ride.status) || arrivedEarly(ride);
   const route = driving && latestRoute?.leg === legOf(ride) ? latestRoute : null;
+  // In large text it goes last, since it would crowd out the rider's name.
+  const cancel = !hasStarted(ride) && <CancelRide ride={ride} />;
 
   return (
     <GuidanceProvider route={route}>
@@ -104,13 +107,14 @@ export function DriverTrip() {
             {COMPLETE_REMINDER.body}
           </Notice>
         )}
-        <Rider ride={ride} />
+        <Rider rider={ride.rider} action={!large && cancel} />
         {Boolean(ride.note) && !hasStarted(ride) && (
           <Notice tone="neutral" icon="document-text-outline" title={ride.note} />
         )}
         <NextStop ride={ride} />
         <Messages ride={ride} part="driver" />
         <CoopContact coop={ride.coop} />
+        {large && cancel}
       </MapScreen>
     </GuidanceProvider>
   );

@@ -10,6 +10,7 @@ import {
   Stack,
   StatTile,
   Text,
+  useHalfRow,
 } from '../../components/kit';
 import { wayToPickup } from '../../services/alerts/driverAlerts';
 import { Notifier } from '../../services/alerts/Notifier';
@@ -23,6 +24,7 @@ const EXPIRY_CHECK_MS = 250;
 function Offer({ offer }) {
   const dispatch = useDispatch();
   const [accepting, setAccepting] = useState(false);
+  const tile = useHalfRow(80);
 
   useEffect(() => (accepting ? undefined : Notifier.ring()), [accepting]);
 
@@ -56,19 +58,21 @@ function Offer({ offer }) {
         </>
       }
     >
-      <Row between>
-        <Stack gap="xs" grow>
+      <Row between wrap>
+        <Stack gap="xs">
           <Text variant="section">Ride offer</Text>
           <Text variant="amount">{formatMoney(offer.fare, offer.currency)}</Text>
         </Stack>
         <CountdownRing offer={offer} />
       </Row>
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <StatTile
+          style={tile}
           value={formatDistance(offer.pickupKm * 1000)}
           label={`To pickup, ${wayToPickup(offer)}`}
         />
         <StatTile
+          style={tile}
           value={formatDistance(offer.km * 1000)}
           label={`Trip, about ${formatEta(offer.minutes)}`}
         />

@@ -98,6 +98,7 @@ function Steps({ ride, onDone }) {
 
   return (
     <MapScreen
+      sheetFirst
       map={(insets) => <RouteFromCar insets={insets} drop={drop} line={quote?.polyline} />}
       top={
         <RouteCard

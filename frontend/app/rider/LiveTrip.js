@@ -1,25 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { formatMoney } from '../../../common/money.js';
-import { cancelFeeAt, legOf, RIDE, statusForRider } from '../../../common/rides.js';
-import { Button, MapScreen, Row, Stack, Text } from '../../components/kit';
+import { legOf, RIDE, statusForRider } from '../../../common/rides.js';
+import { Button, MapScreen, Stack, Text, useLargeText } from '../../components/kit';
 import { legOnMap } from '../../components/map/legOnMap';
 import { TripMap } from '../../components/map/TripMap';
-import { useNow } from '../../hooks/useNow';
 import { selectDriverLocation, selectLegRoute } from '../../store/ride/tracking';
-import { formatCountdown } from '../../utils/format';
 import { StayAwake } from '../../components/StayAwake';
 import { Messages } from '../shared/messages/Messages';
 import { CoopContact } from '../shared/CoopContact';
 import { hasWalk, Walk } from './quote/Walks';
+import { CancelRide } from './ride/CancelRide';
 import { DriverCard } from './ride/DriverCard';
 import { NotCancelled } from './ride/NotCancelled';
+import { NotInTheCar } from './ride/NotInTheCar';
 import { PendingDestination } from './ride/PendingDestination';
+import { EndSilentTrip, SilentTripNotice } from './ride/SilentTrip';
 import { StandingNotice } from './ride/StandingNotice';
 import { StatusBanner } from './ride/StatusBanner';
 import { TripSummary } from './ride/TripSummary';
-import { EndSilentTrip, NotInTheCar } from './ride/TripTrouble';
-import { useCancelRide } from './ride/useCancelRide';
 import { useSignal } from './ride/useSignal';
 
 /** Pings reach the store through this component alone, so the screen around it stays as it is. */
@@ -39,17 +38,6 @@ function LiveMap({ ride, stale, insets }) {
   );
 }
 
-function CancelTerms({ ride }) {
-  const now = useNow();
-  const fee = cancelFeeAt(ride, now);
-  let terms = 'Free to cancel until the trip starts';
-  if (fee > 0) terms = `Cancelling now costs ${formatMoney(fee, ride.currency)}`;
-  else if (ride.cancelFee > 0 && ride.freeCancelUntil) {
-    terms = `Free to cancel for ${formatCountdown(Date.parse(ride.freeCancelUntil) - now)}`;
-  }
-  return <Text variant="small">{terms}</Text>;
-}
-
 function FareOutlook({ ride: { fareRange, currency } }) {
   const [min, max] = [fareRange.min, fareRange.max].map((end) => formatMoney(end, currency));
   return (
@@ -61,51 +49,40 @@ function FareOutlook({ ride: { fareRange, currency } }) {
   );
 }
 
-function CancelRide({ ride }) {
-  const { cancel, cancelling } = useCancelRide(ride);
+function Action({ ride, signal }) {
+  const navigation = useNavigation();
+  if (ride.status !== RIDE.inProgress) return <CancelRide ride={ride} title="Cancel ride" />;
+  // A new destination would not reach a silent driver.
+  if (signal === 'longSilent') return <EndSilentTrip ride={ride} />;
   return (
-    <Row between>
-      <Stack grow>
-        <CancelTerms ride={ride} />
-      </Stack>
-      <Button
-        title="Cancel ride"
-        variant="secondary"
-        compact
-        loading={cancelling}
-        onPress={cancel}
-      />
-    </Row>
+    <Button
+      title="Change destination"
+      variant="secondary"
+      onPress={() => navigation.navigate('ChangeDestination')}
+    />
   );
 }
 
 export function LiveTrip({ ride }) {
-  const navigation = useNavigation();
   const signal = useSignal();
+  const large = useLargeText();
   const underWay = ride.status === RIDE.inProgress;
+  // In large text it follows the driver's card, since it would push the plate out of sight.
+  const notice = <StandingNotice ride={ride} />;
 
   return (
     <MapScreen
       map={(insets) => <LiveMap ride={ride} stale={signal !== 'live'} insets={insets} />}
       top={<StatusBanner ride={ride} signal={signal} />}
-      footer={
-        underWay ? (
-          <Button
-            title="Change destination"
-            variant="secondary"
-            onPress={() => navigation.navigate('ChangeDestination')}
-          />
-        ) : (
-          <CancelRide ride={ride} />
-        )
-      }
+      footer={<Action ride={ride} signal={signal} />}
     >
       {!underWay && <StayAwake />}
       {!underWay && <NotCancelled ride={ride} />}
-      {underWay && signal === 'driverUnheard' && <EndSilentTrip ride={ride} />}
-      <StandingNotice ride={ride} />
+      {signal === 'longSilent' && <SilentTripNotice />}
+      {!large && notice}
       {ride.pendingDestination && <PendingDestination ride={ride} />}
       <DriverCard driver={ride.driver} />
+      {large && notice}
       {hasWalk(ride, legOf(ride)) && <Walk trip={ride} end={legOf(ride)} />}
       <Messages ride={ride} part="rider" />
       <Stack gap={6}>

@@ -5,7 +5,6 @@ import { MINUTE, SEARCH_MS, SECOND } from '../../../common/rules.js';
 import {
   Button,
   Divider,
-  GuardedButton,
   MapScreen,
   Notice,
   RouteCard,
@@ -17,6 +16,7 @@ import {
 import { TripMap } from '../../components/map/TripMap';
 import { useNow } from '../../hooks/useNow';
 import { selectOnline } from '../../store/connection/slice';
+import { selectAttention } from '../../store/ride/attention';
 import { useSearchAgainMutation } from '../../store/ride/endpoints';
 import { colors } from '../../theme';
 import { formatCountdown } from '../../utils/format';
@@ -24,9 +24,9 @@ import { StayAwake } from '../../components/StayAwake';
 import { AwaitingHold, OpenBankPage } from './matching/AwaitingHold';
 import { TryAgain } from './matching/TryAgain';
 import { Unmatched } from './matching/Unmatched';
+import { CancelRide } from './ride/CancelRide';
 import { NotCancelled } from './ride/NotCancelled';
 import { TripSummary } from './ride/TripSummary';
-import { useCancelRide } from './ride/useCancelRide';
 
 function Elapsed({ since }) {
   const seconds = Math.floor((useNow() - Date.parse(since)) / SECOND);
@@ -40,20 +40,26 @@ function Elapsed({ since }) {
 
 function Searching({ ride }) {
   const online = useSelector(selectOnline);
+  const wasNoShow = useSelector(selectAttention).noShowRideId === ride.id;
   return (
     <>
-      <Row>
-        <Spinner label="Searching" />
-        <Stack gap={2} grow>
-          <Text variant="heading">Finding {ride.redispatched ? 'another' : 'your'} driver</Text>
-          <Text variant="small">
-            Asking the nearest members of {ride.coop.name}, for up to {SEARCH_MS / MINUTE} minutes
-          </Text>
-        </Stack>
-        <Elapsed since={ride.searchStartedAt} />
-      </Row>
+      <Stack gap="xs">
+        <Row>
+          <Spinner label="Searching" />
+          <Stack grow>
+            <Text variant="heading">Finding {ride.redispatched ? 'another' : 'your'} driver</Text>
+          </Stack>
+          <Elapsed since={ride.searchStartedAt} />
+        </Row>
+        <Text variant="small">
+          Asking the nearest members of {ride.coop.name}, for up to {SEARCH_MS / MINUTE} minutes
+        </Text>
+      </Stack>
       {ride.redispatched && (
-        <Notice icon="swap-horizontal" title="Your driver had to cancel">
+        <Notice
+          icon="swap-horizontal"
+          title={wasNoShow ? `Please wait at ${ride.pickupLabel}` : 'Your driver had to cancel'}
+        >
           Your price stays the same, and you can now cancel for free until the trip starts.
         </Notice>
       )}
@@ -82,7 +88,6 @@ function StillWanted({ ride }) {
 }
 
 function SearchActions({ ride }) {
-  const { cancel, cancelling } = useCancelRide(ride);
   const [searchAgain, { isLoading }] = useSearchAgainMutation();
   return (
     <>
@@ -94,7 +99,7 @@ function SearchActions({ ride }) {
           onPress={() => searchAgain({ rideId: ride.id })}
         />
       )}
-      <GuardedButton title="Cancel" variant="danger" loading={cancelling} onPress={cancel} />
+      <CancelRide ride={ride} title="Cancel" />
     </>
   );
 }

@@ -119,6 +119,7 @@ export function Quote({ navigation }) {
   }
   return (
     <MapScreen
+      sheetFirst
       map={(insets) => (
         <TripMap
           pickup={pickup}

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
   button: {
     minHeight: size.control,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -4,6 +4,7 @@ import { Touchable } from './Button';
 import { Icon, Spinner } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
+import { useLargeText } from './textSize';
 
 export function Card({ title, onPress, label, floating, hero, style, children }) {
   const Container = onPress ? Touchable : View;
@@ -20,10 +21,12 @@ export function Card({ title, onPress, label, floating, hero, style, children })
 
 export function ListRow(props) {
   const { icon, left, title, detail, right, onPress, label, chevron, loading, style } = props;
+  // In large text, the words need the icon's room.
+  const large = useLargeText();
   const row = (
     <Row style={[styles.row, style]}>
       {left}
-      {icon && (
+      {icon && !large && (
         <View style={styles.disc}>
           <Icon name={icon} />
         </View>

@@ -1,6 +1,7 @@
 import { formatAmount, formatMoney } from '../../../common/money.js';
 import { FARE_CAP_PERCENT, FARE_FLOOR_PERCENT } from '../../../common/rules.js';
 import { formatKm, formatMinutes } from '../../utils/format';
+import { AmountRow } from './AmountRow';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
@@ -26,15 +27,12 @@ export function describeLine({ kind, amount, quantity, rate }, currency) {
 
 function Line({ name, arithmetic, amount, ...text }) {
   return (
-    <Row between align="baseline" accessible>
+    <AmountRow amount={amount} text={text} align="baseline">
       <Row gap={0} wrap align="baseline" style={{ flexShrink: 1, columnGap: 6 }}>
         <Text {...text}>{name}</Text>
         {arithmetic && <Text variant="small">{arithmetic}</Text>}
       </Row>
-      <Text {...text} style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>
-        {amount}
-      </Text>
-    </Row>
+    </AmountRow>
   );
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { colors, radius, size, space, tones } from '../../theme';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
+import { useMaxTextScale } from './textSize';
 
 export function Field(props) {
   const { label, hideLabel, error, hint, suffix, left, right, style, inputStyle, ...input } = props;
@@ -20,7 +21,7 @@ export function Field(props) {
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={useMaxTextScale()}
           style={[styles.input, input.multiline && styles.multiline, inputStyle]}
           {...input}
           onFocus={noteFocus(true, input.onFocus)}

@@ -1,24 +1,26 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Stack } from './layout';
 import { Sheet } from './Sheet';
+import { Pinned, useLargeText } from './textSize';
 import { useEdges } from './useEdges';
 import { useHeight } from './useHeight';
 import { useShortScreen } from './useShortScreen';
 
-const LARGE_TEXT = 1.2;
+const LEAST_MAP = '18%';
+const MAP_STRIP = 56;
 
-/** The map that a tall sheet leaves in sight. On a short screen, the sheet gets the room to fit. */
-function useLeastMap() {
-  const { fontScale } = useWindowDimensions();
-  return useShortScreen() && fontScale < LARGE_TEXT ? 56 : '18%';
-}
-
-/** A map edge to edge, with things floating on it and a sheet. `map` is told what they cover. */
-export function MapScreen({ map, top, footer, children }) {
+/**
+ * A map edge to edge, with things floating on it and a sheet. `map` is told what they cover. With
+ * `sheetFirst`, a short screen keeps only a strip of map, so that a price and its terms fit.
+ */
+export function MapScreen({ map, top, footer, sheetFirst, children }) {
   const edges = useEdges();
-  const leastMap = useLeastMap();
+  const short = useShortScreen();
+  // In large text they would not fit anyway.
+  const large = useLargeText();
+  const leastMap = sheetFirst && short && !large ? MAP_STRIP : LEAST_MAP;
   const [topHeight, measureTop] = useHeight();
   const [sheetHeight, measureSheet] = useHeight();
   return (
@@ -30,9 +32,9 @@ export function MapScreen({ map, top, footer, children }) {
           onLayout={measureTop}
           style={[styles.top, { paddingTop: edges.top + space.lg }]}
         >
-          {top}
+          <Pinned>{top}</Pinned>
         </Stack>
-        <View style={[styles.openMap, { minHeight: leastMap }]} />
+        <View testID="open-map" style={[styles.openMap, { minHeight: leastMap }]} />
         <Sheet footer={footer} onLayout={measureSheet}>
           {children}
         </Sheet>

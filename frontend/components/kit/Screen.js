@@ -5,6 +5,7 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
+import { Pinned } from './textSize';
 import { useEdges } from './useEdges';
 import { useHardwareBack } from './useHardwareBack';
 import { useOverflow } from './useOverflow';
@@ -43,7 +44,7 @@ export function Screen({ scroll = true, footer, plain, style, children, ...heade
   const clearOfHomeBar = { paddingBottom: edges.bottom + space.lg };
   return (
     <AboveKeyboard style={[styles.fill, backdrop]}>
-      {Boolean(header.title || header.back) && <Header {...header} />}
+      <Pinned>{Boolean(header.title || header.back) && <Header {...header} />}</Pinned>
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -62,7 +63,7 @@ export function Screen({ scroll = true, footer, plain, style, children, ...heade
       )}
       {Boolean(footer) && (
         <Stack gap="sm" style={[styles.footer, clearOfHomeBar, overflows && shadow.fold]}>
-          {footer}
+          <Pinned>{footer}</Pinned>
         </Stack>
       )}
     </AboveKeyboard>

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadow, space } from '../../theme';
 import { Stack } from './layout';
+import { Pinned } from './textSize';
 import { useEdges } from './useEdges';
 import { useOverflow } from './useOverflow';
 import { useShortScreen } from './useShortScreen';
@@ -23,7 +24,7 @@ export function Sheet({ footer, style, children, ...props }) {
       </ScrollView>
       {Boolean(footer) && (
         <Stack gap="sm" style={[styles.footer, overflows && shadow.fold]}>
-          {footer}
+          <Pinned>{footer}</Pinned>
         </Stack>
       )}
     </View>

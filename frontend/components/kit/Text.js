@@ -1,5 +1,6 @@
 import { Text as PaperText } from 'react-native-paper';
 import { colors, tones, type } from '../../theme';
+import { useMaxTextScale } from './textSize';
 
 const HEADINGS = ['title', 'heading'];
 /** Without `minWidth`, a browser lets one long word, such as an e-mail address, overflow its row. */
@@ -9,7 +10,7 @@ export function Text({ variant = 'body', tone, color, center, style, ...props })
   return (
     <PaperText
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={type[variant].fontSize > 20 ? 1.4 : 2}
+      maxFontSizeMultiplier={useMaxTextScale(variant)}
       style={[
         type[variant],
         { color: color ?? tones[tone]?.text ?? type[variant].color ?? colors.ink },

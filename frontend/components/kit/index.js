@@ -1,4 +1,5 @@
 export { toast } from '../../services/alerts/toast';
+export { AmountRow } from './AmountRow';
 export { Button, GuardedButton, IconButton, Touchable } from './Button';
 export { Card, ListRow, StatTile } from './Card';
 export { Choice, Segments, Switch } from './choices';
@@ -16,6 +17,8 @@ export { PagedList, QueryView } from './QueryView';
 export { PlaceDot, RouteCard } from './RouteCard';
 export { BackButton, Screen } from './Screen';
 export { useRaiseShield } from './TapShield';
+export { useHalfRow, useLargeText } from './textSize';
+export { useBrowserBack } from './useBrowserBack';
 export { useEdges } from './useEdges';
 export { useShortScreen } from './useShortScreen';
 export { Text } from './Text';

@@ -79,7 +79,7 @@ export function RatingBadge({ ratingAvg, ratingCount, style }) {
       style={style}
     >
       <Icon name="star" size={14} color={colors.star} />
-      <Text>{average ?? 'New'}</Text>
+      <Text style={{ flexShrink: 0 }}>{average ?? 'New'}</Text>
     </Row>
   );
 }

@@ -1,2 +1,2 @@
-/** On Android, Paper's Modal takes the Back button itself, and an iPhone has none. */
+/** On Android, Paper's Modal and `BackButton` take the phone's Back, and an iPhone has none. */
 export function useBrowserBack() {}

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
-const openSheets = [];
+/** The open sheets and steps, of which only the last one takes Back. */
+const takers = [];
 
 /** While `open`, the browser's Back calls `onBack`, if given, and leaves the screen beneath alone. */
 export function useBrowserBack(open, onBack) {
@@ -9,15 +10,15 @@ export function useBrowserBack(open, onBack) {
   useEffect(() => {
     if (!open) return undefined;
     function takeBack(event) {
-      const isTopmost = openSheets.at(-1) === takeBack;
+      const isTopmost = takers.at(-1) === takeBack;
       if (!isTopmost || event.navigationType !== 'traverse' || !event.userInitiated) return;
       event.preventDefault();
       goBack();
     }
-    openSheets.push(takeBack);
+    takers.push(takeBack);
     window.navigation?.addEventListener('navigate', takeBack);
     return () => {
-      openSheets.splice(openSheets.indexOf(takeBack), 1);
+      takers.splice(takers.indexOf(takeBack), 1);
       window.navigation?.removeEventListener('navigate', takeBack);
     };
   }, [open]);

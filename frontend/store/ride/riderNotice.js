@@ -15,7 +15,7 @@ const NOTICES = {
   [RIDE.accepted]: (ride) => ({
     title: `${firstName(ride.driver.name)} is on the way`,
     body: ride.redispatched
-      ? `Your first driver cancelled. Your car is now the ${formatVehicle(ride.driver)}`
+      ? `Your first driver could not take you. Your car is now the ${formatVehicle(ride.driver)}`
       : formatVehicle(ride.driver),
     tone: 'good',
     sound: 'good',

@@ -1,5 +1,5 @@
 import { reason } from '../../../../common/fields.js';
-import { Button, Row, Text, toast, useAsk, useConfirm } from '../../../components/kit';
+import { Button, Row, Text, toast, useAsk, useConfirm, useHalfRow } from '../../../components/kit';
 import { TextQuestion } from '../../../components/TextQuestion';
 import { useDecideMutation } from '../../../store/admin/endpoints';
 import { decisionsOn, plateClash, plateToApprove } from './decisions';
@@ -7,6 +7,7 @@ import { decisionsOn, plateClash, plateToApprove } from './decisions';
 function DecisionButton({ member, decision }) {
   const ask = useAsk();
   const confirm = useConfirm();
+  const half = useHalfRow(110);
   const [decide, { isLoading }] = useDecideMutation();
   const { verb, status, variant, explain, confirmLabel, outcome } = decision;
   const clash = status === 'approved' && plateClash(member);
@@ -45,7 +46,7 @@ function DecisionButton({ member, decision }) {
       variant={variant}
       loading={isLoading}
       onPress={handlePress}
-      style={{ flexGrow: 1, flexBasis: '40%' }}
+      style={half}
     />
   );
 }

@@ -30,9 +30,12 @@ function NoShow({ ride }) {
   const name = firstName(ride.rider.name);
 
   async function report() {
+    const outcome = ride.redispatched
+      ? 'The ride ends, as you are its second driver.'
+      : `No other member is sent unless ${name} still wants the ride.`;
     const confirmed = await confirm({
       title: `Leave without ${name}?`,
-      message: `Nobody is charged. No other member is sent unless ${name} still wants the ride.`,
+      message: `Nobody is charged. ${outcome}`,
       confirmLabel: 'Leave the ride',
       cancelLabel: 'Keep waiting',
       danger: true,
@@ -45,7 +48,7 @@ function NoShow({ ride }) {
   return (
     <Button
       title="Rider didn’t come"
-      variant="danger"
+      variant="secondary"
       compact
       loading={isLoading}
       onPress={report}

@@ -22,7 +22,7 @@ export function CancelRide({ ride }) {
     <Button
       title="Cancel"
       accessibilityLabel="Cancel ride"
-      variant="danger"
+      variant="secondary"
       compact
       loading={isLoading}
       onPress={cancel}

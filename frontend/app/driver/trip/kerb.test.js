@@ -92,9 +92,16 @@ test('the driver sees how long they have waited, and after five minutes may leav
   const left = { version: 3, status: 'requested', driverId: null, driver: null, rider: null };
   server.on('POST /rides/:id/no-show', anAcceptedRide(left));
   await press('Rider didn’t come');
-  expectText(/Nobody is charged/);
+  expectText('Nobody is charged. No other member is sent unless Maja still wants the ride.');
   await press('Leave the ride');
   expect(selectRide(store.getState())).toBeNull();
+});
+
+test('a ride’s second driver is told that leaving ends it', async () => {
+  const waitingSince = new Date(Date.now() - 6 * MINUTE).toISOString();
+  await open({ status: 'arrived', waitingSince, redispatched: true });
+  await press('Rider didn’t come');
+  expectText('Nobody is charged. The ride ends, as you are its second driver.');
 });
 
 describe('driving on from the drop-off', () => {

@@ -8,6 +8,7 @@ import {
   Stack,
   Text,
   Touchable,
+  useLargeText,
   useShortScreen,
 } from '../../../components/kit';
 import { formatCard } from '../../../utils/format';
@@ -15,17 +16,23 @@ import { FareTerms, QuoteHeadline } from './QuoteParts';
 
 /** `children` go under the headline, where they are seen without scrolling. */
 export function QuoteDetails({ quote, children }) {
-  // The headline has the total, and the terms must be read without scrolling.
   const short = useShortScreen();
+  const large = useLargeText();
+  // Where not all of it fits, the terms come before the lines. The headline has the total.
+  const termsFirst = short || large;
   return (
     <>
       <Stack gap={0}>
         <QuoteHeadline quote={quote} />
         {children}
       </Stack>
-      {short ? <FareTerms quote={quote} /> : <Divider />}
-      <FareLines lines={quote.lines} currency={quote.currency} total={short ? null : quote.fare} />
-      {!short && <FareTerms quote={quote} />}
+      {termsFirst ? <FareTerms quote={quote} /> : <Divider />}
+      <FareLines
+        lines={quote.lines}
+        currency={quote.currency}
+        total={termsFirst ? null : quote.fare}
+      />
+      {!termsFirst && <FareTerms quote={quote} />}
     </>
   );
 }

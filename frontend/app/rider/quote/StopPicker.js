@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { metresBetween } from '../../../../common/routeLine.js';
 import { MAX_WALK_METRES } from '../../../../common/rules.js';
-import { BackButton, Button, ListRow, MapScreen, PlaceDot, Text } from '../../../components/kit';
+import {
+  BackButton,
+  Button,
+  ListRow,
+  MapScreen,
+  PlaceDot,
+  Text,
+  useBrowserBack,
+} from '../../../components/kit';
 import { TripMap } from '../../../components/map/TripMap';
 import { formatDistance } from '../../../utils/format';
 import { describeWalk, STOPS } from './Walks';
@@ -13,6 +21,7 @@ export function StopPicker({ quote, end, onPick, onClose }) {
   const [moving, setMoving] = useState(false);
   const metres = metresBetween(quote[end], stop);
   const tooFar = metres > MAX_WALK_METRES;
+  useBrowserBack(true, onClose);
 
   function settleOn(point) {
     setStop(point);

@@ -1,13 +1,22 @@
 import { StyleSheet, View } from 'react-native';
-import { Avatar, RatingBadge, Row, Stack, Text, useShortScreen } from '../../../components/kit';
+import {
+  Avatar,
+  RatingBadge,
+  Row,
+  Stack,
+  Text,
+  useShortScreen,
+  useLargeText,
+} from '../../../components/kit';
 import { colors, radius, space } from '../../../theme';
 import { firstName, formatCar } from '../../../utils/format';
 
 export function DriverCard({ driver }) {
   const short = useShortScreen();
+  const large = useLargeText();
   return (
     <Row wrap>
-      <Row grow style={short ? styles.closePerson : styles.person}>
+      <Row grow style={[short ? styles.closePerson : styles.person, large && styles.wholeLine]}>
         <Avatar name={driver.name} photoUrl={driver.photoUrl} size={short ? 44 : 52} />
         <Stack gap={2} grow>
           <Row gap={5} wrap>
@@ -40,6 +49,7 @@ const styles = StyleSheet.create({
   // A long plate or large text sends the plate to a line of its own.
   person: { minWidth: 190 },
   closePerson: { minWidth: 160 },
+  wholeLine: { minWidth: '100%' },
   plate: {
     paddingHorizontal: space.sm,
     paddingVertical: 6,

@@ -18,13 +18,12 @@ const WORDING = {
   [RIDE.inProgress]: (ride) => ['On trip', `Heading to ${ride.dropLabel}`],
 };
 
-const INTERRUPTIONS = {
-  driverUnheard: { icon: 'sync', title: 'Driver location updating…' },
-  offline: {
-    icon: 'cloud-offline-outline',
-    title: 'You are offline',
-    children: 'Your ride goes on. This is the last we heard.',
-  },
+const DRIVER_UNHEARD = { icon: 'sync', title: 'Driver location updating…' };
+
+const RIDER_OFFLINE = {
+  icon: 'cloud-offline-outline',
+  title: 'You are offline',
+  children: 'Your ride goes on. This is the last we heard.',
 };
 
 function Eta() {
@@ -71,7 +70,9 @@ export function StatusBanner({ ride, signal }) {
           right={status === RIDE.arrived ? <Waited ride={ride} /> : signal === 'live' && <Eta />}
         />
       </Stack>
-      {signal !== 'live' && <Interruption {...INTERRUPTIONS[signal]} />}
+      {signal !== 'live' && (
+        <Interruption {...(signal === 'offline' ? RIDER_OFFLINE : DRIVER_UNHEARD)} />
+      )}
     </>
   );
 }

@@ -1,13 +1,10 @@
 import { formatMoney } from '../../../../common/money.js';
-import { Row, Text } from '../../../components/kit';
+import { AmountRow, Text } from '../../../components/kit';
 
 export function TripSummary({ ride }) {
   return (
-    <Row between accessible>
+    <AmountRow amount={formatMoney(ride.quotedFare, ride.currency)} text={{ variant: 'strong' }}>
       <Text numberOfLines={1}>To {ride.dropLabel}</Text>
-      <Text variant="strong" style={{ flexShrink: 0 }}>
-        {formatMoney(ride.quotedFare, ride.currency)}
-      </Text>
-    </Row>
+    </AmountRow>
   );
 }

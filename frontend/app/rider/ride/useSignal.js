@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
-import { isTracked } from '../../../../common/rides.js';
-import { LOCATION_STALE_MS } from '../../../../common/rules.js';
+import { isTracked, RIDE } from '../../../../common/rides.js';
+import { LOCATION_STALE_MS, RIDER_MAY_END_AFTER_MS } from '../../../../common/rules.js';
 import { serverNow } from '../../../services/server/clock';
 import { selectOnline } from '../../../store/connection/slice';
 import { selectRide } from '../../../store/ride/slice';
@@ -16,10 +16,16 @@ function signalOf(state) {
   const lastHeard = selectDriverLocation(state)?.ts ?? Date.parse(ride.acceptedAt);
   if (serverNow() - lastHeard <= LOCATION_STALE_MS) return 'live';
   // If our own socket is down, the missing pings say nothing about the driver's phone.
-  return selectSocketConnected(state) ? 'driverUnheard' : 'offline';
+  if (!selectSocketConnected(state)) return 'offline';
+  const silentFor = serverNow() - Math.max(lastHeard, Date.parse(ride.startedAt));
+  const mayEnd = ride.status === RIDE.inProgress && silentFor >= RIDER_MAY_END_AFTER_MS;
+  return mayEnd ? 'longSilent' : 'driverUnheard';
 }
 
-/** 'live', 'driverUnheard' (the driver) or 'offline' (the rider). Renders only when that changes. */
+/**
+ * 'live', 'offline' (the rider), 'driverUnheard', or 'longSilent' once the driver has been unheard
+ * for so long that the rider may end the trip. Renders only when that changes.
+ */
 export function useSignal() {
   const store = useStore();
   const subscribe = useCallback(

@@ -11,6 +11,7 @@ import {
   Screen,
   Text,
   toast,
+  useHalfRow,
 } from '../../../components/kit';
 import { FormField, useZodForm } from '../../../components/kit/form';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -18,8 +19,6 @@ import { useApplyToDriveMutation } from '../../../store/account/profile';
 import { modeChosen, selectUser, userUpdated } from '../../../store/account/slice';
 import { useCoopsQuery } from '../../../store/coops/endpoints';
 import { CoopChoice } from './CoopChoice';
-
-const HALF = { flex: 1 };
 
 const startingValues = ({ driver }, coops) => ({
   coopId: driver?.coopId ?? (coops.length === 1 ? coops[0].id : ''),
@@ -31,6 +30,7 @@ const startingValues = ({ driver }, coops) => ({
 });
 
 function VehicleFields({ form }) {
+  const half = useHalfRow(110);
   const field = (name, next) => ({
     form,
     name,
@@ -50,14 +50,14 @@ function VehicleFields({ form }) {
         label="Colour"
         hint="Optional. It helps riders to spot your car."
       />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <FormField
           {...field('plate', 'seats')}
           label="Plate"
           autoCapitalize="characters"
-          style={HALF}
+          style={half}
         />
-        <FormField {...field('seats')} label="Passenger seats" inputMode="numeric" style={HALF} />
+        <FormField {...field('seats')} label="Passenger seats" inputMode="numeric" style={half} />
       </Row>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { formatMoney } from '../../../../common/money.js';
-import { Card, Row, Stack, Text } from '../../../components/kit';
+import { AmountRow, Card, Stack, Text } from '../../../components/kit';
 import { formatCoopTime } from '../../../utils/coopTime';
 import { formatCard } from '../../../utils/format';
 
@@ -20,20 +20,25 @@ const STATUSES = {
 function Charge({ charge, ride: { currency, coop } }) {
   const { label, tone } = STATUSES[charge.status];
   return (
-    <Row align="flex-start" accessible>
-      <Stack gap={2} grow>
+    <Stack gap={2} accessible>
+      <AmountRow
+        amount={formatMoney(charge.amount, currency)}
+        accessible={false}
+        align="flex-start"
+      >
         <Text>{KINDS[charge.kind]}</Text>
+      </AmountRow>
+      <AmountRow
+        amount={label}
+        text={{ variant: 'small', tone }}
+        accessible={false}
+        align="flex-start"
+      >
         <Text variant="small">
           {formatCard(charge)} · {formatCoopTime(charge.createdAt, coop.timezone)}
         </Text>
-      </Stack>
-      <Stack gap={2} align="flex-end">
-        <Text>{formatMoney(charge.amount, currency)}</Text>
-        <Text variant="small" tone={tone}>
-          {label}
-        </Text>
-      </Stack>
-    </Row>
+      </AmountRow>
+    </Stack>
   );
 }
 

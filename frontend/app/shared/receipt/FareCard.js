@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../../common/money.js';
-import { Card, FareLines, Row, Stack, Text } from '../../../components/kit';
+import { AmountRow, Card, FareLines, Stack, Text } from '../../../components/kit';
 import { space, tones } from '../../../theme';
 import { formatKm, formatMinutes } from '../../../utils/format';
 import { isWrittenOff, paymentOutcome, taxNote } from './wording';
@@ -38,18 +38,15 @@ export function FareCard({ ride }) {
   return (
     <Card title="Fare">
       {ride.lines.length > 0 && <FareLines lines={ride.lines} currency={ride.currency} />}
-      <Row
-        between
-        accessible
+      <AmountRow
+        amount={formatMoney(amount, ride.currency)}
+        text={{ variant: 'heading', tone }}
         style={[styles.total, { backgroundColor: background, borderColor: edge }]}
       >
         <Text variant="strong" tone={tone}>
           {label}
         </Text>
-        <Text variant="heading" role={undefined} tone={tone} style={styles.amount}>
-          {formatMoney(amount, ride.currency)}
-        </Text>
-      </Row>
+      </AmountRow>
       <Stack gap="xs">
         {fareNotes(ride).map((note) => (
           <Text key={note} variant="small">
@@ -63,5 +60,4 @@ export function FareCard({ ride }) {
 
 const styles = StyleSheet.create({
   total: { padding: space.md, borderRadius: 12, borderWidth: 1 },
-  amount: { flexShrink: 0 },
 });

@@ -30,7 +30,7 @@ export function endingReason(ride, part) {
   if (ride.amountDue > 0) return `${who} cancelled after the free time. The fee goes to ${earner}.`;
   if (ride.cancelledBy === 'driver' && ride.redispatched && part !== 'driver') {
     const apology = part === 'rider' ? ' We are sorry: please request again.' : '';
-    return `The second driver had to cancel too.${apology}`;
+    return `The second driver had to cancel.${apology}`;
   }
   return `${who} cancelled this ride.`;
 }
