@@ -41,6 +41,8 @@ export default defineConfig({
       args: [
         '--disable-quic',
         '--enable-unsafe-swiftshader',
+        // A page is closed before V8's slowest optimiser has paid for itself.
+        '--js-flags=--no-turbofan',
         `--disable-features=${UNWANTED_FEATURES.join()}`,
       ],
     },

@@ -1,12 +1,22 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setFlagsFromString } from 'node:v8';
 import { test as base } from '@playwright/test';
 import { startDemo } from '../../backend/src/seeds/demo.js';
-import { copyDatabase, copyDemoTown } from '../../backend/test/support/templates.js';
+import {
+  copyDatabase,
+  copyDemoTown,
+  READY_GOTHENBURG,
+} from '../../backend/test/support/templates.js';
+import { WORKER_FLAGS } from '../../backend/test/support/nodeFlags.js';
+import { slowFrames } from './frames.js';
 import { createHoldableClock } from './time.js';
 
 export { expect } from '@playwright/test';
+
+// Playwright has no setting for its workers' flags.
+WORKER_FLAGS.forEach((flag) => setFlagsFromString(flag));
 
 /** Lets `use` have a demo on a copy of the ready-made database and map, and then clears it away. */
 async function withDemo(options, use) {
@@ -14,7 +24,12 @@ async function withDemo(options, use) {
   await copyDatabase(join(folder, 'demo'));
   await copyDemoTown(join(folder, 'demo'));
   const env = { PORT: '0', DATA_DIR: folder };
-  const demo = await startDemo({ env, clock: createHoldableClock(), ...options });
+  const demo = await startDemo({
+    env,
+    clock: createHoldableClock(),
+    town: READY_GOTHENBURG,
+    ...options,
+  });
   await use(demo);
   await demo.stop();
   await rm(folder, { recursive: true });
@@ -48,6 +63,7 @@ export const test = base.extend({
       };
       const context = await browser.newContext({ ...located, ...options });
       contexts.push(context);
+      await slowFrames(context);
       const page = await context.newPage();
       await page.goto(demo.url);
       return page;

@@ -1,8 +1,9 @@
-import { GOTHENBURG } from '../../backend/src/seeds/gothenburg.js';
 import { LANDMARKS } from '../../backend/src/seeds/landmarks.js';
 import { seedTown } from '../../backend/src/seeds/town.js';
 import { emptyTables } from '../../backend/test/support/database.js';
+import { READY_GOTHENBURG } from '../../backend/test/support/templates.js';
 import { expect, test as base, signInToDemo } from './demo.js';
+import { slowFrames } from './frames.js';
 import { shareTime } from './time.js';
 
 export { expect };
@@ -18,7 +19,7 @@ async function startAfresh({ ctx }) {
   await ctx.tracker.flush();
   await ctx.background.idle();
   await emptyTables(ctx.db);
-  await seedTown(ctx, GOTHENBURG, { scripted: false, onProgress() {} });
+  await seedTown(ctx, READY_GOTHENBURG, { scripted: false, onProgress() {} });
 }
 
 /** Notes every address that a browser contacts and every error that it logs. */
@@ -50,6 +51,7 @@ export const test = base.extend({
       atEnd(() => context.close());
       watch(context, seen);
       await time.join(context);
+      await slowFrames(context);
       const page = await context.newPage();
       await page.goto('/');
       return page;
