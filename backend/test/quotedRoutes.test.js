@@ -3,6 +3,7 @@ import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { decodeLine, decodePoints, metresBetween, pointAt } from '../../common/routeLine.js';
 import { TRIP_PING_MS } from '../../common/rules.js';
 import { cheapestRoute } from '../src/services/fares/cheapestRoute.js';
+import { cheapestTrip } from '../src/services/fares/cheapestTrip.js';
 import { importMap } from '../src/services/maps/index.js';
 import { writeAwkwardTown } from './support/awkwardTown.js';
 import { TOWN } from './support/tinyTown.js';
@@ -181,6 +182,23 @@ describe('the route that is priced', () => {
     expect(quote.lines.map(({ kind }) => kind)).toEqual(['base', 'distance', 'time']);
     const { offer, path } = await accept(quote, at(12_000, 1000));
     expect([offer.hasToll, (await rider.get(path)).hasToll]).toEqual([true, true]);
+  });
+
+  test('is the short way from another kerb, even if only the scout’s weighting finds it', async () => {
+    const real = await world.ctx.coops.mapOf(await world.ctx.coops.get(world.coop.id));
+    const [door, other, drop] = [at(1000, 1000), at(1090, 1000), at(3000, 1000)].map((spot) => ({
+      ...spot,
+      walkM: 0,
+    }));
+    async function routes(from, to, wishes) {
+      const route = await real.route(from, to);
+      const isShort = from === other && wishes.secondsPerKm > 400;
+      return [{ ...route, km: isShort ? 1.5 : route.km }];
+    }
+    const map = { ...real, routes, route: async (...request) => (await routes(...request))[0] };
+    const search = { map, driving: {}, secondsPerKm: 400, costOf: ({ km }) => 100 * km };
+    const start = { door, around: other, nearby: async () => [other] };
+    expect((await cheapestTrip(search, start, { door: drop })).km).toBe(1.5);
   });
 
   test('uses a taxi lane only for a co-op whose cars may', async () => {

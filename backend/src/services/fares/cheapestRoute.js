@@ -2,7 +2,7 @@ import { least, min } from 'd3-array';
 
 // A `search` is `{ map, driving, costOf(route), secondsPerKm }`: the co-op's rules of the road, what
 // a route costs, and how many seconds of driving cost as much as a km. With `allowedSeconds`, no
-// route within that time is too slow.
+// route within that time is too slow, and `moreWishes` are further searches to make.
 
 /** A sensible route takes at most a quarter longer than the quickest, or two minutes if that is more. */
 const MUCH_SLOWER = { share: 1.25, seconds: 120 };
@@ -23,14 +23,14 @@ export const nullIfNoRoute = (error) => (error.code === 'no_route' ? null : Prom
 
 /** From Valhalla's `usual` route and its thriftiest, and if that is too slow, some in between. */
 async function sensibleRoutes(search, from, to, options) {
-  const { map, driving, secondsPerKm, costOf, allowedSeconds = 0 } = search;
+  const { map, driving, secondsPerKm, costOf, allowedSeconds = 0, moreWishes = [] } = search;
   const find = async (...wishes) =>
     (
       await Promise.all(
         wishes.map((wish) => map.routes(from, to, { ...driving, ...options, ...wish })),
       )
     ).flat();
-  const routes = await (secondsPerKm > 0 ? find({}, { secondsPerKm }) : find({}));
+  const routes = await (secondsPerKm > 0 ? find({}, { secondsPerKm }, ...moreWishes) : find({}));
   const isSensible = ({ seconds }) =>
     seconds <= Math.max(allowedSeconds, sensibleSeconds(min(routes, (it) => it.seconds)));
   if (!isSensible(least(routes, costOf))) {

@@ -42,10 +42,11 @@ async function bestKerb(search, scouted, kerbs, { atStart, stretch }) {
  */
 export async function cheapestTrip(search, start, end, options) {
   const { map, driving, secondsPerKm } = search;
+  // The scout errs on the side of distance, so as to overlook no saving.
+  const asScout = { secondsPerKm: 2 * secondsPerKm };
   function scout(avoidTolls) {
     const ends = [start, end].map(({ around, door }) => around ?? door);
-    // It errs on the side of distance, so as to overlook no saving.
-    const wishes = { ...driving, ...options, secondsPerKm: 2 * secondsPerKm, avoidTolls };
+    const wishes = { ...driving, ...options, ...asScout, avoidTolls };
     return map.route(...ends, wishes).catch(nullIfNoRoute);
   }
   const [fromDoor, anyWay] = await Promise.all([
@@ -54,7 +55,8 @@ export async function cheapestTrip(search, start, end, options) {
   ]);
   const scouted = anyWay?.hasToll && !fromDoor.hasToll ? await scout(true) : anyWay;
 
-  const onFoot = { ...search, allowedSeconds: sensibleSeconds(fromDoor.quickestSeconds) };
+  const allowedSeconds = sensibleSeconds(fromDoor.quickestSeconds);
+  const onFoot = { ...search, allowedSeconds, moreWishes: [asScout] };
   let best = fromDoor;
   for (const stretch of STRETCHES_METRES) {
     if (!scouted || !(shareSaved(search, best, scouted) > WORTH.aLook)) break;
