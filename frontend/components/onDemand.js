@@ -2,6 +2,30 @@ import { useEffect, useState } from 'react';
 
 const RETRY_MS = 3000;
 
+/** What the parts have in common, which the build keeps out of the first screen's way. */
+const sharedTags = () => document.getElementById('shared-by-parts')?.content.children ?? [];
+const tagLoads = new Map();
+
+function loadTag(tag) {
+  if (!tagLoads.has(tag)) {
+    const copy = document.importNode(tag);
+    const loading = new Promise((resolve, reject) => {
+      copy.onload = resolve;
+      copy.onerror = () => {
+        tagLoads.delete(tag);
+        copy.remove();
+        reject(new Error(`${copy.src ?? copy.href} could not be loaded.`));
+      };
+    });
+    tagLoads.set(tag, loading);
+    document.head.append(copy);
+  }
+  return tagLoads.get(tag);
+}
+
+/** Every `import()` in the app goes through this, since its module may need the shared code. */
+export const loadPart = (load) => Promise.all([...sharedTags()].map(loadTag)).then(load);
+
 /**
  * For the browser app. `load` imports a module, and is first called when one of its components is
  * shown. The function that is returned gives those components by name. Each shows `Waiting` until
@@ -15,7 +39,7 @@ export function onDemand(load) {
     useEffect(() => {
       if (state.module) return undefined;
       const attempt = () =>
-        load().then(
+        loadPart(load).then(
           (module) => {
             loaded = module;
             setState({ module, failures: 0 });

@@ -1,5 +1,5 @@
 import { Notices } from '../shared/Notices';
-import { laterOverlay, laterScreen } from './parts';
+import { adminScreen, laterOverlay, laterScreen } from './parts';
 
 export const Code = laterScreen('Code');
 export const SignUp = laterScreen('SignUp');
@@ -21,7 +21,7 @@ export const DRIVER_TABS = [
 
 /** Added to either set, for admins. */
 export const ADMIN_TABS = [
-  { name: 'Admin', icon: 'shield-checkmark', component: laterScreen('AdminHome') },
+  { name: 'Admin', icon: 'shield-checkmark', component: adminScreen('AdminHome') },
 ];
 
 /** Pushed over the tabs. Their params go in the browser's address. */
@@ -39,15 +39,15 @@ export const STACK_SCREENS = {
 export const RIDE_SCREENS = { ChangeDestination: laterScreen('ChangeDestination') };
 
 export const ADMIN_SCREENS = {
-  Applications: laterScreen('Applications'),
-  Members: laterScreen('Members'),
-  Member: laterScreen('Member'),
-  MemberTotals: laterScreen('MemberTotals'),
-  FareEditor: laterScreen('FareEditor'),
-  CoopRides: laterScreen('CoopRides'),
-  CoopRide: laterScreen('CoopRide'),
-  FlaggedRatings: laterScreen('FlaggedRatings'),
-  Deletions: laterScreen('Deletions'),
+  Applications: adminScreen('Applications'),
+  Members: adminScreen('Members'),
+  Member: adminScreen('Member'),
+  MemberTotals: adminScreen('MemberTotals'),
+  FareEditor: adminScreen('FareEditor'),
+  CoopRides: adminScreen('CoopRides'),
+  CoopRide: adminScreen('CoopRide'),
+  FlaggedRatings: adminScreen('FlaggedRatings'),
+  Deletions: adminScreen('Deletions'),
 };
 
 /** Mounted for as long as someone is signed in. */
