@@ -1,9 +1,11 @@
 // First, because the system may start the app for the shift’s background task alone.
 import './services/shift';
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 import { App } from './App';
 import { followReleases } from './services/releases';
 import { createStore } from './store';
+import { accountApi } from './store/account/endpoints';
 import { selectOffer } from './store/driver/offer';
 import { selectRestored, startPersisting } from './store/persistence';
 import { selectRide } from './store/ride/slice';
@@ -12,7 +14,7 @@ const isIdle = (state) => selectRestored(state) && !selectRide(state) && !select
 
 let running;
 
-/** Not before the first view: a start in the background needs neither a store nor its socket. */
+/** On a phone, not before the first view: a start in the background needs no store or socket. */
 function startOnce() {
   if (!running) {
     const store = createStore();
@@ -21,5 +23,8 @@ function startOnce() {
   }
   return running;
 }
+
+// A browser never starts in the background. What the sign-in needs travels while the page is drawn.
+if (Platform.OS === 'web') startOnce().store.dispatch(accountApi.util.prefetch('config'));
 
 registerRootComponent(() => <App {...startOnce()} />);
