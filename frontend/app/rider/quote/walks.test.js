@@ -1,10 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DOUBLE_TAP_MS } from '../../../components/kit/Button';
+import { useBrowserBack } from '../../../components/kit/useBrowserBack';
 import { bodiesOf, moveMapTo, standInServedTown } from '../../../test/booking';
 import { aQuote, PLACES } from '../../../test/fixtures';
 import { advance, press } from '../../../test/render';
 import { renderApp } from '../../../test/renderApp';
 import { server } from '../../../test/server';
+
+jest.mock('../../../components/kit/useBrowserBack');
 
 const north = ({ lat, lng }, metres) => ({ lat: lat + metres / 111_380, lng });
 const kerb = (place, walkM) => ({ ...north(place, walkM), walkM });
@@ -54,4 +57,12 @@ test('moving the meeting point keeps the pickup and gets a new price', async () 
     { pickup: PLACES.square, drop: PLACES.park, meetingPoint },
   ]);
   expect(screen.getByRole('button', { name: /Walk 10 m.*Move/ })).toBeOnTheScreen();
+});
+
+test('a browser’s Back leads from moving a stop to the quote', async () => {
+  await openQuote({ meetingPoint: kerb(PLACES.square, 82) });
+  await press(/Move the meeting point/);
+  const [, goBack] = useBrowserBack.mock.calls.findLast(([isTaken]) => isTaken);
+  await act(async () => goBack());
+  expect(screen.getByRole('button', { name: 'Request' })).toBeOnTheScreen();
 });
