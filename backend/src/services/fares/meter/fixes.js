@@ -8,6 +8,9 @@ const USUAL_ACCURACY_METRES = 10;
 /** A car this near to its pickup or drop-off is there. */
 export const AT_PLACE_METRES = 50;
 
+/** Fixes farther apart than this are sparse: a corner, a leap or a turn back can fall between them. */
+export const SPARSE_SECONDS = 10;
+
 export const secondsBetween = (earlier, later) => (later.ts - earlier.ts) / 1000;
 
 function isWellFormed({ lat, lng, ts, accuracy }) {
@@ -42,7 +45,7 @@ export function noiseOf(fixes) {
  * The part of that error which changes from fix to fix, and so looks like movement. A good GPS may
  * be metres off the road and still draw a smooth line. It shows where the car drives most evenly.
  */
-export function jitterOf(fixes) {
+function jitterOf(fixes) {
   const changes = pairs(stepsOf(fixes), (a, b) => Math.hypot(b.east - a.east, b.north - a.north));
   const calm = quantile(
     changes.filter((metres) => metres > 0),
@@ -50,3 +53,16 @@ export function jitterOf(fixes) {
   );
   return Math.min(noiseOf(fixes), Math.max(1, 1.4 * (calm ?? 0)));
 }
+
+/** How far from one fix the next may lie while the car stands. It grows with the wait between them. */
+function driftOf(fixes) {
+  const isSparse = median(pairs(fixes, secondsBetween)) > SPARSE_SECONDS;
+  return (isSparse ? 4 : 1.5) * noiseOf(fixes);
+}
+
+/** What a trip's fixes tell of the GPS that made them. */
+export const gpsOf = (fixes) => ({
+  noise: noiseOf(fixes),
+  jitter: jitterOf(fixes),
+  drift: driftOf(fixes),
+});

@@ -35,17 +35,14 @@ export async function bridge(map, gap) {
 
 /**
  * The leg before the first fix or after the last. A trip may end short of its drop-off, so the way
- * there counts only if the phone was silent for long enough to drive it.
+ * there, or else the straight line, counts only if the phone was silent for long enough to drive it.
  */
 export async function silentEnd(map, from, to, pace) {
   const seconds = secondsBetween(from, to);
   const straight = metresBetween(from, to);
   if (!(seconds > GAP_SECONDS / 2 && straight > AT_PLACE_METRES)) return { metres: 0 };
-  const way = await quickestWay(
-    map,
-    { lat: from.lat, lng: from.lng },
-    { lat: to.lat, lng: to.lng },
-  );
-  if (fits(way, { straight, seconds, pace })) return { metres: way.metres, unseenSeconds: seconds };
+  const way = await quickestWay(map, from, to);
+  const taken = [way, { metres: straight }].find((way) => fits(way, { straight, seconds, pace }));
+  if (taken) return { metres: taken.metres, unseenSeconds: seconds };
   return { metres: 0, unknownMetres: seconds > GUESS_AFTER_SECONDS ? straight : 0 };
 }

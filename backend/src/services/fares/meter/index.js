@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 import { metresBetween } from '../../../../../common/routeLine.js';
 import { measureStretch } from './distance.js';
-import { jitterOf, noiseOf, usableFixes } from './fixes.js';
+import { gpsOf, usableFixes } from './fixes.js';
 import { GUESS_AFTER_SECONDS, silentEnd } from './gaps.js';
 import { withoutDrift } from './halts.js';
 import { withoutLeaps } from './leaps.js';
@@ -33,7 +33,7 @@ function stretchesOf(points) {
 export async function meterTrip(map, pings, ends) {
   const fixes = withoutLeaps(usableFixes(pings), ends);
   if (fixes.length < MIN_FIXES) return null;
-  const gps = { noise: noiseOf(fixes), jitter: jitterOf(fixes) };
+  const gps = gpsOf(fixes);
 
   const stretches = [];
   for (const points of stretchesOf(withoutDrift(fixes, gps))) {

@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { median, quantile } from 'd3-array';
 import { metresBetween } from '../../../../../common/routeLine.js';
 import { AT_PLACE_METRES, noiseOf, secondsBetween, stepsOf } from './fixes.js';
 
@@ -11,6 +11,8 @@ const FIX_SLACK_METRES = 40;
 const LONGEST_LEAP = 15;
 /** So few fixes before or after a leap do not show that the car was there. */
 const STRAYS_AT_END = 2;
+/** The pace is taken over enough steps that neither a halt nor a few leaps set it. */
+const PACE = { window: 8, share: 0.7 };
 const LOOK_BACK = 100;
 /** A GPS that has frozen repeats its last position, give or take this much. */
 const FROZEN_METRES = 2;
@@ -22,6 +24,7 @@ function leapsIn(fixes) {
   const noise = noiseOf(fixes);
   const slack = FIX_SLACK_METRES + 3 * noise;
   const steps = stepsOf(fixes);
+  const speeds = steps.map(({ east, north, seconds }) => Math.hypot(east, north) / seconds);
   return steps.flatMap((step, i) => {
     const first = Math.max(0, Math.min(i - 2, steps.length - 5));
     const around = steps.slice(first, first + 5);
@@ -30,8 +33,11 @@ function leapsIn(fixes) {
     );
     const metres = Math.hypot(east, north);
     // A sharp turn leaves the course too, but covers no more ground than the steps around it.
-    const pace = median(around, (near) => Math.hypot(near.east, near.north) / near.seconds);
-    const isLong = Math.hypot(step.east, step.north) > pace * step.seconds + 3 * noise;
+    const pace = quantile(
+      speeds.slice(Math.max(0, i - PACE.window), i + PACE.window + 1),
+      PACE.share,
+    );
+    const isLong = (speeds[i] - pace) * step.seconds > 3 * noise;
     // Hard braking or turning, at 2 m/s², moves a car off its course by seconds² metres.
     return metres > slack + step.seconds ** 2
       ? [{ landing: i + 1, east, north, metres, isLong }]
