@@ -66,6 +66,12 @@ describe('the car stops', () => {
     expect(out.pickup).toEqual(place);
   });
 
+  test('in the street under a flyover, and sets off along that street', async () => {
+    const quote = await rider.quote(at(4125, 1260), at(4000, 3000));
+    expectKerb(quote.meetingPoint, at(4125, 1250), 10);
+    expect(metresBetween(decodePoints(quote.polyline)[1], at(4000, 1250))).toBeLessThan(2);
+  });
+
   test('across the road, where that saves a detour', async () => {
     const out = await rider.quote(at(6000, -610), at(7500, 0));
     expectKerb(out.meetingPoint, at(6000, -560), 50);

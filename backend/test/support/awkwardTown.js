@@ -32,6 +32,9 @@ function addKerbs(draft) {
   draft.addWay(line(3000, 0, 3000, -200, 3250, -200, 3250, 0), deck);
   draft.addNode(at(3125, -215), { railway: 'station', name: 'Flyover Halt' });
 
+  const flyover = { highway: 'primary', bridge: 'yes', maxspeed: '70' };
+  draft.addWay(line(4000, 1000, 4125, 1100, 4125, 2900, 4000, 3000), flyover);
+
   addDividedRoad(draft, 5000);
   addDividedRoad(draft, 8000);
   draft.addWay(line(8300, -580, 9700, -580), { waterway: 'canal' });

@@ -34,13 +34,15 @@ function preferences({ taxiLanes, localTime, secondsPerKm = 0, avoidTolls = fals
 const SAME_LINE_METRES = 1;
 
 /**
- * A point with a `walkM` is a kerb already, and may well be on a bridge. For one with a `radius`,
- * any road within that is as good as the nearest.
+ * A point with a `walkM` is a kerb already, so no other road will do, not even the bridge above it.
+ * If it is itself on a deck, nothing is found, and `routes` asks again without the filter. For a
+ * point with a `radius`, any road within that is as good as the nearest.
  */
 const atKerb = (point) => ({
   ...locationOf(point),
   radius: SAME_LINE_METRES,
-  ...(point.walkM === undefined && { search_filter: NO_STOPPING }),
+  search_filter: NO_STOPPING,
+  ...(point.walkM !== undefined && { search_cutoff: 2 * SAME_LINE_METRES }),
   ...(point.radius && { radius: point.radius, minimum_reachability: 0, rank_candidates: false }),
 });
 
@@ -75,10 +77,8 @@ export function createRouter(folder) {
       heading == null
         ? atKerb(from)
         : { ...locationOf(from), heading: Math.round(heading + 360) % 360 };
-    const stops = [car, atKerb(to)];
-    const isNarrowed = heading != null || stops.some((stop) => stop.search_filter);
-    const answer = await find(stops)
-      .catch((error) => (isNarrowed ? find([from, to].map(locationOf)) : Promise.reject(error)))
+    const answer = await find([car, atKerb(to)])
+      .catch(() => find([from, to].map(locationOf)))
       .catch(explain);
     return [answer, ...(answer.alternates ?? [])].map(({ trip }) => routeOf(trip));
   }
