@@ -58,6 +58,7 @@ export function buildBrowserApp() {
       { cwd: 'frontend', env: { ICON_FONT_DIR } },
     );
     step('Adding the map’s worker', 'copyMapWorker', output);
+    step('Holding back what the first screen does not need', 'holdBackShared', output);
     step('Adding the service worker', 'writeServiceWorker', output);
     step('Compressing the browser app', 'compress', output);
   });

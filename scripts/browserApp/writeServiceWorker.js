@@ -1,12 +1,8 @@
 // The service worker holds all files of one release, and answers for those and the app's screens.
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
-import { holdBackShared } from './holdBackShared.js';
 
 const [outDir] = process.argv.slice(2);
-
-// First, because the worker notes each file's hash.
-await holdBackShared(outDir);
 
 const { warnings } = await generateSW({
   swDest: path.join(outDir, 'sw.js'),
