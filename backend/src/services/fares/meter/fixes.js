@@ -1,4 +1,4 @@
-import { median, pairs, quantile } from 'd3-array';
+import { median, pairs, quantile, quantileSorted } from 'd3-array';
 import { metresBetween } from '../../../../../common/routeLine.js';
 
 /** A phone that is less sure than this is guessing from masts. */
@@ -12,6 +12,10 @@ export const AT_PLACE_METRES = 50;
 export const SPARSE_SECONDS = 10;
 
 export const secondsBetween = (earlier, later) => (later.ts - earlier.ts) / 1000;
+
+/** A quantile of a few numbers. It is taken at every fix, and d3's own is slow to start. */
+export const quantileOfFew = (values, share) =>
+  quantileSorted(Float64Array.from(values).sort(), share);
 
 function isWellFormed({ lat, lng, ts, accuracy }) {
   const onEarth = Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);

@@ -1,6 +1,5 @@
-import { median, quantile } from 'd3-array';
 import { metresBetween } from '../../../../../common/routeLine.js';
-import { AT_PLACE_METRES, noiseOf, secondsBetween, stepsOf } from './fixes.js';
+import { AT_PLACE_METRES, noiseOf, quantileOfFew, secondsBetween, stepsOf } from './fixes.js';
 
 // A leap is a step between two fixes that the car cannot have made.
 
@@ -28,20 +27,17 @@ function leapsIn(fixes) {
   return steps.flatMap((step, i) => {
     const first = Math.max(0, Math.min(i - 2, steps.length - 5));
     const around = steps.slice(first, first + 5);
-    const [east, north] = ['east', 'north'].map(
-      (axis) => step[axis] - step.seconds * median(around, (near) => near[axis] / near.seconds),
-    );
+    const [east, north] = ['east', 'north'].map((axis) => {
+      const velocities = around.map((near) => near[axis] / near.seconds);
+      return step[axis] - step.seconds * quantileOfFew(velocities, 0.5);
+    });
     const metres = Math.hypot(east, north);
-    // A sharp turn leaves the course too, but covers no more ground than the steps around it.
-    const pace = quantile(
-      speeds.slice(Math.max(0, i - PACE.window), i + PACE.window + 1),
-      PACE.share,
-    );
-    const isLong = (speeds[i] - pace) * step.seconds > 3 * noise;
     // Hard braking or turning, at 2 m/s², moves a car off its course by seconds² metres.
-    return metres > slack + step.seconds ** 2
-      ? [{ landing: i + 1, east, north, metres, isLong }]
-      : [];
+    if (metres <= slack + step.seconds ** 2) return [];
+    // A sharp turn leaves the course too, but covers no more ground than the steps around it.
+    const nearby = speeds.slice(Math.max(0, i - PACE.window), i + PACE.window + 1);
+    const isLong = (speeds[i] - quantileOfFew(nearby, PACE.share)) * step.seconds > 3 * noise;
+    return [{ landing: i + 1, east, north, metres, isLong }];
   });
 }
 

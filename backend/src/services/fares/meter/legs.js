@@ -1,5 +1,6 @@
-import { least, pairs, quantile, range } from 'd3-array';
+import { least, pairs, range } from 'd3-array';
 import { measureLine, metresBetween, pointAt } from '../../../../../common/routeLine.js';
+import { quantileOfFew } from './fixes.js';
 import { GAP_SECONDS } from './gaps.js';
 import { secondsDriven } from './halts.js';
 import { doublesBack } from './roads.js';
@@ -51,8 +52,9 @@ function withReach(legs) {
   return legs.map((leg, i) => {
     const { from, to, straight, track, seconds, skipped } = leg;
     // Its own speed is left out, or a leap would vouch for itself.
-    const around = range(i - PACE_WINDOW, i + PACE_WINDOW + 1).filter((other) => other !== i);
-    const pace = quantile(around, BRISK, (other) => speeds[other]) ?? speeds[i];
+    const earlier = speeds.slice(Math.max(0, i - PACE_WINDOW), i);
+    const later = speeds.slice(i + 1, i + 1 + PACE_WINDOW);
+    const pace = quantileOfFew([...earlier, ...later], BRISK) ?? speeds[i];
     const insideHalts = metresBetween(from, from.left) + metresBetween(to.arrived, to);
     const reach = pace * seconds + insideHalts;
     // Points that were not matched still show how far the car went.
