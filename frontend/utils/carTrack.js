@@ -6,11 +6,11 @@ import {
   metresBetween,
   pointAt,
 } from '../../common/routeLine.js';
+import { TOP_METRES_PER_SECOND } from '../../common/rules.js';
 
 // What the pings say of the car: which to believe, where it is on its route and how fast it goes.
 // Speeds are in metres a second.
 
-const TOP_SPEED = 70;
 const TOP_ACCELERATION = 4;
 const FIX_SLACK_METRES = 40;
 /** So many fixes that agree with each other replace the track before them. */
@@ -61,8 +61,9 @@ function isUsable({ lat, lng, ts }) {
 
 function reach(track, fix) {
   const seconds = secondsBetween(track.fix, fix);
-  const speed = track.support > 1 ? track.measured + (TOP_ACCELERATION * seconds) / 2 : TOP_SPEED;
-  return Math.min(speed, TOP_SPEED) * seconds + FIX_SLACK_METRES;
+  const speed =
+    track.support > 1 ? track.measured + (TOP_ACCELERATION * seconds) / 2 : TOP_METRES_PER_SECOND;
+  return Math.min(speed, TOP_METRES_PER_SECOND) * seconds + FIX_SLACK_METRES;
 }
 
 const canReach = (track, fix) => metresBetween(track.fix, fix) <= reach(track, fix);
@@ -134,7 +135,7 @@ function filterAlong(track, fix, seen) {
 function speedsAfter(track, fix, covered) {
   const seconds = secondsBetween(track.fix, fix);
   const isReported = isKnown(fix.speed);
-  const measured = Math.min(isReported ? fix.speed : covered / seconds, TOP_SPEED);
+  const measured = Math.min(isReported ? fix.speed : covered / seconds, TOP_METRES_PER_SECOND);
   if (!isReported && track.support === 1) {
     return { measured, speed: FIRST_STEP_SHARE * measured, acceleration: 0 };
   }
