@@ -2,6 +2,7 @@ import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 import { WORKER_FLAGS } from './backend/test/support/nodeFlags.js';
+import { SlowFirst } from './backend/test/support/slowFirst.js';
 import { ROOT } from './scripts/run.js';
 
 const testFiles = ['backend', 'common'].flatMap((folder) =>
@@ -19,6 +20,7 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 180_000,
     execArgv: WORKER_FLAGS,
+    sequence: { sequencer: SlowFirst },
     // Node loads the generated database client much faster by itself.
     server: { deps: { external: [/prisma\/generated/] } },
     projects: [
