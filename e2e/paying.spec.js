@@ -35,7 +35,7 @@ test('a new destination reaches the driver and lifts the cap', async ({ town }) 
 });
 
 test('a failed payment blocks requests until Pay now settles it', async ({ town }) => {
-  const { rider } = await riderWhoseDriverDid(town, 'serve', '0341');
+  const { rider } = await riderWhoseDriverDid(town, 'serve', 'fake_capture_fails');
   const { finalFare } = await town.expectRide({ paymentStatus: 'failed' });
   const banner = `Payment failed: ${kronor(finalFare)} is due`;
   await expectAmount(rider, 'Payment failed', finalFare);

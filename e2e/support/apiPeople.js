@@ -8,18 +8,26 @@ import { DROP, expect, PICKUP } from './town.js';
 
 // Those whose screen a test does not look at use the API, which spares the machine a browser.
 
-export async function apiUser(town, role) {
+async function clientOf(town, role) {
   const { contact: email } = DEMO_ACCOUNTS.find((account) => account.role === role);
   const { id } = await town.db.user.findUniqueOrThrow({ where: { email } });
-  const api = createApiClient(() => town.url, await openSession(town.ctx, id));
+  return createApiClient(() => town.url, await openSession(town.ctx, id));
+}
+
+export async function apiUser(town, role) {
+  const api = await clientOf(town, role);
   const socket = await untilConnected(api.openSocket());
   town.atEnd(() => socket.close());
   return { ...api, socket };
 }
 
-export async function apiRider(town, providerToken = 'fake_ok') {
+export async function giveRiderCard(town, providerToken = 'fake_ok') {
+  await (await clientOf(town, 'rider')).post('/payment-methods', { providerToken });
+}
+
+export async function apiRider(town, providerToken) {
+  await giveRiderCard(town, providerToken);
   const rider = await apiUser(town, 'rider');
-  await rider.post('/payment-methods', { providerToken });
   return {
     ...rider,
     async request() {

@@ -15,7 +15,7 @@ import { createHoldableClock } from './time.js';
 
 export { expect } from '@playwright/test';
 
-// Playwright has no setting for its workers' flags.
+// Playwright has no setting for its workers' flags, so each worker sets its own.
 WORKER_FLAGS.forEach((flag) => setFlagsFromString(flag));
 
 /** Lets `use` have a demo on a copy of the ready-made database and map, and then clears it away. */

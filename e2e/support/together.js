@@ -1,12 +1,14 @@
 import { acceptOffer, goOnline } from './driving.js';
-import { apiDriver } from './apiPeople.js';
-import { prepareRequest, request } from './riding.js';
+import { apiDriver, giveRiderCard } from './apiPeople.js';
+import { reachQuote, request } from './riding.js';
 import { expectHeading } from './screen.js';
 import { DROP } from './town.js';
 
-export async function riderAtQuote(town, last4) {
+/** `card` is a token of the fake processor. */
+export async function riderAtQuote(town, card) {
+  await giveRiderCard(town, card);
   const rider = await town.signIn('rider');
-  await prepareRequest(rider, DROP, last4);
+  await reachQuote(rider, DROP);
   return rider;
 }
 
@@ -25,8 +27,8 @@ export async function matchedPair(town, driverAt) {
 }
 
 /** A rider in a browser, whose driver uses the API to do `action`: 'accept' or 'serve'. */
-export async function riderWhoseDriverDid(town, action, last4) {
-  const [rider, driver] = await Promise.all([riderAtQuote(town, last4), apiDriver(town)]);
+export async function riderWhoseDriverDid(town, action, card) {
+  const [rider, driver] = await Promise.all([riderAtQuote(town, card), apiDriver(town)]);
   await driver[action](() => request(rider));
   await expectHeading(rider, action === 'serve' ? 'You have arrived' : 'Your driver is arriving');
   return { rider, driver };

@@ -11,7 +11,7 @@ const OFFICE = {
 /** The map is imported at every start, which costs little unless it or the import has changed. */
 async function ensureCoop(ctx, town, onProgress) {
   await town.withExtract(async (extract) => {
-    const [coop] = await ctx.coops.all();
+    const coop = await ctx.db.coop.findFirst({ orderBy: { createdAt: 'asc' } });
     const source = { ...extract, onProgress };
     if (coop) await changeMap(ctx, coop, source);
     else await foundCoop(ctx, { ...town.coop, ...OFFICE, ...source });
