@@ -1,6 +1,6 @@
-import axios from 'axios';
-import nodemailer from 'nodemailer';
 import { isLoopback } from '../../config/settings.js';
+
+// The libraries are loaded when a code is sent, so that no other command waits for them.
 
 const TIMEOUT_MS = 10_000;
 
@@ -8,7 +8,7 @@ function mailSender({ smtpUrl, mailFrom }) {
   const { username, hostname } = new URL(smtpUrl);
   const account = decodeURIComponent(username);
   const from = mailFrom ?? (account.includes('@') ? account : `no-reply@${hostname}`);
-  const transport = nodemailer.createTransport({
+  const connection = {
     url: smtpUrl,
     // A code must not cross a network in the clear, and a local relay has no certificate to check.
     requireTLS: !isLoopback(smtpUrl),
@@ -16,15 +16,21 @@ function mailSender({ smtpUrl, mailFrom }) {
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
-  });
-  return (address, text) =>
-    transport.sendMail({ from, to: { address }, subject: 'Your sign-in code', text });
+  };
+  return async (address, text) => {
+    const { createTransport } = await import('nodemailer');
+    const message = { from, to: { address }, subject: 'Your sign-in code', text };
+    return createTransport(connection).sendMail(message);
+  };
 }
 
-const smsSender =
-  ({ smsGatewayUrl }) =>
-  (to, text) =>
-    axios.post(smsGatewayUrl, { to, text }, { timeout: TIMEOUT_MS, maxRedirects: 0, proxy: false });
+function smsSender({ smsGatewayUrl }) {
+  const options = { timeout: TIMEOUT_MS, maxRedirects: 0, proxy: false };
+  return async (to, text) => {
+    const { default: axios } = await import('axios');
+    return axios.post(smsGatewayUrl, { to, text }, options);
+  };
+}
 
 /** A `send(to, text)` for each kind of contact that is configured. */
 export const createCodeSenders = (settings) => ({
