@@ -2,18 +2,22 @@ import { decodePoints, metresBetween } from '../common/routeLine.js';
 import { apiDriver } from './support/apiPeople.js';
 import { tap } from './support/demo.js';
 import { guidedLine } from './support/driving.js';
+import { dragMap } from './support/frames.js';
 import { prepareRequest, request } from './support/riding.js';
 import { button, expectHeading, expectText } from './support/screen.js';
 import { expect, PICKUP, place, test } from './support/town.js';
 
 const WALK = /^Walk \d+ m to meet the car$/;
 
-async function dragMap(page, points) {
-  const pin = await page.getByRole('img', { name: 'Pin at the centre of the map' }).boundingBox();
-  await page.mouse.move(pin.x + 60, pin.y + 60);
-  await page.mouse.down();
-  await page.mouse.move(pin.x + 60, pin.y + 60 + points, { steps: 5 });
-  await page.mouse.up();
+/** The sheet may still be settling, which ends a drag, so it drags until the walk has changed. */
+async function moveStop(page, points) {
+  const walk = page.getByText(WALK).filter({ visible: true });
+  const before = await walk.textContent();
+  await expect(async () => {
+    const pin = await page.getByRole('img', { name: 'Pin at the centre of the map' }).boundingBox();
+    await dragMap(page, { x: pin.x + 60, y: pin.y + 60 }, { x: 0, y: points });
+    await expect(walk).not.toHaveText(before, { timeout: 10_000 });
+  }).toPass({ timeout: 60_000 });
 }
 
 test('a rider sees the walk to the car and moves it, and the driver is led there', async ({
@@ -30,7 +34,7 @@ test('a rider sees the walk to the car and moves it, and the driver is led there
 
   await tap(rider, 'Move the meeting point');
   await expectHeading(rider, 'Where should the car stop?');
-  await dragMap(rider, -90);
+  await moveStop(rider, -90);
   await button(rider, 'Confirm meeting point').click();
   await expect.poll(latestQuote).not.toMatchObject({ id: offered.id });
   await expectText(rider, WALK);

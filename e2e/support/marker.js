@@ -1,5 +1,6 @@
 import { metresBetween } from '../../common/routeLine.js';
 import { expect } from './demo.js';
+import { dragMap } from './frames.js';
 
 export const liveCar = (page) => page.getByRole('img', { name: 'Car', exact: true });
 
@@ -23,10 +24,7 @@ async function pixelsBetween(page, pinName) {
  */
 export async function measureMarker(page, { carAt, pinAt, pinName }) {
   await expect(liveCar(page)).toBeVisible();
-  await page.mouse.move(30, 300);
-  await page.mouse.down();
-  await page.mouse.move(45, 300, { steps: 3 });
-  await page.mouse.up();
+  await dragMap(page, { x: 30, y: 300 }, { x: 15, y: 0 });
   const metresPerPixel = metresBetween(carAt, pinAt) / (await pixelsBetween(page, pinName));
   return async () => metresPerPixel * (await pixelsBetween(page, pinName));
 }
