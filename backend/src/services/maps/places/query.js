@@ -9,8 +9,6 @@ const MAX_TOKENS = 100;
 export const MAX_STREET_WORDS = 7;
 // A street that matches worse than this has more than a typo wrong with it.
 const STREET_BUDGET = 0.8;
-// A word such as "Street" matches thousands. Past the best few, only their houses are of use.
-const ENOUGH_STREETS = 64;
 
 /** What was typed, and what each stretch of its words may name on one map. */
 export class Query {
@@ -59,14 +57,9 @@ export class Query {
     const tokens = this.tokens.slice(from, to);
     const found = new Map();
     let budget = STREET_BUDGET;
-    const countAt = new Map();
-    let enoughAt = Infinity;
     const visit = (street, cost, { compass }) => {
       budget = Math.min(budget, cost + COST.typo + COST.onlyTheStart);
-      if ((cost >= enoughAt && !street.hasHouses) || found.get(street)?.cost <= cost) return;
-      found.set(street, { street, cost, compass });
-      countAt.set(cost, (countAt.get(cost) ?? 0) + 1);
-      if (countAt.get(cost) === ENOUGH_STREETS) enoughAt = Math.min(enoughAt, cost);
+      if (!(found.get(street)?.cost <= cost)) found.set(street, { street, cost, compass });
     };
     this.index.streetNames.match(this.phraseOf(tokens), () => budget, visit);
     return [...found.values()].sort((a, b) => a.cost - b.cost);
